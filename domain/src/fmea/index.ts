@@ -1,0 +1,3 @@
+export * from "./actionPriority";
+export * from "./assessment";
+export * from "./risk";

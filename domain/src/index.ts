@@ -1,0 +1,2 @@
+export * from "./fmea";
+export * from "./records";

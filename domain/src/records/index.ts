@@ -1,0 +1,6 @@
+export * from "./DomainError";
+export * from "./json";
+export * from "./limits";
+export * from "./reportNumber";
+export * from "./roles";
+export * from "./siteSettings";

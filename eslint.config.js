@@ -1,0 +1,166 @@
+const { defineConfig } = require("eslint/config");
+const expoConfig = require("eslint-config-expo/flat");
+
+/** A layer may import only the layers after it. */
+const LAYERS = [
+  "app",
+  "components",
+  "hooks",
+  "store",
+  "services",
+  "utils",
+  "config",
+  "types",
+  "domain",
+];
+const TOOL_DIRECTORIES = [
+  "eight-d",
+  "a3",
+  "rca",
+  "fmea",
+  "spc",
+  "oee",
+  "msa",
+  "five-s",
+  "vsm",
+  "kaizen",
+  "loto",
+];
+const TEST_FILES = ["**/*.test.{ts,tsx}"];
+
+const layerZones = LAYERS.map((layer, index) => ({
+  target: `./${layer}`,
+  from: [...LAYERS.slice(0, index), "dev", "testing", "server", "e2e"].map(
+    (directory) => `./${directory}`,
+  ),
+}));
+const toolZones = TOOL_DIRECTORIES.map((tool) => ({
+  target: `./components/${tool}`,
+  from: TOOL_DIRECTORIES.filter((other) => other !== tool).map(
+    (other) => `./components/${other}`,
+  ),
+}));
+const entryZones = [
+  { target: "./index.ts", from: ["./dev", "./testing"] },
+  { target: "./server/src", from: ["./dev", "./server/dev", "./server/test"] },
+];
+
+// These work in the browser preview and fail on a phone.
+const BROWSER_ONLY_CLASSES =
+  "(^|\\s)(grid|grid-cols-\\S+|block|inline|inline-\\S+|fixed|sticky|space-[xy]-\\S+|divide-\\S+|ring-\\S+|outline-\\S+|bg-gradient-\\S+|backdrop-\\S+|object-\\S+|order-\\S+|overflow-(auto|x-\\S+|y-\\S+)|truncate|whitespace-\\S+|break-\\S+|[wh]-fit|border-none|shadow-inner|hover:\\S+)(\\s|$)";
+const HERMES_MESSAGE = "Hermes does not provide this on every supported phone.";
+const MISSING_IN_HERMES = [
+  { property: "toSorted" },
+  { object: "Array", property: "fromAsync" },
+  { object: "Object", property: "groupBy" },
+  { object: "Map", property: "groupBy" },
+  { object: "crypto", property: "randomUUID" },
+  { object: "crypto", property: "getRandomValues" },
+  { object: "Intl", property: "RelativeTimeFormat" },
+  { object: "Intl", property: "PluralRules" },
+  { object: "Intl", property: "ListFormat" },
+  { object: "Intl", property: "Segmenter" },
+  { object: "Intl", property: "supportedValuesOf" },
+];
+
+module.exports = defineConfig([
+  { ignores: ["**/dist/", "**/.expo/", "types/api.ts", "test-results/"] },
+  expoConfig,
+  {
+    settings: { "import/resolver": { typescript: true } },
+    linterOptions: { noInlineConfig: true },
+    rules: {
+      // The type check covers these, and each one parses every imported package.
+      "import/namespace": "off",
+      "import/default": "off",
+      "import/export": "off",
+      "import/no-named-as-default": "off",
+      "import/no-named-as-default-member": "off",
+      "import/order": [
+        "error",
+        {
+          alphabetize: { order: "asc", caseInsensitive: true },
+          "newlines-between": "always",
+        },
+      ],
+    },
+  },
+  {
+    files: ["**/*.{ts,tsx,mts}"],
+    languageOptions: { parserOptions: { projectService: true } },
+    rules: {
+      "@typescript-eslint/no-explicit-any": "error",
+      "@typescript-eslint/no-floating-promises": "error",
+      "@typescript-eslint/no-non-null-assertion": "error",
+    },
+  },
+  {
+    files: ["**/*.js"],
+    languageOptions: { globals: { __dirname: "readonly" } },
+  },
+  {
+    files: [
+      ...LAYERS.map((layer) => `${layer}/**`),
+      "index.ts",
+      "server/src/**",
+    ].map((pattern) =>
+      pattern.endsWith("**") ? `${pattern}/*.{ts,tsx}` : pattern,
+    ),
+    ignores: TEST_FILES,
+    rules: {
+      "import/no-restricted-paths": [
+        "error",
+        { zones: [...layerZones, ...toolZones, ...entryZones] },
+      ],
+    },
+  },
+  {
+    files: LAYERS.map((layer) => `${layer}/**/*.{ts,tsx}`),
+    ignores: [...TEST_FILES, "config/theme.ts"],
+    rules: {
+      "no-restricted-globals": ["error", "Temporal"],
+      "no-restricted-properties": [
+        "error",
+        ...MISSING_IN_HERMES.map((entry) => ({
+          ...entry,
+          message: HERMES_MESSAGE,
+        })),
+      ],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: `JSXAttribute[name.name=/[cC]lassName$/] :matches(Literal[value=/${BROWSER_ONLY_CLASSES}/], TemplateElement[value.raw=/${BROWSER_ONLY_CLASSES}/])`,
+          message: "NativeWind does not support this class on a phone.",
+        },
+        {
+          selector: "Literal[value=/^#[0-9a-fA-F]{6}$/]",
+          message: "Read colours from config/theme.ts.",
+        },
+        { selector: "Literal[regex.flags=/v/]", message: HERMES_MESSAGE },
+      ],
+      "@typescript-eslint/no-restricted-imports": [
+        "error",
+        {
+          paths: [
+            {
+              name: "lucide-react-native",
+              allowTypeImports: true,
+              message:
+                "Import lucide-react-native/icons/<name>; the index adds 2 MB.",
+            },
+            {
+              name: "date-fns",
+              message:
+                "Import date-fns/<function>; Metro does not tree-shake the index.",
+            },
+            {
+              name: "react-native",
+              importNames: ["Alert"],
+              message: "Use useConfirmation.",
+            },
+          ],
+        },
+      ],
+    },
+  },
+]);

@@ -1,0 +1,76 @@
+import { MAX_BATCH_WRITE_COUNT } from "@taktwell/domain";
+import { z } from "zod";
+
+import { memberSchema, siteSchema } from "../sites/siteSchemas";
+
+import { idSchema, instantSchema } from "./schemas/fields";
+
+const dataSchema = z.record(z.string(), z.unknown());
+const recordTypeSchema = z.string().regex(/^[a-z][a-z0-9_]{0,39}$/);
+
+export const recordSchema = z
+  .object({
+    type: recordTypeSchema,
+    id: idSchema,
+    siteId: idSchema,
+    parentId: idSchema.nullable(),
+    version: z.int(),
+    createdAt: instantSchema,
+    createdBy: idSchema,
+    updatedAt: instantSchema,
+    updatedBy: idSchema,
+    deletedAt: instantSchema.nullable(),
+    /** Null in a tombstone: the record was erased after 30 days in the trash. */
+    data: dataSchema.nullable(),
+  })
+  .meta({ id: "RecordEnvelope" });
+
+export const putRecordSchema = z.object({
+  siteId: idSchema,
+  parentId: idSchema.nullable(),
+  writeId: idSchema,
+  base: z
+    .object({ data: dataSchema, deletedAt: instantSchema.nullable() })
+    .nullable(),
+  createdAt: instantSchema,
+  updatedAt: instantSchema,
+  deletedAt: instantSchema.nullable(),
+  data: dataSchema,
+});
+
+export const writeSchema = putRecordSchema
+  .omit({ siteId: true })
+  .extend({ type: recordTypeSchema, id: idSchema })
+  .meta({ id: "RecordWrite" });
+
+export const pushRequestSchema = z
+  .object({ writes: z.array(writeSchema).max(MAX_BATCH_WRITE_COUNT) })
+  .meta({ id: "PushRequest" });
+
+export const pushResponseSchema = z
+  .object({
+    /** One result per write, in order: `record` with 200 and 409, otherwise `error`. */
+    results: z.array(
+      z.object({
+        status: z.int(),
+        record: recordSchema.optional(),
+        error: z.object({ code: z.string(), message: z.string() }).optional(),
+      }),
+    ),
+    serverTime: instantSchema,
+  })
+  .meta({ id: "PushResponse" });
+
+export const changesResponseSchema = z
+  .object({
+    records: z.array(recordSchema),
+    /** `site` and all `members` are present when either changed after `since`. */
+    site: siteSchema.optional(),
+    members: z.array(memberSchema).optional(),
+    cursor: z.string(),
+    hasMore: z.boolean(),
+    /** Records after `cursor`, for the progress of a first sync. */
+    remainingCount: z.int(),
+    serverTime: instantSchema,
+  })
+  .meta({ id: "ChangesResponse" });

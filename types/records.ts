@@ -1,0 +1,31 @@
+import type { components } from "./api";
+
+export type ApiSchemas = components["schemas"];
+
+export type RecordType = keyof ApiSchemas["RecordDataByType"];
+export type RecordData<Type extends RecordType> =
+  ApiSchemas["RecordDataByType"][Type];
+
+type Envelope = Omit<ApiSchemas["RecordEnvelope"], "type" | "data">;
+
+/** A record of the given type. Without a type argument, the union of all types. */
+export type SiteRecord<Type extends RecordType = RecordType> = {
+  [Key in Type]: Envelope & { type: Key; data: RecordData<Key> };
+}[Type];
+
+/** The input for a new record. `id` is generated when omitted. */
+export type NewRecord<Type extends RecordType = RecordType> = {
+  [Key in Type]: {
+    type: Key;
+    id?: string;
+    parentId?: string | null;
+    data: RecordData<Key>;
+  };
+}[Type];
+
+/** A record with everything that is read, signed and exported together with it. */
+export interface RecordTree<Type extends RecordType = RecordType> {
+  root: SiteRecord<Type>;
+  /** Descendants that are not deleted, plus linked records and their descendants. */
+  descendants: SiteRecord[];
+}
