@@ -23,9 +23,24 @@ export type NewRecord<Type extends RecordType = RecordType> = {
   };
 }[Type];
 
-/** A record with everything that is read, signed and exported together with it. */
+/** A tool's root record with everything that is read, signed and exported with it. */
 export interface RecordTree<Type extends RecordType = RecordType> {
   root: SiteRecord<Type>;
-  /** Descendants that are not deleted, plus linked records and their descendants. */
+  /** Oldest first, without deleted records. */
   descendants: SiteRecord[];
+  /** The roots that `getLinkedIds` names, without deleted ones. */
+  linkedTrees: RecordTree[];
+}
+
+/** What lists, search and counts know of a root record. */
+export interface RecordSummary<Detail = unknown> {
+  id: string;
+  type: RecordType;
+  title: string;
+  number: string;
+  status: string;
+  ownerId: string;
+  /** The latest change to the root or a descendant. */
+  updatedAt: string;
+  detail: Detail;
 }

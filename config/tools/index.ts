@@ -1,0 +1,45 @@
+import { getReportNumber } from "@taktwell/domain";
+
+import type { RecordType, SiteRecord } from "@/types/records";
+
+import { FMEA_TOOL } from "./fmea";
+import type { StatusConfig, ToolConfig } from "./types";
+
+/** One entry per root type: a record that has its own screen and list entry. */
+export const TOOLS = {
+  fmea: FMEA_TOOL,
+} satisfies Partial<Record<RecordType, ToolConfig>>;
+
+export type RootType = keyof typeof TOOLS;
+
+export function isRootType(type: string): type is RootType {
+  return Object.hasOwn(TOOLS, type);
+}
+
+export const ROOT_TYPES = Object.keys(TOOLS).filter(isRootType);
+
+export function isRootRecord(
+  record: SiteRecord,
+): record is SiteRecord<RootType> {
+  return isRootType(record.type);
+}
+
+export function getRecordNumber(root: SiteRecord<RootType>): string {
+  return getReportNumber(TOOLS[root.type].numberPrefix, root);
+}
+
+export function getStatusConfig(type: RootType, status: string): StatusConfig {
+  return (
+    TOOLS[type].statuses[status] ?? {
+      label: status,
+      tone: "neutral",
+      isOpen: false,
+    }
+  );
+}
+
+export function listOpenStatuses(type: RootType): string[] {
+  return Object.entries(TOOLS[type].statuses)
+    .filter(([, status]) => status.isOpen)
+    .map(([name]) => name);
+}

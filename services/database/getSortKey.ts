@@ -1,0 +1,18 @@
+import type { SiteRecord } from "@/types/records";
+
+/** Sorts after every date. */
+export const NO_DUE_DATE = "none";
+
+/** Returns the indexed value by which queries order and bound records of one type. */
+export function getSortKey(record: SiteRecord): string {
+  switch (record.type) {
+    case "action":
+      return record.data.status === "open"
+        ? `open:${record.data.due ?? NO_DUE_DATE}`
+        : `done:${record.data.doneAt ?? record.updatedAt}`;
+    case "approval":
+      return `${record.data.status}:${record.createdAt}`;
+    default:
+      return record.createdAt;
+  }
+}

@@ -1,0 +1,36 @@
+import { Mutex } from "async-mutex";
+
+import type { Services, SqlConnection } from "@/services/types";
+
+import { applyMigrations } from "./migrations";
+import { runInTransaction } from "./runInTransaction";
+
+export type SqlOperation<Result> = (sql: SqlConnection) => Promise<Result>;
+
+/**
+ * One connection behind one mutex: a statement issued during another caller's
+ * transaction would join it. An operation must not call `read` or `transact`,
+ * nor wait for the network.
+ */
+export interface Database {
+  read<Result>(operation: SqlOperation<Result>): Promise<Result>;
+  transact<Result>(operation: SqlOperation<Result>): Promise<Result>;
+  close(): Promise<void>;
+}
+
+export async function openDatabase(
+  services: Pick<Services, "openDatabase">,
+  fileName: string,
+): Promise<Database> {
+  const sql = await services.openDatabase(fileName);
+  await sql.execAsync("PRAGMA journal_mode = WAL; PRAGMA busy_timeout = 5000");
+  await applyMigrations(sql);
+
+  const mutex = new Mutex();
+  return {
+    read: (operation) => mutex.runExclusive(() => operation(sql)),
+    transact: (operation) =>
+      mutex.runExclusive(() => runInTransaction(sql, () => operation(sql))),
+    close: () => mutex.runExclusive(() => sql.closeAsync()),
+  };
+}

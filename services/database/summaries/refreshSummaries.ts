@@ -1,0 +1,92 @@
+import { getRecordNumber, type RootType } from "@/config/tools";
+import { getToolDefinition } from "@/services/tools";
+import type { SiteReader } from "@/services/tools/types";
+import type { RecordSummary, RecordTree } from "@/types/records";
+import { toSearchText } from "@/utils/text";
+
+import type { Database } from "../openDatabase";
+import { getLinkedIds } from "../recordTrees";
+
+const REFRESH_BATCH_SIZE = 200;
+
+async function buildSummaryRow(tree: RecordTree<RootType>, reader: SiteReader) {
+  const { root, descendants } = tree;
+  const definition = getToolDefinition(root.type);
+  const { searchTexts, ...fields } = await definition.summarize(tree, reader);
+  const ownerId = "ownerId" in root.data ? root.data.ownerId : null;
+  const summary: RecordSummary = {
+    id: root.id,
+    type: root.type,
+    title: definition.getTitle(tree),
+    number: getRecordNumber(root),
+    ownerId: ownerId ?? root.createdBy,
+    updatedAt: descendants.reduce(
+      (latest, { updatedAt }) => (updatedAt > latest ? updatedAt : latest),
+      root.updatedAt,
+    ),
+    ...fields,
+  };
+  return {
+    summary,
+    parentId: root.parentId,
+    linkedIds: getLinkedIds(root),
+    searchText: toSearchText(
+      [summary.title, summary.number, ...searchTexts].join("\n"),
+    ),
+  };
+}
+
+/** Recalculates the stale summaries of the given types. */
+export async function refreshSummaries(
+  database: Database,
+  reader: SiteReader,
+  types: RootType[],
+): Promise<void> {
+  const siteId = reader.site.id;
+  for (;;) {
+    const marks = await database.read((sql) =>
+      sql.getAllAsync<{ mark: number; id: string }>(
+        `SELECT mark, id FROM stale_summaries
+         WHERE site_id = ? AND type IN (SELECT value FROM json_each(?)) LIMIT ?`,
+        [siteId, JSON.stringify(types), REFRESH_BATCH_SIZE],
+      ),
+    );
+    if (marks.length === 0) return;
+
+    const ids = marks.map(({ id }) => id);
+    const trees = await reader.records.loadTrees(ids);
+    const rows = await Promise.all(
+      trees
+        .filter(({ root }) => root.deletedAt === null)
+        .map((tree) => buildSummaryRow(tree, reader)),
+    );
+
+    await database.transact(async (sql) => {
+      await sql.runAsync(
+        "DELETE FROM summaries WHERE id IN (SELECT value FROM json_each(?)) AND +site_id = ?",
+        [JSON.stringify(ids), siteId],
+      );
+      await sql.runAsync(
+        `INSERT INTO summaries (site_id, id, type, parent_id, status, owner_id, updated_at, search_text, summary)
+         SELECT ?, value ->> '$.summary.id', value ->> '$.summary.type', value ->> 'parentId',
+           value ->> '$.summary.status', value ->> '$.summary.ownerId',
+           value ->> '$.summary.updatedAt', value ->> 'searchText', value -> 'summary'
+         FROM json_each(?)`,
+        [siteId, JSON.stringify(rows)],
+      );
+      // A link that no longer exists may remain; it only causes an extra recalculation.
+      const links = rows.flatMap(({ summary, linkedIds }) =>
+        linkedIds.map((linkedId) => [linkedId, summary.id, summary.type]),
+      );
+      await sql.runAsync(
+        `INSERT OR IGNORE INTO summary_links (site_id, linked_id, id, type)
+         SELECT ?, value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`,
+        [siteId, JSON.stringify(links)],
+      );
+      await sql.runAsync(
+        "DELETE FROM stale_summaries WHERE mark IN (SELECT value FROM json_each(?))",
+        [JSON.stringify(marks.map(({ mark }) => mark))],
+      );
+    });
+  }
+}

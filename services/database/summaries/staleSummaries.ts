@@ -1,0 +1,61 @@
+import type { RootType } from "@/config/tools";
+import type { SqlConnection } from "@/services/types";
+import type { RecordType, SiteRecord } from "@/types/records";
+
+import { findRoots } from "../findRoots";
+
+/** What a write or a pull affected; the store invalidates its queries by it. */
+export interface RecordsChange {
+  siteId: string;
+  /** The types of the changed records and of their roots. */
+  types: RecordType[];
+  rootIds: string[];
+}
+
+/**
+ * Marks the roots of `records`, and the roots that link to those, for
+ * recalculation. Call it in the transaction that stored `records`.
+ */
+export async function markSummariesStale(
+  sql: SqlConnection,
+  siteId: string,
+  records: Pick<SiteRecord, "id" | "type">[],
+): Promise<RecordsChange> {
+  const ownRoots = await findRoots(
+    sql,
+    siteId,
+    records.map(({ id }) => id),
+  );
+  const linkingRoots = await sql.getAllAsync<{ id: string; type: RootType }>(
+    `SELECT id, type FROM summary_links
+     WHERE linked_id IN (SELECT value FROM json_each(?)) AND site_id = ?`,
+    [JSON.stringify([...new Set(ownRoots.map(({ id }) => id))]), siteId],
+  );
+  const typeByRootId = new Map(
+    [...ownRoots, ...linkingRoots].map(({ id, type }) => [id, type]),
+  );
+  // REPLACE assigns a new mark, so a recalculation in progress does not clear it.
+  await sql.runAsync(
+    `INSERT OR REPLACE INTO stale_summaries (site_id, id, type)
+     SELECT ?, value ->> 0, value ->> 1 FROM json_each(?)`,
+    [siteId, JSON.stringify([...typeByRootId])],
+  );
+  const types = [...records.map(({ type }) => type), ...typeByRootId.values()];
+  return {
+    siteId,
+    types: [...new Set(types)],
+    rootIds: [...typeByRootId.keys()],
+  };
+}
+
+export async function markSiteSummariesStale(
+  sql: SqlConnection,
+  siteId: string,
+  type: RootType,
+): Promise<void> {
+  await sql.runAsync(
+    `INSERT OR REPLACE INTO stale_summaries (site_id, id, type)
+     SELECT site_id, id, type FROM records WHERE site_id = ? AND type = ?`,
+    [siteId, type],
+  );
+}

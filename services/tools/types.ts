@@ -1,0 +1,40 @@
+import type { JsonObject } from "@taktwell/domain";
+
+import type { RecordReader } from "@/services/database/createRecordReader";
+import type { RecordTree, RecordType, SiteRecord } from "@/types/records";
+import type { Site } from "@/types/sites";
+
+export interface SiteReader {
+  site: Site;
+  records: RecordReader;
+}
+
+/** Cached until a record of the tree changes, so it must not depend on the current time. */
+export interface SummaryFields<Detail> {
+  /** A key of the tool's `statuses`. */
+  status: string;
+  /** Searched in addition to the title and the report number. */
+  searchTexts: string[];
+  /** What the tool's list card shows. */
+  detail: Detail;
+  /** Overrides the tree's latest change, for a root with a series of children. */
+  updatedAt?: string;
+}
+
+/** What the shared list, signature and action code needs to know of a root type. */
+export interface ToolDefinition<Type extends RecordType, Detail = unknown> {
+  getTitle(tree: RecordTree<Type>): string;
+  summarize(
+    tree: RecordTree<Type>,
+    reader: SiteReader,
+  ): SummaryFields<Detail> | Promise<SummaryFields<Detail>>;
+  /** Other roots to load as `linkedTrees`. Their changes refresh this root too. */
+  getLinkedIds?(root: SiteRecord<Type>): (string | null | undefined)[];
+  /** What a signature covers; null `sections` is the whole record. Omit it if the type is never signed. */
+  getSignedContent?(
+    tree: RecordTree<Type>,
+    sections: string[] | null,
+  ): JsonObject;
+  /** Names a part, given a descendant's id or a `fieldKey`: "D3 Contain". */
+  getPartLabel?(tree: RecordTree<Type>, partId: string): string | null;
+}

@@ -1,0 +1,71 @@
+import { listOpenStatuses, ROOT_TYPES, type RootType } from "@/config/tools";
+import type { RecordQuery } from "@/services/database/recordQuery";
+import { getLinkedIds } from "@/services/database/recordTrees";
+import type {
+  SummaryFilter,
+  SummaryQuery,
+} from "@/services/database/summaries/createSummaryReader";
+import type { RecordSummary, RecordTree, SiteRecord } from "@/types/records";
+
+import {
+  createSiteQuery,
+  getRootTags,
+  getTypeTags,
+  localApi,
+} from "./localApi";
+
+export const recordsApi = localApi.injectEndpoints({
+  endpoints: (build) => ({
+    getTree: build.query<RecordTree<RootType> | null, string>({
+      queryFn: createSiteQuery(async ({ records }, rootId) => {
+        const [tree] = await records.loadTrees([rootId]);
+        return tree ?? null;
+      }),
+      providesTags: (tree, _error, rootId) =>
+        getRootTags([rootId, ...(tree ? getLinkedIds(tree.root) : [])]),
+    }),
+
+    listRecords: build.query<SiteRecord[], RecordQuery>({
+      queryFn: createSiteQuery(({ records }, query) =>
+        records.listRecords(query),
+      ),
+      providesTags: (_records, _error, query) => getTypeTags([query.type]),
+    }),
+
+    listSummaries: build.query<RecordSummary[], SummaryQuery>({
+      queryFn: createSiteQuery(({ summaries }, query) =>
+        summaries.listSummaries(query),
+      ),
+      providesTags: (_summaries, _error, query) => getTypeTags(query.types),
+    }),
+
+    countSummaries: build.query<number, SummaryFilter>({
+      queryFn: createSiteQuery(({ summaries }, filter) =>
+        summaries.countSummaries(filter),
+      ),
+      providesTags: (_count, _error, filter) => getTypeTags(filter.types),
+    }),
+
+    countOpenRecords: build.query<Partial<Record<RootType, number>>, void>({
+      queryFn: createSiteQuery(async ({ summaries }) => {
+        const counts: Partial<Record<RootType, number>> = {};
+        for (const type of ROOT_TYPES) {
+          counts[type] = await summaries.countSummaries({
+            types: [type],
+            statuses: listOpenStatuses(type),
+          });
+        }
+        return counts;
+      }),
+      providesTags: getTypeTags(ROOT_TYPES),
+    }),
+  }),
+});
+
+export const {
+  useGetTreeQuery,
+  useListRecordsQuery,
+  useListSummariesQuery,
+  useCountSummariesQuery,
+  useCountOpenRecordsQuery,
+} = recordsApi;
