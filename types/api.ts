@@ -1,6 +1,52 @@
 // Generated from server/openapi.json by npm run generate:api.
 
-export type paths = Record<string, never>;
+export interface paths {
+    "/health": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** Check the server and its database */
+        get: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Result */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["Health"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ApiError"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
+}
 export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
@@ -183,6 +229,7 @@ export interface components {
             data: {
                 [key: string]: unknown;
             };
+            seenCursor?: string | null;
             type: string;
             /** Format: uuid */
             id: string;
@@ -198,6 +245,17 @@ export interface components {
             }[];
             /** Format: date-time */
             serverTime: string;
+        };
+        Health: {
+            /** @enum {string} */
+            status: "ok";
+            /** @enum {string} */
+            service: "taktwell";
+        };
+        ApiError: {
+            /** @enum {string} */
+            code: "invalid_request" | "unauthenticated" | "invalid_code" | "invalid_credentials" | "forbidden" | "invite_email_mismatch" | "not_found" | "invalid_invite" | "already_member" | "id_in_use" | "last_owner" | "cursor_reset" | "record_erased" | "payload_too_large" | "unsupported_media_type" | "invalid_record" | "record_immutable" | "account_required" | "rate_limited" | "internal_error" | "mail_unavailable" | "database_unavailable";
+            message: string;
         };
     };
     responses: never;

@@ -1,2 +1,4 @@
+export * from "./accounts";
 export * from "./fmea";
 export * from "./records";
+export * from "./sync";

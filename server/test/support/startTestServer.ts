@@ -1,0 +1,59 @@
+import { once } from "node:events";
+
+import { pino } from "pino";
+import supertest from "supertest";
+
+import { dropDatabase } from "../../dev/databaseAdministration";
+import { generateSignInCode } from "../../src/accounts/generateSignInCode";
+import { createApp } from "../../src/createApp";
+import { connectDatabase } from "../../src/database/connectDatabase";
+import { migrateDatabase } from "../../src/database/migrateDatabase";
+import type { Dependencies } from "../../src/dependencies";
+import { createRateLimiter } from "../../src/http/createRateLimiter";
+import { startJobQueue } from "../../src/jobs/startJobQueue";
+
+import { createTestDatabase } from "./createTestDatabase";
+import { createRecordingMailer, createTestClock } from "./fakes";
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+
+/** Serves the app on its own migrated database. Call it in `beforeAll`, and `stop` in `afterAll`. */
+export async function startTestServer(overrides: Partial<Dependencies> = {}) {
+  const logger = overrides.logger ?? pino({ level: "error" });
+  const databaseUrl = await createTestDatabase();
+  const database = connectDatabase(databaseUrl, logger);
+  await migrateDatabase(database);
+  const mailer = createRecordingMailer();
+  const clock = createTestClock();
+  const dependencies: Dependencies = {
+    database,
+    jobQueue: await startJobQueue(database, logger),
+    rateLimiter: createRateLimiter(database),
+    mailer,
+    generateSignInCode,
+    clock,
+    logger,
+    ...overrides,
+  };
+  const httpServer = createApp(dependencies).listen(0, "127.0.0.1");
+  await once(httpServer, "listening");
+
+  return {
+    dependencies,
+    database,
+    databaseUrl,
+    mailer,
+    clock,
+    /** Sends requests without a token. */
+    anonymous: supertest.agent(httpServer),
+    createClient: (token: string) =>
+      supertest.agent(httpServer).auth(token, { type: "bearer" }),
+    async stop() {
+      httpServer.close();
+      httpServer.closeAllConnections();
+      await dependencies.jobQueue.stop();
+      await database.$client.end();
+      await dropDatabase(databaseUrl);
+    },
+  };
+}
