@@ -1,4 +1,4 @@
-import { MAX_BATCH_WRITE_COUNT } from "@taktwell/domain";
+import { HISTORY_KINDS, MAX_BATCH_WRITE_COUNT } from "@taktwell/domain";
 import { z } from "zod";
 
 import { memberSchema, siteSchema } from "../sites/siteSchemas";
@@ -6,7 +6,7 @@ import { memberSchema, siteSchema } from "../sites/siteSchemas";
 import { idSchema, instantSchema } from "./schemas/fields";
 
 const dataSchema = z.record(z.string(), z.unknown());
-const recordTypeSchema = z.string().regex(/^[a-z][a-z0-9_]{0,39}$/);
+export const recordTypeSchema = z.string().regex(/^[a-z][a-z0-9_]{0,39}$/);
 
 export const recordSchema = z
   .object({
@@ -36,6 +36,11 @@ export const putRecordSchema = z.object({
   updatedAt: instantSchema,
   deletedAt: instantSchema.nullable(),
   data: dataSchema,
+  /**
+   * With a deletion: the device's pull cursor when the user deleted. A colleague's
+   * edit of a descendant after that cursor becomes a conflict.
+   */
+  seenCursor: z.string().max(100).nullish(),
 });
 
 export const writeSchema = putRecordSchema
@@ -74,3 +79,32 @@ export const changesResponseSchema = z
     serverTime: instantSchema,
   })
   .meta({ id: "ChangesResponse" });
+
+const historyEntrySchema = z
+  .object({
+    recordType: recordTypeSchema,
+    recordId: idSchema,
+    version: z.int(),
+    memberId: idSchema,
+    /** When the member made the change, which may be long before it synced. */
+    updatedAt: instantSchema,
+    kind: z.enum(HISTORY_KINDS),
+    /** Empty for `created`. A value is absent where a field or list item was added or removed. */
+    changes: z.array(
+      z.object({
+        path: z.array(z.string()),
+        oldValue: z.unknown().optional(),
+        newValue: z.unknown().optional(),
+      }),
+    ),
+  })
+  .meta({ id: "HistoryEntry" });
+
+export const historyResponseSchema = z
+  .object({
+    /** Newest first. */
+    entries: z.array(historyEntrySchema),
+    /** The `cursor` query parameter of the next page; null on the last one. */
+    nextCursor: z.string().nullable(),
+  })
+  .meta({ id: "HistoryResponse" });

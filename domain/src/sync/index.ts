@@ -1,0 +1,8 @@
+export * from "./createDeletionWrite";
+export { LIST_ORDER_KEY } from "./dataShapes";
+export * from "./decideWrite";
+export * from "./listFieldChanges";
+export * from "./mergeRecordData";
+export * from "./types";
+export * from "./valuePaths";
+export * from "./WriteRejection";

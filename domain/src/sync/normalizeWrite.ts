@@ -1,0 +1,52 @@
+import { toStorableJson, type JsonObject } from "../records";
+
+import { findLimitViolation } from "./findLimitViolation";
+import type { IncomingWrite, WriteContext } from "./types";
+import { WriteRejection } from "./WriteRejection";
+
+// createdAt orders rows and decides no conflict, so ordinary clock skew is kept.
+const CREATED_AT_TOLERANCE_MS = 24 * 60 * 60 * 1000;
+
+// JSON.stringify writes U+0000 and unpaired surrogates as these escapes.
+const UNSTORABLE_ESCAPE = /\\u(0000|d[89a-f])/;
+
+function normalizeData(type: string, data: JsonObject): JsonObject {
+  const violation = findLimitViolation(type, data);
+  if (violation) throw new WriteRejection(422, "limit_exceeded", violation);
+  return UNSTORABLE_ESCAPE.test(JSON.stringify(data))
+    ? JSON.parse(toStorableJson(data))
+    : data;
+}
+
+function clampInstant(
+  instant: string,
+  serverTime: string,
+  toleranceMs: number,
+): string {
+  const timeMs = Math.max(0, Date.parse(instant));
+  return timeMs > Date.parse(serverTime) + toleranceMs
+    ? serverTime
+    : new Date(timeMs).toISOString();
+}
+
+/** Validates the content, removes unstorable characters and clamps future times. */
+export function normalizeWrite(
+  write: IncomingWrite,
+  { serverTime, findSchemaViolation }: WriteContext,
+): IncomingWrite {
+  const { type, base } = write;
+  const data = normalizeData(type, write.data);
+  const violation = findSchemaViolation(type, data);
+  if (violation) throw new WriteRejection(422, "invalid_record", violation);
+  return {
+    ...write,
+    data,
+    base: base && { ...base, data: normalizeData(type, base.data) },
+    createdAt: clampInstant(
+      write.createdAt,
+      serverTime,
+      CREATED_AT_TOLERANCE_MS,
+    ),
+    updatedAt: clampInstant(write.updatedAt, serverTime, 0),
+  };
+}
