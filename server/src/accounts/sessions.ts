@@ -44,7 +44,7 @@ export async function createSession(
   return token;
 }
 
-export async function authenticate(
+export async function authenticateToken(
   { database, clock }: Dependencies,
   authorizationHeader = "",
 ): Promise<Session> {

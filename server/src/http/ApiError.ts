@@ -7,6 +7,7 @@ const STATUS_BY_CODE = {
   invalid_code: 401,
   invalid_credentials: 401,
   forbidden: 403,
+  wrong_password: 403,
   invite_email_mismatch: 403,
   not_found: 404,
   invalid_invite: 404,

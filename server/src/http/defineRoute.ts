@@ -3,7 +3,7 @@ import { MAX_BATCH_BYTES } from "@taktwell/domain";
 import type { Express, Request, Response } from "express";
 import { z } from "zod";
 
-import { authenticate, type Session } from "../accounts/sessions";
+import { authenticateToken, type Session } from "../accounts/sessions";
 import type { Dependencies } from "../dependencies";
 
 import { ApiError, errorSchema } from "./ApiError";
@@ -139,7 +139,7 @@ export function defineRoute<Params, Query, Body, Result = void>(
 ): Route {
   return createRoute(definition, {
     identifyCaller: (request, dependencies) =>
-      authenticate(dependencies, request.get("Authorization")),
+      authenticateToken(dependencies, request.get("Authorization")),
     maxBodyBytes: MAX_BATCH_BYTES,
     security: [{ sessionToken: [] }],
   });

@@ -2,6 +2,7 @@ import PgBoss from "pg-boss";
 import type { Logger } from "pino";
 
 import type { Database } from "../database/connectDatabase";
+import { INVITE_MAIL_QUEUE } from "../invites/inviteMailJob";
 
 /** pg-boss creates and migrates its own `pgboss` schema. */
 export async function startJobQueue(
@@ -14,5 +15,7 @@ export async function startJobQueue(
   jobQueue.on("error", (error) => {
     logger.error({ err: error }, "job queue failed");
   });
-  return jobQueue.start();
+  await jobQueue.start();
+  await jobQueue.createQueue(INVITE_MAIL_QUEUE);
+  return jobQueue;
 }

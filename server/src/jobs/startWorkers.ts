@@ -1,5 +1,8 @@
 import { deleteExpiredSessions } from "../accounts/sessions";
+import { deleteExpiredSignInCodes } from "../accounts/signInCodes";
 import type { Dependencies } from "../dependencies";
+import { startInviteMailWorker } from "../invites/inviteMailJob";
+import { deleteExpiredInvites } from "../invites/invites";
 
 /** Runs `task` once an hour, in one of the server processes. */
 async function scheduleHourlyJob(
@@ -21,6 +24,17 @@ async function scheduleHourlyJob(
 }
 
 export async function startWorkers(dependencies: Dependencies): Promise<void> {
+  await startInviteMailWorker(dependencies);
+  await scheduleHourlyJob(
+    dependencies,
+    "delete-expired-invites",
+    deleteExpiredInvites,
+  );
+  await scheduleHourlyJob(
+    dependencies,
+    "delete-expired-sign-in-codes",
+    deleteExpiredSignInCodes,
+  );
   await scheduleHourlyJob(
     dependencies,
     "delete-expired-sessions",

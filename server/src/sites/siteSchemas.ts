@@ -36,3 +36,19 @@ export const memberSchema = z
     removedAt: instantSchema.nullable(),
   })
   .meta({ id: "Member" });
+
+export const siteResponseSchema = z
+  .object({ site: siteSchema })
+  .meta({ id: "SiteResponse" });
+
+export const siteListResponseSchema = z
+  .object({ sites: z.array(siteSchema) })
+  .meta({ id: "SiteListResponse" });
+
+export const memberResponseSchema = z
+  .object({ member: memberSchema })
+  .meta({ id: "MemberResponse" });
+
+export const memberListResponseSchema = z
+  .object({ members: z.array(memberSchema) })
+  .meta({ id: "MemberListResponse" });
