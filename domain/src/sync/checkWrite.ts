@@ -52,7 +52,7 @@ export function checkMutability(
   if (stored ? hasSameContent(write, stored) : write.deletedAt === null) return;
   throw new WriteRejection(
     403,
-    "immutable_record",
+    "record_immutable",
     `a record of type ${write.type} can be neither changed nor deleted`,
   );
 }

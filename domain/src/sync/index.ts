@@ -1,4 +1,5 @@
 export * from "./createDeletionWrite";
+export * from "./cursors";
 export { LIST_ORDER_KEY } from "./dataShapes";
 export * from "./decideWrite";
 export * from "./listFieldChanges";
