@@ -1,0 +1,73 @@
+import { createHash, randomUUID } from "node:crypto";
+
+import type { Clock, Connectivity, Hashing } from "@/services/types";
+
+interface FakeClock extends Clock {
+  /** The clock keeps running from `time`. */
+  setTime(time: string | number): void;
+  /** The clock stays at `time` until `advanceTime` or `setTime`. */
+  freezeTime(time: string | number): void;
+  advanceTime(durationMs: number): void;
+}
+
+export function createFakeClock(): FakeClock {
+  let offsetMs = 0;
+  let isFrozen = false;
+  const getBaseMs = () => (isFrozen ? 0 : Date.now());
+
+  function resetClock(time: string | number, shouldFreeze: boolean) {
+    isFrozen = shouldFreeze;
+    offsetMs = new Date(time).getTime() - getBaseMs();
+  }
+
+  return {
+    getTimeMs: () => getBaseMs() + offsetMs,
+    setTime: (time) => resetClock(time, false),
+    freezeTime: (time) => resetClock(time, true),
+    advanceTime(durationMs) {
+      offsetMs += durationMs;
+    },
+  };
+}
+
+interface FakeConnectivity extends Connectivity {
+  setConnected(isConnected: boolean): void;
+  setInFront(isInFront: boolean): void;
+}
+
+export function createFakeConnectivity(): FakeConnectivity {
+  const connectionListeners = new Set<(isConnected: boolean) => void>();
+  const foregroundListeners = new Set<(isInFront: boolean) => void>();
+  let isConnected = true;
+
+  return {
+    setConnected(value) {
+      isConnected = value;
+      connectionListeners.forEach((onChange) => onChange(value));
+    },
+    setInFront(value) {
+      foregroundListeners.forEach((onChange) => onChange(value));
+    },
+    subscribeToConnection(onChange) {
+      connectionListeners.add(onChange);
+      onChange(isConnected);
+      return () => void connectionListeners.delete(onChange);
+    },
+    subscribeToForeground(onChange) {
+      foregroundListeners.add(onChange);
+      return () => void foregroundListeners.delete(onChange);
+    },
+  };
+}
+
+async function hashContent(content: string | Uint8Array): Promise<string> {
+  return createHash("sha256").update(content).digest("hex");
+}
+
+export function createNodeHashing(): Hashing {
+  return {
+    createUuid: () => randomUUID(),
+    hashText: hashContent,
+    hashBytes: hashContent,
+  };
+}
