@@ -50,7 +50,7 @@ export function toApiError(error: unknown): ApiError {
 
 export const handleError: ErrorRequestHandler = (
   error: unknown,
-  request,
+  _request,
   response,
   next,
 ) => {
@@ -59,9 +59,8 @@ export const handleError: ErrorRequestHandler = (
     return;
   }
   const { status, code, message, retryAfterSec, cause } = toApiError(error);
-  if (status >= 500) {
-    request.log.error({ err: cause, code }, message);
-  }
+  // pino-http adds `err` to the request's log line.
+  if (cause instanceof Error) response.err = cause;
   if (retryAfterSec !== undefined) {
     response.set("Retry-After", String(retryAfterSec));
   }
