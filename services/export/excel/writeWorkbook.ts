@@ -1,0 +1,79 @@
+import type { WorkSheet } from "xlsx";
+
+import { buildCell, buildTextCell, truncateUtf16 } from "./buildCell";
+import type { Sheet } from "./types";
+
+type Xlsx = typeof import("xlsx");
+
+const MAX_SHEET_NAME_LENGTH = 31;
+/** The filter button covers about three characters of a header. */
+const FILTER_BUTTON_WIDTH = 3;
+
+/** Excel compares sheet names without regard to case, and reserves "History". */
+function getUniqueSheetName(name: string, usedNames: string[]): string {
+  const takenNames = new Set(
+    [...usedNames, "History"].map((usedName) => usedName.toLowerCase()),
+  );
+  const safeName =
+    name
+      .replace(/[\s\u0000-\u001f[\]:*?/\\]+/g, " ")
+      .replace(/'/g, "’")
+      .trim() || "Sheet";
+
+  for (let copyNumber = 1; ; copyNumber += 1) {
+    const suffix = copyNumber === 1 ? "" : ` (${copyNumber})`;
+    const candidate =
+      truncateUtf16(safeName, MAX_SHEET_NAME_LENGTH - suffix.length).trimEnd() +
+      suffix;
+    if (!takenNames.has(candidate.toLowerCase())) return candidate;
+  }
+}
+
+function buildWorksheet(
+  xlsx: Xlsx,
+  { columns, rows }: Sheet,
+  timeZone: string,
+): WorkSheet {
+  const headerCells = columns.map(({ header }) => buildTextCell(header));
+  const bodyCells = rows.map((row) =>
+    columns.map((column, columnIndex) => {
+      const cell = row[columnIndex];
+      return typeof cell === "object" && cell !== null
+        ? buildCell(cell.value, cell, timeZone)
+        : buildCell(cell, column, timeZone);
+    }),
+  );
+  const range = xlsx.utils.encode_range(
+    { r: 0, c: 0 },
+    { r: rows.length, c: Math.max(0, columns.length - 1) },
+  );
+
+  return {
+    ...xlsx.utils.aoa_to_sheet([headerCells, ...bodyCells], { dense: true }),
+    "!autofilter": { ref: range },
+    "!cols": columns.map(({ header, width }) => ({
+      wch: Math.max(width, header.length + FILTER_BUTTON_WIDTH),
+    })),
+  };
+}
+
+/** Returns the .xlsx file in base64. Instants are written in `timeZone`. */
+export function writeWorkbook(sheets: Sheet[], timeZone: string): string {
+  // Required here, so that start-up does not evaluate 900 kB of library.
+  const xlsx: Xlsx = require("xlsx");
+  const workbook = xlsx.utils.book_new();
+  for (const sheet of sheets) {
+    const name = getUniqueSheetName(sheet.name, workbook.SheetNames);
+    xlsx.utils.book_append_sheet(
+      workbook,
+      buildWorksheet(xlsx, sheet, timeZone),
+      name,
+    );
+  }
+  return xlsx.write(workbook, {
+    type: "base64",
+    bookType: "xlsx",
+    bookSST: true,
+    compression: true,
+  });
+}
