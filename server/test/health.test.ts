@@ -1,6 +1,13 @@
-import { sql } from "drizzle-orm";
-import { afterAll, beforeAll, expect, it, vi } from "vitest";
+import { once } from "node:events";
 
+import { sql } from "drizzle-orm";
+import supertest from "supertest";
+import { afterAll, beforeAll, expect, it, onTestFinished, vi } from "vitest";
+
+import { createApp } from "../src/createApp";
+import { connectDatabase } from "../src/database/connectDatabase";
+
+import { expectError } from "./support/expectError";
 import { startTestServer, type TestServer } from "./support/startTestServer";
 
 let server: TestServer;
@@ -26,4 +33,36 @@ it("recovers after PostgreSQL drops every connection", async () => {
 
   await expect(termination).rejects.toThrow();
   await vi.waitFor(() => server.anonymous.get("/health").expect(200), 10_000);
+});
+
+it("frees the connection of a transaction that fails to begin", async () => {
+  const database = connectDatabase(
+    server.databaseUrl,
+    server.dependencies.logger,
+  );
+  database.$client.once("acquire", (client) => void client.end());
+
+  await expect(database.transaction(() => Promise.resolve())).rejects.toThrow(
+    "begin",
+  );
+
+  expect(database.$client.totalCount).toBe(0);
+});
+
+it("answers 503 while the database is unreachable", async () => {
+  const database = connectDatabase(
+    server.databaseUrl,
+    server.dependencies.logger,
+  );
+  await database.$client.end();
+  const app = createApp({ ...server.dependencies, database });
+  const httpServer = app.listen(0, "127.0.0.1");
+  await once(httpServer, "listening");
+  onTestFinished(() => void httpServer.close());
+
+  expectError(
+    await supertest(httpServer).get("/health"),
+    503,
+    "database_unavailable",
+  );
 });

@@ -27,6 +27,7 @@ export const authRoutes = [
       const { rateLimiter } = dependencies;
       await countSignInRequest(rateLimiter, request);
       await rateLimiter.countRequest("codeRequestsPerEmail", body.email);
+      await rateLimiter.countRequest("dailyCodeRequestsPerEmail", body.email);
       await sendSignInCode(dependencies, body.email);
     },
   }),

@@ -1,4 +1,5 @@
 import { defineRoute } from "../http/defineRoute";
+import { deleteOrphanedMedia } from "../media/deleteOrphanedMedia";
 
 import {
   setPasswordSchema,
@@ -32,8 +33,10 @@ export const userRoutes = [
     method: "delete",
     path: "/me",
     summary: "Delete the caller's account",
-    handle: ({ session }, dependencies) =>
-      deleteAccount(dependencies, session.user),
+    async handle({ session }, dependencies) {
+      await deleteAccount(dependencies, session.user);
+      await deleteOrphanedMedia(dependencies);
+    },
   }),
   defineRoute({
     method: "put",

@@ -3,6 +3,7 @@ import { Pool } from "pg";
 import type { Logger } from "pino";
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const CASING = "snake_case";
 
 export type Database = NodePgDatabase & { $client: Pool };
 export type Transaction = Parameters<Parameters<Database["transaction"]>[0]>[0];
@@ -24,5 +25,20 @@ export function connectDatabase(databaseUrl: string, logger: Logger): Database {
   pool.on("release", (_error, client) =>
     client.off("error", logConnectionError),
   );
-  return drizzle({ client: pool, casing: "snake_case" });
+
+  const database = drizzle({ client: pool, casing: CASING });
+  // Drizzle 0.45 never releases a pooled client whose BEGIN fails, so dropped
+  // connections would exhaust the pool. It is given a checked-out client instead.
+  database.transaction = async (runTransaction, config) => {
+    const client = await pool.connect();
+    try {
+      return await drizzle({ client, casing: CASING }).transaction(
+        runTransaction,
+        config,
+      );
+    } finally {
+      client.release();
+    }
+  };
+  return database;
 }

@@ -8,16 +8,19 @@ import { rateLimits } from "../database/tables/rateLimits";
 
 import { ApiError } from "./ApiError";
 
-const WINDOW_SEC = 15 * 60;
+const QUARTER_HOUR_SEC = 15 * 60;
+const DAY_SEC = 24 * 60 * 60;
 
-/** Requests per 15 minutes. A whole plant shares one IP address, so those limits are looser. */
 const RATE_LIMITS = {
-  codeRequestsPerEmail: 5,
-  passwordAttemptsPerEmail: 10,
-  signInRequestsPerIpAddress: 600,
-  passwordChangesPerUser: 10,
-  invitesPerUser: 100,
-  inviteAttemptsPerUser: 20,
+  codeRequestsPerEmail: { count: 5, windowSec: QUARTER_HOUR_SEC },
+  /** Each new code allows more guesses, so this bounds a slow search for one. */
+  dailyCodeRequestsPerEmail: { count: 20, windowSec: DAY_SEC },
+  passwordAttemptsPerEmail: { count: 10, windowSec: QUARTER_HOUR_SEC },
+  /** Loose, because a whole plant shares one IP address. */
+  signInRequestsPerIpAddress: { count: 600, windowSec: QUARTER_HOUR_SEC },
+  passwordChangesPerUser: { count: 10, windowSec: QUARTER_HOUR_SEC },
+  invitesPerUser: { count: 100, windowSec: QUARTER_HOUR_SEC },
+  inviteAttemptsPerUser: { count: 20, windowSec: QUARTER_HOUR_SEC },
 };
 
 type RateLimitName = keyof typeof RATE_LIMITS;
@@ -43,8 +46,8 @@ export function createRateLimiter(
         tableName: getTableName(rateLimits),
         tableCreated: true,
         keyPrefix: name,
-        points: RATE_LIMITS[name] * limitMultiplier,
-        duration: WINDOW_SEC,
+        points: RATE_LIMITS[name].count * limitMultiplier,
+        duration: RATE_LIMITS[name].windowSec,
       });
     limiters.set(name, limiter);
     return limiter;
@@ -60,7 +63,7 @@ export function createRateLimiter(
         if (!(error instanceof RateLimiterRes)) throw error;
         throw new ApiError(
           "rate_limited",
-          `${name} must be at most ${limiter.points} in ${WINDOW_SEC} seconds`,
+          `${name} must be at most ${limiter.points} in ${limiter.duration} seconds`,
           { retryAfterSec: Math.ceil(error.msBeforeNext / 1000) },
         );
       }

@@ -15,7 +15,7 @@ function getHttpStatus(error: unknown): number | undefined {
     : undefined;
 }
 
-export function toApiError(error: unknown): ApiError {
+function toApiError(error: unknown): ApiError {
   if (error instanceof ApiError) return error;
 
   // A retry cannot store a value that PostgreSQL rejects, so it must not be a 5xx.

@@ -3,7 +3,6 @@ import { integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 import { defineInstantColumn, defineVersionColumn } from "../columns";
 
-/** Every table of site data references this one with `ON DELETE CASCADE`. */
 export const sites = pgTable("sites", {
   id: uuid().primaryKey(),
   name: text().notNull(),
