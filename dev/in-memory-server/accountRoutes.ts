@@ -81,7 +81,7 @@ export const accountRoutes: Route[] = [
     pattern: "GET /me",
     handle: ({ token }, state) => ({
       status: 200,
-      body: toUser(requireUser(state, token)),
+      body: { user: toUser(requireUser(state, token)) },
     }),
   },
   {
@@ -89,7 +89,7 @@ export const accountRoutes: Route[] = [
     handle({ token, body }: RouteRequest<{ name: string }>, state) {
       const user = requireUser(state, token);
       renameUser(state, user, body.name);
-      return { status: 200, body: toUser(user) };
+      return { status: 200, body: { user: toUser(user) } };
     },
   },
   {

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import type { Role } from "@taktwell/domain";
 
 import type { ApiSchemas } from "@/types/records";
@@ -81,7 +83,7 @@ export const siteRoutes: Route[] = [
       if (!member) {
         throw new HttpError(409, "id_in_use", `site ${settings.id} exists`);
       }
-      return { status: 200, body: toSite({ site, member }) };
+      return { status: 200, body: { site: toSite({ site, member }) } };
     },
   },
   {
@@ -97,7 +99,7 @@ export const siteRoutes: Route[] = [
       const access = requireOwner(requireMember(state, token, siteId));
       Object.assign(access.site.settings, body);
       markSettingsChanged(state, access.site);
-      return { status: 200, body: toSite(access) };
+      return { status: 200, body: { site: toSite(access) } };
     },
   },
   {
@@ -117,6 +119,34 @@ export const siteRoutes: Route[] = [
     },
   },
   {
+    pattern: "POST /sites/:siteId/members",
+    handle(
+      {
+        token,
+        pathValues: [siteId],
+        body,
+      }: RouteRequest<{ id?: string; name: string }>,
+      state,
+    ) {
+      const { site } = requireOwner(requireMember(state, token, siteId));
+      const { id = randomUUID(), name } = body;
+      if (!site.members.some((member) => member.id === id)) {
+        site.members.push({
+          id,
+          name,
+          userId: null,
+          email: null,
+          role: "viewer",
+          removedAt: null,
+        });
+      }
+      return {
+        status: 200,
+        body: { member: updateMember(state, site, id, {}) },
+      };
+    },
+  },
+  {
     pattern: "PATCH /sites/:siteId/members/:memberId",
     handle(
       {
@@ -127,7 +157,10 @@ export const siteRoutes: Route[] = [
       state,
     ) {
       const { site } = requireOwner(requireMember(state, token, siteId));
-      return { status: 200, body: updateMember(state, site, memberId, body) };
+      return {
+        status: 200,
+        body: { member: updateMember(state, site, memberId, body) },
+      };
     },
   },
   {

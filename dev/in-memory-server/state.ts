@@ -59,7 +59,12 @@ export function findOrCreateUser(state: ServerState, email: string): UserState {
   const normalizedEmail = email.trim().toLowerCase();
   const user = [...state.users.values()].find(
     (candidate) => candidate.email === normalizedEmail,
-  ) ?? { id: randomUUID(), email: normalizedEmail, name: "", password: null };
+  ) ?? {
+    id: randomUUID(),
+    email: normalizedEmail,
+    name: normalizedEmail.replace(/@.*/, ""),
+    password: null,
+  };
   state.users.set(user.id, user);
   return user;
 }

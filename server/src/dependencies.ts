@@ -4,6 +4,8 @@ import type { Logger } from "pino";
 import type { Database } from "./database/connectDatabase";
 import type { RateLimiter } from "./http/createRateLimiter";
 import type { Mailer } from "./mail/createSmtpMailer";
+import type { MediaStore } from "./media/createFileMediaStore";
+import type { ChangeListener } from "./records/startChangeListener";
 
 export interface Clock {
   getTime(): Date;
@@ -15,6 +17,8 @@ export interface Dependencies {
   jobQueue: PgBoss;
   rateLimiter: RateLimiter;
   mailer: Mailer;
+  mediaStore: MediaStore;
+  changeListener: ChangeListener;
   generateSignInCode: () => string;
   clock: Clock;
   logger: Logger;

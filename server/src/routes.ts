@@ -3,6 +3,9 @@ import { userRoutes } from "./accounts/userRoutes";
 import { healthRoutes } from "./health/healthRoutes";
 import type { Route } from "./http/defineRoute";
 import { inviteRoutes } from "./invites/inviteRoutes";
+import { mediaRoutes } from "./media/mediaRoutes";
+import { changesRoutes } from "./records/changesRoutes";
+import { recordRoutes } from "./records/recordRoutes";
 import { memberRoutes } from "./sites/memberRoutes";
 import { siteRoutes } from "./sites/siteRoutes";
 
@@ -14,4 +17,7 @@ export const routes: Route[] = [
   ...siteRoutes,
   ...memberRoutes,
   ...inviteRoutes,
+  ...changesRoutes,
+  ...recordRoutes,
+  ...mediaRoutes,
 ];

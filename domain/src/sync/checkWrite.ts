@@ -51,7 +51,7 @@ export function checkMutability(
   if (!getTypeRules(write.type).isImmutable) return;
   if (stored ? hasSameContent(write, stored) : write.deletedAt === null) return;
   throw new WriteRejection(
-    403,
+    422,
     "record_immutable",
     `a record of type ${write.type} can be neither changed nor deleted`,
   );

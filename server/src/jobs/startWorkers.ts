@@ -3,6 +3,7 @@ import { deleteExpiredSignInCodes } from "../accounts/signInCodes";
 import type { Dependencies } from "../dependencies";
 import { startInviteMailWorker } from "../invites/inviteMailJob";
 import { deleteExpiredInvites } from "../invites/invites";
+import { purgeTrash } from "../records/purgeTrash";
 
 /** Runs `task` once an hour, in one of the server processes. */
 async function scheduleHourlyJob(
@@ -25,6 +26,7 @@ async function scheduleHourlyJob(
 
 export async function startWorkers(dependencies: Dependencies): Promise<void> {
   await startInviteMailWorker(dependencies);
+  await scheduleHourlyJob(dependencies, "purge-trash", purgeTrash);
   await scheduleHourlyJob(
     dependencies,
     "delete-expired-invites",

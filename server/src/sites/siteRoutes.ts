@@ -1,4 +1,5 @@
 import { defineRoute } from "../http/defineRoute";
+import { deleteOrphanedMedia } from "../media/deleteOrphanedMedia";
 
 import { changeSite } from "./changeSite";
 import {
@@ -51,8 +52,9 @@ export const siteRoutes = [
     path: "/sites/:siteId",
     summary: "Erase a site and all of its data (owner)",
     params: siteParamsSchema,
-    async handle({ session: { userId }, params: { siteId } }, { database }) {
-      await changeSite(database, { siteId, userId }, deleteSite);
+    async handle({ session: { userId }, params: { siteId } }, dependencies) {
+      await changeSite(dependencies.database, { siteId, userId }, deleteSite);
+      await deleteOrphanedMedia(dependencies);
     },
   }),
 ];

@@ -1,4 +1,7 @@
 import { once } from "node:events";
+import { mkdtemp, rm } from "node:fs/promises";
+import { tmpdir } from "node:os";
+import path from "node:path";
 
 import { pino } from "pino";
 import supertest from "supertest";
@@ -11,6 +14,8 @@ import { migrateDatabase } from "../../src/database/migrateDatabase";
 import type { Dependencies } from "../../src/dependencies";
 import { createRateLimiter } from "../../src/http/createRateLimiter";
 import { startJobQueue } from "../../src/jobs/startJobQueue";
+import { createFileMediaStore } from "../../src/media/createFileMediaStore";
+import { startChangeListener } from "../../src/records/startChangeListener";
 
 import { createTestDatabase } from "./createTestDatabase";
 import { createRecordingMailer, createTestClock } from "./fakes";
@@ -25,11 +30,14 @@ export async function startTestServer(overrides: Partial<Dependencies> = {}) {
   await migrateDatabase(database);
   const mailer = createRecordingMailer();
   const clock = createTestClock();
+  const mediaDirectory = await mkdtemp(path.join(tmpdir(), "taktwell-media-"));
   const dependencies: Dependencies = {
     database,
     jobQueue: await startJobQueue(database, logger),
     rateLimiter: createRateLimiter(database),
     mailer,
+    mediaStore: createFileMediaStore(mediaDirectory),
+    changeListener: startChangeListener(database, logger),
     generateSignInCode,
     clock,
     logger,
@@ -42,6 +50,7 @@ export async function startTestServer(overrides: Partial<Dependencies> = {}) {
     dependencies,
     database,
     databaseUrl,
+    mediaDirectory,
     mailer,
     clock,
     /** Sends requests without a token. */
@@ -51,6 +60,8 @@ export async function startTestServer(overrides: Partial<Dependencies> = {}) {
     async stop() {
       httpServer.close();
       httpServer.closeAllConnections();
+      await dependencies.changeListener.close();
+      await rm(mediaDirectory, { recursive: true });
       await dependencies.jobQueue.stop();
       await database.$client.end();
       await dropDatabase(databaseUrl);

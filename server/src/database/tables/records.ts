@@ -1,0 +1,50 @@
+import type { JsonObject } from "@taktwell/domain";
+import { isNotNull, sql } from "drizzle-orm";
+import {
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from "drizzle-orm/pg-core";
+
+import { defineInstantColumn, defineVersionColumn } from "../columns";
+
+import { sites } from "./sites";
+
+export const records = pgTable(
+  "records",
+  {
+    siteId: uuid()
+      .notNull()
+      .references(() => sites.id, { onDelete: "cascade" }),
+    id: uuid().notNull(),
+    type: text().notNull(),
+    /** Not a foreign key, because a child may arrive before its parent. */
+    parentId: uuid(),
+    version: defineVersionColumn().notNull(),
+    createdAt: defineInstantColumn().notNull(),
+    createdBy: uuid().notNull(),
+    updatedAt: defineInstantColumn().notNull(),
+    updatedBy: uuid().notNull(),
+    deletedAt: defineInstantColumn(),
+    /** Null in a tombstone. */
+    data: jsonb().$type<JsonObject>(),
+    /** The size of `data` as text, which bounds a page without reading `data`. */
+    byteCount: integer()
+      .notNull()
+      .generatedAlwaysAs(sql`coalesce(octet_length(data::text), 0)`),
+  },
+  (table) => [
+    primaryKey({ columns: [table.id, table.siteId] }),
+    index("records_version_index").on(table.siteId, table.version),
+    index("records_parent_index")
+      .on(table.parentId, table.siteId)
+      .where(isNotNull(table.parentId)),
+    index("records_trash_index")
+      .on(table.deletedAt)
+      .where(sql`deleted_at is not null and data is not null`),
+  ],
+);

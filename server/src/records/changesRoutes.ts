@@ -1,0 +1,85 @@
+import { MAX_BATCH_WRITE_COUNT } from "@taktwell/domain";
+import { z } from "zod";
+
+import { ApiError } from "../http/ApiError";
+import { defineRoute } from "../http/defineRoute";
+import { siteParamsSchema } from "../sites/siteRequestSchemas";
+
+import { pollChanges } from "./pollChanges";
+import {
+  changesResponseSchema,
+  pushRequestSchema,
+  pushResponseSchema,
+} from "./syncSchemas";
+import { pushWrites } from "./writeRecords";
+
+const MAX_POLL_TIMEOUT_SEC = 60;
+
+export const changesRoutes = [
+  defineRoute({
+    method: "get",
+    path: "/sites/:siteId/changes",
+    summary:
+      "Pull the changes after a cursor, waiting up to timeoutSec for one",
+    params: siteParamsSchema,
+    query: z.object({
+      since: z.string().max(100).optional(),
+      timeoutSec: z.coerce.number().min(0).max(MAX_POLL_TIMEOUT_SEC).optional(),
+    }),
+    documentation: {
+      responses: {
+        200: {
+          description: "One page of changes",
+          content: { "application/json": { schema: changesResponseSchema } },
+        },
+      },
+    },
+    async handle({ params, query, session, response }, dependencies) {
+      const disconnection = new AbortController();
+      response.once("close", () => disconnection.abort());
+      const page = await pollChanges(
+        dependencies,
+        { siteId: params.siteId, userId: session.userId },
+        {
+          since: query.since,
+          timeoutMs: (query.timeoutSec ?? 0) * 1000,
+          signal: disconnection.signal,
+        },
+      );
+      // A kept-alive connection would delay the shutdown with further polls.
+      if (dependencies.changeListener.isClosed())
+        response.set("Connection", "close");
+      response.type("json").send(page.json);
+    },
+  }),
+  defineRoute({
+    method: "post",
+    path: "/sites/:siteId/changes",
+    summary: "Push a batch of writes, with one result each",
+    params: siteParamsSchema,
+    // pushWrites validates each write, so that an invalid one does not fail its batch.
+    body: z.object({ writes: z.array(z.unknown()) }),
+    documentation: {
+      request: {
+        body: {
+          required: true,
+          content: { "application/json": { schema: pushRequestSchema } },
+        },
+      },
+    },
+    result: pushResponseSchema,
+    async handle({ params, body: { writes }, session }, dependencies) {
+      if (writes.length > MAX_BATCH_WRITE_COUNT) {
+        throw new ApiError(
+          "payload_too_large",
+          `writes.length must be at most ${MAX_BATCH_WRITE_COUNT}: received ${writes.length}`,
+        );
+      }
+      const caller = { siteId: params.siteId, userId: session.userId };
+      return {
+        results: await pushWrites(dependencies, caller, writes),
+        serverTime: dependencies.clock.getTime().toISOString(),
+      };
+    },
+  }),
+];

@@ -1,0 +1,135 @@
+import type {
+  AcceptedStatus,
+  RecordReader,
+  StoredRecord,
+  WriteDecision,
+  WriteLogEntry,
+} from "@taktwell/domain";
+import { sql, type SQL } from "drizzle-orm";
+
+import type { Transaction } from "../database/connectDatabase";
+
+import {
+  bindUuids,
+  loadRecords,
+  selectLineageIds,
+  selectSubtreeIds,
+} from "./recordSql";
+import { saveLogEntries, saveRecords } from "./saveBatch";
+
+export interface WriteReference {
+  id: string;
+  parentId: string | null;
+  writeId: string;
+}
+
+/**
+ * Reads and buffers the changes of one batch, so that a batch takes a constant
+ * number of statements. The transaction must hold the site's row lock.
+ */
+export function createBatchStore(transaction: Transaction, siteId: string) {
+  /** Null marks an id that is known to be absent. */
+  const recordsById = new Map<string, StoredRecord | null>();
+  const statusByWriteKey = new Map<string, AcceptedStatus>();
+  const changedRecords = new Map<string, StoredRecord>();
+  const logEntries: WriteLogEntry[] = [];
+
+  async function cacheRecords(idsSql: SQL): Promise<void> {
+    for (const { id, record } of await loadRecords(
+      transaction,
+      siteId,
+      idsSql,
+    )) {
+      if (!recordsById.has(id)) recordsById.set(id, record);
+    }
+  }
+
+  function listCachedRecords(): StoredRecord[] {
+    return [...recordsById.values()].filter((record) => record !== null);
+  }
+
+  async function getDescendants(id: string): Promise<StoredRecord[]> {
+    // An unsaved record can link the subtree to children that arrived before it.
+    const rootIds = [id, ...changedRecords.keys()].filter((rootId) =>
+      isInSubtree(rootId, id),
+    );
+    await cacheRecords(
+      selectSubtreeIds(siteId, sql`select unnest(${bindUuids(rootIds)})`),
+    );
+    return listCachedRecords().filter((record) =>
+      isInSubtree(record.parentId, id),
+    );
+  }
+
+  function isInSubtree(id: string | null | undefined, rootId: string): boolean {
+    let currentId = id;
+    while (currentId && currentId !== rootId) {
+      currentId = recordsById.get(currentId)?.parentId;
+    }
+    return currentId === rootId;
+  }
+
+  const reader: RecordReader = {
+    async getRecord(id) {
+      if (!recordsById.has(id))
+        await cacheRecords(selectLineageIds(siteId, [id]));
+      return recordsById.get(id) ?? undefined;
+    },
+    async getChildren(parentId, type) {
+      await cacheRecords(
+        sql`select id from records
+          where site_id = ${siteId} and parent_id = ${parentId} and type = ${type}`,
+      );
+      return listCachedRecords().filter(
+        (record) => record.parentId === parentId && record.type === type,
+      );
+    },
+    getDescendants,
+    getWriteStatus: (recordId, writeId) =>
+      Promise.resolve(statusByWriteKey.get(`${recordId}/${writeId}`)),
+  };
+
+  /** Loads the records of `writes`, their ancestors, and the status of each resend. */
+  async function prefetchWrites(writes: WriteReference[]): Promise<void> {
+    const ids = writes.flatMap(({ id, parentId }) =>
+      parentId ? [id, parentId] : [id],
+    );
+    await cacheRecords(selectLineageIds(siteId, ids));
+    const updates = writes.filter(({ id }) => recordsById.get(id));
+    if (updates.length === 0) return;
+    const { rows } = await transaction.execute<{
+      key: string;
+      status: AcceptedStatus;
+    }>(
+      sql`select sent.record_id || '/' || sent.write_id as key, logged.status
+        from unnest(
+          ${bindUuids(updates.map(({ id }) => id))},
+          ${bindUuids(updates.map(({ writeId }) => writeId))}
+        ) sent(record_id, write_id), lateral (
+          select status from record_writes
+          where site_id = ${siteId} and record_id = sent.record_id and write_id = sent.write_id
+          limit 1
+        ) logged`,
+    );
+    for (const { key, status } of rows) statusByWriteKey.set(key, status);
+  }
+
+  function bufferDecision(decision: WriteDecision): void {
+    for (const record of decision.changedRecords) {
+      recordsById.set(record.id, record);
+      changedRecords.set(record.id, record);
+    }
+    for (const entry of decision.logEntries) {
+      statusByWriteKey.set(`${entry.recordId}/${entry.writeId}`, entry.status);
+      logEntries.push(entry);
+    }
+  }
+
+  async function saveChanges(serverTime: string): Promise<void> {
+    if (logEntries.length === 0) return;
+    await saveRecords(transaction, siteId, [...changedRecords.values()]);
+    await saveLogEntries(transaction, siteId, logEntries, serverTime);
+  }
+
+  return { reader, prefetchWrites, bufferDecision, saveChanges };
+}

@@ -1,0 +1,31 @@
+import { and, eq, isNull, sql } from "drizzle-orm";
+
+import type { Queryable } from "../database/connectDatabase";
+import { cursorResets } from "../database/tables/cursorResets";
+import { members } from "../database/tables/members";
+import { sites } from "../database/tables/sites";
+import { ApiError } from "../http/ApiError";
+
+import type { SiteCaller } from "./runWriteBatch";
+
+/** Returns the site, the caller's member and the cursor epoch, in one query. */
+export async function loadFeedState(
+  database: Queryable,
+  { siteId, userId }: SiteCaller,
+) {
+  const [row] = await database
+    .select({ site: sites, member: members, resetEpoch: cursorResets.epoch })
+    .from(sites)
+    .innerJoin(members, eq(members.siteId, sites.id))
+    .leftJoin(cursorResets, sql`true`)
+    .where(
+      and(
+        eq(sites.id, siteId),
+        eq(members.userId, userId),
+        isNull(members.removedAt),
+      ),
+    );
+  if (!row) throw new ApiError("not_found", `site ${siteId} was not found`);
+  const { site, member, resetEpoch } = row;
+  return { site, member, epoch: resetEpoch ?? "0" };
+}

@@ -1,0 +1,64 @@
+import { TRASH_RETENTION_DAYS } from "@taktwell/domain";
+import { sql, type SQL } from "drizzle-orm";
+
+import type { Transaction } from "../database/connectDatabase";
+import { records } from "../database/tables/records";
+import type { Dependencies } from "../dependencies";
+import { deleteOrphanedMedia } from "../media/deleteOrphanedMedia";
+import { incrementSiteVersion } from "../sites/incrementSiteVersion";
+
+import { bindUuids, selectSubtreeIds } from "./recordSql";
+
+const RETENTION_MS = TRASH_RETENTION_DAYS * 24 * 60 * 60 * 1000;
+
+function matchExpiredRecords(now: Date): SQL {
+  return sql`deleted_at <= ${new Date(now.getTime() - RETENTION_MS)} and data is not null`;
+}
+
+async function purgeSite(
+  transaction: Transaction,
+  siteId: string,
+  now: Date,
+): Promise<void> {
+  const siteVersion = await incrementSiteVersion(transaction, siteId, {
+    versionCount: 0,
+  });
+  // Selected again under the lock, because a record may have been restored meanwhile.
+  const expiredIdsSql = sql`select id from records where site_id = ${siteId} and ${matchExpiredRecords(now)}`;
+  const { rows } = await transaction.execute<{ id: string }>(sql`
+    update records
+    set data = null, deleted_at = coalesce(deleted_at, ${now}), version = ${siteVersion} + erased.position
+    from (
+      select id, row_number() over () as position from records
+      where site_id = ${siteId} and data is not null
+        and id = any(array(${selectSubtreeIds(siteId, expiredIdsSql)}))
+    ) erased
+    where records.site_id = ${siteId} and records.id = erased.id
+    returning records.id`);
+  const erasedIds = bindUuids(rows.map(({ id }) => id));
+  await incrementSiteVersion(transaction, siteId, {
+    versionCount: rows.length,
+  });
+  await transaction.execute(
+    sql`delete from record_writes where site_id = ${siteId} and record_id = any(${erasedIds})`,
+  );
+  await transaction.execute(sql`
+    update media set site_id = null
+    where site_id = ${siteId} and (attachment_id = any(${erasedIds}) or record_id = any(${erasedIds}))`);
+}
+
+/** Erases records that have been in the trash for 30 days, and leaves tombstones. */
+export async function purgeTrash(dependencies: Dependencies): Promise<void> {
+  const { database, clock } = dependencies;
+  const now = clock.getTime();
+  const expiredSites = await database
+    .selectDistinct({ siteId: records.siteId })
+    .from(records)
+    .where(matchExpiredRecords(now));
+  for (const { siteId } of expiredSites) {
+    await database.transaction((transaction) =>
+      purgeSite(transaction, siteId, now),
+    );
+  }
+  await deleteOrphanedMedia(dependencies);
+}

@@ -1,0 +1,70 @@
+import {
+  createDeletionWrite,
+  getSeenVersion,
+  type IncomingWrite,
+  type WriteResult,
+} from "@taktwell/domain";
+
+import type { Dependencies } from "../dependencies";
+import { ApiError } from "../http/ApiError";
+
+import { describeIssues } from "./findSchemaViolation";
+import { loadFeedState } from "./loadFeedState";
+import { runWriteBatch, type SiteCaller } from "./runWriteBatch";
+import { writeSchema } from "./syncSchemas";
+
+/** Returns the write, or the result that refuses it. */
+function parseWrite(
+  input: unknown,
+  epoch: string,
+): IncomingWrite | WriteResult {
+  const { data: write, error } = writeSchema.safeParse(input);
+  if (error) {
+    const message = describeIssues(error, "write");
+    return { status: 400, error: { code: "invalid_request", message } };
+  }
+  return {
+    ...write,
+    // PostgreSQL returns a UUID in lower case, and the batch compares ids as text.
+    id: write.id.toLowerCase(),
+    parentId: write.parentId?.toLowerCase() ?? null,
+    writeId: write.writeId.toLowerCase(),
+    seenVersion: getSeenVersion(write.seenCursor, epoch),
+  };
+}
+
+/** Applies `inputs` in order and returns one result each. Each one is validated alone. */
+export async function pushWrites(
+  dependencies: Dependencies,
+  caller: SiteCaller,
+  inputs: unknown[],
+): Promise<WriteResult[]> {
+  const { epoch } = await loadFeedState(dependencies.database, caller);
+  const parsedInputs = inputs.map((input) => parseWrite(input, epoch));
+  const writes = parsedInputs.filter((parsed) => "writeId" in parsed);
+  return runWriteBatch(dependencies, caller, writes, async ({ applyWrite }) => {
+    const results: WriteResult[] = [];
+    for (const parsed of parsedInputs) {
+      results.push("writeId" in parsed ? await applyWrite(parsed) : parsed);
+    }
+    return results;
+  });
+}
+
+export function deleteRecord(
+  dependencies: Dependencies,
+  caller: SiteCaller,
+  id: string,
+): Promise<WriteResult> {
+  return runWriteBatch(
+    dependencies,
+    caller,
+    [],
+    async ({ context, applyWrite }) => {
+      const record = await context.reader.getRecord(id);
+      if (!record)
+        throw new ApiError("not_found", `record ${id} was not found`);
+      return applyWrite(createDeletionWrite(record, context));
+    },
+  );
+}

@@ -1,0 +1,138 @@
+import { randomUUID } from "node:crypto";
+
+import { eq } from "drizzle-orm";
+import { afterAll, beforeAll, beforeEach, describe, expect, it } from "vitest";
+
+import { media } from "../../src/database/tables/media";
+import { requireRow } from "../../src/database/requireRow";
+import { purgeTrash } from "../../src/records/purgeTrash";
+import { DAY_MS } from "../support/fakes";
+import { buildSite, type TestSite } from "../support/builders";
+import { startTestServer, type TestServer } from "../support/startTestServer";
+import {
+  buildActionWrite,
+  buildDeletion,
+  buildEdit,
+  buildWrite,
+  pullChanges,
+  pushWrite,
+  pushWrites,
+  uploadMedia,
+} from "../support/syncRequests";
+
+let server: TestServer;
+let site: TestSite;
+let siteId: string;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
+beforeEach(async () => {
+  site = await buildSite(server);
+  siteId = site.siteId;
+});
+
+const fmea = buildWrite();
+const action = buildActionWrite(fmea);
+const grandchild = buildActionWrite(action);
+const otherFmea = buildWrite();
+const attachmentId = randomUUID();
+
+beforeEach(async () => {
+  await pushWrites(site.editor, siteId, [
+    fmea,
+    action,
+    grandchild,
+    otherFmea,
+    buildDeletion(fmea),
+  ]);
+  await uploadMedia(site.editor, { siteId, attachmentId, recordId: action.id });
+});
+
+it("keeps a record that has been in the trash for less than 30 days", async () => {
+  server.clock.advanceTime(30 * DAY_MS - 1);
+
+  await purgeTrash(server.dependencies);
+
+  const { records } = await pullChanges(site.viewer, siteId);
+  expect(records.filter(({ data }) => data !== null)).toHaveLength(4);
+});
+
+describe("after 30 days in the trash", () => {
+  let cursor: string;
+  let fileKey: string;
+
+  beforeEach(async () => {
+    ({ cursor } = await pullChanges(site.viewer, siteId));
+    ({ fileKey } = requireRow(
+      await server.database
+        .select()
+        .from(media)
+        .where(eq(media.siteId, siteId)),
+    ));
+    server.clock.advanceTime(30 * DAY_MS);
+    await purgeTrash(server.dependencies);
+  });
+
+  it("the record and its descendants are pulled as tombstones", async () => {
+    const { records } = await pullChanges(site.viewer, siteId, {
+      since: cursor,
+    });
+
+    expect(records.map(({ id }) => id).sort()).toEqual(
+      [fmea.id, action.id, grandchild.id].sort(),
+    );
+    expect(records).toMatchObject(
+      Array(3).fill({ data: null, deletedAt: expect.any(String) }),
+    );
+  });
+
+  it("the history is erased", async () => {
+    const response = await site.viewer.client
+      .get(`/records/fmea/${fmea.id}/history`)
+      .query({ siteId, includeDescendants: true });
+
+    expect(response.body.entries).toEqual([]);
+  });
+
+  it("the media file is erased", async () => {
+    expect(await server.dependencies.mediaStore.openFile(fileKey)).toBeNull();
+  });
+
+  it("a write to it or below it gets 410", async () => {
+    const results = await pushWrites(site.editor, siteId, [
+      buildEdit(fmea, { title: "Edited" }),
+      buildActionWrite(fmea),
+    ]);
+
+    expect(results).toMatchObject(
+      Array(2).fill({ status: 410, error: { code: "record_erased" } }),
+    );
+  });
+
+  it("an upload for it gets 410", async () => {
+    const response = await uploadMedia(site.editor, {
+      siteId,
+      attachmentId,
+      recordId: action.id,
+    });
+
+    expect(response.status).toBe(410);
+  });
+
+  it("the next write is pulled after the tombstones", async () => {
+    const page = await pullChanges(site.viewer, siteId);
+    await pushWrite(
+      site.editor,
+      siteId,
+      buildEdit(otherFmea, { title: "Edited" }),
+    );
+
+    const { records } = await pullChanges(site.viewer, siteId, {
+      since: page.cursor,
+    });
+
+    expect(records).toMatchObject([{ id: otherFmea.id }]);
+  });
+});
