@@ -6,16 +6,24 @@ import { createWorkspaces } from "@/services/workspace/createWorkspaces";
 import { getRootTags, getTypeTags, localApi } from "./localApi";
 import { selectActiveSite, sessionSlice } from "./sessionSlice";
 import { loadSites } from "./sessionThunks";
+import { syncApi } from "./syncApi";
+import {
+  setSignInRequired,
+  setSyncNotice,
+  setSyncStatus,
+  syncSlice,
+} from "./syncSlice";
 import type { AppDispatch, RootState, StoreContext } from "./types";
 
 /** Cached queries belong to one site, so they are dropped when it changes. */
-function createSiteSwitchMiddleware() {
+function createSiteSwitchMiddleware({ workspaces }: StoreContext) {
   const listener = createListenerMiddleware<RootState>();
   listener.startListening({
     predicate: (_action, state, previousState) =>
       selectActiveSite(state)?.site.id !==
       selectActiveSite(previousState)?.site.id,
-    effect: (_action, { dispatch }) => {
+    effect: (_action, { dispatch, getState }) => {
+      workspaces.setActiveSiteId(selectActiveSite(getState())?.site.id ?? null);
       dispatch(localApi.util.resetApiState());
     },
   });
@@ -29,12 +37,20 @@ export function createStore(services: Services) {
       dispatch(localApi.util.invalidateTags(tags));
     },
     onSitesChanged: () => void dispatch(loadSites()),
+    onStatusChange(status) {
+      dispatch(setSyncStatus(status));
+      dispatch(syncApi.util.invalidateTags(["Sync"]));
+    },
+    onSignInRequiredChange: (isRequired) =>
+      dispatch(setSignInRequired(isRequired)),
+    onNotice: (notice) => dispatch(setSyncNotice(notice)),
   });
   const context: StoreContext = { services, workspaces };
 
   const store = configureStore({
     reducer: {
       session: sessionSlice.reducer,
+      sync: syncSlice.reducer,
       [localApi.reducerPath]: localApi.reducer,
     },
     middleware: (getDefaultMiddleware) =>
@@ -43,7 +59,7 @@ export function createStore(services: Services) {
         // Both checks walk every cached record on each action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(createSiteSwitchMiddleware(), localApi.middleware),
+      }).concat(createSiteSwitchMiddleware(context), localApi.middleware),
   });
   const dispatch: AppDispatch = store.dispatch;
   return store;

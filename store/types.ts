@@ -8,9 +8,11 @@ import type { Services } from "@/services/types";
 import type { Workspaces } from "@/services/workspace/createWorkspaces";
 
 import type { SessionState } from "./sessionSlice";
+import type { SyncState } from "./syncSlice";
 
 export interface RootState {
   session: SessionState;
+  sync: SyncState;
 }
 
 /** The thunks' extra argument. */

@@ -61,6 +61,40 @@ const MIGRATIONS = [
     id TEXT NOT NULL,
     UNIQUE (site_id, type, id)
   );
+
+  CREATE TABLE pending_writes (
+    site_id TEXT NOT NULL,
+    id TEXT NOT NULL,
+    base TEXT,
+    server_copy TEXT,
+    sent_write TEXT,
+    seen_cursor TEXT,
+    failure_count INTEGER NOT NULL DEFAULT 0,
+    PRIMARY KEY (id, site_id)
+  );
+  CREATE INDEX pending_writes_by_site ON pending_writes (site_id, failure_count);
+
+  CREATE TABLE rejected_writes (
+    rejection_id INTEGER PRIMARY KEY AUTOINCREMENT,
+    site_id TEXT NOT NULL,
+    id TEXT NOT NULL,
+    rejection TEXT NOT NULL
+  );
+  CREATE INDEX rejected_writes_by_record ON rejected_writes (site_id, id);
+
+  CREATE TABLE pending_uploads (
+    site_id TEXT NOT NULL,
+    id TEXT NOT NULL,
+    is_resend INTEGER NOT NULL DEFAULT 0,
+    failure_count INTEGER NOT NULL DEFAULT 0,
+    error_code TEXT,
+    PRIMARY KEY (site_id, id)
+  );
+
+  CREATE TABLE pull_states (
+    site_id TEXT PRIMARY KEY,
+    state TEXT NOT NULL
+  );
   `,
 ];
 

@@ -1,9 +1,8 @@
-import { toStorableJson } from "@taktwell/domain";
-
 import type { SqlConnection, SqlValue } from "@/services/types";
 import type { RecordType, SiteRecord } from "@/types/records";
 
 import { getSortKey } from "./getSortKey";
+import { runForRows } from "./runForRows";
 
 /**
  * Selects the table aliased `record` as one JSON text per row, which crosses
@@ -44,24 +43,46 @@ export function selectRecordsById(
   );
 }
 
-export async function upsertRecords(
+export function upsertRecords(
   sql: SqlConnection,
   records: SiteRecord[],
 ): Promise<void> {
-  const rows = records.map((record) => ({
-    ...record,
-    sortKey: getSortKey(record),
-  }));
-  await sql.runAsync(
+  return runForRows(
+    sql,
     `INSERT OR REPLACE INTO records (
        site_id, id, type, parent_id, sort_key, version, created_at,
        created_by, updated_at, updated_by, deleted_at, data
      )
-     SELECT value ->> 'siteId', value ->> 'id', value ->> 'type',
-       value ->> 'parentId', value ->> 'sortKey', value ->> 'version',
-       value ->> 'createdAt', value ->> 'createdBy', value ->> 'updatedAt',
-       value ->> 'updatedBy', value ->> 'deletedAt', value -> 'data'
-     FROM json_each(?)`,
-    [toStorableJson(rows)],
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
+       value ->> 6, value ->> 7, value ->> 8, value ->> 9, value ->> 10, value -> 11
+     FROM json_each(?1)`,
+    records.map((record) => [
+      record.siteId,
+      record.id,
+      record.type,
+      record.parentId,
+      getSortKey(record),
+      record.version,
+      record.createdAt,
+      record.createdBy,
+      record.updatedAt,
+      record.updatedBy,
+      record.deletedAt,
+      record.data,
+    ]),
+  );
+}
+
+/** Erases rows for good. Moving a record to the trash is a write. */
+export function eraseRecords(
+  sql: SqlConnection,
+  siteId: string,
+  ids: string[],
+): Promise<void> {
+  return runForRows(
+    sql,
+    "DELETE FROM records WHERE id IN (SELECT value FROM json_each(?1)) AND +site_id = ?2",
+    ids,
+    [siteId],
   );
 }

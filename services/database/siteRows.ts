@@ -43,3 +43,24 @@ export async function upsertSite(
     await markSiteSummariesStale(sql, site.id, "fmea");
   }
 }
+
+const SITE_TABLES = [
+  "records",
+  "summaries",
+  "summary_links",
+  "stale_summaries",
+  "pending_writes",
+  "pending_uploads",
+  "pull_states",
+];
+
+/** Erases the site and everything in it, except its rejected writes. */
+export async function eraseSite(
+  sql: SqlConnection,
+  siteId: string,
+): Promise<void> {
+  for (const table of SITE_TABLES) {
+    await sql.runAsync(`DELETE FROM ${table} WHERE site_id = ?`, [siteId]);
+  }
+  await sql.runAsync("DELETE FROM sites WHERE id = ?", [siteId]);
+}

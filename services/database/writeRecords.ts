@@ -1,14 +1,17 @@
-import {
-  canEditRecords,
-  DomainError,
-  isJsonEqual,
-  type JsonObject,
-} from "@taktwell/domain";
+import { canEditRecords, DomainError } from "@taktwell/domain";
 
-import type { Services } from "@/services/types";
-import type { NewRecord, SiteRecord } from "@/types/records";
+import { findLimitViolation } from "@/domain/src/sync/findLimitViolation";
+import type { Clock, SqlConnection } from "@/services/types";
+import type { SiteRecord } from "@/types/records";
 import type { Site } from "@/types/sites";
 
+import {
+  type AppliedEdit,
+  applyEdit,
+  combineBases,
+  getEditedId,
+  type RecordEdit,
+} from "./applyEdit";
 import type { Database } from "./openDatabase";
 import { selectRecordsById, upsertRecords } from "./recordRows";
 import {
@@ -16,67 +19,65 @@ import {
   type RecordsChange,
 } from "./summaries/staleSummaries";
 
-export type RecordEdit =
-  | { kind: "create"; record: NewRecord & { id: string } }
-  /** Only what differs between `seenData` and `editedData` is written. */
-  | { kind: "update"; id: string; seenData: JsonObject; editedData: JsonObject }
-  | { kind: "delete" | "restore"; id: string };
+export type { RecordEdit };
 
-function applyEdit(
-  edit: RecordEdit,
-  stored: SiteRecord | undefined,
+/** The net effect of one call on one record. */
+export interface EditedRecord extends AppliedEdit {
+  /** Undefined for a new record. */
+  previous: SiteRecord | undefined;
+}
+
+export interface WriteOptions {
+  clock: Clock;
+  /** Runs in the write's transaction. A shared site queues the records here. */
+  trackEdits?(sql: SqlConnection, editedRecords: EditedRecord[]): Promise<void>;
+}
+
+function applyEdits(
+  edits: RecordEdit[],
+  storedRecords: SiteRecord[],
   site: Site,
   now: string,
-): SiteRecord {
-  const stamp = { updatedAt: now, updatedBy: site.memberId };
-  if (edit.kind === "create") {
-    return {
-      ...edit.record,
-      ...stamp,
-      siteId: site.id,
-      parentId: edit.record.parentId ?? null,
-      version: 0,
-      createdAt: now,
-      createdBy: site.memberId,
-      deletedAt: null,
-    };
+): EditedRecord[] {
+  const storedById = new Map(storedRecords.map((row) => [row.id, row]));
+  const editedById = new Map<string, EditedRecord>();
+  for (const edit of edits) {
+    const id = getEditedId(edit);
+    const previous = storedById.get(id);
+    const earlier = editedById.get(id);
+    const applied = applyEdit(edit, earlier?.record ?? previous, site, now);
+    if (!applied) continue;
+    const baseData =
+      earlier && applied.baseData
+        ? earlier.baseData &&
+          combineBases(earlier.baseData, earlier.record.data, applied.baseData)
+        : applied.baseData;
+    editedById.set(id, { record: applied.record, baseData, previous });
   }
-  if (!stored) {
-    throw new DomainError("not_found", `id ${edit.id} matches no record`);
-  }
-  if (edit.kind !== "update") {
-    const deletedAt = edit.kind === "delete" ? now : null;
-    return { ...stored, ...stamp, deletedAt };
-  }
-  const changedEntries = Object.entries(edit.editedData).filter(
-    ([key, value]) => !isJsonEqual(value, edit.seenData[key]),
-  );
-  const data = { ...stored.data, ...Object.fromEntries(changedEntries) };
-  return { ...stored, ...stamp, data } as SiteRecord;
+  return [...editedById.values()];
 }
 
 /** Stores all of `edits`, in order, or none of them. */
 export async function writeRecords(
   database: Database,
-  services: Pick<Services, "clock">,
+  { clock, trackEdits }: WriteOptions,
   site: Site,
   edits: RecordEdit[],
 ): Promise<RecordsChange> {
   if (!canEditRecords(site.role)) {
     throw new DomainError("forbidden", `role ${site.role} cannot write`);
   }
-  const now = new Date(services.clock.getTimeMs()).toISOString();
+  const now = new Date(clock.getTimeMs()).toISOString();
   return database.transact(async (sql) => {
-    const ids = edits.flatMap((edit) => ("id" in edit ? [edit.id] : []));
+    const ids = [...new Set(edits.map(getEditedId))];
     const storedRecords = await selectRecordsById(sql, site.id, ids);
-    const recordsById = new Map(
-      storedRecords.map((record) => [record.id, record]),
-    );
-    for (const edit of edits) {
-      const id = edit.kind === "create" ? edit.record.id : edit.id;
-      recordsById.set(id, applyEdit(edit, recordsById.get(id), site, now));
+    const editedRecords = applyEdits(edits, storedRecords, site, now);
+    const records = editedRecords.map(({ record }) => record);
+    for (const { type, data } of records) {
+      const violation = findLimitViolation(type, data);
+      if (violation) throw new DomainError("record_too_large", violation);
     }
-    const records = [...recordsById.values()];
+    await trackEdits?.(sql, editedRecords);
     await upsertRecords(sql, records);
     return markSummariesStale(sql, site.id, records);
   });

@@ -1,4 +1,4 @@
-import type { RootType } from "@/config/tools";
+import { isRootType, type RootType } from "@/config/tools";
 import type { SqlConnection } from "@/services/types";
 import type { RecordType, SiteRecord } from "@/types/records";
 
@@ -19,13 +19,13 @@ export interface RecordsChange {
 export async function markSummariesStale(
   sql: SqlConnection,
   siteId: string,
-  records: Pick<SiteRecord, "id" | "type">[],
+  records: Pick<SiteRecord, "id" | "type" | "parentId">[],
 ): Promise<RecordsChange> {
-  const ownRoots = await findRoots(
-    sql,
-    siteId,
-    records.map(({ id }) => id),
+  // Siblings share a root, so the search starts once from their parent.
+  const startIds = records.flatMap(({ id, type, parentId }) =>
+    isRootType(type) ? id : (parentId ?? []),
   );
+  const ownRoots = await findRoots(sql, siteId, [...new Set(startIds)]);
   const linkingRoots = await sql.getAllAsync<{ id: string; type: RootType }>(
     `SELECT id, type FROM summary_links
      WHERE linked_id IN (SELECT value FROM json_each(?)) AND site_id = ?`,

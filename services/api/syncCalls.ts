@@ -1,0 +1,51 @@
+import type { ApiSchemas } from "@/types/records";
+
+import { createUnexpectedResponseError } from "./ApiError";
+import { type ApiClient, REQUEST_TIMEOUT_MS } from "./createApiClient";
+
+/** Allows a full page or batch on a weak signal. */
+const TRANSFER_TIMEOUT_MS = 60_000;
+
+export interface ChangesRequest {
+  /** Null pulls from the start. */
+  cursor: string | null;
+  /** Above 0, the server holds the request until something changes. */
+  timeoutSec: number;
+  signal?: AbortSignal;
+}
+
+export async function fetchChanges(
+  client: ApiClient,
+  siteId: string,
+  { cursor, timeoutSec, signal }: ChangesRequest,
+): Promise<ApiSchemas["ChangesResponse"]> {
+  const { data, status } = await client.get<ApiSchemas["ChangesResponse"]>(
+    `/sites/${siteId}/changes`,
+    {
+      params: { since: cursor, timeoutSec: timeoutSec || undefined },
+      timeout:
+        timeoutSec > 0
+          ? timeoutSec * 1000 + REQUEST_TIMEOUT_MS
+          : TRANSFER_TIMEOUT_MS,
+      signal,
+    },
+  );
+  if (!Array.isArray(data.records)) throw createUnexpectedResponseError(status);
+  return data;
+}
+
+export async function sendWrites(
+  client: ApiClient,
+  siteId: string,
+  writes: ApiSchemas["RecordWrite"][],
+): Promise<ApiSchemas["PushResponse"]> {
+  const { data, status } = await client.post<ApiSchemas["PushResponse"]>(
+    `/sites/${siteId}/changes`,
+    { writes },
+    { timeout: TRANSFER_TIMEOUT_MS },
+  );
+  if (!Array.isArray(data.results) || data.results.length !== writes.length) {
+    throw createUnexpectedResponseError(status);
+  }
+  return data;
+}

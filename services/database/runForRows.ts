@@ -1,0 +1,29 @@
+import { toStorableJson } from "@taktwell/domain";
+
+import type { SqlConnection, SqlValue } from "@/services/types";
+
+/** Bounds the size of one bound JSON text. */
+const ROWS_PER_STATEMENT = 2000;
+
+// JSON.stringify writes U+0000 and unpaired surrogates as these escapes.
+const UNSTORABLE_ESCAPE = /\\u(0000|d[89a-f])/;
+
+/**
+ * Runs a set-based statement that reads `rows` from `json_each(?1)`.
+ * `parameters` are bound from `?2` on.
+ */
+export async function runForRows(
+  sql: SqlConnection,
+  statement: string,
+  rows: unknown[],
+  parameters: SqlValue[] = [],
+): Promise<void> {
+  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
+    const chunk = rows.slice(start, start + ROWS_PER_STATEMENT);
+    const json = JSON.stringify(chunk);
+    await sql.runAsync(statement, [
+      UNSTORABLE_ESCAPE.test(json) ? toStorableJson(chunk) : json,
+      ...parameters,
+    ]);
+  }
+}

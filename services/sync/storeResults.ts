@@ -1,0 +1,108 @@
+import { isJsonEqual } from "@taktwell/domain";
+
+import type { SqlConnection } from "@/services/types";
+
+import {
+  deletePendingWrites,
+  type PendingWrite,
+  type RecordWrite,
+  selectPendingWrites,
+  type ServerRecord,
+  upsertPendingWrites,
+} from "./pendingWriteRows";
+import { insertRejections, type Rejection } from "./rejectedWriteRows";
+import { settleWrite, type WriteResult } from "./settleWrite";
+import { storeServerRecords } from "./storeServerRecords";
+import type { SiteContext } from "./types";
+
+const CONFLICT_STATUS = 409;
+
+function isShownAlike(left: ServerRecord, right: ServerRecord): boolean {
+  return (
+    left.updatedAt === right.updatedAt &&
+    left.deletedAt === right.deletedAt &&
+    isJsonEqual(left.data, right.data)
+  );
+}
+
+async function settleBatch(
+  sql: SqlConnection,
+  { siteId, clock }: SiteContext,
+  writes: RecordWrite[],
+  results: WriteResult[],
+) {
+  const ids = writes.map(({ id }) => id);
+  const pendingById = await selectPendingWrites(sql, siteId, ids);
+  const rejectedAt = new Date(clock.getTimeMs()).toISOString();
+  const remainingWrites: PendingWrite[] = [];
+  const settledRecords: ServerRecord[] = [];
+  const changedRecords: ServerRecord[] = [];
+  const rejections: Rejection[] = [];
+
+  for (const [index, write] of writes.entries()) {
+    const pending = pendingById.get(write.id);
+    const result = results[index];
+    // A recovery from a restored backup may have replaced the write meanwhile.
+    if (!result || pending?.sentWrite?.writeId !== write.writeId) continue;
+    const settlement = settleWrite(pending, write, result);
+    if (settlement.kind === "pending") {
+      remainingWrites.push(settlement.pending);
+      continue;
+    }
+    const { record, base } = pending;
+    settledRecords.push(settlement.record);
+    if (!isShownAlike(settlement.record, record)) {
+      changedRecords.push(settlement.record);
+    }
+    if (settlement.kind === "rejected") {
+      rejections.push({ record, base, ...settlement.error, rejectedAt });
+    }
+  }
+
+  const settledIds = settledRecords.map(({ id }) => id);
+  await upsertPendingWrites(sql, siteId, remainingWrites);
+  await deletePendingWrites(sql, siteId, settledIds);
+  await insertRejections(sql, rejections);
+  return {
+    change: await storeServerRecords(
+      sql,
+      siteId,
+      settledRecords,
+      changedRecords,
+    ),
+    settledIds,
+    rejections,
+    failedIds: remainingWrites.flatMap(({ record, failureCount }) =>
+      failureCount > 0 ? record.id : [],
+    ),
+  };
+}
+
+/** Stores the answers to one batch. Returns the ids on which the server failed. */
+export async function storeResults(
+  context: SiteContext,
+  writes: RecordWrite[],
+  results: WriteResult[],
+): Promise<string[]> {
+  const { database, siteId, queue, listeners } = context;
+  const { change, settledIds, rejections, failedIds } = await database.transact(
+    (sql) => settleBatch(sql, context, writes, results),
+  );
+  // Dequeuing follows the commit, and spares a record that was edited in between.
+  await database.read(async (sql) => {
+    const pendingById = await selectPendingWrites(sql, siteId, settledIds);
+    await queue.removeIds(settledIds.filter((id) => !pendingById.has(id)));
+  });
+
+  if (change.types.length > 0) listeners.onRecordsChanged(change);
+  const [rejection] = rejections;
+  if (rejection) {
+    listeners.onNotice({ kind: "rejection", siteId, code: rejection.code });
+  } else if (
+    results.some(({ status, record }) => status === CONFLICT_STATUS && record)
+  ) {
+    listeners.onNotice({ kind: "conflict", siteId });
+  }
+  context.reportStatus();
+  return failedIds;
+}
