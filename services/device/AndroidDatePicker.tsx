@@ -17,6 +17,10 @@ export function AndroidDatePicker({
       value: initialValue,
       timeZoneName: timeZone,
       onDismiss: onCancel,
+      onError(error) {
+        console.error("the date dialog failed to open", error);
+        onCancel();
+      },
       onValueChange(_event, pickedValue) {
         if (mode === "datetime" && dialogMode === "date")
           openDialog("time", pickedValue);

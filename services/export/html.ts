@@ -25,11 +25,7 @@ function renderContent(content: Content): string {
   );
 }
 
-/**
- * Escapes every value that is not `Markup`. The template's own line breaks
- * become spaces, so the only ones that a report shows are those in the values.
- */
-export function html(
+function renderTemplate(
   template: TemplateStringsArray,
   ...values: Content[]
 ): Markup {
@@ -39,3 +35,10 @@ export function html(
   );
   return new Markup(parts.join(""));
 }
+
+/**
+ * Escapes every value that is not `Markup`. The template's own line breaks
+ * become spaces, so the only ones that a report shows are those in the values.
+ * The tag is named `html` because editors and Prettier recognise that name.
+ */
+export const html = renderTemplate;

@@ -39,8 +39,6 @@ function toDateSerial(text: string, timeZone: string): number | null {
   const date = new Date(text);
   if (!ISO_DATE_PATTERN.test(text) || Number.isNaN(date.getTime())) return null;
   const offsetMin = text.includes("T") ? tzOffset(timeZone, date) : 0;
-  if (Number.isNaN(offsetMin))
-    throw new RangeError(`timeZone is not supported: received "${timeZone}"`);
   return (date.getTime() + offsetMin * 60_000) / MS_PER_DAY + UNIX_EPOCH_SERIAL;
 }
 

@@ -1,3 +1,4 @@
+import { resolveTimeZone } from "@taktwell/domain";
 import type { WorkSheet } from "xlsx";
 
 import { buildCell, buildTextCell, truncateUtf16 } from "./buildCell";
@@ -66,7 +67,7 @@ export function writeWorkbook(sheets: Sheet[], timeZone: string): string {
     const name = getUniqueSheetName(sheet.name, workbook.SheetNames);
     xlsx.utils.book_append_sheet(
       workbook,
-      buildWorksheet(xlsx, sheet, timeZone),
+      buildWorksheet(xlsx, sheet, resolveTimeZone(timeZone)),
       name,
     );
   }

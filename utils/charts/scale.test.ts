@@ -1,0 +1,72 @@
+import { createLinearScale, getNiceAxis, wrapText } from "./scale";
+
+describe("createLinearScale", () => {
+  it("maps onto a reversed range", () => {
+    expect(createLinearScale([0, 10], [200, 0])(2.5)).toBe(150);
+  });
+
+  it("maps an empty domain to the middle of the range", () => {
+    expect(createLinearScale([5, 5], [0, 200])(5)).toBe(100);
+  });
+});
+
+describe("getNiceAxis", () => {
+  it.each([
+    [
+      [3, 97],
+      [0, 20, 40, 60, 80, 100],
+    ],
+    [
+      [0.1, 0.5],
+      [0.1, 0.2, 0.3, 0.4, 0.5],
+    ],
+    [
+      [-12, 7, NaN],
+      [-15, -10, -5, 0, 5, 10],
+    ],
+    [
+      [10, 10],
+      [9, 9.5, 10, 10.5, 11],
+    ],
+    [[0], [0, 0.2, 0.4, 0.6, 0.8, 1]],
+    [[], [0, 0.2, 0.4, 0.6, 0.8, 1]],
+  ])("covers %j with the ticks %j", (values, expectedTicks) => {
+    expect(getNiceAxis(values).ticks).toEqual(expectedTicks);
+  });
+
+  it("gives enough decimals to tell ticks apart", () => {
+    expect(getNiceAxis([74.001, 74.009]).decimalCount).toBe(3);
+  });
+});
+
+describe("wrapText", () => {
+  const options = { maxWidth: 65, fontSize: 10 };
+
+  it("breaks at spaces", () => {
+    expect(wrapText("worn die causes burr", options)).toEqual([
+      "worn die",
+      "causes burr",
+    ]);
+  });
+
+  it("breaks text that has no spaces", () => {
+    expect(wrapText("金型の摩耗によるバリ", options)).toEqual([
+      "金型の摩耗に",
+      "よるバリ",
+    ]);
+  });
+
+  it("ends the last allowed line with an ellipsis", () => {
+    expect(
+      wrapText("金型の摩耗によるバリ", { ...options, maxLineCount: 1 }),
+    ).toEqual(["金型の摩耗…"]);
+  });
+
+  it("terminates when no character fits", () => {
+    expect(wrapText("ab c", { maxWidth: 0, fontSize: 10 })).toEqual([
+      "a",
+      "b",
+      "c",
+    ]);
+  });
+});
