@@ -11,6 +11,7 @@ const mockLinkState = {
   isInternetReachable: false,
 };
 
+jest.mock("@react-native-community/datetimepicker", () => ({}));
 jest.mock("@react-native-community/netinfo", () => ({
   configure: jest.fn(),
   refresh: jest.fn(),

@@ -3,10 +3,10 @@ import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
-import { renderReport } from "@/services/export/pdf/renderReport";
-
 import { pdfPrinter } from "./pdfPrinter";
 import { sharing } from "./sharing";
+
+import { renderReport } from "@/services/export/pdf/renderReport";
 
 jest.mock("expo-print", () => ({
   printToFileAsync: jest.fn(async () => ({ uri: "file:///print.pdf" })),

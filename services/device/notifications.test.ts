@@ -1,9 +1,9 @@
 import * as ExpoNotifications from "expo-notifications";
 import { Platform } from "react-native";
 
-import type { Reminder } from "@/services/types";
-
 import { createNotifications } from "./notifications";
+
+import type { Reminder } from "@/services/types";
 
 const mockState = {
   scheduledIds: [] as string[],

@@ -1,6 +1,7 @@
+import type { PaperSize, PdfDocument } from "./types";
+
 import type { PageLayout } from "@/services/types";
 
-import type { PaperSize, PdfDocument } from "./types";
 
 const PAPER_EDGES_PT: Record<PaperSize, { short: number; long: number }> = {
   A4: { short: 595, long: 842 },

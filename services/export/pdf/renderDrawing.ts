@@ -1,3 +1,7 @@
+import { html, Markup } from "../html";
+
+import type { Orientation } from "./types";
+
 import { THEMES } from "@/config/theme";
 import {
   type Drawing,
@@ -9,8 +13,6 @@ import {
   type TextShape,
 } from "@/utils/charts/drawing";
 
-import { html, Markup } from "../html";
-import type { Orientation } from "./types";
 
 /** The drawing width that fills the page. A wider drawing is scaled down to fit. */
 export const PDF_CHART_WIDTHS: Record<Orientation, number> = {

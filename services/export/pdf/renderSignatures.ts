@@ -1,4 +1,5 @@
 import { html, type Markup } from "../html";
+
 import { renderPill, renderSection } from "./parts";
 import type { Orientation, ReportSignature } from "./types";
 

@@ -1,4 +1,5 @@
 import { type Content, html, type Markup } from "../html";
+
 import { renderParagraph } from "./parts";
 
 export interface TableColumn {

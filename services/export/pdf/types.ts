@@ -1,6 +1,7 @@
+import type { Content } from "../html";
+
 import type { Tone } from "@/config/theme";
 
-import type { Content } from "../html";
 
 export type PaperSize = "A4" | "Letter";
 export type Orientation = "portrait" | "landscape";
