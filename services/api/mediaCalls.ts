@@ -1,3 +1,5 @@
+import type { SiteRecord } from "@/types/records";
+
 import { ApiError, createUnexpectedResponseError } from "./ApiError";
 import type { ApiClient } from "./createApiClient";
 
@@ -18,9 +20,10 @@ export async function uploadMedia(
 
 export async function downloadMedia(
   client: ApiClient,
-  attachmentId: string,
+  { id, siteId }: SiteRecord<"attachment">,
 ): Promise<Uint8Array> {
-  const { data } = await client.get<ArrayBuffer>(`/media/${attachmentId}`, {
+  const { data } = await client.get<ArrayBuffer>(`/media/${id}`, {
+    params: { siteId },
     responseType: "arraybuffer",
     timeout: MEDIA_TIMEOUT_MS,
   });
@@ -29,12 +32,13 @@ export async function downloadMedia(
 
 export async function hasMedia(
   client: ApiClient,
-  attachmentId: string,
-  mimeType: string,
+  { id, siteId, data }: SiteRecord<"attachment">,
 ): Promise<boolean> {
   try {
-    const { headers } = await client.head(`/media/${attachmentId}`);
-    return headers["content-type"] === mimeType;
+    const { headers } = await client.head(`/media/${id}`, {
+      params: { siteId },
+    });
+    return headers["content-type"] === data.mimeType;
   } catch (error) {
     if (error instanceof ApiError && error.status === 404) return false;
     throw error;

@@ -1,4 +1,4 @@
-import type { ApiSchemas } from "@/types/records";
+import type { ApiSchemas, SiteRecord } from "@/types/records";
 
 import { createUnexpectedResponseError } from "./ApiError";
 import { type ApiClient, REQUEST_TIMEOUT_MS } from "./createApiClient";
@@ -47,5 +47,19 @@ export async function sendWrites(
   if (!Array.isArray(data.results) || data.results.length !== writes.length) {
     throw createUnexpectedResponseError(status);
   }
+  return data;
+}
+
+/** Covers the record and its descendants, newest first. */
+export async function fetchHistory(
+  client: ApiClient,
+  { type, id, siteId }: Pick<SiteRecord, "type" | "id" | "siteId">,
+  cursor: string | null,
+): Promise<ApiSchemas["HistoryResponse"]> {
+  const { data, status } = await client.get<ApiSchemas["HistoryResponse"]>(
+    `/records/${type}/${id}/history`,
+    { params: { siteId, cursor, includeDescendants: true } },
+  );
+  if (!Array.isArray(data.entries)) throw createUnexpectedResponseError(status);
   return data;
 }

@@ -35,7 +35,7 @@ export function createMediaReader(
     if (!client) return false;
     try {
       const bytes = await semaphore.runExclusive(() =>
-        downloadMedia(client, attachment.id),
+        downloadMedia(client, attachment),
       );
       // A Wi-Fi portal's page or a truncated body must not be cached as the file.
       const contentHash = await hashing.hashBytes(bytes);

@@ -29,7 +29,7 @@ async function uploadFile(
   const { id, parentId, type, data } = attachment;
   if (!(await files.hasFile(attachment)))
     return isResend ? null : "file_missing";
-  if (isResend && (await hasMedia(client, id, data.mimeType))) return null;
+  if (isResend && (await hasMedia(client, attachment))) return null;
 
   const body = new FormData();
   body.append("siteId", siteId);
