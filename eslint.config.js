@@ -86,13 +86,18 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ["**/*.{ts,tsx,mts}"],
+    files: ["**/*.{ts,tsx}"],
     languageOptions: { parserOptions: { projectService: true } },
     rules: {
       "@typescript-eslint/no-explicit-any": "error",
       "@typescript-eslint/no-floating-promises": "error",
       "@typescript-eslint/no-non-null-assertion": "error",
     },
+  },
+  {
+    // These evaluate a module on first use instead of at start-up.
+    files: ["dev/index.tsx", "services/export/excel/loadXlsx.ts"],
+    rules: { "@typescript-eslint/no-require-imports": "off" },
   },
   {
     files: ["**/*.js"],

@@ -4,3 +4,4 @@ export * from "./limits";
 export * from "./reportNumber";
 export * from "./roles";
 export * from "./siteSettings";
+export * from "./siteDates";

@@ -1,0 +1,41 @@
+import { Pressable } from "react-native";
+
+import type { Tone } from "@/config/theme";
+
+import { Text } from "./Text";
+import { TONE_STYLES } from "./toneStyles";
+
+interface CountTileProps {
+  count: number;
+  label: string;
+  tone: Tone;
+  onPress(): void;
+  isSelected?: boolean;
+}
+
+/** Shares a `flex-row gap-2` view with its siblings. */
+export function CountTile({
+  count,
+  label,
+  tone,
+  onPress,
+  isSelected = false,
+}: CountTileProps) {
+  const { className, text } = TONE_STYLES[tone];
+  return (
+    <Pressable
+      role="button"
+      aria-label={`${count} ${label}`}
+      accessibilityState={{ selected: isSelected }}
+      onPress={() => onPress()}
+      className={`flex-1 rounded-2xl border-2 px-2.5 py-2 active:opacity-70 ${className} ${isSelected ? "border-accent" : "border-transparent"}`}
+    >
+      <Text variant="heading" color={text} isTabular>
+        {count}
+      </Text>
+      <Text variant="caption" color={text}>
+        {label}
+      </Text>
+    </Pressable>
+  );
+}

@@ -1,0 +1,67 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, Pressable, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+
+import { SHADOWS } from "@/config/theme";
+import type { Toast } from "@/hooks/useToast";
+
+import { Text } from "../Text";
+import { Entrance } from "./Entrance";
+
+const DURATION_MS = 6000;
+/** Clears a footer, the tab bar and a floating button. */
+const BOTTOM_OFFSET = 104;
+
+export function ToastView({
+  toast,
+  onClose,
+}: {
+  toast: Toast;
+  onClose(): void;
+}) {
+  const insets = useSafeAreaInsets();
+  const { message, isError, action } = toast;
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    const timeoutId = setTimeout(onClose, DURATION_MS);
+    return () => clearTimeout(timeoutId);
+  }, [toast, onClose]);
+
+  return (
+    <View
+      pointerEvents={action ? "box-none" : "none"}
+      className="absolute inset-x-4 items-center"
+      style={{ bottom: insets.bottom + BOTTOM_OFFSET }}
+    >
+      <Entrance offsetY={16} style={{ width: "100%", maxWidth: 480 }}>
+        <View
+          role="alert"
+          className={`min-h-[52px] flex-row items-center rounded-xl pl-4 ${isError ? "bg-danger-fill" : "bg-inverse-surface"}`}
+          style={{ boxShadow: SHADOWS.raised }}
+        >
+          <Text color="onFill" className="flex-1 py-3 pr-4">
+            {message}
+          </Text>
+          {action && (
+            <Pressable
+              role="button"
+              onPress={() => {
+                onClose();
+                action.onPress();
+              }}
+              className="min-h-12 justify-center px-4 active:opacity-60"
+            >
+              <Text
+                weight="semibold"
+                color={isError ? "onFill" : "inverseAccent"}
+              >
+                {action.label}
+              </Text>
+            </Pressable>
+          )}
+        </View>
+      </Entrance>
+    </View>
+  );
+}

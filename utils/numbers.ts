@@ -1,0 +1,93 @@
+const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
+const NO_VALUE = "—";
+
+/**
+ * Reads typed text with a comma or a point and no grouping. Returns null for
+ * empty or invalid text, so a blank is never 0.
+ */
+export function parseDecimal(text: string): number | null {
+  const normalizedText = text.trim().replace("\u2212", "-");
+  if (!DECIMAL_PATTERN.test(normalizedText)) return null;
+  // Adding 0 turns -0 into 0.
+  return Number(normalizedText.replace(",", ".")) + 0;
+}
+
+export interface NumberRules {
+  min?: number;
+  max?: number;
+  isInteger?: boolean;
+}
+
+/** Returns the message for invalid text, or undefined for valid or empty text. */
+export function getNumberError(
+  text: string,
+  { min = -Infinity, max = Infinity, isInteger }: NumberRules,
+): string | undefined {
+  if (text.trim() === "") return undefined;
+  const value = parseDecimal(text);
+  if (value === null) return "Enter a number.";
+  // "1,000" typed as a count would otherwise be stored as 1.
+  if (isInteger && (/[.,]/.test(text) || !Number.isSafeInteger(value))) {
+    return "Enter a whole number, digits only.";
+  }
+  if (value < min) return `Enter ${formatNumberInput(min)} or more.`;
+  if (value > max) return `Enter ${formatNumberInput(max)} or less.`;
+  return undefined;
+}
+
+const formatters = new Map<string, Intl.NumberFormat>();
+
+// Constructing an Intl formatter is slow on Hermes.
+function getFormatter(options: Intl.NumberFormatOptions): Intl.NumberFormat {
+  const key = JSON.stringify(options);
+  const formatter =
+    formatters.get(key) ?? new Intl.NumberFormat(undefined, options);
+  formatters.set(key, formatter);
+  return formatter;
+}
+
+/** Shows exactly `decimalCount` decimals, or up to three when it is omitted. */
+export function formatNumber(
+  value: number | null | undefined,
+  decimalCount?: number,
+): string {
+  if (value === null || value === undefined) return NO_VALUE;
+  return getFormatter({
+    minimumFractionDigits: decimalCount ?? 0,
+    maximumFractionDigits: decimalCount ?? 3,
+  }).format(value);
+}
+
+/** Formats a ratio: 0.875 is "87.5%". */
+export function formatPercent(
+  ratio: number | null | undefined,
+  decimalCount = 1,
+): string {
+  if (ratio === null || ratio === undefined) return NO_VALUE;
+  return `${formatNumber(ratio * 100, decimalCount)}%`;
+}
+
+/** Returns text that `parseDecimal` reads back, with the phone's decimal separator. */
+export function formatNumberInput(value: number | null | undefined): string {
+  if (value === null || value === undefined) return "";
+  const text = value.toLocaleString("en-US", {
+    useGrouping: false,
+    maximumSignificantDigits: 15,
+  });
+  return formatNumber(0.5).includes(",") ? text.replace(".", ",") : text;
+}
+
+export function formatCount(
+  count: number,
+  singular: string,
+  plural = `${singular}s`,
+): string {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+export function joinUnit(
+  valueText: string,
+  unit: string | null | undefined,
+): string {
+  return unit ? `${valueText} ${unit}` : valueText;
+}
