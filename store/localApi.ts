@@ -18,7 +18,7 @@ export const localApi = createApi({
   reducerPath: "local",
   baseQuery: fakeBaseQuery(),
   tagTypes: ["Type", "Root"],
-  keepUnusedDataFor: 10,
+  keepUnusedDataFor: 0,
   endpoints: () => ({}),
 });
 

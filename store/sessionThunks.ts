@@ -12,7 +12,7 @@ import {
 } from "./sessionSlice";
 import type { AppThunk } from "./types";
 
-const PREFERENCES_KEY = "session.preferences";
+export const PREFERENCES_KEY = "session.preferences";
 
 export function loadSites(): AppThunk {
   return async (dispatch, _getState, { workspaces }) => {

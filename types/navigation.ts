@@ -29,7 +29,6 @@ export type RootStackParamList = {
   // FMEA
   FmeaList: ToolListParams;
   Fmea: RecordParams;
-  FmeaRow: { id: string; rowId: string };
 
   // 8D, A3 and root cause
 

@@ -1,4 +1,6 @@
 export * from "./accounts";
+export * from "./actions";
 export * from "./fmea";
 export * from "./records";
+export * from "./signatures";
 export * from "./sync";

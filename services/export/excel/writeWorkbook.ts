@@ -2,9 +2,8 @@ import { resolveTimeZone } from "@taktwell/domain";
 import type { WorkSheet } from "xlsx";
 
 import { buildCell, buildTextCell, truncateUtf16 } from "./buildCell";
+import { loadXlsx, type Xlsx } from "./loadXlsx";
 import type { Sheet } from "./types";
-
-type Xlsx = typeof import("xlsx");
 
 const MAX_SHEET_NAME_LENGTH = 31;
 /** The filter button covers about three characters of a header. */
@@ -60,8 +59,7 @@ function buildWorksheet(
 
 /** Returns the .xlsx file in base64. Instants are written in `timeZone`. */
 export function writeWorkbook(sheets: Sheet[], timeZone: string): string {
-  // Required here, so that start-up does not evaluate 900 kB of library.
-  const xlsx: Xlsx = require("xlsx");
+  const xlsx = loadXlsx();
   const workbook = xlsx.utils.book_new();
   for (const sheet of sheets) {
     const name = getUniqueSheetName(sheet.name, workbook.SheetNames);

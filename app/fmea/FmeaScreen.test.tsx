@@ -1,0 +1,105 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { read, utils } from "xlsx";
+
+import { EMPTY_FMEA_ROW } from "@/services/tools/fmea/emptyFmeaRow";
+import { renderLocalSite } from "@/testing/renderApp";
+import {
+  fillField,
+  openTool,
+  pressButton,
+  pressRadio,
+} from "@/testing/screenActions";
+import type { NewRecord } from "@/types/records";
+
+const FMEA_ID = "00000000-0000-4000-8000-000000000001";
+const RECORDS: NewRecord[] = [
+  { type: "fmea", id: FMEA_ID, data: { title: "Gearbox assembly", scope: "" } },
+  {
+    type: "fmea_row",
+    parentId: FMEA_ID,
+    data: {
+      ...EMPTY_FMEA_ROW,
+      failureMode: "Torque too low",
+      severity: 8,
+      occurrence: 5,
+      detection: 3,
+    },
+  },
+];
+
+async function openFmea() {
+  await openTool("FMEA");
+  await pressButton(/Gearbox assembly/);
+}
+
+it("check 1: shows RPN 120 as flagged for S 8, O 5, D 3 on a new site", async () => {
+  await renderLocalSite();
+  await openTool("FMEA");
+  await pressButton("New FMEA");
+  await fillField("Title", "Gearbox assembly");
+  await pressButton("Create FMEA");
+  await pressButton("Add failure mode");
+
+  await pressRadio("Severity 8");
+  await pressRadio("Occurrence 5");
+  await pressRadio("Detection 3");
+
+  expect(await screen.findByLabelText("RPN 120")).toBeOnTheScreen();
+  expect(screen.getByText("Flagged: RPN is 100 or more")).toBeOnTheScreen();
+});
+
+it("check 12: exports one row per failure mode with a numeric RPN", async () => {
+  const { services } = await renderLocalSite({ records: RECORDS });
+  await openFmea();
+  await screen.findByText("Torque too low");
+
+  await pressButton("Export");
+  await pressButton(/^Excel/);
+
+  await waitFor(() => expect(services.sharing.sharedFiles).toHaveLength(1));
+  const { base64 } = services.sharing.sharedFiles[0]?.content as {
+    base64: string;
+  };
+  const sheet = read(base64, { type: "base64" }).Sheets.FMEA ?? {};
+  expect(utils.sheet_to_json(sheet)).toMatchObject([
+    { "Failure mode": "Torque too low", RPN: 120 },
+  ]);
+});
+
+it("replaces Needs action once the flagged row has an action", async () => {
+  await renderLocalSite({ records: RECORDS });
+  await openFmea();
+  await pressButton(/Torque too low/);
+
+  await pressButton("Add action");
+  await fillField("What needs doing", "Add a torque check");
+  await pressButton("Save action");
+
+  expect(await screen.findByText("1 action open")).toBeOnTheScreen();
+  expect(screen.queryByText("Needs action")).toBeNull();
+});
+
+it("stores typed text without the user leaving the field", async () => {
+  const { siteStore } = await renderLocalSite({ records: RECORDS });
+  await openFmea();
+  await pressButton(/Torque too low/);
+
+  await fillField("Effect", "Oil leaks");
+
+  await waitFor(async () => {
+    const rows = await siteStore.records.listRecords({ type: "fmea_row" });
+    expect(rows).toMatchObject([{ data: { effect: "Oil leaks" } }]);
+  });
+});
+
+it("shows a viewer the ratings as text, without edit controls", async () => {
+  await renderLocalSite({ records: RECORDS, site: { role: "viewer" } });
+  await openFmea();
+
+  await pressButton(/Torque too low/);
+
+  expect(
+    await screen.findByText(/^8 · The main function is lost/),
+  ).toBeOnTheScreen();
+  expect(screen.queryByRole("radio")).toBeNull();
+});

@@ -1,0 +1,8 @@
+import type { Route } from "../navigation/types";
+import { FmeaListScreen } from "./FmeaListScreen";
+import { FmeaScreen } from "./FmeaScreen";
+
+export const FMEA_ROUTES: Route[] = [
+  { name: "FmeaList", component: FmeaListScreen, path: "fmea" },
+  { name: "Fmea", component: FmeaScreen, path: "fmea/:id" },
+];

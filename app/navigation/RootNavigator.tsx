@@ -1,0 +1,75 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+
+import { ScreenErrorBoundary } from "@/components/shell/ScreenErrorBoundary";
+import { ErrorState } from "@/components/ui/ErrorState";
+import { OverlayProvider } from "@/components/ui/overlay/OverlayProvider";
+import { SiteContext } from "@/hooks/useSite";
+import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
+import { useThemeColors } from "@/hooks/useThemeColors";
+import { selectActiveSite } from "@/store/sessionSlice";
+import { restoreSession } from "@/store/sessionThunks";
+import type { RootStackParamList, RouteName } from "@/types/navigation";
+
+import { SignInScreen } from "../auth/SignInScreen";
+import { SitePickerScreen } from "../sites/SitePickerScreen";
+import { LINKING } from "./linking";
+import { SITE_ROUTES } from "./siteRoutes";
+import { TabNavigator } from "./TabNavigator";
+import type { Route } from "./types";
+
+const Stack = createNativeStackNavigator<RootStackParamList>();
+
+function renderRoute<Name extends RouteName>({ name, component }: Route<Name>) {
+  return <Stack.Screen key={name} name={name} component={component} />;
+}
+
+export function RootNavigator() {
+  const dispatch = useAppDispatch();
+  const colors = useThemeColors();
+  const { status, preferences } = useAppSelector(({ session }) => session);
+  const activeSite = useAppSelector(selectActiveSite);
+
+  if (status === "loading") return null;
+  if (status === "failed") {
+    return <ErrorState onRetry={() => dispatch(restoreSession())} />;
+  }
+
+  const theme = {
+    ...DefaultTheme,
+    colors: { ...DefaultTheme.colors, background: colors.background },
+  };
+  return (
+    <NavigationContainer
+      linking={LINKING}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
+      <SiteContext value={activeSite}>
+        <OverlayProvider>
+          <Stack.Navigator
+            screenOptions={{ headerShown: false }}
+            screenLayout={({ children }) => (
+              <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+            )}
+          >
+            {/* A new key removes the group's screens from the stack. */}
+            <Stack.Group navigationKey={activeSite?.site.id ?? "none"}>
+              {activeSite && (
+                <>
+                  <Stack.Screen name="Tabs" component={TabNavigator} />
+                  {SITE_ROUTES.map(renderRoute)}
+                </>
+              )}
+              {preferences.isOfflineMode ? (
+                <Stack.Screen name="SitePicker" component={SitePickerScreen} />
+              ) : (
+                <Stack.Screen name="SignIn" component={SignInScreen} />
+              )}
+            </Stack.Group>
+          </Stack.Navigator>
+        </OverlayProvider>
+      </SiteContext>
+    </NavigationContainer>
+  );
+}

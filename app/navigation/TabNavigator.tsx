@@ -1,0 +1,23 @@
+import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+
+import { ScreenErrorBoundary } from "@/components/shell/ScreenErrorBoundary";
+import type { TabParamList } from "@/types/navigation";
+
+import { HomeScreen } from "../home/HomeScreen";
+import { TabBar } from "./TabBar";
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator() {
+  return (
+    <Tabs.Navigator
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => (
+        <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
+      )}
+      tabBar={(props) => <TabBar {...props} />}
+    >
+      <Tabs.Screen name="Home" component={HomeScreen} />
+    </Tabs.Navigator>
+  );
+}

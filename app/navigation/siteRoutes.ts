@@ -1,0 +1,8 @@
+import { FMEA_ROUTES } from "../fmea/routes";
+import type { Route } from "./types";
+
+/** The screens above the tabs; each needs an active site. */
+export const SITE_ROUTES: Route[] = [
+  // One entry per area.
+  ...FMEA_ROUTES,
+];

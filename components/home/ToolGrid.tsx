@@ -1,0 +1,74 @@
+import { useIsFocused } from "@react-navigation/native";
+import { Pressable, View } from "react-native";
+
+import { Card } from "@/components/ui/Card";
+import { IconTile } from "@/components/ui/IconTile";
+import { Text } from "@/components/ui/Text";
+import { ROOT_TYPES, type RootType, TOOLS } from "@/config/tools";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useCountOpenRecordsQuery } from "@/store/recordsApi";
+
+const MAX_BADGE_COUNT = 99;
+
+const TILE_TYPES = ROOT_TYPES.filter(
+  (type) => TOOLS[type].tileIndex !== undefined,
+).sort(
+  (left, right) => (TOOLS[left].tileIndex ?? 0) - (TOOLS[right].tileIndex ?? 0),
+);
+
+function ToolTile({ type, openCount }: { type: RootType; openCount: number }) {
+  const navigation = useAppNavigation();
+  const { label, icon, tone, listRoute } = TOOLS[type];
+  return (
+    <Pressable
+      role="button"
+      aria-label={openCount > 0 ? `${label}, ${openCount} open` : label}
+      onPress={() => navigation.navigate(listRoute)}
+      className="w-1/4 items-center gap-1.5 py-2 active:opacity-60"
+    >
+      <View>
+        <IconTile icon={icon} tone={tone} />
+        {openCount > 0 && (
+          <View className="absolute -top-2 left-8 h-[22px] min-w-[22px] items-center justify-center rounded-full border-2 border-surface bg-primary px-1">
+            <Text
+              variant="small"
+              weight="semibold"
+              color="onFill"
+              maxFontSizeMultiplier={1}
+            >
+              {openCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : openCount}
+            </Text>
+          </View>
+        )}
+      </View>
+      <Text
+        variant="caption"
+        weight="medium"
+        color="textPrimary"
+        maxFontSizeMultiplier={1.3}
+        className="text-center"
+      >
+        {label}
+      </Text>
+    </Pressable>
+  );
+}
+
+export function ToolGrid() {
+  const { data: openCounts } = useCountOpenRecordsQuery(undefined, {
+    skip: !useIsFocused(),
+  });
+  return (
+    <Card title="Tools">
+      <View className="-mx-2 -mb-2 flex-row flex-wrap">
+        {TILE_TYPES.map((type) => (
+          <ToolTile
+            key={type}
+            type={type}
+            openCount={openCounts?.[type] ?? 0}
+          />
+        ))}
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,13 @@
+import type { RootType } from "@/config/tools";
+import type { RecordTree } from "@/types/records";
+
+interface RecordNoticesProps {
+  tree: RecordTree<RootType>;
+  /** The section on screen, where signatures cover sections separately. */
+  section?: string;
+}
+
+/** What the reader must see first. It opens the content of every record screen. */
+export function RecordNotices({ tree, section }: RecordNoticesProps) {
+  return <></>;
+}

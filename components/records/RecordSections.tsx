@@ -1,0 +1,7 @@
+import type { RootType } from "@/config/tools";
+import type { RecordTree } from "@/types/records";
+
+/** The cards that every tool shares. It closes the content of every record screen. */
+export function RecordSections({ tree }: { tree: RecordTree<RootType> }) {
+  return <></>;
+}

@@ -1,0 +1,113 @@
+import { yupResolver } from "@hookform/resolvers/yup";
+import { Controller, useForm } from "react-hook-form";
+import { type InferType, object, string } from "yup";
+
+import { Button } from "@/components/ui/Button";
+import { DateField } from "@/components/ui/fields/DateField";
+import { FormTextField } from "@/components/ui/fields/FormFields";
+import { MemberField } from "@/components/ui/fields/MemberField";
+import { FormSheet } from "@/components/ui/FormSheet";
+import { useRecordWriter } from "@/hooks/useRecordWriter";
+import { useSite } from "@/hooks/useSite";
+import type { SiteRecord } from "@/types/records";
+
+const actionSchema = object({
+  text: string().trim().required("Say what needs doing."),
+  ownerId: string().nullable().defined(),
+  due: string().nullable().defined(),
+});
+
+interface ActionSheetProps {
+  part: { parentId: string; fieldKey?: string };
+  /** The action as it was when the sheet opened. Omit it to create one. */
+  action?: SiteRecord<"action">;
+  initialText?: string;
+  onClose(): void;
+}
+
+export function ActionSheet({
+  part,
+  action,
+  initialText = "",
+  onClose,
+}: ActionSheetProps) {
+  const { site } = useSite();
+  const { createRecord, updateRecord, deleteRecord } = useRecordWriter();
+  const form = useForm({
+    resolver: yupResolver(actionSchema),
+    defaultValues: {
+      text: action?.data.text ?? initialText,
+      ownerId: action ? (action.data.ownerId ?? null) : site.memberId,
+      due: action?.data.due ?? null,
+    },
+  });
+
+  async function saveAction(values: InferType<typeof actionSchema>) {
+    if (action) return updateRecord(action, values);
+    const data = {
+      ...values,
+      fieldKey: part.fieldKey ?? null,
+      status: "open" as const,
+    };
+    return (
+      (await createRecord({
+        type: "action",
+        parentId: part.parentId,
+        data,
+      })) !== null
+    );
+  }
+
+  async function deleteAction(id: string) {
+    if (await deleteRecord(id, "Action deleted")) onClose();
+  }
+
+  return (
+    <FormSheet
+      title={action ? "Edit action" : "New action"}
+      form={form}
+      submitLabel="Save action"
+      onSubmit={saveAction}
+      onClose={onClose}
+      secondaryButton={
+        action && (
+          <Button
+            label="Delete"
+            variant="dangerLink"
+            onPress={() => deleteAction(action.id)}
+          />
+        )
+      }
+    >
+      <FormTextField
+        control={form.control}
+        name="text"
+        label="What needs doing"
+        multiline
+      />
+      <Controller
+        control={form.control}
+        name="ownerId"
+        render={({ field }) => (
+          <MemberField
+            label="Owner"
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <Controller
+        control={form.control}
+        name="due"
+        render={({ field }) => (
+          <DateField
+            label="Due date"
+            value={field.value}
+            onChange={field.onChange}
+            onClear={() => field.onChange(null)}
+          />
+        )}
+      />
+    </FormSheet>
+  );
+}
