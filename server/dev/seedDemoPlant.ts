@@ -1,5 +1,6 @@
 import { eq } from "drizzle-orm";
 
+import { DEMO_MEMBER_IDS, DEMO_SITE } from "../../dev/demo/demoPlant";
 import { TEST_LOGINS } from "../../dev/testLogins";
 import { findOrCreateUser } from "../src/accounts/users";
 import { members } from "../src/database/tables/members";
@@ -9,26 +10,18 @@ import { changeSite } from "../src/sites/changeSite";
 import { addNamedMember } from "../src/sites/members";
 import { createSite } from "../src/sites/sites";
 
-const DEMO_SITE_ID = "7a1c0de0-0000-4000-8000-000000000001";
-const DEMO_MEMBER_IDS = {
-  owner: "7a1c0de0-0000-4000-8000-000000000101",
-  editor: "7a1c0de0-0000-4000-8000-000000000102",
-  viewer: "7a1c0de0-0000-4000-8000-000000000103",
-  nameOnly: "7a1c0de0-0000-4000-8000-000000000104",
-};
+import { seedDemoRecords } from "./seedDemoRecords";
 
 async function seedSiteAndMembers(dependencies: Dependencies): Promise<void> {
   const { database } = dependencies;
-  const siteId = DEMO_SITE_ID;
+  const siteId = DEMO_SITE.id;
   const owner = await findOrCreateUser(
     dependencies,
     TEST_LOGINS.owner.email,
     TEST_LOGINS.owner.name,
   );
   await createSite(dependencies, owner, {
-    id: siteId,
-    name: "Riverside plant",
-    timezone: "Europe/London",
+    ...DEMO_SITE,
     memberId: DEMO_MEMBER_IDS.owner,
   });
 
@@ -56,6 +49,7 @@ async function seedSiteAndMembers(dependencies: Dependencies): Promise<void> {
 /** Does nothing while the demo plant exists, so that edits to it survive a restart. */
 export async function seedDemoPlant(dependencies: Dependencies): Promise<void> {
   const { database } = dependencies;
-  if ((await database.$count(sites, eq(sites.id, DEMO_SITE_ID))) > 0) return;
+  if ((await database.$count(sites, eq(sites.id, DEMO_SITE.id))) > 0) return;
   await seedSiteAndMembers(dependencies);
+  await seedDemoRecords(dependencies);
 }

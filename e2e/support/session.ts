@@ -1,0 +1,36 @@
+import type { Page } from "@playwright/test";
+
+import { TEST_SIGN_IN_CODE } from "@/dev/testLogins";
+
+import { getButton, getField, pressButton } from "./screen";
+import { expect } from "./test";
+
+async function waitForHome(phone: Page): Promise<void> {
+  await expect(phone.getByRole("tab", { name: "Home" })).toBeVisible();
+}
+
+/** Goes from the sign-in screen to Home of a new local-only site. */
+export async function startOfflineSite(phone: Page): Promise<void> {
+  await pressButton(phone, "Continue offline");
+  await pressButton(phone, "New site");
+  await getField(phone, "Site name").fill("Harbour works");
+  await getField(phone, "Your name").fill("Olivia Owner");
+  await pressButton(phone, "Create site");
+  await waitForHome(phone);
+}
+
+export async function waitUntilSynced(phone: Page): Promise<void> {
+  await expect(getButton(phone, /Synced/)).toBeVisible();
+}
+
+/** Goes from the sign-in screen to Home of the account's only site, fully synced. */
+export async function signIn(
+  phone: Page,
+  { email }: { email: string },
+): Promise<void> {
+  await getField(phone, "Work e-mail").fill(email);
+  await pressButton(phone, "Send me a code");
+  await getField(phone, "6-digit code").fill(TEST_SIGN_IN_CODE);
+  await waitForHome(phone);
+  await waitUntilSynced(phone);
+}
