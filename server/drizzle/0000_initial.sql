@@ -120,7 +120,7 @@ ALTER TABLE "record_writes" ADD CONSTRAINT "record_writes_site_id_sites_id_fk" F
 ALTER TABLE "records" ADD CONSTRAINT "records_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "media_site_index" ON "media" USING btree ("site_id");--> statement-breakpoint
-CREATE INDEX "records_version_index" ON "records" USING btree ("site_id","version");--> statement-breakpoint
+CREATE INDEX "records_version_index" ON "records" USING btree ("site_id","version") WHERE version > 0;--> statement-breakpoint
 CREATE INDEX "records_parent_index" ON "records" USING btree ("parent_id","site_id") WHERE "records"."parent_id" is not null;--> statement-breakpoint
 CREATE INDEX "records_trash_index" ON "records" USING btree ("deleted_at") WHERE deleted_at is not null and data is not null;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");

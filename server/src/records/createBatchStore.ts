@@ -9,12 +9,7 @@ import { sql, type SQL } from "drizzle-orm";
 
 import type { Transaction } from "../database/connectDatabase";
 
-import {
-  bindUuids,
-  loadRecords,
-  selectLineageIds,
-  selectSubtreeIds,
-} from "./recordSql";
+import { bindUuids, loadRecords, loadSubtreeIds } from "./recordSql";
 import { saveLogEntries, saveRecords } from "./saveBatch";
 
 export interface WriteReference {
@@ -24,8 +19,8 @@ export interface WriteReference {
 }
 
 /**
- * Reads and buffers the changes of one batch, so that a batch takes a constant
- * number of statements. The transaction must hold the site's row lock.
+ * Reads and buffers the changes of one batch, so that a batch takes a few
+ * statements however many writes it has. The transaction must hold the site's row lock.
  */
 export function createBatchStore(transaction: Transaction, siteId: string) {
   /** Null marks an id that is known to be absent. */
@@ -34,14 +29,23 @@ export function createBatchStore(transaction: Transaction, siteId: string) {
   const changedRecords = new Map<string, StoredRecord>();
   const logEntries: WriteLogEntry[] = [];
 
-  async function cacheRecords(idsSql: SQL): Promise<void> {
-    for (const { id, record } of await loadRecords(
-      transaction,
-      siteId,
-      idsSql,
-    )) {
-      if (!recordsById.has(id)) recordsById.set(id, record);
+  async function cacheRecords(condition: SQL): Promise<void> {
+    for (const record of await loadRecords(transaction, siteId, condition)) {
+      if (!recordsById.has(record.id)) recordsById.set(record.id, record);
     }
+  }
+
+  /** Loads `ids` and their ancestors, with one statement per generation. */
+  async function cacheLineages(ids: string[]): Promise<void> {
+    const missingIds = [...new Set(ids)].filter((id) => !recordsById.has(id));
+    if (missingIds.length === 0) return;
+    await cacheRecords(sql`id = any(${bindUuids(missingIds)})`);
+    for (const id of missingIds) {
+      if (!recordsById.has(id)) recordsById.set(id, null);
+    }
+    await cacheLineages(
+      missingIds.flatMap((id) => recordsById.get(id)?.parentId ?? []),
+    );
   }
 
   function listCachedRecords(): StoredRecord[] {
@@ -53,9 +57,7 @@ export function createBatchStore(transaction: Transaction, siteId: string) {
     const rootIds = [id, ...changedRecords.keys()].filter((rootId) =>
       isInSubtree(rootId, id),
     );
-    await cacheRecords(
-      selectSubtreeIds(siteId, sql`select unnest(${bindUuids(rootIds)})`),
-    );
+    await cacheLineages(await loadSubtreeIds(transaction, siteId, rootIds));
     return listCachedRecords().filter((record) =>
       isInSubtree(record.parentId, id),
     );
@@ -71,15 +73,11 @@ export function createBatchStore(transaction: Transaction, siteId: string) {
 
   const reader: RecordReader = {
     async getRecord(id) {
-      if (!recordsById.has(id))
-        await cacheRecords(selectLineageIds(siteId, [id]));
+      if (!recordsById.has(id)) await cacheLineages([id]);
       return recordsById.get(id) ?? undefined;
     },
     async getChildren(parentId, type) {
-      await cacheRecords(
-        sql`select id from records
-          where site_id = ${siteId} and parent_id = ${parentId} and type = ${type}`,
-      );
+      await cacheRecords(sql`parent_id = ${parentId} and type = ${type}`);
       return listCachedRecords().filter(
         (record) => record.parentId === parentId && record.type === type,
       );
@@ -94,7 +92,7 @@ export function createBatchStore(transaction: Transaction, siteId: string) {
     const ids = writes.flatMap(({ id, parentId }) =>
       parentId ? [id, parentId] : [id],
     );
-    await cacheRecords(selectLineageIds(siteId, ids));
+    await cacheLineages(ids);
     const updates = writes.filter(({ id }) => recordsById.get(id));
     if (updates.length === 0) return;
     const { rows } = await transaction.execute<{

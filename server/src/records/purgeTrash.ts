@@ -1,5 +1,5 @@
 import { TRASH_RETENTION_DAYS } from "@taktwell/domain";
-import { sql, type SQL } from "drizzle-orm";
+import { and, eq, sql, type SQL } from "drizzle-orm";
 
 import type { Transaction } from "../database/connectDatabase";
 import { records } from "../database/tables/records";
@@ -7,7 +7,7 @@ import type { Dependencies } from "../dependencies";
 import { deleteOrphanedMedia } from "../media/deleteOrphanedMedia";
 import { incrementSiteVersion } from "../sites/incrementSiteVersion";
 
-import { bindUuids, selectSubtreeIds } from "./recordSql";
+import { bindUuids, loadSubtreeIds } from "./recordSql";
 
 const RETENTION_MS = TRASH_RETENTION_DAYS * 24 * 60 * 60 * 1000;
 
@@ -24,20 +24,23 @@ async function purgeSite(
     versionCount: 0,
   });
   // Selected again under the lock, because a record may have been restored meanwhile.
-  const expiredIdsSql = sql`select id from records where site_id = ${siteId} and ${matchExpiredRecords(now)}`;
-  const { rows } = await transaction.execute<{ id: string }>(sql`
+  const expiredRecords = await transaction
+    .select({ id: records.id })
+    .from(records)
+    .where(and(eq(records.siteId, siteId), matchExpiredRecords(now)));
+  const subtreeIds = await loadSubtreeIds(
+    transaction,
+    siteId,
+    expiredRecords.map(({ id }) => id),
+  );
+  const erasedIds = bindUuids(subtreeIds);
+  await transaction.execute(sql`
     update records
     set data = null, deleted_at = coalesce(deleted_at, ${now}), version = ${siteVersion} + erased.position
-    from (
-      select id, row_number() over () as position from records
-      where site_id = ${siteId} and data is not null
-        and id = any(array(${selectSubtreeIds(siteId, expiredIdsSql)}))
-    ) erased
-    where records.site_id = ${siteId} and records.id = erased.id
-    returning records.id`);
-  const erasedIds = bindUuids(rows.map(({ id }) => id));
+    from unnest(${erasedIds}) with ordinality as erased(id, position)
+    where records.site_id = ${siteId} and records.id = erased.id and data is not null`);
   await incrementSiteVersion(transaction, siteId, {
-    versionCount: rows.length,
+    versionCount: subtreeIds.length,
   });
   await transaction.execute(
     sql`delete from record_writes where site_id = ${siteId} and record_id = any(${erasedIds})`,

@@ -48,7 +48,8 @@ async function selectPage(
     )
     select *, (
       select count(*)::integer from records
-      where site_id = ${siteId} and version > "lastVersion" and version <= ${siteVersion}
+      where site_id = ${siteId} and version > ${sinceVersion} and version <= ${siteVersion}
+        and version > "lastVersion"
     ) as "remainingCount" from page`);
   return requireRow(rows);
 }

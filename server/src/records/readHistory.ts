@@ -4,7 +4,7 @@ import type { z } from "zod";
 import type { Queryable } from "../database/connectDatabase";
 import { recordWrites } from "../database/tables/recordWrites";
 
-import { selectSubtreeIds } from "./recordSql";
+import { bindUuids, loadSubtreeIds } from "./recordSql";
 import type { historyResponseSchema } from "./syncSchemas";
 
 const PAGE_SIZE = 50;
@@ -17,10 +17,9 @@ export async function readHistory(
   options: { beforeVersion: number | undefined; includeDescendants: boolean },
 ): Promise<HistoryPage> {
   const { beforeVersion, includeDescendants } = options;
-  const rootIdSql = sql`select ${id}::uuid`;
-  const recordIdsSql = includeDescendants
-    ? selectSubtreeIds(siteId, rootIdSql)
-    : rootIdSql;
+  const recordIds = includeDescendants
+    ? await loadSubtreeIds(database, siteId, [id])
+    : [id];
   const rows = await database
     .select({
       recordType: recordWrites.recordType,
@@ -35,7 +34,7 @@ export async function readHistory(
     .where(
       and(
         eq(recordWrites.siteId, siteId),
-        sql`${recordWrites.recordId} = any(array(${recordIdsSql}))`,
+        sql`${recordWrites.recordId} = any(${bindUuids(recordIds)})`,
         ne(recordWrites.kind, "unchanged"),
         or(
           eq(recordWrites.recordId, id),

@@ -1,7 +1,8 @@
 import type { StoredRecord } from "@taktwell/domain";
-import { sql, type SQL } from "drizzle-orm";
+import { and, eq, sql, type SQL } from "drizzle-orm";
 
 import type { Queryable } from "../database/connectDatabase";
+import { records } from "../database/tables/records";
 
 function formatInstant(columnName: string): SQL {
   return sql`to_char(${sql.identifier(columnName)} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
@@ -18,44 +19,43 @@ export function bindUuids(ids: string[]): SQL {
   return sql`${sql.param(ids)}::uuid[]`;
 }
 
-// In the lateral subqueries below, LIMIT and OFFSET stop the planner from flattening
-// the join, which scans the whole site while its statistics are out of date.
-
-/** Selects the ids of `rootIdsSql` and of all their descendants. */
-export function selectSubtreeIds(siteId: string, rootIdsSql: SQL): SQL {
-  return sql`with recursive subtree(id) as (
-    ${rootIdsSql}
-    union
-    select child.id from subtree, lateral (
-      select id from records where site_id = ${siteId} and parent_id = subtree.id offset 0
-    ) child
-  ) select id from subtree`;
-}
-
-/** Selects `ids` and the ids of all their ancestors, whether stored or not. */
-export function selectLineageIds(siteId: string, ids: string[]): SQL {
-  return sql`with recursive lineage(id) as (
-    select unnest(${bindUuids(ids)})
-    union
-    select child.parent_id from lineage, lateral (
-      select parent_id from records where site_id = ${siteId} and id = lineage.id limit 1
-    ) child where child.parent_id is not null
-  ) select id from lineage`;
-}
-
-/** Returns each id that `idsSql` selects, with its record if the site has one. */
 export async function loadRecords(
   database: Queryable,
   siteId: string,
-  idsSql: SQL,
-) {
-  const { rows } = await database.execute<{
-    id: string;
-    record: StoredRecord | null;
-  }>(
-    sql`select selected.id, (
-      select ${envelopeSql} from records where site_id = ${siteId} and id = selected.id
-    ) as record from (${idsSql}) selected`,
-  );
-  return rows;
+  condition: SQL,
+): Promise<StoredRecord[]> {
+  const rows = await database
+    .select({ record: sql<StoredRecord>`${envelopeSql}` })
+    .from(records)
+    .where(and(eq(records.siteId, siteId), condition));
+  return rows.map(({ record }) => record);
+}
+
+/**
+ * Returns `rootIds` and the ids of all their descendants. It reads a generation at a
+ * time, because a recursive query scans the table per row when few parents have most children.
+ */
+export async function loadSubtreeIds(
+  database: Queryable,
+  siteId: string,
+  rootIds: string[],
+): Promise<string[]> {
+  const subtreeIds = new Set(rootIds);
+  let parentIds = rootIds;
+  while (parentIds.length > 0) {
+    const children = await database
+      .select({ id: records.id })
+      .from(records)
+      .where(
+        and(
+          eq(records.siteId, siteId),
+          sql`parent_id = any(${bindUuids(parentIds)})`,
+        ),
+      );
+    parentIds = children
+      .map(({ id }) => id)
+      .filter((id) => !subtreeIds.has(id));
+    for (const id of parentIds) subtreeIds.add(id);
+  }
+  return [...subtreeIds];
 }

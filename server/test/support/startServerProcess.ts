@@ -5,6 +5,8 @@ import { createInterface } from "node:readline";
 import supertest from "supertest";
 import { onTestFinished } from "vitest";
 
+import { startMailSink } from "../../dev/startMailSink";
+
 import type { TestServer } from "./startTestServer";
 
 /** Runs the production entry point on the database of `server`, until the test ends. */
@@ -12,13 +14,13 @@ export async function startServerProcess({
   databaseUrl,
   mediaDirectory,
 }: TestServer) {
+  const mailSink = await startMailSink();
   const child = spawn(process.execPath, ["--import", "tsx", "src/main.ts"], {
     env: {
       ...process.env,
       DATABASE_URL: databaseUrl,
       MEDIA_DIRECTORY: mediaDirectory,
-      // Never contacted: these tests send no mail.
-      SMTP_URL: "smtp://mail.invalid",
+      SMTP_URL: mailSink.smtpUrl,
       MAIL_FROM: "mail@taktwell.test",
       HOST: "127.0.0.1",
       PORT: "0",
@@ -34,6 +36,7 @@ export async function startServerProcess({
   }
   onTestFinished(async () => {
     await stopProcess("SIGKILL");
+    await mailSink.stop();
   });
 
   const port = await new Promise<string>((resolve, reject) => {

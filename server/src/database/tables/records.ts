@@ -39,7 +39,11 @@ export const records = pgTable(
   },
   (table) => [
     primaryKey({ columns: [table.id, table.siteId] }),
-    index("records_version_index").on(table.siteId, table.version),
+    // The condition is always true. It keeps the planner from using this index for a
+    // lookup by id, which then reads all rows of a site that the statistics lack.
+    index("records_version_index")
+      .on(table.siteId, table.version)
+      .where(sql`version > 0`),
     index("records_parent_index")
       .on(table.parentId, table.siteId)
       .where(isNotNull(table.parentId)),
