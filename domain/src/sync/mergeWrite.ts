@@ -14,6 +14,11 @@ import type {
   WriteContext,
 } from "./types";
 
+type MergeContext = Pick<
+  WriteContext,
+  "siteId" | "member" | "serverTime" | "findSchemaViolation"
+>;
+
 export interface MergedWrite {
   merged: RecordWithData;
   winner: MergeSide;
@@ -34,7 +39,7 @@ function mergeData(
   { type, base, data }: IncomingWrite,
   stored: RecordWithData,
   winner: MergeSide,
-  { findSchemaViolation }: WriteContext,
+  { findSchemaViolation }: MergeContext,
 ): MergeResult {
   if (isJsonEqual(data, stored.data)) return { data, conflicts: [] };
   if (base) {
@@ -71,7 +76,7 @@ function mergeDeletedAt(
 export function mergeWrite(
   write: IncomingWrite,
   stored: RecordWithData | undefined,
-  context: WriteContext,
+  context: MergeContext,
 ): MergedWrite {
   const { siteId, member, serverTime } = context;
   if (!stored) {
