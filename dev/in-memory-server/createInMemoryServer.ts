@@ -1,9 +1,8 @@
 import { randomUUID } from "node:crypto";
 
+import type { Clock } from "@/services/types";
 import type { Role, StoredRecord } from "@taktwell/domain";
 import { Mutex } from "async-mutex";
-
-import type { Clock } from "@/services/types";
 
 import { accountRoutes, renameUser, toUser } from "./accountRoutes";
 import { changesRoute } from "./changesRoute";

@@ -1,3 +1,4 @@
+import type { ApiSchemas } from "@/types/records";
 import {
   createDeletionWrite,
   getSeenVersion,
@@ -5,8 +6,6 @@ import {
   MAX_BATCH_WRITE_COUNT,
   type IncomingWrite,
 } from "@taktwell/domain";
-
-import type { ApiSchemas } from "@/types/records";
 
 import {
   applyWrites,

@@ -59,8 +59,7 @@ async function acceptWrite(
 ): Promise<WriteDecision> {
   checkMutability(write, stored);
   const ancestors = await requireAncestors(write, context);
-  const mergedWrite = mergeWrite(write, stored, context);
-  const { merged } = mergedWrite;
+  const { merged, winner, fieldConflicts } = mergeWrite(write, stored, context);
   const isUnchanged = stored !== undefined && hasSameContent(merged, stored);
   const isDeletion = stored?.deletedAt === null && merged.deletedAt !== null;
   const descendants = isDeletion
@@ -83,7 +82,9 @@ async function acceptWrite(
   );
   const { conflicts, hasIncomingLost } = await findConflicts(
     {
-      ...mergedWrite,
+      merged,
+      winner,
+      fieldConflicts,
       write,
       stored,
       isDeletion,
@@ -94,8 +95,9 @@ async function acceptWrite(
   );
 
   const status = hasIncomingLost ? 409 : 200;
+  const { writeId, updatedAt } = write;
   const logEntry = createLogEntry(
-    { ...write, memberId: context.member.id, status },
+    { writeId, updatedAt, memberId: context.member.id, status },
     stored,
     record,
   );

@@ -23,10 +23,12 @@ function clampInstant(
   serverTime: string,
   toleranceMs: number,
 ): string {
-  const timeMs = Math.max(0, Date.parse(instant));
-  return timeMs > Date.parse(serverTime) + toleranceMs
-    ? serverTime
-    : new Date(timeMs).toISOString();
+  const timeMs = Date.parse(instant);
+  if (timeMs > Date.parse(serverTime) + toleranceMs) return serverTime;
+  // Instants are compared as text, so all must have milliseconds.
+  return timeMs >= 0 && instant.length === serverTime.length
+    ? instant
+    : new Date(Math.max(0, timeMs)).toISOString();
 }
 
 /** Validates the content, removes unstorable characters and clamps future times. */

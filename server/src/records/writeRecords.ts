@@ -24,11 +24,16 @@ function parseWrite(
     return { status: 400, error: { code: "invalid_request", message } };
   }
   return {
-    ...write,
     // PostgreSQL returns a UUID in lower case, and the batch compares ids as text.
     id: write.id.toLowerCase(),
     parentId: write.parentId?.toLowerCase() ?? null,
     writeId: write.writeId.toLowerCase(),
+    type: write.type,
+    base: write.base,
+    createdAt: write.createdAt,
+    updatedAt: write.updatedAt,
+    deletedAt: write.deletedAt,
+    data: write.data,
     seenVersion: getSeenVersion(write.seenCursor, epoch),
   };
 }

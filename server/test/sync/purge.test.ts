@@ -3,11 +3,11 @@ import { randomUUID } from "node:crypto";
 import { eq } from "drizzle-orm";
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from "vitest";
 
-import { media } from "../../src/database/tables/media";
 import { requireRow } from "../../src/database/requireRow";
+import { media } from "../../src/database/tables/media";
 import { purgeTrash } from "../../src/records/purgeTrash";
-import { DAY_MS } from "../support/fakes";
 import { buildSite, type TestSite } from "../support/builders";
+import { DAY_MS } from "../support/fakes";
 import { startTestServer, type TestServer } from "../support/startTestServer";
 import {
   buildActionWrite,
