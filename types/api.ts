@@ -1262,6 +1262,24 @@ export type webhooks = Record<string, never>;
 export interface components {
     schemas: {
         RecordDataByType: {
+            report_a3: {
+                title: string;
+                /** @enum {string} */
+                status: "draft" | "in_progress" | "closed";
+                sections: {
+                    background: string;
+                    currentState: string;
+                    goal: string;
+                    rootCause: string;
+                    countermeasures: string;
+                    plan: string;
+                    followUp: string;
+                };
+                /** Format: uuid */
+                ownerId?: string | null;
+                /** Format: uuid */
+                linkedRcaId?: string | null;
+            };
             action: {
                 text: string;
                 fieldKey?: string | null;
@@ -1297,6 +1315,122 @@ export interface components {
                 /** Format: date-time */
                 resolvedAt: string | null;
             };
+            report_8d: {
+                title: string;
+                /** @enum {string} */
+                status: "draft" | "in_progress" | "awaiting_signature" | "closed";
+                steps: {
+                    D0: {
+                        text: string;
+                        /** Format: uuid */
+                        ownerId?: string | null;
+                        /** Format: date */
+                        due?: string | null;
+                        done: boolean;
+                    };
+                    D1: {
+                        text: string;
+                        /** Format: uuid */
+                        ownerId?: string | null;
+                        /** Format: date */
+                        due?: string | null;
+                        done: boolean;
+                    };
+                    D2: {
+                        text: string;
+                        /** Format: uuid */
+                        ownerId?: string | null;
+                        /** Format: date */
+                        due?: string | null;
+                        done: boolean;
+                    };
+                    D3: {
+                        text: string;
+                        /** Format: uuid */
+                        ownerId?: string | null;
+                        /** Format: date */
+                        due?: string | null;
+                        done: boolean;
+                    };
+                    D4: {
+                        text: string;
+                        /** Format: uuid */
+                        ownerId?: string | null;
+                        /** Format: date */
+                        due?: string | null;
+                        done: boolean;
+                    };
+                    D5: {
+                        text: string;
+                        /** Format: uuid */
+                        ownerId?: string | null;
+                        /** Format: date */
+                        due?: string | null;
+                        done: boolean;
+                    };
+                    D6: {
+                        text: string;
+                        /** Format: uuid */
+                        ownerId?: string | null;
+                        /** Format: date */
+                        due?: string | null;
+                        done: boolean;
+                    };
+                    D7: {
+                        text: string;
+                        /** Format: uuid */
+                        ownerId?: string | null;
+                        /** Format: date */
+                        due?: string | null;
+                        done: boolean;
+                    };
+                    D8: {
+                        text: string;
+                        /** Format: uuid */
+                        ownerId?: string | null;
+                        /** Format: date */
+                        due?: string | null;
+                        done: boolean;
+                    };
+                };
+                /** Format: uuid */
+                ownerId?: string | null;
+                /** @enum {string} */
+                source?: "customer" | "internal";
+                customer?: string;
+                complaintReference?: string;
+                part?: string;
+                lots?: string;
+                quantity?: number | null;
+                /** Format: date-time */
+                receivedAt?: string | null;
+                containmentHours?: number;
+                team?: {
+                    /** Format: uuid */
+                    id: string;
+                    /** @enum {string} */
+                    role: "leader" | "sponsor" | "member";
+                }[];
+                problem?: {
+                    what?: string;
+                    where?: string;
+                    when?: string;
+                    who?: string;
+                    how?: string;
+                    howMany?: string;
+                };
+                stock?: {
+                    /** Format: uuid */
+                    id: string;
+                    location: string;
+                    checkedCount: number | null;
+                    rejectedCount: number | null;
+                }[];
+                /** Format: uuid */
+                linkedRcaId?: string | null;
+                /** Format: uuid */
+                escapeRcaId?: string | null;
+            };
             fmea: {
                 title: string;
                 scope: string;
@@ -1317,11 +1451,117 @@ export interface components {
                 revisedDetection?: number | null;
                 position?: number;
             };
+            loto_procedure: {
+                equipment: string;
+                /** Format: uuid */
+                machineId?: string | null;
+                energySources: {
+                    id: string;
+                    /** @enum {string} */
+                    type: "electric" | "hydraulic" | "pneumatic" | "mechanical" | "thermal" | "chemical";
+                    isolationPoint: string;
+                    magnitude?: string;
+                }[];
+                steps: {
+                    id: string;
+                    text: string;
+                    requiresPhoto: boolean;
+                    energySourceId?: string | null;
+                }[];
+                /** Format: uuid */
+                ownerId?: string | null;
+            };
+            loto_run: {
+                /** Format: uuid */
+                procedureId: string;
+                /** Format: uuid */
+                performerId: string;
+                /** Format: date-time */
+                startedAt: string;
+                procedure: {
+                    equipment: string;
+                    /** Format: uuid */
+                    machineId?: string | null;
+                    energySources: {
+                        id: string;
+                        /** @enum {string} */
+                        type: "electric" | "hydraulic" | "pneumatic" | "mechanical" | "thermal" | "chemical";
+                        isolationPoint: string;
+                        magnitude?: string;
+                    }[];
+                    steps: {
+                        id: string;
+                        text: string;
+                        requiresPhoto: boolean;
+                        energySourceId?: string | null;
+                        referencePhotoIds?: string[];
+                    }[];
+                    revision: number;
+                    approvedBy: string | null;
+                };
+            };
+            loto_event: {
+                /** @enum {string} */
+                kind: "step_done" | "lock_added" | "lock_removed" | "lock_force_removed" | "verified" | "release_started" | "step_reversed" | "release_stopped" | "released" | "cancelled";
+                /** Format: uuid */
+                memberId: string;
+                seenIds: string[];
+                stepId?: string;
+                /** Format: uuid */
+                lockId?: string;
+                reason?: string;
+                checks?: string[];
+            };
             machine: {
                 name: string;
                 area?: string;
                 idealCycleSec: number;
                 oeeTarget?: number | null;
+            };
+            shift_log: {
+                /** Format: date-time */
+                start: string;
+                /** Format: date-time */
+                end: string;
+                plannedMin: number;
+                totalCount: number;
+                goodCount: number;
+                /** @enum {string} */
+                state: "running" | "stopped" | "closed";
+                idealCycleSec?: number;
+                product?: string;
+            };
+            downtime: {
+                /** Format: date-time */
+                start: string;
+                /** Format: date-time */
+                end?: string | null;
+                /** @enum {string|null} */
+                reason: "breakdown" | "setup" | "material" | "minor_stop" | "other" | null;
+                note: string;
+            };
+            rca: {
+                /** @enum {string} */
+                mode: "five_whys" | "fishbone";
+                problem: string;
+                whys: {
+                    /** Format: uuid */
+                    id: string;
+                    text: string;
+                }[];
+                causes: {
+                    /** Format: uuid */
+                    id: string;
+                    /** @enum {string} */
+                    category: "man" | "machine" | "method" | "material" | "measurement" | "environment";
+                    text: string;
+                }[];
+                /** Format: uuid */
+                rootWhyId?: string | null;
+                /** Format: uuid */
+                rootCauseId?: string | null;
+                /** Format: uuid */
+                ownerId?: string | null;
             };
             signature: {
                 /** Format: uuid */

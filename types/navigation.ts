@@ -1,15 +1,24 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { SignatureType } from "./signatures";
+
 /** `status` is one of the tool's statuses, or `open`. */
 export type ToolListParams = { status?: string } | undefined;
 
 /** `partId` is the descendant id or `fieldKey` to show first. */
 export type RecordParams = { id: string; partId?: string };
 
+export type WorkParams = {
+  view?: "actions" | "approvals";
+  filter?: "overdue" | "due_today" | "done";
+  /** Whose actions are listed. Defaults to `everyone`. */
+  scope?: "mine" | "everyone";
+};
+
 export type TabParamList = {
   Home: undefined;
-  Work: undefined;
+  Work: WorkParams | undefined;
   Machines: undefined;
   Assistant: undefined;
   Settings: undefined;
@@ -19,12 +28,27 @@ export type RootStackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
 
   // Accounts
-  SignIn: undefined;
+  /** With `isJoining`, signing in returns to the invite instead of opening a site. */
+  SignIn: { isJoining?: boolean } | undefined;
+  Join: { code?: string } | undefined;
+  Account: undefined;
+  Members: undefined;
+  Trash: undefined;
   SitePicker: undefined;
 
   // Sync
+  Sync: undefined;
+  History: { id: string };
 
   // Signatures
+  /** Without `signatureType` the signer chooses; without `sections` the whole record is signed. */
+  Sign: {
+    id: string;
+    signatureType?: SignatureType;
+    sections?: string[];
+    approvalId?: string;
+  };
+  SignedRevision: { id: string; signatureId: string };
 
   // FMEA
   FmeaList: ToolListParams;
@@ -37,12 +61,23 @@ export type RootStackParamList = {
   // Gage R&R
 
   // OEE and machines
+  Oee: { status?: string; machineId?: string } | undefined;
+  Shift: RecordParams;
+  LogShift: { machineId: string };
+  Machine: RecordParams;
 
   // 5S
 
   // VSM and Kaizen
 
   // LOTO
+  LotoRunList: ToolListParams;
+  LotoProcedureList: ToolListParams;
+  LotoRun: RecordParams;
+  LotoProcedure: RecordParams;
+  LotoVerification: { id: string };
+  LotoRelease: { id: string };
+  LotoLockRemoval: { id: string; lockId: string };
 
   // Search and assistant
 

@@ -11,7 +11,9 @@ const DESCENDANT_TYPES: RecordType[] = [
   "approval",
   "attachment",
   "conflict",
+  "downtime",
   "fmea_row",
+  "loto_event",
   "signature",
   "signature_void",
 ];

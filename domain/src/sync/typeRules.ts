@@ -1,5 +1,6 @@
 import { MAX_SIGNATURE_BYTES } from "../records";
 
+import { LOTO_RULES } from "./lotoRules";
 import { checkApprovalWrite, checkSignatureWrite } from "./signatureRules";
 import type { TypeRules } from "./types";
 
@@ -18,6 +19,7 @@ const RULES_BY_TYPE = new Map<string, TypeRules>([
     },
   ],
   ["signature_void", { isImmutable: true }],
+  ...LOTO_RULES,
 ]);
 
 export function getTypeRules(type: string): TypeRules {

@@ -1,8 +1,13 @@
+import { a3Schemas } from "./a3";
 import { actionSchemas } from "./actions";
 import { attachmentSchemas } from "./attachments";
 import { conflictSchemas } from "./conflicts";
+import { eightDSchemas } from "./eightD";
 import { fmeaSchemas } from "./fmea";
+import { lotoSchemas } from "./loto";
 import { machineSchemas } from "./machines";
+import { oeeSchemas } from "./oee";
+import { rcaSchemas } from "./rca";
 import { signatureSchemas } from "./signatures";
 
 /**
@@ -10,11 +15,16 @@ import { signatureSchemas } from "./signatures";
  * from a later release survive a write.
  */
 export const recordDataSchemas = {
+  ...a3Schemas,
   ...actionSchemas,
   ...attachmentSchemas,
   ...conflictSchemas,
+  ...eightDSchemas,
   ...fmeaSchemas,
+  ...lotoSchemas,
   ...machineSchemas,
+  ...oeeSchemas,
+  ...rcaSchemas,
   ...signatureSchemas,
 };
 

@@ -1,0 +1,4 @@
+export * from "./deriveLockoutState";
+export * from "./lotoEvents";
+export * from "./procedures";
+export * from "./types";
