@@ -1,0 +1,3 @@
+export * from "./assessEightD";
+export * from "./containment";
+export * from "./steps";
