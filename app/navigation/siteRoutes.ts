@@ -1,8 +1,12 @@
 import { FMEA_ROUTES } from "../fmea/routes";
+import { MACHINE_ROUTES } from "../machines/routes";
+import { SYNC_ROUTES } from "../sync/routes";
 import type { Route } from "./types";
 
 /** The screens above the tabs; each needs an active site. */
 export const SITE_ROUTES: Route[] = [
   // One entry per area.
   ...FMEA_ROUTES,
+  ...MACHINE_ROUTES,
+  ...SYNC_ROUTES,
 ];

@@ -3,11 +3,13 @@ import { getReportNumber } from "@taktwell/domain";
 import type { RecordType, SiteRecord } from "@/types/records";
 
 import { FMEA_TOOL } from "./fmea";
+import { MACHINE_TOOL } from "./machines";
 import type { StatusConfig, ToolConfig } from "./types";
 
 /** One entry per root type: a record that has its own screen and list entry. */
 export const TOOLS = {
   fmea: FMEA_TOOL,
+  machine: MACHINE_TOOL,
 } satisfies Partial<Record<RecordType, ToolConfig>>;
 
 export type RootType = keyof typeof TOOLS;

@@ -12,6 +12,9 @@ export function getSortKey(record: SiteRecord): string {
         : `done:${record.data.doneAt ?? record.updatedAt}`;
     case "approval":
       return `${record.data.status}:${record.createdAt}`;
+    case "shift_log":
+      // Normalized, because an instant may be stored with or without milliseconds.
+      return new Date(record.data.start).toISOString();
     default:
       return record.createdAt;
   }
