@@ -30,7 +30,11 @@ export function createExportContext(
           results.push(
             mimeType === "application/pdf"
               ? { kind: "pdf", fileName }
-              : { kind: "photo", caption, dataUri: null },
+              : {
+                  kind: "photo",
+                  caption,
+                  dataUri: await siteStore.media.getDataUri(attachment),
+                },
           );
           attachmentCount += 1;
           onProgress?.(attachmentCount);

@@ -5,6 +5,7 @@ import { FailureModeFields } from "@/components/fmea/FailureModeFields";
 import { RevisedRatingsCard } from "@/components/fmea/RevisedRatingsCard";
 import { RiskHeader } from "@/components/fmea/RiskHeader";
 import { ActionList } from "@/components/records/actions/ActionList";
+import { AttachmentStrip } from "@/components/records/attachments/AttachmentStrip";
 import { RecordNotices } from "@/components/records/RecordNotices";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -83,6 +84,11 @@ export function FmeaRowEditor({ tree, rowId }: FmeaRowEditorProps) {
     >
       <RecordNotices tree={tree} />
       <FailureModeFields row={entry.row} isEditable={isEditable} />
+      <AttachmentStrip
+        parentId={rowId}
+        label="Photos"
+        isEditable={isEditable}
+      />
       <SectionLabel>Actions</SectionLabel>
       <ActionList tree={tree} parentId={rowId} />
       <RevisedRatingsCard entry={entry} isEditable={isEditable} />

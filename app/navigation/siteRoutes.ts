@@ -1,5 +1,6 @@
 import { FMEA_ROUTES } from "../fmea/routes";
 import { MACHINE_ROUTES } from "../machines/routes";
+import { SIGNATURE_ROUTES } from "../signatures/routes";
 import { SYNC_ROUTES } from "../sync/routes";
 import type { Route } from "./types";
 
@@ -8,5 +9,6 @@ export const SITE_ROUTES: Route[] = [
   // One entry per area.
   ...FMEA_ROUTES,
   ...MACHINE_ROUTES,
+  ...SIGNATURE_ROUTES,
   ...SYNC_ROUTES,
 ];

@@ -1,5 +1,7 @@
+import { fmeaDefinition } from "@/services/tools/fmea/fmeaDefinition";
 import type { RecordData } from "@/types/records";
 
+import { addDemoSignature } from "./addDemoSignature";
 import { type DemoBuilder, getDemoId } from "./createDemoBuilder";
 import { DEMO_MEMBER_IDS } from "./demoPlant";
 
@@ -179,6 +181,19 @@ function addGearboxFmea(demo: DemoBuilder) {
     },
     { daysAgo: 6 },
   );
+  demo.addRecord(
+    {
+      type: "approval",
+      parentId: getDemoId("fmea-gearbox"),
+      data: {
+        approverId: DEMO_MEMBER_IDS.owner,
+        signedSections: null,
+        message: "Ratings updated after the reamer change.",
+        status: "pending",
+      },
+    },
+    { daysAgo: 1, author: "editor" },
+  );
 }
 
 export function addDemoFmeas(demo: DemoBuilder): void {
@@ -192,4 +207,15 @@ export function addDemoFmeas(demo: DemoBuilder): void {
     { daysAgo: 90, author: "editor" },
   );
   addRows(demo, "fmea-paint", PAINT_ROWS.map(toRowData), 90);
+  const paintFmea = {
+    type: "fmea",
+    id: getDemoId("fmea-paint"),
+    definition: fmeaDefinition,
+  } as const;
+  addDemoSignature(
+    demo,
+    { ...paintFmea, signatureType: "prepared" },
+    { daysAgo: 88, author: "editor" },
+  );
+  addDemoSignature(demo, paintFmea, { daysAgo: 86 });
 }

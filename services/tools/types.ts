@@ -35,6 +35,13 @@ export interface ToolDefinition<Type extends RecordType, Detail = unknown> {
     tree: RecordTree<Type>,
     sections: string[] | null,
   ): JsonObject;
+  /** Says why `sections` cannot be signed yet, in the user's words; null when they can. */
+  getSigningBlocker?(
+    tree: RecordTree<Type>,
+    sections: string[] | null,
+  ): string | null;
+  /** True when only the tool's own screens add signatures. These are never unlocked. */
+  hasOwnSigningFlow?: boolean;
   /** Names a part, given a descendant's id or a `fieldKey`: "D3 Contain". */
   getPartLabel?(tree: RecordTree<Type>, partId: string): string | null;
 }

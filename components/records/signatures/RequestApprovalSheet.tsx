@@ -1,0 +1,91 @@
+import { yupResolver } from "@hookform/resolvers/yup";
+import { Controller, useForm } from "react-hook-form";
+import { type InferType, object, string } from "yup";
+
+import { Avatar } from "@/components/ui/Avatar";
+import { FormTextField } from "@/components/ui/fields/FormFields";
+import { SelectField } from "@/components/ui/fields/SelectField";
+import { FormSheet } from "@/components/ui/FormSheet";
+import { useRecordWriter } from "@/hooks/useRecordWriter";
+import { useSite } from "@/hooks/useSite";
+import {
+  listApprovers,
+  listPendingApprovals,
+} from "@/services/signatures/approvals";
+import type { RecordTree } from "@/types/records";
+
+const requestSchema = object({
+  approverId: string().required("Choose who should approve."),
+  message: string().trim().defined(),
+});
+
+interface RequestApprovalSheetProps {
+  tree: RecordTree;
+  /** The sections to approve. Defaults to the whole record. */
+  sections?: string[] | null;
+  onClose(): void;
+}
+
+export function RequestApprovalSheet({
+  tree,
+  sections = null,
+  onClose,
+}: RequestApprovalSheetProps) {
+  const { site, members } = useSite();
+  const { createRecord } = useRecordWriter();
+  const approvers = listApprovers(members, site.memberId);
+  const form = useForm({
+    resolver: yupResolver(requestSchema),
+    defaultValues: {
+      approverId: approvers.length === 1 ? approvers[0]?.id : "",
+      message: "",
+    },
+  });
+
+  async function sendRequest(values: InferType<typeof requestSchema>) {
+    if (listPendingApprovals(tree, values.approverId, sections).length > 0) {
+      form.setError("approverId", { message: "They have been asked already." });
+      return false;
+    }
+    const id = await createRecord({
+      type: "approval",
+      parentId: tree.root.id,
+      data: { ...values, signedSections: sections, status: "pending" },
+    });
+    return id !== null;
+  }
+
+  return (
+    <FormSheet
+      title="Request approval"
+      form={form}
+      submitLabel="Send request"
+      onSubmit={sendRequest}
+      onClose={onClose}
+    >
+      <Controller
+        control={form.control}
+        name="approverId"
+        render={({ field, fieldState }) => (
+          <SelectField
+            label="Approver"
+            value={field.value}
+            error={fieldState.error?.message}
+            options={approvers.map(({ id, name }) => ({
+              value: id,
+              label: name,
+              leading: <Avatar name={name} />,
+            }))}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      <FormTextField
+        control={form.control}
+        name="message"
+        label="Message (optional)"
+        multiline
+      />
+    </FormSheet>
+  );
+}

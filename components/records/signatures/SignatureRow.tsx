@@ -1,0 +1,65 @@
+import Ban from "lucide-react-native/icons/ban";
+import Check from "lucide-react-native/icons/check";
+import { Image, View } from "react-native";
+
+import { Pill } from "@/components/ui/Pill";
+import { Text } from "@/components/ui/Text";
+import { SIGNATURE_TYPE_LABELS } from "@/config/signatures";
+import { useSite } from "@/hooks/useSite";
+import type { SiteRecord } from "@/types/records";
+import { formatDateTime } from "@/utils/dates";
+import { formatSections } from "@/utils/formatSections";
+import { joinDetails } from "@/utils/text";
+
+interface SignatureRowProps {
+  signature: SiteRecord<"signature">;
+  isVoid: boolean;
+}
+
+export function SignatureRow({ signature, isVoid }: SignatureRowProps) {
+  const { site, getMemberName } = useSite();
+  const { data } = signature;
+  const accountName = getMemberName(data.signerId);
+  return (
+    <View className="flex-row items-start gap-3">
+      <View className="h-14 w-[92px] rounded-[10px] border border-border bg-paper p-1">
+        <Image
+          accessible
+          aria-label={`Signature of ${data.name}`}
+          source={{ uri: data.imageUrl }}
+          resizeMode="contain"
+          style={{ width: "100%", height: "100%", opacity: isVoid ? 0.45 : 1 }}
+        />
+      </View>
+      <View className="flex-1 gap-0.5">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+          <Text weight="semibold" className="shrink">
+            {data.name}
+          </Text>
+          {isVoid ? (
+            <Pill icon={Ban} tone="danger" label="Void" />
+          ) : (
+            <Pill
+              icon={Check}
+              tone="success"
+              label={SIGNATURE_TYPE_LABELS[data.signatureType]}
+            />
+          )}
+        </View>
+        <Text variant="caption">
+          {joinDetails(
+            data.role,
+            formatSections(data.signedSections),
+            `revision ${data.revision}`,
+          )}
+        </Text>
+        <Text variant="caption">
+          {formatDateTime(data.signedAt, site.timezone)}
+        </Text>
+        {accountName !== data.name && (
+          <Text variant="caption">{`Signed with ${accountName}’s account`}</Text>
+        )}
+      </View>
+    </View>
+  );
+}

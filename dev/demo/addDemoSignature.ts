@@ -1,0 +1,93 @@
+import { createHash } from "node:crypto";
+import { readFileSync } from "node:fs";
+import { join } from "node:path";
+
+import { toCanonicalJson } from "@taktwell/domain";
+
+import type { ToolDefinition } from "@/services/tools/types";
+import type { RecordTree, RecordType, SiteRecord } from "@/types/records";
+import type { SignatureType } from "@/types/signatures";
+import { isTreeOfType } from "@/utils/recordTree";
+
+import { TEST_LOGINS } from "../testLogins";
+import type { DemoBuilder, DemoStamp } from "./createDemoBuilder";
+import { DEMO_MEMBER_IDS } from "./demoPlant";
+
+const SIGNERS = {
+  owner: { name: TEST_LOGINS.owner.name, role: "Quality manager" },
+  editor: { name: TEST_LOGINS.editor.name, role: "Process engineer" },
+};
+
+interface DemoSignature<Type extends RecordType> {
+  type: Type;
+  /** The root to sign. Add it and its content first. */
+  id: string;
+  /** The API server loads it, so it must not import React Native or an icon. */
+  definition: Pick<ToolDefinition<Type>, "getSignedContent" | "getLinkedIds">;
+  signatureType?: SignatureType;
+  sections?: string[];
+  role?: string;
+}
+
+function listDemoDescendants(demo: DemoBuilder, id: string): SiteRecord[] {
+  return demo.records
+    .filter(({ parentId }) => parentId === id)
+    .flatMap((child) => [child, ...listDemoDescendants(demo, child.id)]);
+}
+
+function getDemoTree(demo: DemoBuilder, id: string): RecordTree {
+  const root = demo.records.find((record) => record.id === id);
+  if (!root) throw new Error(`id ${id} matches no demo record`);
+  const descendants = listDemoDescendants(demo, id).sort(
+    (left, right) =>
+      left.createdAt.localeCompare(right.createdAt) ||
+      left.id.localeCompare(right.id),
+  );
+  return { root, descendants, linkedTrees: [] };
+}
+
+/** Signs as the stamp's author. Returns the signature's id. */
+export function addDemoSignature<Type extends RecordType>(
+  demo: DemoBuilder,
+  {
+    type,
+    id,
+    definition,
+    signatureType = "approved",
+    sections,
+    role,
+  }: DemoSignature<Type>,
+  { daysAgo = 0, author = "owner" }: DemoStamp = {},
+): string {
+  const tree = getDemoTree(demo, id);
+  if (!isTreeOfType(tree, type) || !definition.getSignedContent) {
+    throw new Error(`id ${id} must be a signable record of type ${type}`);
+  }
+  const linkedTrees = (definition.getLinkedIds?.(tree.root) ?? []).flatMap(
+    (linkedId) => (linkedId ? getDemoTree(demo, linkedId) : []),
+  );
+  const signedSections = sections ?? null;
+  const signedContent = definition.getSignedContent(
+    { ...tree, linkedTrees },
+    signedSections,
+  );
+  const image = readFileSync(join(__dirname, "signatures", `${author}.png`));
+  const data = {
+    signerId: DEMO_MEMBER_IDS[author],
+    name: SIGNERS[author].name,
+    role: role ?? SIGNERS[author].role,
+    signatureType,
+    signedSections,
+    revision: 1,
+    imageUrl: `data:image/png;base64,${image.toString("base64")}`,
+    signedAt: demo.getInstant(daysAgo),
+    recordHash: createHash("sha256")
+      .update(toCanonicalJson(signedContent))
+      .digest("hex"),
+    signedContent,
+  };
+  return demo.addRecord(
+    { type: "signature", parentId: id, data },
+    { daysAgo, author },
+  );
+}
