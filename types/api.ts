@@ -1595,6 +1595,64 @@ export interface components {
                 /** Format: date-time */
                 decidedAt?: string | null;
             };
+            characteristic: {
+                name: string;
+                unit: string;
+                /** @enum {string} */
+                chartType?: "xbar_r" | "individuals" | "p" | "c" | "u";
+                lsl?: number | null;
+                usl?: number | null;
+                subgroupSize: number;
+                frozenLimits?: {
+                    /** Format: uuid */
+                    id: string;
+                    /** Format: date-time */
+                    startsAt: string | null;
+                    frozen: {
+                        /** Format: date-time */
+                        frozenAt: string;
+                        limits: {
+                            xbarLcl: number;
+                            xbarCl: number;
+                            xbarUcl: number;
+                            rLcl: number;
+                            rCl: number;
+                            rUcl: number;
+                        } | {
+                            centerLine: number;
+                        };
+                        baseline: {
+                            /** Format: date-time */
+                            firstTakenAt: string;
+                            /** Format: date-time */
+                            lastTakenAt: string;
+                            subgroupCount: number;
+                        };
+                    } | null;
+                }[] | null;
+                /** Format: uuid */
+                machineId?: string | null;
+                /** Format: uuid */
+                ownerId?: string | null;
+            };
+            subgroup: {
+                /** Format: date-time */
+                takenAt: string;
+                values: number[];
+                defectCount?: number | null;
+                sampleSize?: number | null;
+                lot?: string;
+                note?: string;
+                exclusionReason?: string | null;
+                acknowledgement?: {
+                    cause: string;
+                    /** Format: uuid */
+                    memberId: string;
+                    /** Format: date-time */
+                    acknowledgedAt: string;
+                    violationKeys: string[];
+                } | null;
+            };
         };
         ChangesResponse: {
             records: components["schemas"]["RecordEnvelope"][];

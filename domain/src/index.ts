@@ -6,6 +6,8 @@ export * from "./fmea";
 export * from "./loto";
 export * from "./rca";
 export * from "./oee";
+export * from "./msa";
 export * from "./records";
 export * from "./signatures";
+export * from "./spc";
 export * from "./sync";

@@ -15,6 +15,9 @@ export function getSortKey(record: SiteRecord): string {
     case "shift_log":
       // Normalized, because an instant may be stored with or without milliseconds.
       return new Date(record.data.start).toISOString();
+    case "subgroup":
+      // The API also accepts instants without milliseconds, which sort differently as text.
+      return new Date(record.data.takenAt).toISOString();
     default:
       return record.createdAt;
   }

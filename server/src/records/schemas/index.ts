@@ -8,7 +8,9 @@ import { lotoSchemas } from "./loto";
 import { machineSchemas } from "./machines";
 import { oeeSchemas } from "./oee";
 import { rcaSchemas } from "./rca";
+import { msaSchemas } from "./msa";
 import { signatureSchemas } from "./signatures";
+import { spcSchemas } from "./spc";
 
 /**
  * The `data` schema of each record type. Every object is loose, so that fields
@@ -25,7 +27,9 @@ export const recordDataSchemas = {
   ...machineSchemas,
   ...oeeSchemas,
   ...rcaSchemas,
+  ...msaSchemas,
   ...signatureSchemas,
+  ...spcSchemas,
 };
 
 export type RecordType = keyof typeof recordDataSchemas;
