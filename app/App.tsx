@@ -5,6 +5,7 @@ import { Inter_500Medium } from "@expo-google-fonts/inter/500Medium";
 import { Inter_600SemiBold } from "@expo-google-fonts/inter/600SemiBold";
 import { Inter_700Bold } from "@expo-google-fonts/inter/700Bold";
 import { useFonts } from "expo-font";
+import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { StatusBar } from "expo-status-bar";
 import { useEffect, useState } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -16,7 +17,11 @@ import { ThemeProvider } from "@/components/shell/ThemeProvider";
 import { ServicesContext } from "@/hooks/useServices";
 import type { Services } from "@/services/types";
 import { createStore } from "@/store/createStore";
-import { restoreSession } from "@/store/sessionThunks";
+import {
+  closeSession,
+  restoreSession,
+  retryTokenRead,
+} from "@/store/sessionThunks";
 
 import { RootNavigator } from "./navigation/RootNavigator";
 
@@ -27,16 +32,33 @@ const FONTS = {
   Inter_700Bold,
 };
 
+void preventAutoHideAsync();
+
 export function App({ services }: { services: Services }) {
   const [store] = useState(() => createStore(services));
   const [areFontsLoaded, fontError] = useFonts(FONTS);
+  const [isRestored, setIsRestored] = useState(false);
+  // After a font error the system font is used.
+  const isReady = isRestored && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {
-    void store.dispatch(restoreSession());
-  }, [store]);
+    const restoration = store
+      .dispatch(restoreSession())
+      .then(() => setIsRestored(true));
+    const unsubscribe = services.connectivity.subscribeToForeground(
+      () => void store.dispatch(retryTokenRead()),
+    );
+    return () => {
+      unsubscribe();
+      void restoration.then(() => store.dispatch(closeSession()));
+    };
+  }, [services, store]);
 
-  // After a font error the system font is used.
-  if (!areFontsLoaded && !fontError) return null;
+  useEffect(() => {
+    if (isReady) hide();
+  }, [isReady]);
+
+  if (!isReady) return null;
 
   return (
     <GestureHandlerRootView style={{ flex: 1 }}>

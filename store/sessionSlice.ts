@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { StoredSite } from "@/services/database/siteRows";
+import type { Account } from "@/services/session/accountStorage";
 
 export type ThemePreference = "system" | "light" | "dark";
 
@@ -10,17 +11,29 @@ export interface SessionPreferences {
   isOfflineMode: boolean;
   activeSiteId: string | null;
   theme: ThemePreference;
+  /** Null until the user replaces the built-in address. */
+  serverUrl: string | null;
 }
 
 export interface SessionState {
   status: "loading" | "ready" | "failed";
   preferences: SessionPreferences;
+  account: Account | null;
+  /** The token store failed; the read is repeated on return to the foreground. */
+  isTokenUnread: boolean;
   sites: StoredSite[];
 }
 
 const initialState: SessionState = {
   status: "loading",
-  preferences: { isOfflineMode: false, activeSiteId: null, theme: "system" },
+  preferences: {
+    isOfflineMode: false,
+    activeSiteId: null,
+    theme: "system",
+    serverUrl: null,
+  },
+  account: null,
+  isTokenUnread: false,
   sites: [],
 };
 
@@ -34,16 +47,28 @@ export const sessionSlice = createSlice({
     setPreferences(state, action: PayloadAction<Partial<SessionPreferences>>) {
       Object.assign(state.preferences, action.payload);
     },
+    setAccount(state, action: PayloadAction<Account | null>) {
+      state.account = action.payload;
+    },
+    setTokenUnread(state, action: PayloadAction<boolean>) {
+      state.isTokenUnread = action.payload;
+    },
     setSites(state, action: PayloadAction<StoredSite[]>) {
       state.sites = action.payload;
     },
   },
   selectors: {
+    selectAccount: ({ account }) => account,
     selectActiveSite: ({ sites, preferences }) =>
       sites.find(({ site }) => site.id === preferences.activeSiteId) ?? null,
   },
 });
 
-export const { setSessionStatus, setPreferences, setSites } =
-  sessionSlice.actions;
-export const { selectActiveSite } = sessionSlice.selectors;
+export const {
+  setSessionStatus,
+  setPreferences,
+  setAccount,
+  setTokenUnread,
+  setSites,
+} = sessionSlice.actions;
+export const { selectAccount, selectActiveSite } = sessionSlice.selectors;

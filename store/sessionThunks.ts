@@ -1,4 +1,9 @@
 import {
+  type Account,
+  loadAccount,
+  loadToken,
+} from "@/services/session/accountStorage";
+import {
   buildLocalSite,
   type NewSite,
 } from "@/services/workspace/buildLocalSite";
@@ -6,9 +11,11 @@ import {
 import { localApi } from "./localApi";
 import {
   type SessionPreferences,
+  setAccount,
   setPreferences,
   setSessionStatus,
   setSites,
+  setTokenUnread,
 } from "./sessionSlice";
 import type { AppThunk } from "./types";
 
@@ -21,12 +28,46 @@ export function loadSites(): AppThunk {
   };
 }
 
-export function restoreSession(): AppThunk {
+/** A read error resolves to null, so that the account's sites still open. */
+export function readToken(account: Account): AppThunk<string | null> {
   return async (dispatch, _getState, { services }) => {
+    try {
+      const token = await loadToken(services, account);
+      dispatch(setTokenUnread(false));
+      return token;
+    } catch (error) {
+      console.warn("reading the session token failed", error);
+      dispatch(setTokenUnread(true));
+      return null;
+    }
+  };
+}
+
+export function retryTokenRead(): AppThunk {
+  return async (dispatch, getState, { workspaces }) => {
+    const { account, isTokenUnread, status } = getState().session;
+    if (!account || !isTokenUnread || status !== "ready") return;
+    const token = await dispatch(readToken(account));
+    if (token) workspaces.replaceToken(token);
+  };
+}
+
+/** Reads the phone's own storage only; it never waits for the network. */
+export function restoreSession(): AppThunk {
+  return async (dispatch, _getState, { services, workspaces }) => {
     try {
       const storedText = await services.keyValueStore.getItem(PREFERENCES_KEY);
       if (storedText) {
         dispatch(setPreferences(JSON.parse(storedText) as SessionPreferences));
+      }
+      const account = await loadAccount(services);
+      if (account) {
+        await workspaces.openAccount({
+          serverUrl: account.serverUrl,
+          userId: account.user.id,
+          token: await dispatch(readToken(account)),
+        });
+        dispatch(setAccount(account));
       }
       await dispatch(loadSites());
       dispatch(setSessionStatus("ready"));
@@ -35,6 +76,11 @@ export function restoreSession(): AppThunk {
       dispatch(setSessionStatus("failed"));
     }
   };
+}
+
+/** Stops sync and releases the account's database. The account stays signed in. */
+export function closeSession(): AppThunk {
+  return (_dispatch, _getState, { workspaces }) => workspaces.closeAccount();
 }
 
 export function savePreferences(patch: Partial<SessionPreferences>): AppThunk {

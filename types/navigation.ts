@@ -59,6 +59,8 @@ export type RootStackParamList = {
   // SPC
 
   // Gage R&R
+  MsaList: ToolListParams;
+  Msa: RecordParams;
 
   // OEE and machines
   Oee: { status?: string; machineId?: string } | undefined;

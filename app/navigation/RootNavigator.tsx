@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
 import { ScreenErrorBoundary } from "@/components/shell/ScreenErrorBoundary";
+import { SyncNotices } from "@/components/sync/SyncNotices";
 import { ErrorState } from "@/components/ui/ErrorState";
 import { OverlayProvider } from "@/components/ui/overlay/OverlayProvider";
 import { SiteContext } from "@/hooks/useSite";
@@ -27,7 +28,9 @@ function renderRoute<Name extends RouteName>({ name, component }: Route<Name>) {
 export function RootNavigator() {
   const dispatch = useAppDispatch();
   const colors = useThemeColors();
-  const { status, preferences } = useAppSelector(({ session }) => session);
+  const { status, preferences, account } = useAppSelector(
+    ({ session }) => session,
+  );
   const activeSite = useAppSelector(selectActiveSite);
 
   if (status === "loading") return null;
@@ -61,13 +64,17 @@ export function RootNavigator() {
                   {SITE_ROUTES.map(renderRoute)}
                 </>
               )}
-              {preferences.isOfflineMode ? (
+              {(account !== null || preferences.isOfflineMode) && (
                 <Stack.Screen name="SitePicker" component={SitePickerScreen} />
-              ) : (
-                <Stack.Screen name="SignIn" component={SignInScreen} />
               )}
             </Stack.Group>
+            <Stack.Screen
+              name="SignIn"
+              component={SignInScreen}
+              navigationKey={`${account?.signedInAt} ${preferences.isOfflineMode}`}
+            />
           </Stack.Navigator>
+          <SyncNotices />
         </OverlayProvider>
       </SiteContext>
     </NavigationContainer>
