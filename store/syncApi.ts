@@ -3,7 +3,6 @@ import type { BaseQueryApi } from "@reduxjs/toolkit/query";
 import { type PendingUpload, selectUploads } from "@/services/media/uploadRows";
 import {
   listOpenConflicts,
-  listRemovedSites,
   loadSyncOverview,
   type OpenConflict,
   type RemovedSite,
@@ -70,7 +69,13 @@ export const syncApi = localApi
       }),
 
       listRemovedSites: build.query<RemovedSite[], void>({
-        queryFn: createAccountQuery(listRemovedSites),
+        queryFn: async (_argument, api) => {
+          const dispatch: AppDispatch = api.dispatch;
+          const data = await dispatch((_dispatch, _getState, { workspaces }) =>
+            workspaces.listRemovedSites(),
+          );
+          return { data };
+        },
         // A change to the site list invalidates every `Type` tag.
         providesTags: ["Sync", "Type"],
       }),

@@ -1,5 +1,3 @@
-import { formatNumber } from "./numbers";
-
 const VIEWER_MESSAGE = "Your role in this site is view only.";
 const ERASED_MESSAGE = "The record was erased from the trash.";
 
@@ -32,9 +30,4 @@ export function getFileErrorMessage(
 
 export function getRejectionMessage(code: string): string {
   return REJECTION_MESSAGES[code] ?? "The server did not accept it.";
-}
-
-/** "1 change", "3 changes" */
-export function formatItemCount(count: number, noun: string): string {
-  return `${formatNumber(count)} ${noun}${count === 1 ? "" : "s"}`;
 }

@@ -1,4 +1,5 @@
 import { FMEA_ROUTES } from "../fmea/routes";
+import { MSA_ROUTES } from "../msa/routes";
 import { MACHINE_ROUTES } from "../machines/routes";
 import { SIGNATURE_ROUTES } from "../signatures/routes";
 import { SYNC_ROUTES } from "../sync/routes";
@@ -8,6 +9,7 @@ import type { Route } from "./types";
 export const SITE_ROUTES: Route[] = [
   // One entry per area.
   ...FMEA_ROUTES,
+  ...MSA_ROUTES,
   ...MACHINE_ROUTES,
   ...SIGNATURE_ROUTES,
   ...SYNC_ROUTES,

@@ -1,4 +1,5 @@
 import { canManageSite } from "@taktwell/domain";
+import History from "lucide-react-native/icons/history";
 import Trash from "lucide-react-native/icons/trash";
 
 import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
@@ -40,6 +41,11 @@ export function RecordMenu({
       onClose={onClose}
       items={[
         ...toolItems,
+        {
+          label: "History",
+          icon: History,
+          onPress: () => navigation.navigate("History", { id: root.id }),
+        },
         canDelete && {
           label: "Delete",
           icon: Trash,

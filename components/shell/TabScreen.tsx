@@ -2,6 +2,8 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
+import { SyncChip } from "@/components/sync/SyncChip";
+import { SyncProgressBanner } from "@/components/sync/SyncProgressBanner";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton, type IconButtonProps } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
@@ -53,7 +55,9 @@ export function TabScreen({
           )}
         </View>
         {action && <IconButton color="onFill" {...action} />}
+        <SyncChip />
       </TopBarFrame>
+      <SyncProgressBanner />
       {children}
     </View>
   );

@@ -19,6 +19,10 @@ export async function selectSyncCounts(
 ): Promise<SyncCounts> {
   const [counts] = await sql.getAllAsync<SyncCounts>(
     `SELECT
+       (SELECT count(*) FROM pending_writes WHERE site_id = ?1) + (
+         SELECT count(*) FROM pending_uploads AS upload WHERE site_id = ?1 AND error_code IS NULL
+           AND NOT EXISTS (SELECT 1 FROM pending_writes WHERE id = upload.id AND +site_id = ?1)
+       ) AS unsentCount,
        (SELECT count(*) FROM pending_writes WHERE site_id = ?1) AS waitingCount,
        (SELECT count(*) FROM pending_writes WHERE site_id = ?1 AND failure_count >= ?2) AS stalledCount,
        (SELECT count(*) FROM rejected_writes WHERE site_id = ?1) AS rejectedCount,

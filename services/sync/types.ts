@@ -16,6 +16,8 @@ export interface PullProgress {
 }
 
 export interface SyncCounts {
+  /** Waiting records and files; a photo counts once, although it is both. */
+  unsentCount: number;
   waitingCount: number;
   /** Waiting writes on which the server keeps failing. */
   stalledCount: number;

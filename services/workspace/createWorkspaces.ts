@@ -2,6 +2,10 @@ import { DomainError } from "@taktwell/domain";
 import { Mutex } from "async-mutex";
 
 import type { StoredSite } from "@/services/database/siteRows";
+import {
+  listRemovedSites,
+  type RemovedSite,
+} from "@/services/sync/syncOverview";
 import { countUnsentWork } from "@/services/sync/syncQueries";
 import type { SyncListeners } from "@/services/sync/types";
 import type { Services } from "@/services/types";
@@ -37,6 +41,8 @@ export interface Workspaces {
   publishSite(localSiteId: string): Promise<void>;
   /** Counts the account's records and files that the server does not have. */
   countUnsentWork(): Promise<number>;
+  /** Sites that the account has lost while it had unsent work in them. */
+  listRemovedSites(): Promise<RemovedSite[]>;
   /** Resolves to true if nothing is left to pull, push or upload for the shared site. */
   syncNow(siteId: string): Promise<boolean>;
   /** The active site is the one that is long-polled. */
@@ -118,6 +124,8 @@ export function createWorkspaces(
     publishSite: async (siteId) =>
       publishSite(getAccount(), await localWorkspace, siteId),
     countUnsentWork: async () => account?.database.read(countUnsentWork) ?? 0,
+    listRemovedSites: async () =>
+      account?.database.read(listRemovedSites) ?? [],
     syncNow: async (siteId) => getAccount().engine.syncNow(siteId),
 
     setActiveSiteId(siteId) {

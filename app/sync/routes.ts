@@ -1,0 +1,9 @@
+import type { Route } from "../navigation/types";
+
+import { HistoryScreen } from "./HistoryScreen";
+import { SyncScreen } from "./SyncScreen";
+
+export const SYNC_ROUTES: Route[] = [
+  { name: "Sync", component: SyncScreen, path: "sync" },
+  { name: "History", component: HistoryScreen, path: "history/:id" },
+];
