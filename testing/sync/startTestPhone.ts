@@ -39,11 +39,9 @@ export async function stopTestPhones(): Promise<void> {
 export async function startTestPhone(
   { httpAdapter, siteId }: TestTeam,
   member: TestMember,
-  { clockSkewMs = 0 } = {},
 ) {
   const network = createTestNetwork(httpAdapter);
   const device = createFakeServices({ httpAdapter: network.httpAdapter });
-  device.clock.advanceTime(clockSkewMs);
   const events = {
     notices: [] as SyncNotice[],
     statuses: [] as SiteSyncStatus[],
@@ -96,6 +94,18 @@ export async function startTestPhone(
     async createRecord(record: NewRecord): Promise<string> {
       const id = record.id ?? device.hashing.createUuid();
       await writeRecords([{ kind: "create", record: { ...record, id } }]);
+      return id;
+    },
+
+    async addPhoto(parentId: string, bytes?: Uint8Array): Promise<string> {
+      const photo = device.photoPicker.createPhoto(bytes);
+      const uris = photo.status === "picked" ? photo.uris : [];
+      const [id = ""] = await (
+        await openSite()
+      ).addAttachments(
+        { parentId },
+        uris.map((uri) => ({ uri, mimeType: "image/jpeg" })),
+      );
       return id;
     },
 

@@ -14,7 +14,8 @@ import {
 } from "./startTestPhone";
 
 export function createInMemoryTeam({ pageSize = 1000 } = {}) {
-  const server = createInMemoryServer({ clock: createFakeClock(), pageSize });
+  const serverClock = createFakeClock();
+  const server = createInMemoryServer({ clock: serverClock, pageSize });
   const site = server.addSite("olivia@example.test", { name: "Harbour works" });
 
   function signIn(name: string, email: string, memberId?: string): TestMember {
@@ -36,7 +37,7 @@ export function createInMemoryTeam({ pageSize = 1000 } = {}) {
       signIn("Erin Editor", "erin@example.test"),
     ],
   };
-  return { ...team, server };
+  return { ...team, server, serverClock };
 }
 
 /** Starts the owner's and an editor's phone, both with one synced FMEA. */

@@ -1,0 +1,225 @@
+import { randomUUID } from "node:crypto";
+
+import { buildFmeaEdits } from "@/testing/sync/buildFmeaEdits";
+import { startTestPhone, stopTestPhones } from "@/testing/sync/startTestPhone";
+import { createInMemoryTeam, startTwoPhones } from "@/testing/sync/testTeams";
+import { waitUntil } from "@/testing/sync/waitUntil";
+
+import { shareRejectedWrites } from "./rejectedWriteActions";
+
+jest.mock("react-native-svg", () => ({}));
+afterEach(stopTestPhones);
+
+it("delivers an edit to a second phone by long poll", async () => {
+  const { ownerPhone, editorPhone } =
+    await startTwoPhones(createInMemoryTeam());
+
+  await ownerPhone.writeRecords(buildFmeaEdits(1));
+
+  await waitUntil(async () => (await editorPhone.listRecords()).length === 2);
+  expect(editorPhone.getStatus()?.connection).toBe("online");
+});
+
+it("stops polling in the background and syncs on return", async () => {
+  const { ownerPhone, editorPhone } =
+    await startTwoPhones(createInMemoryTeam());
+  const { connectivity } = editorPhone.getApp().services;
+  connectivity.setInFront(false);
+  await ownerPhone.writeRecords(buildFmeaEdits(1));
+  await ownerPhone.syncNow();
+  expect(await editorPhone.listRecords()).toHaveLength(1);
+
+  connectivity.setInFront(true);
+
+  await waitUntil(async () => (await editorPhone.listRecords()).length === 2);
+});
+
+it("retries by itself when the server comes back", async () => {
+  const { editorPhone, server, siteId } =
+    await startTwoPhones(createInMemoryTeam());
+  editorPhone.network.isOffline = true;
+  await editorPhone.writeRecords(buildFmeaEdits(1));
+  await editorPhone.syncNow();
+  expect(editorPhone.getStatus()).toMatchObject({
+    connection: "offline",
+    unsentCount: 1,
+  });
+
+  editorPhone.network.isOffline = false;
+
+  await waitUntil(() => server.listRecords(siteId).length === 2);
+});
+
+it("reports the progress of a first sync", async () => {
+  const team = createInMemoryTeam({ pageSize: 10 });
+  const ownerPhone = await startTestPhone(team, team.members[0]);
+  await ownerPhone.writeRecords(buildFmeaEdits(25));
+  await ownerPhone.syncNow();
+
+  const phone = await startTestPhone(team, team.members[1]);
+
+  expect(phone.events.statuses.map(({ progress }) => progress)).toContainEqual({
+    loadedCount: 10,
+    totalCount: 25,
+  });
+  expect(phone.getStatus()).toMatchObject({
+    progress: null,
+    lastPullStartedAt: expect.any(String),
+  });
+});
+
+it("calls a record confirmed only after a complete pull has followed its acknowledgement", async () => {
+  const { editorPhone, id } = await startTwoPhones(createInMemoryTeam());
+  const getState = async () =>
+    (await (await editorPhone.openSite()).getSyncStates([id]))[id];
+  editorPhone.getApp().services.connectivity.setInFront(false);
+  editorPhone.network.isOffline = true;
+  await editorPhone.updateRecord(id, { title: "Pump" });
+  await editorPhone.syncNow();
+  expect(await getState()).toBe("waiting");
+
+  let hasPushed = false;
+  editorPhone.network.isOffline = false;
+  editorPhone.network.intercept = ({ method }) => {
+    hasPushed ||= method === "post";
+    return hasPushed && method === "get"
+      ? { status: 503, body: "" }
+      : undefined;
+  };
+  await editorPhone.syncNow();
+  expect(await getState()).toBe("acknowledged");
+
+  editorPhone.network.intercept = undefined;
+  await editorPhone.syncNow();
+  expect(await getState()).toBe("confirmed");
+});
+
+it("keeps a record type and a field of a later release", async () => {
+  const { ownerPhone, editorPhone, id, siteId, server } =
+    await startTwoPhones(createInMemoryTeam());
+  const now = new Date().toISOString();
+  const laterId = randomUUID();
+  await ownerPhone
+    .getApp()
+    .workspaces.getAccount()
+    .client.put(`/records/control_plan/${laterId}`, {
+      ...{ siteId, parentId: id, writeId: randomUUID(), base: null },
+      ...{
+        createdAt: now,
+        updatedAt: now,
+        deletedAt: null,
+        data: { gauge: "BG-07" },
+      },
+    });
+  await ownerPhone.updateRecord(id, { laterField: 7 });
+  await ownerPhone.syncNow();
+  await editorPhone.syncNow();
+
+  await editorPhone.updateRecord(id, { title: "Pump" });
+  await editorPhone.syncNow();
+
+  expect(await editorPhone.getRecord(laterId)).toMatchObject({
+    type: "control_plan",
+    data: { gauge: "BG-07" },
+  });
+  expect(
+    server.listRecords(siteId).find((record) => record.id === id)?.data,
+  ).toMatchObject({ laterField: 7 });
+});
+
+it("erases a tombstone's record and file", async () => {
+  const { editorPhone, id } = await startTwoPhones(createInMemoryTeam());
+  const photoId = await editorPhone.addPhoto(id);
+  await editorPhone.syncNow();
+  const tombstone = {
+    ...(await editorPhone.getRecord(photoId)),
+    version: 99,
+    data: null,
+  };
+  const body = {
+    records: [tombstone],
+    cursor: "next",
+    hasMore: false,
+    serverTime: new Date().toISOString(),
+  };
+  editorPhone.getApp().services.connectivity.setInFront(false);
+  editorPhone.network.intercept = () => ({ status: 200, body });
+
+  await editorPhone.syncNow();
+
+  expect(await editorPhone.getRecord(photoId)).toBeUndefined();
+  expect(editorPhone.device.fileStore.files.size).toBe(0);
+});
+
+it("drops a removed member's site, and keeps the unsent work shareable", async () => {
+  const { editorPhone, id, server, siteId, members } =
+    await startTwoPhones(createInMemoryTeam());
+  editorPhone.network.isOffline = true;
+  await editorPhone.updateRecord(id, { title: "Pump" });
+  await editorPhone.addPhoto(id);
+  server.removeMember(siteId, members[1].memberId);
+
+  editorPhone.network.isOffline = false;
+  await editorPhone.syncNow();
+
+  const { workspaces } = editorPhone.getApp();
+  expect(await workspaces.listSites()).toEqual([]);
+  expect(await editorPhone.listRecords()).toEqual([]);
+  expect(await workspaces.listRemovedSites()).toEqual([
+    { siteId, siteName: "Harbour works", unsentCount: 2 },
+  ]);
+  const shareFile = jest.fn();
+  await shareRejectedWrites(
+    workspaces.getAccount(),
+    { shareFile },
+    await editorPhone.listRejectedWrites(),
+  );
+  expect(JSON.parse(shareFile.mock.calls[0][0].content.text)).toMatchObject([
+    { record: { data: { title: "Pump" } } },
+    { file: expect.stringMatching(/^data:image\/jpeg;base64,/) },
+  ]);
+});
+
+describe("after a backup is restored", () => {
+  it("phones send back the records, edits and files that the server lost", async () => {
+    const { ownerPhone, editorPhone, id, server, siteId } =
+      await startTwoPhones(createInMemoryTeam({ pageSize: 1 }));
+    const restoreBackup = server.createBackup(siteId);
+    await editorPhone.updateRecord(id, { title: "Pump" });
+    const photoId = await ownerPhone.addPhoto(id);
+    for (const phone of [editorPhone, ownerPhone, editorPhone])
+      await phone.syncNow();
+
+    restoreBackup();
+    for (const phone of [ownerPhone, editorPhone, ownerPhone])
+      await phone.syncNow();
+
+    expect(server.listRecords(siteId)).toMatchObject([
+      { data: { title: "Pump" } },
+      { id: photoId },
+    ]);
+    expect(server.listMediaIds(siteId)).toEqual([photoId]);
+    expect(await ownerPhone.listRecords()).toEqual(
+      await editorPhone.listRecords(),
+    );
+  });
+
+  it("an unsent edit carries the lost edit before it", async () => {
+    const { editorPhone, id, server, siteId } =
+      await startTwoPhones(createInMemoryTeam());
+    const restoreBackup = server.createBackup(siteId);
+    await editorPhone.updateRecord(id, { title: "Pump" });
+    await editorPhone.syncNow();
+    editorPhone.network.isOffline = true;
+    await editorPhone.updateRecord(id, { scope: "Line 2" });
+
+    restoreBackup();
+    await editorPhone.syncNow();
+    editorPhone.network.isOffline = false;
+    await editorPhone.syncNow();
+
+    expect(server.listRecords(siteId)).toMatchObject([
+      { data: { title: "Pump", scope: "Line 2" } },
+    ]);
+  });
+});
