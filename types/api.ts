@@ -1431,6 +1431,34 @@ export interface components {
                 /** Format: uuid */
                 escapeRcaId?: string | null;
             };
+            audit_5s: {
+                area: string;
+                /** Format: date */
+                date: string;
+                scores: {
+                    id: string;
+                    /** @enum {string} */
+                    category: "sort" | "set_in_order" | "shine" | "standardise" | "sustain";
+                    question: string;
+                    hint?: string;
+                    score: number | "not_applicable" | null;
+                    note?: string;
+                }[];
+                /** Format: uuid */
+                checklistId?: string | null;
+                /** Format: uuid */
+                ownerId?: string | null;
+            };
+            checklist_5s: {
+                name: string;
+                questions: {
+                    id: string;
+                    /** @enum {string} */
+                    category: "sort" | "set_in_order" | "shine" | "standardise" | "sustain";
+                    question: string;
+                    hint?: string;
+                }[];
+            };
             fmea: {
                 title: string;
                 scope: string;
@@ -1450,6 +1478,22 @@ export interface components {
                 revisedOccurrence?: number | null;
                 revisedDetection?: number | null;
                 position?: number;
+            };
+            kaizen: {
+                title: string;
+                problem: string;
+                metricName: string;
+                unit?: string;
+                /** @enum {string} */
+                betterDirection?: "lower" | "higher";
+                beforeValue: number | null;
+                targetValue?: number | null;
+                afterValue?: number | null;
+                yearlySaving?: number | null;
+                /** @enum {string} */
+                status: "idea" | "planned" | "in_progress" | "done";
+                /** Format: uuid */
+                ownerId?: string | null;
             };
             loto_procedure: {
                 equipment: string;
@@ -1563,6 +1607,19 @@ export interface components {
                 /** Format: uuid */
                 ownerId?: string | null;
             };
+            msa_study: {
+                gauge: string;
+                feature?: string;
+                unit?: string;
+                tolerance?: number | null;
+                parts: number;
+                operators: number;
+                trials: number;
+                operatorNames?: string[];
+                readings: (number | null)[][][];
+                /** Format: uuid */
+                ownerId?: string | null;
+            };
             signature: {
                 /** Format: uuid */
                 signerId: string;
@@ -1652,6 +1709,24 @@ export interface components {
                     acknowledgedAt: string;
                     violationKeys: string[];
                 } | null;
+            };
+            vsm: {
+                name: string;
+                steps: {
+                    id: string;
+                    name: string;
+                    cycleSec: number;
+                    waitSec: number;
+                    valueAdding: boolean;
+                    operators: number;
+                    inventory: number;
+                }[];
+                dailyDemand?: number | null;
+                workingSecPerDay?: number | null;
+                /** Format: uuid */
+                currentStateId?: string | null;
+                /** Format: uuid */
+                ownerId?: string | null;
             };
         };
         ChangesResponse: {

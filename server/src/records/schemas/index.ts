@@ -3,7 +3,9 @@ import { actionSchemas } from "./actions";
 import { attachmentSchemas } from "./attachments";
 import { conflictSchemas } from "./conflicts";
 import { eightDSchemas } from "./eightD";
+import { fiveSSchemas } from "./fiveS";
 import { fmeaSchemas } from "./fmea";
+import { kaizenSchemas } from "./kaizen";
 import { lotoSchemas } from "./loto";
 import { machineSchemas } from "./machines";
 import { oeeSchemas } from "./oee";
@@ -11,6 +13,7 @@ import { rcaSchemas } from "./rca";
 import { msaSchemas } from "./msa";
 import { signatureSchemas } from "./signatures";
 import { spcSchemas } from "./spc";
+import { vsmSchemas } from "./vsm";
 
 /**
  * The `data` schema of each record type. Every object is loose, so that fields
@@ -22,7 +25,9 @@ export const recordDataSchemas = {
   ...attachmentSchemas,
   ...conflictSchemas,
   ...eightDSchemas,
+  ...fiveSSchemas,
   ...fmeaSchemas,
+  ...kaizenSchemas,
   ...lotoSchemas,
   ...machineSchemas,
   ...oeeSchemas,
@@ -30,6 +35,7 @@ export const recordDataSchemas = {
   ...msaSchemas,
   ...signatureSchemas,
   ...spcSchemas,
+  ...vsmSchemas,
 };
 
 export type RecordType = keyof typeof recordDataSchemas;

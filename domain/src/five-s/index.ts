@@ -1,0 +1,4 @@
+export * from "./areas";
+export * from "./assessAudit";
+export * from "./checklist";
+export * from "./standardChecklist";

@@ -1,0 +1,2 @@
+export * from "./assessKaizen";
+export * from "./sumKaizens";

@@ -1,0 +1,2 @@
+export * from "./analyzeValueStream";
+export * from "./compareValueStreams";
