@@ -18,33 +18,38 @@ type SaveText = (text: string) => Promise<boolean>;
  * Keeps typed text in the field's own state, so that a keystroke renders only
  * that field, and saves it while typing, on blur, on unmount and when the app
  * leaves the foreground. A colleague's change appears once nothing is unsaved.
+ * `toStoredText` returns typed text as it will come back in `storedText`.
  */
-export function useAutosave(storedText: string, onSave: SaveText) {
+export function useAutosave(
+  storedText: string,
+  onSave: SaveText,
+  toStoredText: (text: string) => string = String,
+) {
   const { connectivity } = useServices();
   const [text, setText] = useState(storedText);
   const stateRef = useRef({
     onSave,
-    /** The stored text that the user has seen, or that this field wrote last. */
-    knownText: storedText,
+    /** The stored text that the user saw, then this field's later writes, which come back with a delay. */
+    knownTexts: [storedText],
     unsavedText: null as string | null,
-    pendingSaveCount: 0,
     timeoutId: undefined as ReturnType<typeof setTimeout> | undefined,
   });
 
   useLayoutEffect(() => {
     const state = stateRef.current;
-    const isIdle = state.unsavedText === null && state.pendingSaveCount === 0;
-    // `onSave` closes over a record. While the user types over a colleague's
-    // change, the older one is kept, so that the server reports a conflict.
-    if (isIdle || storedText === state.knownText) state.onSave = onSave;
-  });
-
-  useLayoutEffect(() => {
-    const state = stateRef.current;
-    if (state.unsavedText !== null || state.pendingSaveCount > 0) return;
-    state.knownText = storedText;
-    setText(storedText);
-  }, [storedText]);
+    const knownIndex = state.knownTexts.indexOf(storedText);
+    if (knownIndex >= 0) {
+      state.knownTexts.splice(0, knownIndex);
+    } else if (state.unsavedText === null) {
+      state.knownTexts = [storedText];
+      setText(storedText);
+    } else {
+      // `onSave` closes over a record. While the user types over a colleague's
+      // change, the older one is kept, so that the server reports a conflict.
+      return;
+    }
+    state.onSave = onSave;
+  }, [storedText, onSave]);
 
   const saveText = useCallback(async () => {
     const state = stateRef.current;
@@ -52,13 +57,12 @@ export function useAutosave(storedText: string, onSave: SaveText) {
     state.timeoutId = undefined;
     const { unsavedText } = state;
     if (unsavedText === null) return;
-    state.unsavedText = null;
-    state.knownText = unsavedText;
-    state.pendingSaveCount += 1;
+    const expectedText = toStoredText(unsavedText);
+    if (state.knownTexts.at(-1) !== expectedText)
+      state.knownTexts.push(expectedText);
     const isSaved = await state.onSave(unsavedText);
-    state.pendingSaveCount -= 1;
-    if (!isSaved) state.unsavedText ??= unsavedText;
-  }, []);
+    if (isSaved && state.unsavedText === unsavedText) state.unsavedText = null;
+  }, [toStoredText]);
 
   useEffect(() => {
     const unsubscribe = connectivity.subscribeToForeground(

@@ -16,12 +16,14 @@ export interface NumberRules {
   min?: number;
   max?: number;
   isInteger?: boolean;
+  /** Above 0. */
+  isPositive?: boolean;
 }
 
 /** Returns the message for invalid text, or undefined for valid or empty text. */
 export function getNumberError(
   text: string,
-  { min = -Infinity, max = Infinity, isInteger }: NumberRules,
+  { min = -Infinity, max = Infinity, isInteger, isPositive }: NumberRules,
 ): string | undefined {
   if (text.trim() === "") return undefined;
   const value = parseDecimal(text);
@@ -30,6 +32,7 @@ export function getNumberError(
   if (isInteger && (/[.,]/.test(text) || !Number.isSafeInteger(value))) {
     return "Enter a whole number, digits only.";
   }
+  if (isPositive && value <= 0) return "Enter a number above 0.";
   if (value < min) return `Enter ${formatNumberInput(min)} or more.`;
   if (value > max) return `Enter ${formatNumberInput(max)} or less.`;
   return undefined;

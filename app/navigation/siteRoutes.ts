@@ -1,6 +1,7 @@
 import { FMEA_ROUTES } from "../fmea/routes";
 import { MSA_ROUTES } from "../msa/routes";
 import { MACHINE_ROUTES } from "../machines/routes";
+import { SETTINGS_ROUTES } from "../settings/routes";
 import { SIGNATURE_ROUTES } from "../signatures/routes";
 import { SYNC_ROUTES } from "../sync/routes";
 import type { Route } from "./types";
@@ -11,6 +12,7 @@ export const SITE_ROUTES: Route[] = [
   ...FMEA_ROUTES,
   ...MSA_ROUTES,
   ...MACHINE_ROUTES,
+  ...SETTINGS_ROUTES,
   ...SIGNATURE_ROUTES,
   ...SYNC_ROUTES,
 ];

@@ -4,12 +4,16 @@ import type { RecordType, SiteRecord } from "@/types/records";
 
 import { FMEA_TOOL } from "./fmea";
 import { MACHINE_TOOL } from "./machines";
+import { MSA_TOOL } from "./msa";
+import { OEE_TOOL } from "./oee";
 import type { StatusConfig, ToolConfig } from "./types";
 
 /** One entry per root type: a record that has its own screen and list entry. */
 export const TOOLS = {
   fmea: FMEA_TOOL,
+  msa_study: MSA_TOOL,
   machine: MACHINE_TOOL,
+  shift_log: OEE_TOOL,
 } satisfies Partial<Record<RecordType, ToolConfig>>;
 
 export type RootType = keyof typeof TOOLS;

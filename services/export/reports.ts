@@ -2,11 +2,15 @@ import type { RootType } from "@/config/tools";
 
 import { fmeaReport } from "./fmea/fmeaReport";
 import { machineReport } from "./machines/machineReport";
+import { msaReport } from "./msa/msaReport";
+import { shiftReport } from "./oee/shiftReport";
 import type { ReportDefinition } from "./types";
 
 const REPORTS: { [Type in RootType]: ReportDefinition<Type> } = {
   fmea: fmeaReport,
+  msa_study: msaReport,
   machine: machineReport,
+  shift_log: shiftReport,
 };
 
 export function getReportDefinition<Type extends RootType>(

@@ -2,11 +2,15 @@ import type { RootType } from "@/config/tools";
 
 import { fmeaDefinition } from "./fmea/fmeaDefinition";
 import { machineDefinition } from "./machines/machineDefinition";
+import { msaDefinition } from "./msa/msaDefinition";
+import { shiftDefinition } from "./oee/shiftDefinition";
 import type { ToolDefinition } from "./types";
 
 const TOOL_DEFINITIONS: { [Type in RootType]: ToolDefinition<Type> } = {
   fmea: fmeaDefinition,
+  msa_study: msaDefinition,
   machine: machineDefinition,
+  shift_log: shiftDefinition,
 };
 
 export function getToolDefinition<Type extends RootType>(

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { NumberField, type NumberFieldProps } from "./NumberField";
 
 import { useAutosave } from "@/hooks/useAutosave";
 import {
@@ -8,7 +8,6 @@ import {
   parseDecimal,
 } from "@/utils/numbers";
 
-import { NumberField, type NumberFieldProps } from "./NumberField";
 
 interface AutosaveNumberFieldProps
   extends
@@ -19,29 +18,26 @@ interface AutosaveNumberFieldProps
   onSave(value: number | null): Promise<boolean>;
 }
 
+// "1,0", typed on the way to "1,05", comes back as "1" and must not be replaced by it.
+function toStoredText(text: string): string {
+  return formatNumberInput(parseDecimal(text));
+}
+
 export function AutosaveNumberField({
-  value = null,
+  value,
   onSave,
   min,
   max,
+  isPositive,
   ...props
 }: AutosaveNumberFieldProps) {
-  const rules = { min, max, isInteger: props.isInteger };
-  // While "1,0" is typed on the way to "1,05", the stored 1 must not replace it.
-  const [savedText, setSavedText] = useState("");
-  const storedText =
-    parseDecimal(savedText) === value ? savedText : formatNumberInput(value);
-
+  const rules = { min, max, isPositive, isInteger: props.isInteger };
   const { text, changeText, saveText } = useAutosave(
-    storedText,
-    async (typedText) => {
-      if (getNumberError(typedText, rules)) return false;
-      const isSaved = await onSave(parseDecimal(typedText));
-      if (isSaved) setSavedText(typedText);
-      return isSaved;
-    },
+    formatNumberInput(value),
+    async (typedText) =>
+      !getNumberError(typedText, rules) && onSave(parseDecimal(typedText)),
+    toStoredText,
   );
-
   return (
     <NumberField
       {...props}

@@ -1,0 +1,9 @@
+import type { Route } from "../navigation/types";
+
+import { MsaListScreen } from "./MsaListScreen";
+import { MsaScreen } from "./MsaScreen";
+
+export const MSA_ROUTES: Route[] = [
+  { name: "MsaList", component: MsaListScreen, path: "msa" },
+  { name: "Msa", component: MsaScreen, path: "msa/:id" },
+];
