@@ -4,6 +4,8 @@ import { ScreenErrorBoundary } from "@/components/shell/ScreenErrorBoundary";
 import type { TabParamList } from "@/types/navigation";
 
 import { HomeScreen } from "../home/HomeScreen";
+import { SettingsScreen } from "../settings/SettingsScreen";
+import { WorkScreen } from "../work/WorkScreen";
 import { TabBar } from "./TabBar";
 
 const Tabs = createBottomTabNavigator<TabParamList>();
@@ -18,6 +20,8 @@ export function TabNavigator() {
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
+      <Tabs.Screen name="Work" component={WorkScreen} />
+      <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );
 }

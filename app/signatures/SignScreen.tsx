@@ -101,7 +101,7 @@ function SignRecord({ tree, params }: SignRecordProps) {
         </View>
       </View>
       {!fixedType && (
-        <SegmentedControl
+        <SegmentedControl<SignatureType>
           options={TYPE_OPTIONS}
           value={chosenType}
           onChange={setChosenType}

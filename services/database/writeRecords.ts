@@ -1,7 +1,8 @@
 import { canEditRecords, DomainError } from "@taktwell/domain";
 
 import { findLimitViolation } from "@/domain/src/sync/findLimitViolation";
-import type { Clock, SqlConnection } from "@/services/types";
+import { trackSignedContent } from "@/services/signatures/trackSignedContent";
+import type { Clock, Hashing, SqlConnection } from "@/services/types";
 import type { SiteRecord } from "@/types/records";
 import type { Site } from "@/types/sites";
 
@@ -29,6 +30,7 @@ export interface EditedRecord extends AppliedEdit {
 
 export interface WriteOptions {
   clock: Clock;
+  hashing: Hashing;
   /** Runs in the write's transaction. A shared site queues the records here. */
   trackEdits?(sql: SqlConnection, editedRecords: EditedRecord[]): Promise<void>;
 }
@@ -57,10 +59,10 @@ function applyEdits(
   return [...editedById.values()];
 }
 
-/** Stores all of `edits`, in order, or none of them. */
+/** Stores all of `edits`, in order, or none of them. It voids the signatures whose content they change. */
 export async function writeRecords(
   database: Database,
-  { clock, trackEdits }: WriteOptions,
+  { clock, hashing, trackEdits }: WriteOptions,
   site: Site,
   edits: RecordEdit[],
 ): Promise<RecordsChange> {
@@ -77,8 +79,21 @@ export async function writeRecords(
       const violation = findLimitViolation(type, data);
       if (violation) throw new DomainError("record_too_large", violation);
     }
+    const listVoidEdits = await trackSignedContent(
+      sql,
+      site.id,
+      records,
+      hashing,
+    );
     await trackEdits?.(sql, editedRecords);
     await upsertRecords(sql, records);
-    return markSummariesStale(sql, site.id, records);
+
+    const voidings = applyEdits(await listVoidEdits(), [], site, now);
+    const voidRecords = voidings.map(({ record }) => record);
+    if (voidings.length > 0) {
+      await trackEdits?.(sql, voidings);
+      await upsertRecords(sql, voidRecords);
+    }
+    return markSummariesStale(sql, site.id, [...records, ...voidRecords]);
   });
 }

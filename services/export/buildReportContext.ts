@@ -10,6 +10,7 @@ import { getToolDefinition } from "@/services/tools";
 import { getSignatureStatus } from "@/services/tools/getSignatureStatus";
 import type { RecordTree, SiteRecord } from "@/types/records";
 import { formatDate, formatDateTime } from "@/utils/dates";
+import { formatSections } from "@/utils/formatSections";
 import { listDescendants } from "@/utils/recordTree";
 
 import type { ReportContext, ReportSignature } from "./pdf/types";
@@ -46,7 +47,7 @@ function toReportSignature(
     time: formatDateTime(data.signedAt, site.timezone),
     revision: data.revision,
     accountName: accountName === data.name ? null : accountName,
-    scope: data.signedSections?.join(", "),
+    scope: formatSections(data.signedSections),
     imageDataUri: data.imageUrl,
     recordHash: data.recordHash,
     isVoid,

@@ -111,6 +111,7 @@ export async function openAccountWorkspace(
           database,
           {
             clock,
+            hashing,
             trackEdits: (sql, edited) => trackEdits(sql, context, edited),
           },
           site,

@@ -45,7 +45,7 @@ export async function openLocalWorkspace(
     media: createMediaReader(files, hashing, null),
     async writeRecords(site, edits) {
       listeners.onRecordsChanged(
-        await writeRecords(database, { clock }, site, edits),
+        await writeRecords(database, { clock, hashing }, site, edits),
       );
     },
   });

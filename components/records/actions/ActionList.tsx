@@ -7,6 +7,7 @@ import { useSite } from "@/hooks/useSite";
 import type { RecordTree, SiteRecord } from "@/types/records";
 import { listPartChildren } from "@/utils/recordTree";
 
+import { ActionDetailSheet } from "./ActionDetailSheet";
 import { ActionRow } from "./ActionRow";
 import { ActionSheet } from "./ActionSheet";
 
@@ -30,8 +31,10 @@ export function ActionList({
   const [editedAction, setEditedAction] = useState<
     SiteRecord<"action"> | "new" | null
   >(null);
+  const [viewedId, setViewedId] = useState<string | null>(null);
   const part = { parentId, fieldKey };
   const actions = listPartChildren(tree, "action", part);
+  const viewedAction = actions.find(({ id }) => id === viewedId);
   const isEditable = canEdit && !isLocked;
 
   return (
@@ -41,7 +44,9 @@ export function ActionList({
           <ActionRow
             key={action.id}
             action={action}
-            onPress={isEditable ? () => setEditedAction(action) : undefined}
+            onPress={() =>
+              isEditable ? setEditedAction(action) : setViewedId(action.id)
+            }
           />
         ))}
         {isEditable && (
@@ -49,6 +54,12 @@ export function ActionList({
         )}
         {!isEditable && actions.length === 0 && <ListRow title="No actions" />}
       </RowGroup>
+      {viewedAction && (
+        <ActionDetailSheet
+          action={viewedAction}
+          onClose={() => setViewedId(null)}
+        />
+      )}
       {editedAction && (
         <ActionSheet
           part={part}

@@ -2,11 +2,14 @@ import { Pressable, View } from "react-native";
 
 import { Avatar } from "@/components/ui/Avatar";
 import { CheckMark } from "@/components/ui/CheckRow";
+import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useServices } from "@/hooks/useServices";
 import { useSite } from "@/hooks/useSite";
+import { useToast } from "@/hooks/useToast";
 import type { SiteRecord } from "@/types/records";
+import { formatDateTime } from "@/utils/dates";
 
 import { DuePill } from "./DuePill";
 
@@ -18,19 +21,33 @@ interface ActionRowProps {
 }
 
 export function ActionRow({ action, caption, onPress }: ActionRowProps) {
-  const { canEdit, getMemberName } = useSite();
+  const { site, canEdit, getMemberName } = useSite();
   const { clock } = useServices();
   const { updateRecord } = useRecordWriter();
-  const { text, status, ownerId } = action.data;
+  const showToast = useToast();
+  const { text, status, ownerId, doneAt = null, doneNote } = action.data;
   const isDone = status === "done";
 
-  const toggleDone = () =>
-    updateRecord(
-      action,
-      isDone
-        ? { status: "open", doneAt: null }
-        : { status: "done", doneAt: new Date(clock.getTimeMs()).toISOString() },
-    );
+  async function toggleDone() {
+    const completion = isDone
+      ? { status: "open" as const, doneAt: null }
+      : {
+          status: "done" as const,
+          doneAt: new Date(clock.getTimeMs()).toISOString(),
+        };
+    if (!(await updateRecord(action, completion))) return;
+    const toggledAction: SiteRecord<"action"> = {
+      ...action,
+      data: { ...action.data, ...completion },
+    };
+    showToast({
+      message: isDone ? "Action reopened" : "Action done",
+      action: {
+        label: "Undo",
+        onPress: () => void updateRecord(toggledAction, { status, doneAt }),
+      },
+    });
+  }
 
   return (
     <View className="flex-row items-start">
@@ -58,6 +75,17 @@ export function ActionRow({ action, caption, onPress }: ActionRowProps) {
             {text}
           </Text>
           {!!caption && <Text variant="caption">{caption}</Text>}
+          {!!doneNote && (
+            <Text variant="caption" color="textLabel" numberOfLines={2}>
+              {doneNote}
+            </Text>
+          )}
+          {isDone && !!doneAt && (
+            <Pill
+              tone="success"
+              label={`Done ${formatDateTime(doneAt, site.timezone)}`}
+            />
+          )}
           <DuePill action={action.data} />
         </View>
         {!!ownerId && <Avatar name={getMemberName(ownerId)} />}

@@ -11,10 +11,13 @@ import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useSite } from "@/hooks/useSite";
 import type { SiteRecord } from "@/types/records";
 
+import { AttachmentStrip } from "../attachments/AttachmentStrip";
+
 const actionSchema = object({
   text: string().trim().required("Say what needs doing."),
   ownerId: string().nullable().defined(),
   due: string().nullable().defined(),
+  doneNote: string().trim(),
 });
 
 interface ActionSheetProps {
@@ -39,6 +42,7 @@ export function ActionSheet({
       text: action?.data.text ?? initialText,
       ownerId: action ? (action.data.ownerId ?? null) : site.memberId,
       due: action?.data.due ?? null,
+      doneNote: action?.data.doneNote,
     },
   });
 
@@ -108,6 +112,18 @@ export function ActionSheet({
           />
         )}
       />
+      {action && (
+        <>
+          <FormTextField
+            control={form.control}
+            name="doneNote"
+            label="Note"
+            placeholder="What was done"
+            multiline
+          />
+          <AttachmentStrip parentId={action.id} label="Photos" isEditable />
+        </>
+      )}
     </FormSheet>
   );
 }

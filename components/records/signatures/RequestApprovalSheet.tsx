@@ -37,7 +37,7 @@ export function RequestApprovalSheet({
   const form = useForm({
     resolver: yupResolver(requestSchema),
     defaultValues: {
-      approverId: approvers.length === 1 ? approvers[0]?.id : "",
+      approverId: approvers.length === 1 ? (approvers[0]?.id ?? "") : "",
       message: "",
     },
   });

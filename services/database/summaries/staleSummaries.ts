@@ -12,15 +12,12 @@ export interface RecordsChange {
   rootIds: string[];
 }
 
-/**
- * Marks the roots of `records`, and the roots that link to those, for
- * recalculation. Call it in the transaction that stored `records`.
- */
-export async function markSummariesStale(
+/** Returns the type, by id, of the roots of `records` and of the roots that link to those. */
+export async function findAffectedRoots(
   sql: SqlConnection,
   siteId: string,
   records: Pick<SiteRecord, "id" | "type" | "parentId">[],
-): Promise<RecordsChange> {
+): Promise<Map<string, RootType>> {
   // Siblings share a root, so the search starts once from their parent.
   const startIds = records.flatMap(({ id, type, parentId }) =>
     isRootType(type) ? id : (parentId ?? []),
@@ -31,9 +28,18 @@ export async function markSummariesStale(
      WHERE linked_id IN (SELECT value FROM json_each(?)) AND site_id = ?`,
     [JSON.stringify([...new Set(ownRoots.map(({ id }) => id))]), siteId],
   );
-  const typeByRootId = new Map(
+  return new Map(
     [...ownRoots, ...linkingRoots].map(({ id, type }) => [id, type]),
   );
+}
+
+/** Marks the affected roots for recalculation. Call it in the transaction that stored `records`. */
+export async function markSummariesStale(
+  sql: SqlConnection,
+  siteId: string,
+  records: Pick<SiteRecord, "id" | "type" | "parentId">[],
+): Promise<RecordsChange> {
+  const typeByRootId = await findAffectedRoots(sql, siteId, records);
   // REPLACE assigns a new mark, so a recalculation in progress does not clear it.
   await sql.runAsync(
     `INSERT OR REPLACE INTO stale_summaries (site_id, id, type)

@@ -11,6 +11,7 @@ import {
 import type { RecordTree } from "@/types/records";
 import { formatNumber } from "@/utils/numbers";
 import { listDescendants } from "@/utils/recordTree";
+import { joinDetails } from "@/utils/text";
 
 import { renderActions } from "../actionExports";
 import { type Content, html } from "../html";
@@ -87,8 +88,19 @@ export async function buildFmeaPdf(
     entries.map(({ row }) => [row.id, getFailureModeTitle(row)]),
   );
   const actions = entries.flatMap((entry) => entry.actions);
+  const sourcesByParentId = new Map([
+    ...titlesByRowId,
+    ...actions.map(({ id, data }) => [id, data.text] as const),
+  ]);
   const photos = await context.loadAttachments(
-    listDescendants(tree, "attachment"),
+    listDescendants(tree, "attachment").map((attachment) => {
+      const { parentId, data } = attachment;
+      const caption = joinDetails(
+        sourcesByParentId.get(parentId ?? ""),
+        data.caption,
+      );
+      return { ...attachment, data: { ...data, caption } };
+    }),
   );
   const flagRule = `RPN ${context.site.rpnThreshold} or more, or severity 9 or more`;
 

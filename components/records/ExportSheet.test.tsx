@@ -1,0 +1,76 @@
+import { act, screen, waitFor } from "@testing-library/react-native";
+
+import { EMPTY_FMEA_ROW } from "@/services/tools/fmea/emptyFmeaRow";
+import { addPhoto } from "@/testing/addPhoto";
+import {
+  createFakeServices,
+  type FakeServices,
+} from "@/testing/createFakeServices";
+import { FAKE_SIGNATURE_IMAGE } from "@/testing/fakes/fakeComponents";
+import { renderApp } from "@/testing/renderApp";
+import { renderSharedSite } from "@/testing/renderSharedSite";
+import { openTool, pressButton } from "@/testing/screenActions";
+import { seedLocalSite } from "@/testing/seedLocalSite";
+import { signRecord } from "@/testing/signRecord";
+import type { NewRecord } from "@/types/records";
+
+const PHOTO_COUNT = 20;
+const FMEA_ID = "00000000-0000-4000-8000-0000000000f1";
+const ROW_ID = "00000000-0000-4000-8000-0000000000f2";
+const RECORDS: NewRecord[] = [
+  { type: "fmea", id: FMEA_ID, data: { title: "Gearbox assembly", scope: "" } },
+  { type: "fmea_row", id: ROW_ID, parentId: FMEA_ID, data: EMPTY_FMEA_ROW },
+];
+
+async function exportPdf({ pdfPrinter }: FakeServices): Promise<string> {
+  await openTool("FMEA");
+  await pressButton(/Gearbox assembly/);
+  await screen.findByText("Unnamed failure mode");
+  await pressButton("Export");
+  await pressButton(/^PDF/);
+  await waitFor(() => expect(pdfPrinter.printJobs).toHaveLength(1));
+  return pdfPrinter.printJobs[0]?.html ?? "";
+}
+
+it("embeds every image of a signed report with 20 photos, offline", async () => {
+  const services = createFakeServices();
+  const siteStore = await seedLocalSite(services, RECORDS);
+  for (let index = 0; index < PHOTO_COUNT; index += 1) {
+    await addPhoto(services, siteStore, ROW_ID);
+  }
+  await signRecord(services, siteStore, FMEA_ID);
+  renderApp(services);
+
+  const html = await exportPdf(services);
+
+  const sources = [...html.matchAll(/src="([^"]*)"/g)].map(
+    ([, source]) => source,
+  );
+  const photoSources = sources.filter((source) =>
+    source?.startsWith("data:image/jpeg;base64,"),
+  );
+  expect(new Set(photoSources).size).toBe(PHOTO_COUNT);
+  expect(sources).toEqual([...photoSources, FAKE_SIGNATURE_IMAGE]);
+});
+
+it("names a photo as missing in a viewer's offline report", async () => {
+  const photo: NewRecord = {
+    type: "attachment",
+    parentId: ROW_ID,
+    data: {
+      mimeType: "image/jpeg",
+      contentHash: "a".repeat(64),
+      byteCount: 1,
+      caption: "Worn reamer",
+    },
+  };
+  const { services, setOnline } = await renderSharedSite({
+    role: "viewer",
+    records: [...RECORDS, photo],
+  });
+  await act(async () => setOnline(false));
+
+  const html = await exportPdf(services);
+
+  expect(html).toMatch(/Photo missing[^]*Worn reamer/);
+});
