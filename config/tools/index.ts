@@ -3,6 +3,7 @@ import { getReportNumber } from "@taktwell/domain";
 import type { RecordType, SiteRecord } from "@/types/records";
 
 import { FMEA_TOOL } from "./fmea";
+import { LOTO_PROCEDURE_TOOL, LOTO_RUN_TOOL } from "./loto";
 import { MACHINE_TOOL } from "./machines";
 import { MSA_TOOL } from "./msa";
 import { OEE_TOOL } from "./oee";
@@ -11,6 +12,8 @@ import type { StatusConfig, ToolConfig } from "./types";
 /** One entry per root type: a record that has its own screen and list entry. */
 export const TOOLS = {
   fmea: FMEA_TOOL,
+  loto_procedure: LOTO_PROCEDURE_TOOL,
+  loto_run: LOTO_RUN_TOOL,
   msa_study: MSA_TOOL,
   machine: MACHINE_TOOL,
   shift_log: OEE_TOOL,

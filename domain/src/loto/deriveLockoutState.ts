@@ -76,14 +76,19 @@ function listStepProgress(
 function findLockConflict(
   log: EventLog,
   verifications: LotoEvent[],
+  activeLocks: LotoEvent[],
 ): LockoutState["lockConflict"] {
+  const isOverlooked = (lock: LotoEvent, restoration: LotoEvent) =>
+    !hasSeen(restoration, lock) ||
+    (activeLocks.includes(lock) &&
+      lock.data.memberId !== restoration.data.memberId);
   const conflicts = log.restorations
     .filter((event) => !verifications.some((later) => hasSeen(later, event)))
     .map((restoration) => ({
       restoration,
       locks: log
         .listEvents("lock_added")
-        .filter((lock) => !hasSeen(restoration, lock)),
+        .filter((lock) => isOverlooked(lock, restoration)),
     }));
   return conflicts.filter(({ locks }) => locks.length > 0).at(-1) ?? null;
 }
@@ -132,6 +137,8 @@ export function deriveLockoutState(
     hasBeenVerified,
     isReleasing: hasReleaseStarted && !closure,
     closure,
-    lockConflict: closure ? null : findLockConflict(log, verifications),
+    lockConflict: closure
+      ? null
+      : findLockConflict(log, verifications, activeLocks),
   };
 }

@@ -1,4 +1,4 @@
-import type { LotoEventKind } from "./lotoEvents";
+import { getLotoEventReference, type LotoEventKind } from "./lotoEvents";
 import type { LotoEvent, LotoPhoto, LotoSignature } from "./types";
 
 interface DatedRecord {
@@ -41,7 +41,7 @@ export function createEventLog(
     signatures.some(
       ({ data }) =>
         data.signerId === event.data.memberId &&
-        data.signedSections?.includes(event.id),
+        data.signedSections?.includes(getLotoEventReference(event.id)),
     );
 
   return {

@@ -46,3 +46,8 @@ export function listMissingEventFields(data: LotoEventData): string[] {
     ...checks.filter((check) => !data.checks?.includes(check)),
   ];
 }
+
+/** Names an event in a signature's `signedSections` and in reports: "Event 3F9A1C2E". */
+export function getLotoEventReference(eventId: string): string {
+  return `Event ${eventId.slice(-8).toUpperCase()}`;
+}

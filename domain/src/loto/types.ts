@@ -38,7 +38,7 @@ export interface LotoPhoto {
 }
 
 export interface LotoSignature {
-  /** `signedSections` holds the id of the signed event. */
+  /** `signedSections` holds the signed event's `getLotoEventReference`. */
   data: { signerId: string; signedSections: string[] | null };
 }
 
@@ -68,6 +68,6 @@ export interface LockoutState {
   isReleasing: boolean;
   /** The release or cancellation that ended the run. */
   closure: LotoEvent | null;
-  /** Locks of which someone did not know when restoring energy. A new verification clears it. */
+  /** Locks that were on when someone restored energy. A new verification clears it. */
   lockConflict: { restoration: LotoEvent; locks: LotoEvent[] } | null;
 }
