@@ -59,8 +59,7 @@ export function verifyCredentials(
     const client = createClient(services, serverUrl);
     const { token, user } = await createSession(client, credentials);
     const signedInAt = new Date(services.clock.getTimeMs()).toISOString();
-    const signInMethod = "code" in credentials ? "code" : "password";
-    return { token, account: { serverUrl, user, signedInAt, signInMethod } };
+    return { token, account: { serverUrl, user, signedInAt } };
   };
 }
 

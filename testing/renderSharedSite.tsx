@@ -3,6 +3,9 @@ import { randomUUID } from "node:crypto";
 import type { Role } from "@taktwell/domain";
 import { screen, waitFor } from "@testing-library/react-native";
 
+import { createFakeServices, type FakeServices } from "./createFakeServices";
+import { renderApp } from "./renderApp";
+
 import { createInMemoryServer } from "@/dev/in-memory-server";
 import { createApiClient } from "@/services/api/createApiClient";
 import { sendWrites } from "@/services/api/syncCalls";
@@ -14,9 +17,6 @@ import {
 import { createWorkspaces } from "@/services/workspace/createWorkspaces";
 import { PREFERENCES_KEY } from "@/store/sessionThunks";
 import type { NewRecord } from "@/types/records";
-
-import { createFakeServices, type FakeServices } from "./createFakeServices";
-import { renderApp } from "./renderApp";
 
 export const SHARED_SITE_USERS = {
   owner: { email: "olivia@harbour.test", name: "Olivia Owner" },
@@ -50,7 +50,6 @@ async function seedSession(
     serverUrl,
     user,
     signedInAt: new Date(0).toISOString(),
-    signInMethod: "code",
   };
   await saveAccount(services, account);
   await saveToken(services, account, token);

@@ -11,3 +11,7 @@ export const emailSchema = string()
   );
 
 export const ownNameSchema = string().trim().required("Enter your name.");
+
+export const siteNameSchema = string()
+  .trim()
+  .required("Enter the site's name.");

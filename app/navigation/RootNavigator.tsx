@@ -13,6 +13,8 @@ import { restoreSession } from "@/store/sessionThunks";
 import type { RootStackParamList, RouteName } from "@/types/navigation";
 
 import { SignInScreen } from "../auth/SignInScreen";
+import { AccountScreen } from "../settings/AccountScreen";
+import { JoinScreen } from "../sites/JoinScreen";
 import { SitePickerScreen } from "../sites/SitePickerScreen";
 import { LINKING } from "./linking";
 import { SITE_ROUTES } from "./siteRoutes";
@@ -38,6 +40,7 @@ export function RootNavigator() {
     return <ErrorState onRetry={() => dispatch(restoreSession())} />;
   }
 
+  const siteKey = activeSite?.site.id ?? "none";
   const theme = {
     ...DefaultTheme,
     colors: { ...DefaultTheme.colors, background: colors.background },
@@ -56,8 +59,8 @@ export function RootNavigator() {
               <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
             )}
           >
-            {/* A new key removes the group's screens from the stack. */}
-            <Stack.Group navigationKey={activeSite?.site.id ?? "none"}>
+            {/* A new key removes its screens; an empty stack opens the first screen listed. */}
+            <Stack.Group navigationKey={siteKey}>
               {activeSite && (
                 <>
                   <Stack.Screen name="Tabs" component={TabNavigator} />
@@ -67,11 +70,19 @@ export function RootNavigator() {
               {(account !== null || preferences.isOfflineMode) && (
                 <Stack.Screen name="SitePicker" component={SitePickerScreen} />
               )}
+              {account && (
+                <Stack.Screen name="Account" component={AccountScreen} />
+              )}
             </Stack.Group>
             <Stack.Screen
               name="SignIn"
               component={SignInScreen}
               navigationKey={`${account?.signedInAt} ${preferences.isOfflineMode}`}
+            />
+            <Stack.Screen
+              name="Join"
+              component={JoinScreen}
+              navigationKey={siteKey}
             />
           </Stack.Navigator>
           <SyncNotices />

@@ -21,6 +21,8 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
       },
       SignIn: "sign-in",
       SitePicker: "sites",
+      Join: "join",
+      Account: "account",
       ...Object.fromEntries(SITE_ROUTES.map(({ name, path }) => [name, path])),
     },
   },

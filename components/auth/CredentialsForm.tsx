@@ -8,7 +8,6 @@ import { FormTextField } from "@/components/ui/fields/FormFields";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { useFormRequest } from "@/hooks/useFormRequest";
 import { useSingleFlight } from "@/hooks/useSingleFlight";
-import type { Account } from "@/services/session/accountStorage";
 import {
   type NewSession,
   sendSignInCode,
@@ -19,7 +18,7 @@ import { emailSchema } from "@/utils/accountSchemas";
 import { EMAIL_INPUT_PROPS } from "./inputProps";
 import { PasswordField } from "./PasswordField";
 
-type SignInMethod = Account["signInMethod"];
+type SignInMethod = "code" | "password";
 
 const METHOD_OPTIONS = [
   { value: "code", label: "E-mail code" },

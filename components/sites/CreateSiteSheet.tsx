@@ -1,45 +1,110 @@
 import { yupResolver } from "@hookform/resolvers/yup";
-import { useForm } from "react-hook-form";
-import { object, string } from "yup";
+import { getCalendars } from "expo-localization";
+import { useState } from "react";
+import { useForm, useWatch } from "react-hook-form";
+import { boolean, object, string } from "yup";
 
+import { NAME_INPUT_PROPS } from "@/components/auth/inputProps";
+import { FormError } from "@/components/ui/fields/FormError";
 import { FormTextField } from "@/components/ui/fields/FormFields";
+import { SelectField } from "@/components/ui/fields/SelectField";
 import { FormSheet } from "@/components/ui/FormSheet";
-import { useAppDispatch } from "@/hooks/useStore";
+import { useFormRequest } from "@/hooks/useFormRequest";
+import { useServices } from "@/hooks/useServices";
+import { useAppSelector } from "@/hooks/useStore";
+import { selectAccount } from "@/store/sessionSlice";
 import { createLocalSite } from "@/store/sessionThunks";
+import { createSharedSite } from "@/store/siteThunks";
+import { ownNameSchema, siteNameSchema } from "@/utils/accountSchemas";
+import { listTimeZoneOptions } from "@/utils/timeZones";
 
 const siteSchema = object({
-  name: string().trim().required("Enter the site's name."),
-  memberName: string().trim().required("Enter your name."),
+  name: siteNameSchema,
+  memberName: ownNameSchema,
   timezone: string().required(),
+  isShared: boolean().required(),
 });
 
+const STORAGE_OPTIONS = [
+  {
+    value: true,
+    label: "Shared with my team",
+    description: "Backed up on the server. You can invite people.",
+  },
+  {
+    value: false,
+    label: "Only on this phone",
+    description: "Needs no connection. You can share it later.",
+  },
+];
+
 export function CreateSiteSheet({ onClose }: { onClose(): void }) {
-  const dispatch = useAppDispatch();
+  const { hashing } = useServices();
+  const account = useAppSelector(selectAccount);
+  const [id] = useState(() => hashing.createUuid());
   const form = useForm({
     resolver: yupResolver(siteSchema),
     defaultValues: {
       name: "",
-      memberName: "",
-      timezone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+      memberName: account?.user.name ?? "",
+      timezone: getCalendars()[0].timeZone ?? "UTC",
+      isShared: account !== null,
     },
   });
+  const { control } = form;
+  const [timezone, isShared] = useWatch({
+    control,
+    name: ["timezone", "isShared"],
+  });
+  const sendRequest = useFormRequest(form);
+
   return (
     <FormSheet
       title="New site"
       form={form}
       submitLabel="Create site"
       onClose={onClose}
-      onSubmit={async (values) => {
-        await dispatch(createLocalSite(values));
-        return true;
-      }}
+      onSubmit={(values) =>
+        sendRequest(
+          values.isShared
+            ? createSharedSite({ id, name: values.name, timezone })
+            : createLocalSite(values),
+        )
+      }
     >
-      <FormTextField control={form.control} name="name" label="Site name" />
       <FormTextField
-        control={form.control}
-        name="memberName"
-        label="Your name"
+        control={control}
+        name="name"
+        label="Site name"
+        placeholder="Riverside plant"
+        {...NAME_INPUT_PROPS}
       />
+      {!account && (
+        <FormTextField
+          control={control}
+          name="memberName"
+          label="Your name"
+          hint="It appears on your actions and reports."
+          autoComplete="name"
+          {...NAME_INPUT_PROPS}
+        />
+      )}
+      <SelectField
+        label="Time zone"
+        hint="Shifts and due dates follow it."
+        options={listTimeZoneOptions(timezone)}
+        value={timezone}
+        onChange={(value) => form.setValue("timezone", value)}
+      />
+      {account && (
+        <SelectField
+          label="Who can use it"
+          options={STORAGE_OPTIONS}
+          value={isShared}
+          onChange={(value) => form.setValue("isShared", value)}
+        />
+      )}
+      <FormError control={control} />
     </FormSheet>
   );
 }

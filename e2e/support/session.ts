@@ -1,9 +1,9 @@
 import type { Page } from "@playwright/test";
 
-import { TEST_SIGN_IN_CODE } from "@/dev/testLogins";
-
 import { getButton, getField, pressButton } from "./screen";
 import { expect } from "./test";
+
+import { TEST_SIGN_IN_CODE } from "@/dev/testLogins";
 
 async function waitForHome(phone: Page): Promise<void> {
   await expect(phone.getByRole("tab", { name: "Home" })).toBeVisible();
@@ -23,14 +23,21 @@ export async function waitUntilSynced(phone: Page): Promise<void> {
   await expect(getButton(phone, /Synced/)).toBeVisible();
 }
 
+export async function enterSignInCode(
+  phone: Page,
+  email: string,
+): Promise<void> {
+  await getField(phone, "Work e-mail").fill(email);
+  await pressButton(phone, "Send me a code");
+  await getField(phone, "6-digit code").fill(TEST_SIGN_IN_CODE);
+}
+
 /** Goes from the sign-in screen to Home of the account's only site, fully synced. */
 export async function signIn(
   phone: Page,
   { email }: { email: string },
 ): Promise<void> {
-  await getField(phone, "Work e-mail").fill(email);
-  await pressButton(phone, "Send me a code");
-  await getField(phone, "6-digit code").fill(TEST_SIGN_IN_CODE);
+  await enterSignInCode(phone, email);
   await waitForHome(phone);
   await waitUntilSynced(phone);
 }

@@ -7,7 +7,6 @@ export interface Account {
   serverUrl: string;
   user: User;
   signedInAt: string;
-  signInMethod: "code" | "password";
 }
 
 type Storage = Pick<Services, "hashing" | "keyValueStore" | "tokenStore">;

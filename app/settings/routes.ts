@@ -1,0 +1,8 @@
+import type { Route } from "../navigation/types";
+import { MembersScreen } from "./MembersScreen";
+import { TrashScreen } from "./TrashScreen";
+
+export const SETTINGS_ROUTES: Route[] = [
+  { name: "Members", component: MembersScreen, path: "members" },
+  { name: "Trash", component: TrashScreen, path: "trash" },
+];
