@@ -55,15 +55,27 @@ export type RootStackParamList = {
   Fmea: RecordParams;
 
   // 8D, A3 and root cause
+  EightDList: ToolListParams;
+  EightD: RecordParams;
+  EightDPreview: { id: string };
+  A3List: ToolListParams;
+  A3: RecordParams;
+  A3Preview: { id: string };
+  RcaList: ToolListParams;
+  Rca: RecordParams;
 
   // SPC
+  SpcList: ToolListParams;
+  Characteristic: RecordParams;
+  /** `id` is the characteristic. With `subgroupId`, the screen corrects that subgroup. */
+  SubgroupEntry: { id: string; subgroupId?: string };
 
   // Gage R&R
   MsaList: ToolListParams;
   Msa: RecordParams;
 
   // OEE and machines
-  Oee: { status?: string; machineId?: string } | undefined;
+  Oee: { status?: string; machineId?: string; period?: "today" } | undefined;
   Shift: RecordParams;
   LogShift: { machineId: string };
   Machine: RecordParams;

@@ -1,15 +1,25 @@
+import { A3_ROUTES } from "../a3/routes";
+import { EIGHT_D_ROUTES } from "../eight-d/routes";
+import { RCA_ROUTES } from "../rca/routes";
 import { FMEA_ROUTES } from "../fmea/routes";
+import { LOTO_ROUTES } from "../loto/routes";
 import { MSA_ROUTES } from "../msa/routes";
 import { MACHINE_ROUTES } from "../machines/routes";
 import { SETTINGS_ROUTES } from "../settings/routes";
 import { SIGNATURE_ROUTES } from "../signatures/routes";
+import { SPC_ROUTES } from "../spc/routes";
 import { SYNC_ROUTES } from "../sync/routes";
 import type { Route } from "./types";
 
 /** The screens above the tabs; each needs an active site. */
 export const SITE_ROUTES: Route[] = [
   // One entry per area.
+  ...EIGHT_D_ROUTES,
+  ...A3_ROUTES,
+  ...RCA_ROUTES,
   ...FMEA_ROUTES,
+  ...SPC_ROUTES,
+  ...LOTO_ROUTES,
   ...MSA_ROUTES,
   ...MACHINE_ROUTES,
   ...SETTINGS_ROUTES,

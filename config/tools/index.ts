@@ -2,16 +2,24 @@ import { getReportNumber } from "@taktwell/domain";
 
 import type { RecordType, SiteRecord } from "@/types/records";
 
+import { A3_TOOL } from "./a3";
+import { EIGHT_D_TOOL } from "./eightD";
+import { RCA_TOOL } from "./rca";
 import { FMEA_TOOL } from "./fmea";
 import { LOTO_PROCEDURE_TOOL, LOTO_RUN_TOOL } from "./loto";
 import { MACHINE_TOOL } from "./machines";
 import { MSA_TOOL } from "./msa";
 import { OEE_TOOL } from "./oee";
+import { SPC_TOOL } from "./spc";
 import type { StatusConfig, ToolConfig } from "./types";
 
 /** One entry per root type: a record that has its own screen and list entry. */
 export const TOOLS = {
+  report_8d: EIGHT_D_TOOL,
+  report_a3: A3_TOOL,
+  rca: RCA_TOOL,
   fmea: FMEA_TOOL,
+  characteristic: SPC_TOOL,
   loto_procedure: LOTO_PROCEDURE_TOOL,
   loto_run: LOTO_RUN_TOOL,
   msa_study: MSA_TOOL,

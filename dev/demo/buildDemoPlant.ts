@@ -1,6 +1,8 @@
 import { addDemoFmeas } from "./addDemoFmeas";
+import { addDemoLockouts } from "./addDemoLockouts";
 import { addDemoMachines } from "./addDemoMachines";
 import { addDemoGageStudies } from "./addDemoGageStudies";
+import { addDemoSpc } from "./addDemoSpc";
 import { createDemoBuilder, type DemoBuilder } from "./createDemoBuilder";
 
 /** Returns the demo plant's records and files, dated relative to `nowMs`. */
@@ -8,6 +10,8 @@ export function buildDemoPlant(nowMs: number): DemoBuilder {
   const demo = createDemoBuilder(nowMs);
   addDemoMachines(demo);
   addDemoFmeas(demo);
+  addDemoSpc(demo);
+  addDemoLockouts(demo);
   addDemoGageStudies(demo);
   return demo;
 }

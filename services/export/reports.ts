@@ -1,15 +1,23 @@
 import type { RootType } from "@/config/tools";
 
+import { a3Report } from "./a3/a3Report";
+import { eightDReport } from "./eight-d/eightDReport";
+import { rcaReport } from "./rca/rcaReport";
 import { fmeaReport } from "./fmea/fmeaReport";
 import { lotoProcedureReport } from "./loto/lotoProcedureReport";
 import { lotoRunReport } from "./loto/lotoRunReport";
 import { machineReport } from "./machines/machineReport";
 import { msaReport } from "./msa/msaReport";
 import { shiftReport } from "./oee/shiftReport";
+import { spcReport } from "./spc/spcReport";
 import type { ReportDefinition } from "./types";
 
 const REPORTS: { [Type in RootType]: ReportDefinition<Type> } = {
+  report_8d: eightDReport,
+  report_a3: a3Report,
+  rca: rcaReport,
   fmea: fmeaReport,
+  characteristic: spcReport,
   loto_procedure: lotoProcedureReport,
   loto_run: lotoRunReport,
   msa_study: msaReport,

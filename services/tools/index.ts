@@ -1,15 +1,23 @@
 import type { RootType } from "@/config/tools";
 
+import { a3Definition } from "./a3/a3Definition";
+import { eightDDefinition } from "./eight-d/eightDDefinition";
+import { rcaDefinition } from "./rca/rcaDefinition";
 import { fmeaDefinition } from "./fmea/fmeaDefinition";
 import { lotoProcedureDefinition } from "./loto/lotoProcedureDefinition";
 import { lotoRunDefinition } from "./loto/lotoRunDefinition";
 import { machineDefinition } from "./machines/machineDefinition";
 import { msaDefinition } from "./msa/msaDefinition";
 import { shiftDefinition } from "./oee/shiftDefinition";
+import { spcDefinition } from "./spc/spcDefinition";
 import type { ToolDefinition } from "./types";
 
 const TOOL_DEFINITIONS: { [Type in RootType]: ToolDefinition<Type> } = {
+  report_8d: eightDDefinition,
+  report_a3: a3Definition,
+  rca: rcaDefinition,
   fmea: fmeaDefinition,
+  characteristic: spcDefinition,
   loto_procedure: lotoProcedureDefinition,
   loto_run: lotoRunDefinition,
   msa_study: msaDefinition,

@@ -1,0 +1,95 @@
+import Pencil from "lucide-react-native/icons/pencil";
+import Plus from "lucide-react-native/icons/plus";
+import { useState } from "react";
+
+import { ActionList } from "@/components/records/actions/ActionList";
+import { RecordLoader } from "@/components/records/RecordLoader";
+import { RecordNotices } from "@/components/records/RecordNotices";
+import { RecordScreen } from "@/components/records/RecordScreen";
+import { RecordSections } from "@/components/records/RecordSections";
+import { CharacteristicSheet } from "@/components/spc/CharacteristicSheet";
+import { Button } from "@/components/ui/Button";
+import { Footer } from "@/components/ui/Footer";
+import { SectionLabel } from "@/components/ui/SectionLabel";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useRecordAccess } from "@/hooks/useRecordAccess";
+import { useRecords } from "@/hooks/useRecords";
+import { useSite } from "@/hooks/useSite";
+import { getMachineName } from "@/services/tools/spc/spcDefinition";
+import { getChartConfig } from "@/services/tools/spc/spcText";
+import type { Characteristic } from "@/services/tools/spc/types";
+import type { ScreenProps } from "@/types/navigation";
+import type { RecordTree } from "@/types/records";
+import { joinDetails } from "@/utils/text";
+
+import { CharacteristicContent } from "./CharacteristicContent";
+
+interface CharacteristicViewProps {
+  tree: RecordTree<"characteristic">;
+  partId?: string;
+}
+
+function CharacteristicView({ tree, partId }: CharacteristicViewProps) {
+  const navigation = useAppNavigation();
+  const { canEdit } = useSite();
+  const { isEditable } = useRecordAccess(tree);
+  const [editedCharacteristic, setEditedCharacteristic] =
+    useState<Characteristic | null>(null);
+  const { id, data } = tree.root;
+  const firstSubgroups = useRecords({
+    type: "subgroup",
+    parentIds: [id],
+    limit: 1,
+  });
+  const hasData =
+    firstSubgroups?.length !== 0 || Boolean(data.frozenLimits?.length);
+
+  return (
+    <RecordScreen
+      tree={tree}
+      subtitle={joinDetails("SPC", getMachineName(tree), data.unit)}
+      menuItems={[
+        isEditable && {
+          label: "Edit characteristic",
+          icon: Pencil,
+          onPress: () => setEditedCharacteristic(tree.root),
+        },
+      ]}
+      // A signature does not cover subgroups, so entry depends on the role alone.
+      footer={
+        canEdit && (
+          <Footer>
+            <Button
+              label={`Add ${getChartConfig(data).entryNoun}`}
+              icon={Plus}
+              onPress={() => navigation.navigate("SubgroupEntry", { id })}
+              className="flex-1"
+            />
+          </Footer>
+        )
+      }
+    >
+      <RecordNotices tree={tree} />
+      <CharacteristicContent tree={tree} initialSubgroupId={partId} />
+      <SectionLabel>Actions</SectionLabel>
+      <ActionList tree={tree} />
+      <RecordSections tree={tree} />
+      {editedCharacteristic && (
+        <CharacteristicSheet
+          characteristic={editedCharacteristic}
+          hasData={hasData}
+          onClose={() => setEditedCharacteristic(null)}
+        />
+      )}
+    </RecordScreen>
+  );
+}
+
+export function CharacteristicScreen({ route }: ScreenProps<"Characteristic">) {
+  const { id, partId } = route.params;
+  return (
+    <RecordLoader type="characteristic" id={id}>
+      {(tree) => <CharacteristicView tree={tree} partId={partId} />}
+    </RecordLoader>
+  );
+}

@@ -1,0 +1,46 @@
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+
+import { Banner } from "@/components/ui/Banner";
+import type { SpcSummaryDetail } from "@/services/tools/spc/spcDefinition";
+import { formatCount } from "@/utils/numbers";
+
+interface AlertBannersProps {
+  detail: SpcSummaryDetail;
+  onOpenAlerts(): void;
+  onOpenSubgroup(subgroupId: string): void;
+}
+
+export function AlertBanners({
+  detail,
+  onOpenAlerts,
+  onOpenSubgroup,
+}: AlertBannersProps) {
+  const { latestAlert, alertCount, incompleteCount, firstIncompleteId } =
+    detail;
+  return (
+    <>
+      {latestAlert && (
+        <Banner
+          tone="danger"
+          icon={TriangleAlert}
+          title={
+            alertCount > 1
+              ? `Out of control: ${formatCount(alertCount, "alert")}`
+              : "Out of control"
+          }
+          message={latestAlert.message}
+          onPress={onOpenAlerts}
+        />
+      )}
+      {firstIncompleteId !== null && (
+        <Banner
+          tone="warning"
+          icon={TriangleAlert}
+          title={`${formatCount(incompleteCount, "entry", "entries")} not on the chart`}
+          message="The chart's type or size was changed on another phone."
+          onPress={() => onOpenSubgroup(firstIncompleteId)}
+        />
+      )}
+    </>
+  );
+}
