@@ -1,5 +1,6 @@
 import { A3_ROUTES } from "../a3/routes";
 import { EIGHT_D_ROUTES } from "../eight-d/routes";
+import { OEE_ROUTES } from "../oee/routes";
 import { RCA_ROUTES } from "../rca/routes";
 import { FMEA_ROUTES } from "../fmea/routes";
 import { LOTO_ROUTES } from "../loto/routes";
@@ -22,6 +23,7 @@ export const SITE_ROUTES: Route[] = [
   ...LOTO_ROUTES,
   ...MSA_ROUTES,
   ...MACHINE_ROUTES,
+  ...OEE_ROUTES,
   ...SETTINGS_ROUTES,
   ...SIGNATURE_ROUTES,
   ...SYNC_ROUTES,

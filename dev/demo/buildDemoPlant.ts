@@ -2,6 +2,7 @@ import { addDemoFmeas } from "./addDemoFmeas";
 import { addDemoLockouts } from "./addDemoLockouts";
 import { addDemoMachines } from "./addDemoMachines";
 import { addDemoGageStudies } from "./addDemoGageStudies";
+import { addDemoShifts } from "./addDemoShifts";
 import { addDemoSpc } from "./addDemoSpc";
 import { createDemoBuilder, type DemoBuilder } from "./createDemoBuilder";
 
@@ -9,6 +10,7 @@ import { createDemoBuilder, type DemoBuilder } from "./createDemoBuilder";
 export function buildDemoPlant(nowMs: number): DemoBuilder {
   const demo = createDemoBuilder(nowMs);
   addDemoMachines(demo);
+  addDemoShifts(demo);
   addDemoFmeas(demo);
   addDemoSpc(demo);
   addDemoLockouts(demo);

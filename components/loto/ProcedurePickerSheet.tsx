@@ -1,0 +1,34 @@
+import { OptionSheet } from "@/components/ui/OptionSheet";
+import { useOpenRecord } from "@/hooks/useAppNavigation";
+import { getStatusConfig } from "@/config/tools";
+import type { RecordSummary } from "@/types/records";
+import { joinDetails } from "@/utils/text";
+
+interface ProcedurePickerSheetProps {
+  procedures: RecordSummary[];
+  onClose(): void;
+}
+
+/** Opens the procedure, so that its hazards are read before the lockout starts. */
+export function ProcedurePickerSheet(props: ProcedurePickerSheetProps) {
+  const openRecord = useOpenRecord();
+  const options = props.procedures
+    .map(({ id, title, number, status }) => ({
+      value: id,
+      label: title,
+      description: joinDetails(
+        number,
+        getStatusConfig("loto_procedure", status).label,
+      ),
+    }))
+    .sort((left, right) => left.label.localeCompare(right.label));
+  return (
+    <OptionSheet
+      title="Which equipment?"
+      options={options}
+      value={undefined}
+      onSelect={(id) => openRecord({ type: "loto_procedure", id })}
+      onClose={props.onClose}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { useOpenRecord } from "@/hooks/useAppNavigation";
+import { useConfirmation } from "@/hooks/useConfirmation";
+import { useRecordWriter } from "@/hooks/useRecordWriter";
+import { useServices } from "@/hooks/useServices";
+import { useSite } from "@/hooks/useSite";
+import { buildRunData } from "@/services/tools/loto/buildLotoRecords";
+import {
+  getProcedureApproval,
+  type ProcedureTree,
+} from "@/services/tools/loto/lotoProcedureDefinition";
+
+/** Returns a function that starts a run of the procedure as shown, and opens it. */
+export function useStartLockout(tree: ProcedureTree) {
+  const { clock } = useServices();
+  const { site } = useSite();
+  const openRecord = useOpenRecord();
+  const requestConfirmation = useConfirmation();
+  const { createRecord } = useRecordWriter();
+
+  return async () => {
+    const shouldStart =
+      getProcedureApproval(tree).approvedBy !== null ||
+      (await requestConfirmation({
+        title: "This procedure is not approved",
+        message: "Nobody has signed this revision. The record will say so.",
+        confirmLabel: "Start anyway",
+      }));
+    if (!shouldStart) return;
+    const startedAt = new Date(clock.getTimeMs()).toISOString();
+    const id = await createRecord({
+      type: "loto_run",
+      parentId: tree.root.id,
+      data: buildRunData(tree, site.memberId, startedAt),
+    });
+    if (id) openRecord({ type: "loto_run", id });
+  };
+}
