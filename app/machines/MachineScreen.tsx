@@ -1,18 +1,103 @@
+import ChartColumn from "lucide-react-native/icons/chart-column";
+import Pencil from "lucide-react-native/icons/pencil";
+import { useState } from "react";
+
+import { LockoutBanner } from "@/components/machines/LockoutBanner";
+import { MachineSheet } from "@/components/machines/MachineSheet";
+import { LiveShiftCard } from "@/components/oee/LiveShiftCard";
+import { MachineShiftFooter } from "@/components/oee/MachineShiftFooter";
+import { RecentShifts } from "@/components/oee/RecentShifts";
+import { TodayOeeCard } from "@/components/oee/TodayOeeCard";
 import { RecordLoader } from "@/components/records/RecordLoader";
 import { RecordNotices } from "@/components/records/RecordNotices";
 import { RecordScreen } from "@/components/records/RecordScreen";
 import { RecordSections } from "@/components/records/RecordSections";
+import { ListRow } from "@/components/ui/ListRow";
+import { RowGroup } from "@/components/ui/RowGroup";
+import { useActiveLockouts } from "@/hooks/useActiveLockouts";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useSite } from "@/hooks/useSite";
+import {
+  useListLiveShiftsQuery,
+  useListRecentShiftsQuery,
+} from "@/store/oeeApi";
 import type { ScreenProps } from "@/types/navigation";
+import type { RecordTree, SiteRecord } from "@/types/records";
+import { formatMachineDetails } from "@/utils/oee/formatOee";
+
+const RECENT_SHIFT_COUNT = 6;
+
+function MachineOverview({ tree }: { tree: RecordTree<"machine"> }) {
+  const navigation = useAppNavigation();
+  const { canEdit } = useSite();
+  const machine = tree.root;
+  const machineId = machine.id;
+  const { data: liveShifts } = useListLiveShiftsQuery({ machineId });
+  const { data: recentShifts } = useListRecentShiftsQuery({
+    machineId,
+    limit: RECENT_SHIFT_COUNT,
+  });
+  const isLockedOut = useActiveLockouts().some(
+    (lockout) => lockout.machineId === machineId,
+  );
+  const [editedMachine, setEditedMachine] =
+    useState<SiteRecord<"machine"> | null>(null);
+
+  return (
+    <RecordScreen
+      tree={tree}
+      subtitle={formatMachineDetails(machine.data)}
+      isDeletable={!isLockedOut}
+      menuItems={[
+        canEdit && {
+          label: "Edit machine",
+          icon: Pencil,
+          onPress: () => setEditedMachine(machine),
+        },
+      ]}
+      footer={
+        canEdit &&
+        liveShifts &&
+        recentShifts && (
+          <MachineShiftFooter
+            machine={machine}
+            liveShift={liveShifts[0]}
+            lastShift={recentShifts[0]}
+          />
+        )
+      }
+    >
+      <RecordNotices tree={tree} />
+      <LockoutBanner machineId={machineId} />
+      {liveShifts?.map((shift) => (
+        <LiveShiftCard key={shift.id} shift={shift} />
+      ))}
+      <TodayOeeCard machineId={machineId} />
+      <RowGroup>
+        <ListRow
+          icon={ChartColumn}
+          tone="violet"
+          title="Dashboard"
+          subtitle="Trend, losses and stops"
+          onPress={() => navigation.push("Oee", { machineId })}
+        />
+      </RowGroup>
+      <RecentShifts shifts={recentShifts ?? []} />
+      <RecordSections tree={tree} />
+      {editedMachine && (
+        <MachineSheet
+          machine={editedMachine}
+          onClose={() => setEditedMachine(null)}
+        />
+      )}
+    </RecordScreen>
+  );
+}
 
 export function MachineScreen({ route }: ScreenProps<"Machine">) {
   return (
     <RecordLoader type="machine" id={route.params.id}>
-      {(tree) => (
-        <RecordScreen tree={tree} subtitle={tree.root.data.area}>
-          <RecordNotices tree={tree} />
-          <RecordSections tree={tree} />
-        </RecordScreen>
-      )}
+      {(tree) => <MachineOverview tree={tree} />}
     </RecordLoader>
   );
 }

@@ -4,6 +4,7 @@ import { ScreenErrorBoundary } from "@/components/shell/ScreenErrorBoundary";
 import type { TabParamList } from "@/types/navigation";
 
 import { HomeScreen } from "../home/HomeScreen";
+import { MachinesScreen } from "../machines/MachinesScreen";
 import { SettingsScreen } from "../settings/SettingsScreen";
 import { WorkScreen } from "../work/WorkScreen";
 import { TabBar } from "./TabBar";
@@ -21,6 +22,7 @@ export function TabNavigator() {
     >
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Work" component={WorkScreen} />
+      <Tabs.Screen name="Machines" component={MachinesScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

@@ -1,6 +1,6 @@
 import type { FieldProps } from "@/components/ui/fields/FieldFrame";
 import { SelectField } from "@/components/ui/fields/SelectField";
-import { useRecords } from "@/hooks/useRecords";
+import { useMachines } from "@/hooks/useMachines";
 
 interface MachineFieldProps extends FieldProps {
   value: string | null | undefined;
@@ -8,14 +8,12 @@ interface MachineFieldProps extends FieldProps {
 }
 
 export function MachineField({ value = null, ...props }: MachineFieldProps) {
-  const machines = useRecords({ type: "machine" }) ?? [];
-  const options = machines
-    .map(({ id, data }) => ({
-      value: id,
-      label: data.name,
-      description: data.area,
-    }))
-    .sort((left, right) => left.label.localeCompare(right.label));
+  const { machines = [] } = useMachines();
+  const options = machines.map(({ id, data }) => ({
+    value: id,
+    label: data.name,
+    description: data.area,
+  }));
   return (
     <SelectField<string | null>
       {...props}

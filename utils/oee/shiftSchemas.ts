@@ -5,13 +5,14 @@ import {
   isShiftLengthValid,
   MAX_PART_COUNT,
   MAX_SHIFT_HOURS,
+  type OeeShift,
   type ShiftSchedule,
   type ShiftStop,
 } from "@taktwell/domain";
 import { type InferType, object, string, type TestContext } from "yup";
 
 import { createNumberSchema } from "../formSchemas";
-import { formatNumber, parseDecimal } from "../numbers";
+import { formatNumber, formatNumberInput, parseDecimal } from "../numbers";
 
 const MIN_IDEAL_CYCLE_SEC = 0.001;
 const MAX_IDEAL_CYCLE_SEC = MAX_SHIFT_HOURS * 3600;
@@ -46,6 +47,16 @@ export const countsSchema = object({
 });
 
 export type CountsValues = InferType<typeof countsSchema>;
+
+export function toCountsValues(counts: {
+  totalCount: number;
+  goodCount: number;
+}): CountsValues {
+  return {
+    totalCount: formatNumberInput(counts.totalCount),
+    goodCount: formatNumberInput(counts.goodCount),
+  };
+}
 
 export function readCounts(values: CountsValues) {
   return {
@@ -116,7 +127,23 @@ export function createShiftSchema(stops: readonly ShiftStop[]) {
 
 export type ShiftValues = InferType<ReturnType<typeof createShiftSchema>>;
 
-export function readShiftValues(values: ShiftValues) {
+export type ShiftFields = Omit<
+  OeeShift,
+  "id" | "machineId" | "isClosed" | "stops"
+>;
+
+export function toShiftValues(fields: ShiftFields): ShiftValues {
+  return {
+    start: fields.start,
+    end: fields.end,
+    plannedMin: formatNumberInput(fields.plannedMin),
+    product: fields.product,
+    idealCycleSec: formatNumberInput(fields.idealCycleSec),
+    ...toCountsValues(fields),
+  };
+}
+
+export function readShiftValues(values: ShiftValues): ShiftFields {
   return {
     start: values.start,
     end: values.end,

@@ -1,5 +1,10 @@
 import type { OeeInput } from "./calculateOee";
-import { getElapsedInterval, type OeeShift, type ShiftStop } from "./shifts";
+import {
+  FORM_RESOLUTION_MIN,
+  getElapsedInterval,
+  type OeeShift,
+  type ShiftStop,
+} from "./shifts";
 import {
   clipIntervals,
   doIntervalsOverlap,
@@ -65,10 +70,8 @@ export function measureShift(
     doIntervalsOverlap(interval, elapsedInterval),
   );
   const countedIntervals = overlaps.reduce(subtractInterval, [elapsedInterval]);
-  const isOverlapped = overlaps.length > 0;
-  const countedShare = isOverlapped
-    ? sumIntervalMinutes(countedIntervals) / elapsedMin
-    : 1;
+  const countedMin = sumIntervalMinutes(countedIntervals);
+  const countedShare = elapsedMin > 0 ? countedMin / elapsedMin : 1;
   const plannedMin = shift.isClosed
     ? shift.plannedMin
     : Math.min(shift.plannedMin, elapsedMin);
@@ -76,7 +79,7 @@ export function measureShift(
   return {
     shift,
     stops,
-    isOverlapped,
+    isOverlapped: elapsedMin - countedMin >= FORM_RESOLUTION_MIN,
     plannedMin: plannedMin * countedShare,
     downtimeMin: sumStopMinutes(stops),
     idealCycleSec: shift.idealCycleSec,

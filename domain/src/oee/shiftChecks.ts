@@ -2,11 +2,16 @@ import { MS_PER_HOUR } from "../records/siteDates";
 import { measureStops, sumStopMinutes } from "./measureShifts";
 import {
   countMinutesBetween,
+  FORM_RESOLUTION_MIN,
   MAX_SHIFT_HOURS,
   type ShiftSchedule,
   type ShiftStop,
 } from "./shifts";
-import { toTimeInterval } from "./timeIntervals";
+import {
+  clipIntervals,
+  sumIntervalMinutes,
+  toTimeInterval,
+} from "./timeIntervals";
 
 export function isGoodCountValid(counts: {
   totalCount: number;
@@ -41,4 +46,25 @@ export function findExcessDowntimeMin(
     measureStops(finishedStops, [toTimeInterval(schedule)]),
   );
   return downtimeMin > schedule.plannedMin ? downtimeMin : null;
+}
+
+export function findOverlappingShift<Shift extends ShiftSchedule>(
+  schedule: ShiftSchedule,
+  otherShifts: readonly Shift[],
+): Shift | undefined {
+  const bounds = toTimeInterval(schedule);
+  return otherShifts.find((shift) => {
+    const sharedIntervals = clipIntervals([toTimeInterval(shift)], bounds);
+    return sumIntervalMinutes(sharedIntervals) >= FORM_RESOLUTION_MIN;
+  });
+}
+
+export function isStopWithinShift(
+  stop: Pick<ShiftStop, "start" | "end">,
+  shift: { start: string; end: string },
+): boolean {
+  return (
+    countMinutesBetween(stop.start, shift.start) < FORM_RESOLUTION_MIN &&
+    countMinutesBetween(shift.end, stop.end ?? stop.start) < FORM_RESOLUTION_MIN
+  );
 }

@@ -68,3 +68,13 @@ export function planShiftRemainder(
     plannedMin: Math.round(plannedMin * 10) / 10,
   };
 }
+
+/** A named product keeps its cycle; otherwise the machine's current cycle applies. */
+export function planProduct(
+  machine: { idealCycleSec: number },
+  lastShift: Pick<OeeShift, "product" | "idealCycleSec"> | undefined,
+): Pick<OeeShift, "product" | "idealCycleSec"> {
+  return lastShift?.product
+    ? { product: lastShift.product, idealCycleSec: lastShift.idealCycleSec }
+    : { product: "", idealCycleSec: machine.idealCycleSec };
+}

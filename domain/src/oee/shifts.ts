@@ -15,6 +15,8 @@ export type ShiftState = (typeof SHIFT_STATES)[number];
 
 export const MAX_SHIFT_HOURS = 48;
 export const MAX_PART_COUNT = 1_000_000_000;
+/** Forms show whole minutes and live instants have seconds, so a smaller difference is no error. */
+export const FORM_RESOLUTION_MIN = 1;
 
 export interface ShiftStop {
   id: string;

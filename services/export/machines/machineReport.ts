@@ -1,24 +1,27 @@
-import { formatNumber, formatPercent } from "@/utils/numbers";
+import { getSiteDate, getTrailingPeriod } from "@taktwell/domain";
 
-import { renderKeyValueGrid } from "../pdf/parts";
-import type { ReportDefinition } from "../types";
+import type { RecordTree } from "@/types/records";
 
+import { createPeriodExport } from "../oee/createPeriodExport";
+import type { ExportContext, ReportDefinition } from "../types";
+
+const REPORT_DAY_COUNT = 30;
+
+function createMachineExport(
+  { root }: RecordTree<"machine">,
+  { site, nowMs }: ExportContext,
+) {
+  const period = getTrailingPeriod(
+    getSiteDate(nowMs, site.timezone),
+    REPORT_DAY_COUNT,
+  );
+  return createPeriodExport(root.data.name, { machineId: root.id, period });
+}
+
+/** A machine's report is its recent OEE. */
 export const machineReport: ReportDefinition<"machine"> = {
-  buildPdf: ({ root: { data } }) => ({
-    title: data.name,
-    subtitle: "Machine",
-    orientation: "portrait",
-    body: renderKeyValueGrid([
-      { label: "Area", value: data.area },
-      { label: "Ideal cycle", value: `${formatNumber(data.idealCycleSec)} s` },
-      { label: "OEE target", value: formatPercent(data.oeeTarget) },
-    ]),
-  }),
-  buildSheets: ({ root: { data } }) => [
-    {
-      name: "Machine",
-      columns: [{ header: "Name", width: 24, type: "text" }],
-      rows: [[data.name]],
-    },
-  ],
+  buildPdf: (tree, context) =>
+    createMachineExport(tree, context).buildPdf(context),
+  buildSheets: (tree, context) =>
+    createMachineExport(tree, context).buildSheets(context),
 };

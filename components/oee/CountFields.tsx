@@ -1,0 +1,23 @@
+import { useFormContext } from "react-hook-form";
+import { View } from "react-native";
+
+import { FormNumberField } from "@/components/ui/fields/FormFields";
+import type { CountsValues } from "@/utils/oee/shiftSchemas";
+
+/** Needs a `FormProvider` whose schema includes `countsSchema`. */
+export function CountFields() {
+  const { control } = useFormContext<CountsValues>();
+  const fieldProps = {
+    control,
+    isInteger: true,
+    isLarge: true,
+    selectTextOnFocus: true,
+    className: "flex-1",
+  };
+  return (
+    <View className="flex-row gap-3">
+      <FormNumberField {...fieldProps} name="totalCount" label="Total count" />
+      <FormNumberField {...fieldProps} name="goodCount" label="Good count" />
+    </View>
+  );
+}

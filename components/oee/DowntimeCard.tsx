@@ -1,0 +1,58 @@
+import { listDowntimeLosses, type MeasuredShift } from "@taktwell/domain";
+import { View } from "react-native";
+
+import { Card } from "@/components/ui/Card";
+import { Text } from "@/components/ui/Text";
+import { getReasonLabel } from "@/config/tools/oee";
+import { formatMinutes } from "@/utils/oee/formatOee";
+
+/** One shift's downtime by reason, largest first. */
+export function DowntimeCard({
+  measuredShift,
+}: {
+  measuredShift: MeasuredShift;
+}) {
+  const losses = listDowntimeLosses([measuredShift]);
+  const [largestLoss] = losses;
+  if (!largestLoss) return null;
+  return (
+    <Card
+      title="Downtime"
+      accessory={
+        <Text variant="caption">
+          {formatMinutes(measuredShift.downtimeMin)}
+        </Text>
+      }
+    >
+      {losses.map(({ reason, durationMin }) => (
+        <View
+          key={reason ?? "none"}
+          accessible
+          role="group"
+          aria-label={`${getReasonLabel(reason)} ${formatMinutes(durationMin)}`}
+          className="flex-row items-center gap-2"
+        >
+          <Text variant="label" weight="regular" className="w-[30%]">
+            {getReasonLabel(reason)}
+          </Text>
+          <View className="flex-1">
+            <View
+              className="h-4 min-w-1 rounded bg-accent"
+              style={{
+                width: `${(durationMin / largestLoss.durationMin) * 100}%`,
+              }}
+            />
+          </View>
+          <Text
+            variant="label"
+            weight="semibold"
+            color="textPrimary"
+            className="w-[22%] text-right"
+          >
+            {formatMinutes(durationMin)}
+          </Text>
+        </View>
+      ))}
+    </Card>
+  );
+}

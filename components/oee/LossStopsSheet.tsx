@@ -1,0 +1,69 @@
+import type { DowntimeLoss, OeeMachine } from "@taktwell/domain";
+import { FlatList } from "react-native";
+
+import { ListRow } from "@/components/ui/ListRow";
+import { Sheet } from "@/components/ui/Sheet";
+import { Text } from "@/components/ui/Text";
+import { getReasonLabel } from "@/config/tools/oee";
+import { useOpenRecord } from "@/hooks/useAppNavigation";
+import { useSite } from "@/hooks/useSite";
+import { formatCount } from "@/utils/numbers";
+import { formatDatedTimeRange, formatMinutes } from "@/utils/oee/formatOee";
+import { joinDetails } from "@/utils/text";
+
+interface LossStopsSheetProps {
+  loss: DowntimeLoss;
+  machines: OeeMachine[];
+  onClose(): void;
+}
+
+/** The Pareto's drill-down: every stop of one reason. */
+export function LossStopsSheet({
+  loss,
+  machines,
+  onClose,
+}: LossStopsSheetProps) {
+  const openRecord = useOpenRecord();
+  const { timezone } = useSite().site;
+
+  function openShift(id: string) {
+    onClose();
+    openRecord({ type: "shift_log", id });
+  }
+
+  return (
+    <Sheet
+      title={getReasonLabel(loss.reason)}
+      onClose={onClose}
+      isScrollable={false}
+    >
+      <Text variant="caption" className="px-4 pb-2">
+        {joinDetails(
+          formatCount(loss.stops.length, "stop"),
+          formatMinutes(loss.durationMin),
+          "longest first",
+        )}
+      </Text>
+      <FlatList
+        data={loss.stops}
+        keyExtractor={({ stop }) => stop.id}
+        renderItem={({ item: { stop, shift, durationMin } }) => (
+          <ListRow
+            title={joinDetails(
+              machines.find(({ id }) => id === shift.machineId)?.name ??
+                "Unknown machine",
+              stop.note,
+            )}
+            subtitle={formatDatedTimeRange(stop, timezone)}
+            trailing={
+              <Text weight="semibold" isTabular>
+                {formatMinutes(durationMin)}
+              </Text>
+            }
+            onPress={() => openShift(shift.id)}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}

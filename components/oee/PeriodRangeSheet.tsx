@@ -1,0 +1,81 @@
+import { yupResolver } from "@hookform/resolvers/yup";
+import {
+  countDaysBetween,
+  MAX_OEE_PERIOD_DAYS,
+  type OeePeriod,
+} from "@taktwell/domain";
+import { Controller, useForm } from "react-hook-form";
+import { object, string } from "yup";
+
+import { DateField } from "@/components/ui/fields/DateField";
+import { FormSheet } from "@/components/ui/FormSheet";
+
+const rangeSchema = object({
+  fromDate: string().required(),
+  toDate: string()
+    .required()
+    .test(
+      "order",
+      "The last day cannot be before the first.",
+      (toDate, { parent }) => toDate >= parent.fromDate,
+    )
+    .test(
+      "length",
+      `A range holds at most ${MAX_OEE_PERIOD_DAYS} days.`,
+      (toDate, { parent }) =>
+        countDaysBetween(parent.fromDate, toDate) < MAX_OEE_PERIOD_DAYS,
+    ),
+});
+
+const FIELDS = [
+  { name: "fromDate", label: "First day" },
+  { name: "toDate", label: "Last day" },
+] as const;
+
+interface PeriodRangeSheetProps {
+  period: OeePeriod;
+  onChange(period: OeePeriod): void;
+  onClose(): void;
+}
+
+export function PeriodRangeSheet({
+  period,
+  onChange,
+  onClose,
+}: PeriodRangeSheetProps) {
+  const form = useForm({
+    resolver: yupResolver(rangeSchema),
+    defaultValues: period,
+  });
+
+  async function applyRange(range: OeePeriod) {
+    onChange(range);
+    return true;
+  }
+
+  return (
+    <FormSheet
+      title="Date range"
+      form={form}
+      submitLabel="Show"
+      onSubmit={applyRange}
+      onClose={onClose}
+    >
+      {FIELDS.map(({ name, label }) => (
+        <Controller
+          key={name}
+          control={form.control}
+          name={name}
+          render={({ field, fieldState }) => (
+            <DateField
+              label={label}
+              value={field.value}
+              onChange={field.onChange}
+              error={fieldState.error?.message}
+            />
+          )}
+        />
+      ))}
+    </FormSheet>
+  );
+}

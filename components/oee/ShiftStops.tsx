@@ -1,0 +1,78 @@
+import type { MeasuredShift } from "@taktwell/domain";
+import { useState } from "react";
+
+import { useRecordWriter } from "@/hooks/useRecordWriter";
+import { toShiftStop } from "@/services/tools/oee/toOeeShift";
+import type { RecordTree, SiteRecord } from "@/types/records";
+import type { StopData } from "@/utils/oee/stopSchemas";
+import { listDescendants } from "@/utils/recordTree";
+
+import { SplitStopSheet } from "./SplitStopSheet";
+import { StopRows } from "./StopRows";
+import { StopSheet } from "./StopSheet";
+
+/** `stop` is the record as it was when the sheet opened. */
+type OpenSheet =
+  { kind: "add" } | { kind: "edit" | "split"; stop: SiteRecord<"downtime"> };
+
+interface ShiftStopsProps {
+  tree: RecordTree<"shift_log">;
+  measuredShift: MeasuredShift;
+  isEditable: boolean;
+}
+
+/** The stored stops of a shift, which can be added, corrected, split and deleted. */
+export function ShiftStops({
+  tree,
+  measuredShift: { shift, stops },
+  isEditable,
+}: ShiftStopsProps) {
+  const { createRecord, updateRecord, deleteRecord } = useRecordWriter();
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const closeSheet = () => setSheet(null);
+
+  function editStop({ id }: { id: string }) {
+    const stop = listDescendants(tree, "downtime").find(
+      (record) => record.id === id,
+    );
+    if (stop) setSheet({ kind: "edit", stop });
+  }
+
+  async function addStop(data: StopData) {
+    return (
+      (await createRecord({ type: "downtime", parentId: shift.id, data })) !==
+      null
+    );
+  }
+
+  async function deleteStop(id: string) {
+    if (await deleteRecord(id, "Stop deleted")) closeSheet();
+  }
+
+  return (
+    <>
+      <StopRows
+        stops={stops}
+        isEditable={isEditable}
+        onEdit={editStop}
+        onAdd={() => setSheet({ kind: "add" })}
+      />
+      {sheet?.kind === "add" && (
+        <StopSheet shift={shift} onSave={addStop} onClose={closeSheet} />
+      )}
+      {sheet?.kind === "edit" && (
+        <StopSheet
+          shift={shift}
+          stop={toShiftStop(sheet.stop)}
+          onSave={(data) => updateRecord(sheet.stop, data)}
+          onDelete={() => deleteStop(sheet.stop.id)}
+          onSplit={() => setSheet({ kind: "split", stop: sheet.stop })}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.kind === "split" && (
+        <SplitStopSheet stop={sheet.stop} onClose={closeSheet} />
+      )}
+    </>
+  );
+}

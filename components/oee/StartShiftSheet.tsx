@@ -1,0 +1,66 @@
+import { type OeeShift, planProduct, planShiftFrom } from "@taktwell/domain";
+import { FormProvider } from "react-hook-form";
+
+import { FormSheet } from "@/components/ui/FormSheet";
+import { useOpenRecord } from "@/hooks/useAppNavigation";
+import { useRecordWriter } from "@/hooks/useRecordWriter";
+import { useServices } from "@/hooks/useServices";
+import type { SiteRecord } from "@/types/records";
+import { readShiftValues, type ShiftValues } from "@/utils/oee/shiftSchemas";
+
+import { ProductFields } from "./ProductFields";
+import { ScheduleFields } from "./ScheduleFields";
+import { useShiftForm } from "./useShiftForm";
+
+interface StartShiftSheetProps {
+  machine: SiteRecord<"machine">;
+  lastShift: OeeShift | undefined;
+  onClose(): void;
+}
+
+export function StartShiftSheet({
+  machine,
+  lastShift,
+  onClose,
+}: StartShiftSheetProps) {
+  const { clock } = useServices();
+  const openRecord = useOpenRecord();
+  const { createRecord } = useRecordWriter();
+  const { form, validateSchedule } = useShiftForm({
+    machineId: machine.id,
+    stops: [],
+    initialFields: {
+      ...planShiftFrom(new Date(clock.getTimeMs()).toISOString(), lastShift),
+      ...planProduct(machine.data, lastShift),
+      totalCount: 0,
+      goodCount: 0,
+    },
+  });
+
+  async function startShift(values: ShiftValues) {
+    const fields = readShiftValues(values);
+    if (!(await validateSchedule(fields))) return false;
+    const id = await createRecord({
+      type: "shift_log",
+      parentId: machine.id,
+      data: { ...fields, state: "running" },
+    });
+    if (id) openRecord({ type: "shift_log", id });
+    return id !== null;
+  }
+
+  return (
+    <FormSheet
+      title="Start shift"
+      form={form}
+      submitLabel="Start"
+      onSubmit={startShift}
+      onClose={onClose}
+    >
+      <FormProvider {...form}>
+        <ScheduleFields isNew />
+        <ProductFields />
+      </FormProvider>
+    </FormSheet>
+  );
+}

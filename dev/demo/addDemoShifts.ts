@@ -1,0 +1,207 @@
+import {
+  addMinutesToInstant,
+  countMinutesBetween,
+  type DowntimeReason,
+  MS_PER_DAY,
+} from "@taktwell/domain";
+
+import { getSiteDayStart } from "@/utils/dates";
+
+import { DEMO_MACHINES } from "./addDemoMachines";
+import { type DemoBuilder, getDemoId } from "./createDemoBuilder";
+import { DEMO_SITE } from "./demoPlant";
+
+type MachineKey = keyof typeof DEMO_MACHINES;
+
+interface Production {
+  machineKey: MachineKey;
+  product: string;
+  startHours: number[];
+  speedRatio: number;
+  /** The age of the latest shift, in days. */
+  lastDaysAgo: number;
+}
+
+const DAY_COUNT = 30;
+const SHIFT_MIN = 480;
+const PLANNED_MIN = 450;
+
+const PRODUCTIONS: Production[] = [
+  {
+    machineKey: "machine-mill-2",
+    product: "Housing 42",
+    startHours: [6, 14, 22],
+    speedRatio: 0.84,
+    lastDaysAgo: 0,
+  },
+  {
+    machineKey: "machine-lathe-1",
+    product: "Input shaft 18",
+    startHours: [6, 14],
+    speedRatio: 0.9,
+    lastDaysAgo: 0,
+  },
+  {
+    machineKey: "machine-press-3",
+    product: "Bearing cover",
+    startHours: [6],
+    speedRatio: 0.8,
+    lastDaysAgo: 1,
+  },
+  {
+    machineKey: "machine-oven-2",
+    product: "Gear set 7",
+    startHours: [0],
+    speedRatio: 0.95,
+    lastDaysAgo: 0,
+  },
+];
+
+/** `earliestMin` spaces the kinds out, so that none overlap. */
+const STOP_KINDS: {
+  reason: DowntimeReason;
+  note: string;
+  chance: number;
+  earliestMin: number;
+  maxMin: number;
+}[] = [
+  {
+    reason: "setup",
+    note: "Tool change and first-off check",
+    chance: 0.5,
+    earliestMin: 10,
+    maxMin: 32,
+  },
+  {
+    reason: "minor_stop",
+    note: "Part not seated",
+    chance: 0.45,
+    earliestMin: 100,
+    maxMin: 9,
+  },
+  {
+    reason: "breakdown",
+    note: "Drive tripped on overload",
+    chance: 0.32,
+    earliestMin: 170,
+    maxMin: 95,
+  },
+  {
+    reason: "material",
+    note: "Waiting for the next pallet",
+    chance: 0.3,
+    earliestMin: 330,
+    maxMin: 30,
+  },
+  {
+    reason: "other",
+    note: "Team briefing",
+    chance: 0.08,
+    earliestMin: 420,
+    maxMin: 14,
+  },
+];
+
+/** Returns a repeatable value from 0 to 1 for `key`. */
+function getRandomRatio(key: string): number {
+  return parseInt(getDemoId(key).slice(0, 6), 16) / 0x1000000;
+}
+
+function listStops(shiftKey: string, elapsedMin: number) {
+  return STOP_KINDS.filter(
+    ({ reason, chance }) => getRandomRatio(`${shiftKey}-${reason}`) < chance,
+  )
+    .map(({ reason, note, earliestMin, maxMin }) => ({
+      reason,
+      note,
+      offsetMin:
+        earliestMin +
+        Math.round(40 * getRandomRatio(`${shiftKey}-${reason}-start`)),
+      durationMin: Math.ceil(
+        maxMin * (0.3 + 0.7 * getRandomRatio(`${shiftKey}-${reason}-length`)),
+      ),
+    }))
+    .filter(
+      ({ offsetMin, durationMin }) => offsetMin + durationMin < elapsedMin,
+    );
+}
+
+function addShift(
+  demo: DemoBuilder,
+  production: Production,
+  shiftKey: string,
+  start: string,
+): void {
+  const { machineKey, product, speedRatio } = production;
+  const { idealCycleSec } = DEMO_MACHINES[machineKey];
+  const elapsedMin = Math.min(
+    SHIFT_MIN,
+    countMinutesBetween(start, demo.getInstant(0)),
+  );
+  if (elapsedMin <= 0) return;
+
+  const stops = listStops(shiftKey, elapsedMin);
+  const downtimeMin = stops.reduce((sum, stop) => sum + stop.durationMin, 0);
+  const runSec = (Math.min(PLANNED_MIN, elapsedMin) - downtimeMin) * 60;
+  const speed = speedRatio + 0.08 * (getRandomRatio(`${shiftKey}-speed`) - 0.5);
+  const totalCount = Math.floor((runSec * speed) / idealCycleSec);
+  const yieldRatio = 0.95 + 0.045 * getRandomRatio(`${shiftKey}-yield`);
+  const lastChangeMs = Date.parse(addMinutesToInstant(start, elapsedMin));
+  const stamp = {
+    author: "editor",
+    daysAgo: (demo.nowMs - lastChangeMs) / MS_PER_DAY,
+  } as const;
+
+  const shiftId = demo.addRecord(
+    {
+      type: "shift_log",
+      id: getDemoId(shiftKey),
+      parentId: getDemoId(machineKey),
+      data: {
+        start,
+        end: addMinutesToInstant(start, SHIFT_MIN),
+        plannedMin: PLANNED_MIN,
+        product,
+        idealCycleSec,
+        totalCount,
+        goodCount: Math.round(totalCount * yieldRatio),
+        state: elapsedMin < SHIFT_MIN ? "running" : "closed",
+      },
+    },
+    stamp,
+  );
+  for (const { reason, note, offsetMin, durationMin } of stops) {
+    const data = {
+      start: addMinutesToInstant(start, offsetMin),
+      end: addMinutesToInstant(start, offsetMin + durationMin),
+      reason,
+      note,
+    };
+    demo.addRecord({ type: "downtime", parentId: shiftId, data }, stamp);
+  }
+}
+
+/** The id of a shift is `getDemoId("shift-<machine key>-<days ago>-<start hour>")`. */
+export function addDemoShifts(demo: DemoBuilder): void {
+  for (const production of PRODUCTIONS) {
+    for (
+      let daysAgo = DAY_COUNT - 1;
+      daysAgo >= production.lastDaysAgo;
+      daysAgo -= 1
+    ) {
+      const dayStart = getSiteDayStart(
+        demo.getDate(-daysAgo),
+        DEMO_SITE.timezone,
+      );
+      for (const hour of production.startHours) {
+        const shiftKey = `shift-${production.machineKey}-${daysAgo}-${hour}`;
+        addShift(
+          demo,
+          production,
+          shiftKey,
+          addMinutesToInstant(dayStart, hour * 60),
+        );
+      }
+    }
+  }
+}

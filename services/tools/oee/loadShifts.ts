@@ -1,0 +1,117 @@
+import {
+  addDays,
+  addMinutesToInstant,
+  MAX_SHIFT_HOURS,
+  type OeePeriod,
+  type OeeShift,
+  type OeeSource,
+} from "@taktwell/domain";
+
+import type { RecordReader } from "@/services/database/createRecordReader";
+import type { SiteRecord } from "@/types/records";
+import { getSiteDayStart } from "@/utils/dates";
+import { groupByParentId, isRecordOfType } from "@/utils/recordTree";
+
+import type { SiteReader } from "../types";
+import { toOeeShift } from "./toOeeShift";
+
+export interface ShiftWindow {
+  start: string;
+  end: string;
+  /** Omit it for the whole site. */
+  machineId?: string;
+}
+
+export interface OeeScope {
+  period: OeePeriod;
+  /** Omit it for the whole site. */
+  machineId?: string;
+}
+
+/** Joins each log with its stops and its machine. */
+async function completeShifts(
+  records: RecordReader,
+  logs: SiteRecord<"shift_log">[],
+): Promise<OeeShift[]> {
+  const stopsByShiftId = groupByParentId(
+    await records.listRecords({
+      type: "downtime",
+      parentIds: logs.map(({ id }) => id),
+    }),
+  );
+  const machineIds = new Set(logs.flatMap(({ parentId }) => parentId ?? []));
+  const machines = (await records.getRecords([...machineIds])).filter(
+    (record) => isRecordOfType(record, "machine"),
+  );
+  return logs.map((log) =>
+    toOeeShift(
+      log,
+      stopsByShiftId.get(log.id) ?? [],
+      machines.find(({ id }) => id === log.parentId),
+    ),
+  );
+}
+
+export async function loadShiftsById(
+  records: RecordReader,
+  ids: string[],
+): Promise<OeeShift[]> {
+  const logs = (await records.getRecords(ids)).filter((record) =>
+    isRecordOfType(record, "shift_log"),
+  );
+  return completeShifts(records, logs);
+}
+
+/** Latest start first. */
+export async function loadRecentShifts(
+  records: RecordReader,
+  { machineId, limit }: { machineId: string; limit: number },
+): Promise<OeeShift[]> {
+  const logs = await records.listRecords({
+    type: "shift_log",
+    parentIds: [machineId],
+    order: "descending",
+    limit,
+  });
+  return completeShifts(records, logs);
+}
+
+/** Returns the shifts that reach into the window. */
+export async function loadShiftsInWindow(
+  records: RecordReader,
+  { start, end, machineId }: ShiftWindow,
+): Promise<OeeShift[]> {
+  const logs = await records.listRecords({
+    type: "shift_log",
+    parentIds: machineId ? [machineId] : undefined,
+    sortKeyFrom: addMinutesToInstant(start, -MAX_SHIFT_HOURS * 60),
+    sortKeyBefore: new Date(end).toISOString(),
+  });
+  return completeShifts(
+    records,
+    logs.filter(({ data }) => Date.parse(data.end) >= Date.parse(start)),
+  );
+}
+
+/** Loads what `analyzeOeePeriod` needs, and no more of the site's history. */
+export async function loadOeeSource(
+  { site, records }: SiteReader,
+  { period, machineId }: OeeScope,
+): Promise<OeeSource> {
+  const periodEnd = getSiteDayStart(addDays(period.toDate, 1), site.timezone);
+  const shifts = await loadShiftsInWindow(records, {
+    machineId,
+    start: getSiteDayStart(period.fromDate, site.timezone),
+    // The period's last shift may overlap one that starts after the period.
+    end: addMinutesToInstant(periodEnd, MAX_SHIFT_HOURS * 60),
+  });
+  const machines = (await records.listRecords({ type: "machine" }))
+    .filter(({ id }) => !machineId || id === machineId)
+    .map(({ id, data }) => ({
+      id,
+      name: data.name,
+      oeeTarget: data.oeeTarget ?? null,
+    }))
+    .sort((left, right) => left.name.localeCompare(right.name));
+  return { machines, shifts };
+}
