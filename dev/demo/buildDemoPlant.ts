@@ -1,3 +1,6 @@
+import { addDemoA3s } from "./addDemoA3s";
+import { addDemoAnalyses } from "./addDemoAnalyses";
+import { addDemoEightDs } from "./addDemoEightDs";
 import { addDemoFmeas } from "./addDemoFmeas";
 import { addDemoLockouts } from "./addDemoLockouts";
 import { addDemoMachines } from "./addDemoMachines";
@@ -12,6 +15,9 @@ export function buildDemoPlant(nowMs: number): DemoBuilder {
   addDemoMachines(demo);
   addDemoShifts(demo);
   addDemoFmeas(demo);
+  addDemoAnalyses(demo);
+  addDemoEightDs(demo);
+  addDemoA3s(demo);
   addDemoSpc(demo);
   addDemoLockouts(demo);
   addDemoGageStudies(demo);

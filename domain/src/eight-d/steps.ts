@@ -38,3 +38,12 @@ export const EIGHT_D_PROBLEM_KEYS = [
 export function isEightDStepKey(key: unknown): key is EightDStepKey {
   return EIGHT_D_STEP_KEYS.some((stepKey) => stepKey === key);
 }
+
+/** `sections` is a signature's `signedSections`, where null is the whole report. */
+export function listCoveredStepKeys(
+  sections: string[] | null,
+): EightDStepKey[] {
+  return EIGHT_D_STEP_KEYS.filter(
+    (key) => sections === null || sections.includes(key),
+  );
+}

@@ -1,0 +1,67 @@
+import { screen } from "@testing-library/react-native";
+
+import { buildA3 } from "@/services/tools/a3/buildA3";
+import { buildRca } from "@/services/tools/rca/buildRca";
+import { renderLocalSite } from "@/testing/renderApp";
+import {
+  fillField,
+  openTool,
+  pressButton,
+  pressRadio,
+} from "@/testing/screenActions";
+import { confirmSignature } from "@/testing/signatureActions";
+
+async function renderReport() {
+  await renderLocalSite({
+    records: [
+      { type: "report_a3", data: buildA3({ title: "Shorter die change" }) },
+      {
+        type: "rca",
+        data: buildRca({ problem: "The press waits for the die" }),
+      },
+    ],
+  });
+  await openTool("A3");
+  await pressButton(/Shorter die change/);
+}
+
+it("names the section that does not fit on one page", async () => {
+  await renderReport();
+
+  await fillField("Goal", "One line\n".repeat(40));
+
+  expect(
+    await screen.findByText("Goal is too long for one page"),
+  ).toBeOnTheScreen();
+});
+
+it("links an existing analysis", async () => {
+  await renderReport();
+
+  await pressButton("Link existing: Root cause");
+  await pressRadio("The press waits for the die");
+
+  expect(
+    await screen.findByRole("button", { name: /The press waits for the die/ }),
+  ).toBeOnTheScreen();
+});
+
+it("keeps the signature valid when the status changes", async () => {
+  await renderReport();
+  await pressButton("Sign");
+  await confirmSignature();
+
+  await pressButton("Status: Draft");
+  await pressRadio("Closed");
+
+  await screen.findByRole("button", { name: "Status: Closed" });
+  expect(screen.getByText("Signed by Olivia Owner")).toBeOnTheScreen();
+});
+
+it("opens the page preview", async () => {
+  await renderReport();
+
+  await pressButton("Preview page");
+
+  expect(await screen.findByLabelText("Report preview")).toBeOnTheScreen();
+});

@@ -1,0 +1,71 @@
+import type { EightDStepKey } from "@taktwell/domain";
+import Check from "lucide-react-native/icons/check";
+import type { ComponentType } from "react";
+import { View } from "react-native";
+
+import { ContainmentPill } from "@/components/eight-d/ContainmentPill";
+import { RecordNotices } from "@/components/records/RecordNotices";
+import { Pill } from "@/components/ui/Pill";
+import { Text } from "@/components/ui/Text";
+import { EIGHT_D_STEPS, getStepLabel } from "@/config/tools/eightDLabels";
+import { useRecordAccess } from "@/hooks/useRecordAccess";
+import type { EightDDetail } from "@/services/tools/eight-d/eightDDefinition";
+import type { RecordTree } from "@/types/records";
+
+import { CauseStep } from "./steps/CauseStep";
+import { ContainStep } from "./steps/ContainStep";
+import { CorrectStep } from "./steps/CorrectStep";
+import { PrepareStep } from "./steps/PrepareStep";
+import { PreventStep } from "./steps/PreventStep";
+import { ProblemStep } from "./steps/ProblemStep";
+import { RecogniseStep } from "./steps/RecogniseStep";
+import type { StepProps } from "./steps/StepFields";
+import { TeamStep } from "./steps/TeamStep";
+import { ValidateStep } from "./steps/ValidateStep";
+
+const STEP_COMPONENTS: Record<EightDStepKey, ComponentType<StepProps>> = {
+  D0: PrepareStep,
+  D1: TeamStep,
+  D2: ProblemStep,
+  D3: ContainStep,
+  D4: CauseStep,
+  D5: CorrectStep,
+  D6: ValidateStep,
+  D7: PreventStep,
+  D8: RecogniseStep,
+};
+
+interface StepPageProps {
+  tree: RecordTree<"report_8d">;
+  detail: EightDDetail;
+  stepKey: EightDStepKey;
+}
+
+export function StepPage({ tree, detail, stepKey }: StepPageProps) {
+  const { isEditable, isLocked } = useRecordAccess(tree, stepKey);
+  const Step = STEP_COMPONENTS[stepKey];
+  return (
+    <>
+      <RecordNotices tree={tree} section={stepKey} />
+      <View className="gap-1">
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <Text role="heading" variant="heading" className="grow">
+            {getStepLabel(stepKey)}
+          </Text>
+          {tree.root.data.steps[stepKey].done && (
+            <Pill label="Done" icon={Check} tone="success" />
+          )}
+          <ContainmentPill detail={detail} />
+        </View>
+        <Text variant="caption">{EIGHT_D_STEPS[stepKey].guidance}</Text>
+      </View>
+      <Step
+        tree={tree}
+        detail={detail}
+        stepKey={stepKey}
+        isEditable={isEditable}
+        isLocked={isLocked}
+      />
+    </>
+  );
+}

@@ -1,0 +1,8 @@
+import type { Route } from "../navigation/types";
+import { RcaListScreen } from "./RcaListScreen";
+import { RcaScreen } from "./RcaScreen";
+
+export const RCA_ROUTES: Route[] = [
+  { name: "RcaList", component: RcaListScreen, path: "rca" },
+  { name: "Rca", component: RcaScreen, path: "rca/:id" },
+];

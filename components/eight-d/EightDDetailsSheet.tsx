@@ -1,0 +1,171 @@
+import { yupResolver } from "@hookform/resolvers/yup";
+import { Controller, useForm, useWatch } from "react-hook-form";
+import { View } from "react-native";
+
+import { DateField } from "@/components/ui/fields/DateField";
+import {
+  FormNumberField,
+  FormTextField,
+} from "@/components/ui/fields/FormFields";
+import { MemberField } from "@/components/ui/fields/MemberField";
+import { FormSheet } from "@/components/ui/FormSheet";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { useOpenRecord } from "@/hooks/useAppNavigation";
+import { useRecordWriter } from "@/hooks/useRecordWriter";
+import { useServices } from "@/hooks/useServices";
+import { useSite } from "@/hooks/useSite";
+import { buildEightD } from "@/services/tools/eight-d/buildEightD";
+import type { SiteRecord } from "@/types/records";
+
+import {
+  detailsSchema,
+  type DetailsValues,
+  parseDetailsValues,
+  toDetailsValues,
+} from "./eightDDetailsForm";
+
+const SOURCE_OPTIONS = [
+  { value: "customer", label: "Customer complaint" },
+  { value: "internal", label: "Internal" },
+] as const;
+
+interface EightDDetailsSheetProps {
+  /** The report as it was when the sheet opened. Omit it to create one and open it. */
+  report?: SiteRecord<"report_8d">;
+  onClose(): void;
+}
+
+export function EightDDetailsSheet({
+  report,
+  onClose,
+}: EightDDetailsSheetProps) {
+  const { site } = useSite();
+  const { clock } = useServices();
+  const openRecord = useOpenRecord();
+  const { createRecord, updateRecord } = useRecordWriter();
+  const form = useForm({
+    resolver: yupResolver(detailsSchema),
+    defaultValues: toDetailsValues(
+      report?.data ??
+        buildEightD({
+          source: "customer",
+          receivedAt: new Date(clock.getTimeMs()).toISOString(),
+          ownerId: site.memberId,
+        }),
+    ),
+  });
+  const { control } = form;
+  const source = useWatch({ control, name: "source" });
+  const isComplaint = source === "customer";
+
+  async function saveDetails(values: DetailsValues) {
+    const fields = parseDetailsValues(values);
+    if (report) return updateRecord(report, fields);
+    const id = await createRecord({
+      type: "report_8d",
+      data: buildEightD(fields),
+    });
+    if (id) openRecord({ type: "report_8d", id });
+    return id !== null;
+  }
+
+  function changeSource(nextSource: DetailsValues["source"]) {
+    // An invalid value in a hidden field would block the form without a visible error.
+    if (!detailsSchema.pick(["containmentHours"]).isValidSync(form.getValues()))
+      form.resetField("containmentHours");
+    form.setValue("source", nextSource, { shouldDirty: true });
+  }
+
+  return (
+    <FormSheet
+      title={report ? "Report details" : "New 8D"}
+      form={form}
+      submitLabel={report ? "Save" : "Create 8D"}
+      onSubmit={saveDetails}
+      onClose={onClose}
+    >
+      <SegmentedControl
+        options={SOURCE_OPTIONS}
+        value={source}
+        onChange={changeSource}
+      />
+      <FormTextField
+        control={control}
+        name="title"
+        label="Title"
+        placeholder="The defect and the part"
+      />
+      {isComplaint && (
+        <View className="flex-row flex-wrap gap-3">
+          <FormTextField
+            control={control}
+            name="customer"
+            label="Customer"
+            className="min-w-40 flex-1"
+          />
+          <FormTextField
+            control={control}
+            name="complaintReference"
+            label="Complaint reference"
+            autoCapitalize="characters"
+            className="min-w-40 flex-1"
+          />
+        </View>
+      )}
+      <FormTextField
+        control={control}
+        name="part"
+        label="Part"
+        placeholder="Name or number"
+      />
+      <View className="flex-row gap-3">
+        <FormTextField
+          control={control}
+          name="lots"
+          label="Lots"
+          className="flex-1"
+        />
+        <FormNumberField
+          control={control}
+          name="quantity"
+          label="Quantity"
+          isInteger
+          className="flex-1"
+        />
+      </View>
+      <Controller
+        control={control}
+        name="receivedAt"
+        render={({ field }) => (
+          <DateField
+            label="Received"
+            mode="datetime"
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+      {isComplaint && (
+        <FormNumberField
+          control={control}
+          name="containmentHours"
+          label="Time for containment"
+          unit="hours"
+          hint="Counted from the time received."
+          isInteger
+        />
+      )}
+      <Controller
+        control={control}
+        name="ownerId"
+        render={({ field }) => (
+          <MemberField
+            label="Owner"
+            value={field.value}
+            onChange={field.onChange}
+          />
+        )}
+      />
+    </FormSheet>
+  );
+}

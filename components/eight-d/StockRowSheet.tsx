@@ -1,0 +1,155 @@
+import { yupResolver } from "@hookform/resolvers/yup";
+import { isStockRowConsistent, MAX_PART_COUNT } from "@taktwell/domain";
+import { useForm } from "react-hook-form";
+import { View } from "react-native";
+import { type InferType, object, string } from "yup";
+
+import { Button } from "@/components/ui/Button";
+import { Chip } from "@/components/ui/Chip";
+import {
+  FormNumberField,
+  FormTextField,
+} from "@/components/ui/fields/FormFields";
+import { FormSheet } from "@/components/ui/FormSheet";
+import { useRecordWriter } from "@/hooks/useRecordWriter";
+import { useServices } from "@/hooks/useServices";
+import { useUndoableUpdate } from "@/hooks/useUndoableUpdate";
+import type { SiteRecord } from "@/types/records";
+import { createNumberSchema } from "@/utils/formSchemas";
+import { formatNumberInput, parseDecimal } from "@/utils/numbers";
+
+const COMMON_LOCATIONS = [
+  "At the customer",
+  "In transit",
+  "Warehouse",
+  "In process",
+];
+
+const countSchema = createNumberSchema({
+  min: 0,
+  max: MAX_PART_COUNT,
+  isInteger: true,
+});
+
+function parseCounts(values: { checkedCount: string; rejectedCount: string }) {
+  return {
+    checkedCount: parseDecimal(values.checkedCount),
+    rejectedCount: parseDecimal(values.rejectedCount),
+  };
+}
+
+const stockRowSchema = object({
+  location: string().trim().required("Say where the stock is."),
+  checkedCount: countSchema,
+  rejectedCount: countSchema,
+}).test(
+  "counts",
+  (values, context) =>
+    isStockRowConsistent(parseCounts(values)) ||
+    context.createError({
+      path: "rejectedCount",
+      message: "Cannot be more than were checked.",
+    }),
+);
+
+interface StockRowSheetProps {
+  /** The report as it was when the sheet opened. */
+  report: SiteRecord<"report_8d">;
+  /** Omit it to add a row. */
+  rowId?: string;
+  onClose(): void;
+}
+
+export function StockRowSheet({ report, rowId, onClose }: StockRowSheetProps) {
+  const { hashing } = useServices();
+  const { updateRecord } = useRecordWriter();
+  const updateWithUndo = useUndoableUpdate();
+  const { stock = [] } = report.data;
+  const editedRow = stock.find(({ id }) => id === rowId);
+  const suggestions = COMMON_LOCATIONS.filter(
+    (location) => !stock.some((row) => row.location === location),
+  );
+  const form = useForm({
+    resolver: yupResolver(stockRowSchema),
+    defaultValues: {
+      location: editedRow?.location ?? "",
+      checkedCount: formatNumberInput(editedRow?.checkedCount),
+      rejectedCount: formatNumberInput(editedRow?.rejectedCount),
+    },
+  });
+
+  function saveRow(values: InferType<typeof stockRowSchema>) {
+    const fields = { location: values.location, ...parseCounts(values) };
+    return updateRecord(report, {
+      stock: editedRow
+        ? stock.map((row) => (row === editedRow ? { ...row, ...fields } : row))
+        : [...stock, { id: hashing.createUuid(), ...fields }],
+    });
+  }
+
+  async function deleteRow() {
+    if (
+      await updateWithUndo(
+        report,
+        { stock: stock.filter((row) => row !== editedRow) },
+        "Location deleted",
+      )
+    )
+      onClose();
+  }
+
+  return (
+    <FormSheet
+      title="Stock location"
+      form={form}
+      submitLabel="Save location"
+      onSubmit={saveRow}
+      onClose={onClose}
+      secondaryButton={
+        editedRow && (
+          <Button label="Delete" variant="dangerLink" onPress={deleteRow} />
+        )
+      }
+    >
+      <View className="gap-1">
+        <FormTextField
+          control={form.control}
+          name="location"
+          label="Location"
+        />
+        {!editedRow && (
+          <View className="flex-row flex-wrap gap-x-2">
+            {suggestions.map((location) => (
+              <Chip
+                key={location}
+                label={location}
+                onPress={() =>
+                  form.setValue("location", location, {
+                    shouldDirty: true,
+                    shouldValidate: true,
+                  })
+                }
+              />
+            ))}
+          </View>
+        )}
+      </View>
+      <View className="flex-row gap-3">
+        <FormNumberField
+          control={form.control}
+          name="checkedCount"
+          label="Checked"
+          isInteger
+          className="flex-1"
+        />
+        <FormNumberField
+          control={form.control}
+          name="rejectedCount"
+          label="Rejected"
+          isInteger
+          className="flex-1"
+        />
+      </View>
+    </FormSheet>
+  );
+}
