@@ -1,10 +1,9 @@
 import type { OeeShift, OeeSource } from "@taktwell/domain";
 
-import { listOpenStatuses } from "@/config/tools";
 import {
+  loadLiveShifts,
   loadOeeSource,
   loadRecentShifts,
-  loadShiftsById,
   loadShiftsInWindow,
   type OeeScope,
   type ShiftWindow,
@@ -26,18 +25,8 @@ const oeeApi = localApi.injectEndpoints({
     }),
 
     listLiveShifts: build.query<OeeShift[], { machineId?: string }>({
-      queryFn: createSiteQuery(
-        async ({ records, summaries }, { machineId }) => {
-          const liveSummaries = await summaries.listSummaries({
-            types: ["shift_log"],
-            statuses: listOpenStatuses("shift_log"),
-            parentId: machineId,
-          });
-          return loadShiftsById(
-            records,
-            liveSummaries.map(({ id }) => id),
-          );
-        },
+      queryFn: createSiteQuery(({ records }, { machineId }) =>
+        loadLiveShifts(records, machineId),
       ),
       providesTags,
     }),

@@ -18,7 +18,7 @@ export function LogShiftScreen({ route }: ScreenProps<"LogShift">) {
     data: shifts,
     isError,
     refetch,
-  } = useListRecentShiftsQuery({ machineId, limit: 1 });
+  } = useListRecentShiftsQuery({ machineId, limit: 2 });
 
   if (!canEdit) {
     return (
@@ -39,9 +39,11 @@ export function LogShiftScreen({ route }: ScreenProps<"LogShift">) {
       </Screen>
     );
   }
+  // The latest shift may be live, and nothing can be logged after that one.
+  const lastShift = shifts.find(({ isClosed }) => isClosed);
   return (
     <RecordLoader type="machine" id={machineId}>
-      {({ root }) => <LogShiftForm machine={root} lastShift={shifts[0]} />}
+      {({ root }) => <LogShiftForm machine={root} lastShift={lastShift} />}
     </RecordLoader>
   );
 }

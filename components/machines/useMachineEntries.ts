@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { getShiftState } from "@taktwell/domain";
 
 import { useActiveLockouts } from "@/hooks/useActiveLockouts";
@@ -10,7 +11,7 @@ import type { MachineEntry } from "./MachineRow";
 /** Joins each machine with its state and today's OEE; `entries` is undefined while loading. */
 export function useMachineEntries() {
   const machinesQuery = useMachines();
-  const liveQuery = useListLiveShiftsQuery({});
+  const liveQuery = useListLiveShiftsQuery({}, { skip: !useIsFocused() });
   const todayQuery = useTodayOee();
   const lockouts = useActiveLockouts();
   const failedQueries = [machinesQuery, liveQuery, todayQuery].filter(

@@ -46,7 +46,7 @@ export function LossParetoCard({ losses, onOpenLoss }: LossParetoCardProps) {
               )}
               trailing={
                 <Text weight="semibold" isTabular>
-                  {formatMinutes(loss.durationMin)}
+                  {formatMinutes(loss.durationMin, losses[0]?.durationMin)}
                 </Text>
               }
               onPress={() => onOpenLoss(loss)}

@@ -35,7 +35,7 @@ export function TimeSplitCard({ result }: { result: OeeResult }) {
               {label}
             </Text>
             <Text variant="caption" isTabular>
-              {formatMinutes(durationMin)}
+              {formatMinutes(durationMin, result.plannedMin)}
             </Text>
             <Text
               variant="label"

@@ -108,8 +108,11 @@ function getRandomRatio(key: string): number {
 }
 
 function listStops(shiftKey: string, elapsedMin: number) {
+  // A live shift has every kind of stop, so that its screen is never bare.
+  const isLive = elapsedMin < SHIFT_MIN;
   return STOP_KINDS.filter(
-    ({ reason, chance }) => getRandomRatio(`${shiftKey}-${reason}`) < chance,
+    ({ reason, chance }) =>
+      isLive || getRandomRatio(`${shiftKey}-${reason}`) < chance,
   )
     .map(({ reason, note, earliestMin, maxMin }) => ({
       reason,

@@ -13,12 +13,13 @@ import { joinDetails } from "../text";
 
 const MIN_MINUTES_SHOWN_AS_HOURS = 600;
 
-/** "40 s", "32 min" or "12.5 h". */
-export function formatMinutes(minutes: number): string {
-  if (minutes > 0 && minutes < 1) return `${formatNumber(minutes * 60, 0)} s`;
-  return minutes < MIN_MINUTES_SHOWN_AS_HOURS
-    ? `${formatNumber(minutes, 0)} min`
-    : `${formatNumber(minutes / 60, 1)} h`;
+/** "40 s", "32 min" or "12.5 h". Values in one list share `totalMin`, which decides on hours. */
+export function formatMinutes(minutes: number, totalMin = minutes): string {
+  if (totalMin >= MIN_MINUTES_SHOWN_AS_HOURS)
+    return `${formatNumber(minutes / 60, 1)} h`;
+  return minutes > 0 && minutes < 1
+    ? `${formatNumber(minutes * 60, 0)} s`
+    : `${formatNumber(minutes, 0)} min`;
 }
 
 /** "1:42:07" */

@@ -6,6 +6,10 @@ import {
 
 import { loadOeeSource, type OeeScope } from "@/services/tools/oee/loadShifts";
 import {
+  buildLossPareto,
+  describeLosses,
+} from "@/utils/charts/buildLossPareto";
+import {
   buildOeeTrend,
   describeTrend,
   listTrendPoints,
@@ -24,7 +28,11 @@ import { renderSection } from "../pdf/parts";
 import { PDF_CHART_WIDTHS, renderDrawing } from "../pdf/renderDrawing";
 import { renderTable } from "../pdf/renderTable";
 import type { Exportable, ExportContext } from "../types";
-import { renderLosses, renderOeeFigures, renderTimeSplit } from "./oeePdfParts";
+import {
+  renderLossTable,
+  renderOeeFigures,
+  renderTimeSplit,
+} from "./oeePdfParts";
 import {
   buildLossesSheet,
   buildShiftsSheet,
@@ -59,7 +67,7 @@ function renderResultTable(
       rows: rows.map(({ label, result }) => [
         label,
         formatMinutes(result.plannedMin),
-        formatMinutes(result.downtimeMin),
+        formatMinutes(result.downtimeMin, result.plannedMin),
         ...listOeeFactors(result).map(({ ratio }) => formatPercent(ratio)),
         formatPercent(result.oee),
       ]),
@@ -73,7 +81,7 @@ function listProductionDays({ days }: OeeAnalysis) {
 }
 
 function renderPeriod(analysis: OeeAnalysis, timeZone: string): Content {
-  const { result, target, shifts, machines } = analysis;
+  const { result, target, shifts, losses, machines } = analysis;
   const points = listTrendPoints(analysis, timeZone);
   const trend = buildOeeTrend(points, { target }, PDF_CHART_WIDTHS.portrait);
   return [
@@ -89,7 +97,14 @@ function renderPeriod(analysis: OeeAnalysis, timeZone: string): Content {
         formatCount(shifts.length, "shift"),
       ),
     renderTimeSplit(result),
-    renderLosses(analysis.losses),
+    renderSection("Downtime by reason", [
+      losses.length > 1 &&
+        renderDrawing(
+          buildLossPareto(losses, PDF_CHART_WIDTHS.portrait),
+          describeLosses(losses),
+        ),
+      renderLossTable(losses),
+    ]),
     machines.length > 1 &&
       renderResultTable(
         "Machine",

@@ -1,10 +1,6 @@
 import type { DowntimeLoss, OeeResult } from "@taktwell/domain";
 
 import { getReasonLabel } from "@/config/tools/oee";
-import {
-  buildLossPareto,
-  describeLosses,
-} from "@/utils/charts/buildLossPareto";
 import { buildTimeSplit, listTimeShares } from "@/utils/charts/buildTimeSplit";
 import { formatNumber, formatPercent } from "@/utils/numbers";
 import {
@@ -56,7 +52,7 @@ export function renderTimeSplit(result: OeeResult): Content {
       renderMetricTiles(
         listTimeShares(result).map(({ label, durationMin, share }) => ({
           label,
-          value: formatMinutes(durationMin),
+          value: formatMinutes(durationMin, result.plannedMin),
           detail: formatPercent(share),
         })),
       ),
@@ -65,29 +61,22 @@ export function renderTimeSplit(result: OeeResult): Content {
   );
 }
 
-export function renderLosses(losses: DowntimeLoss[]): Content {
-  return renderSection("Downtime by reason", [
-    losses.length > 1 &&
-      renderDrawing(
-        buildLossPareto(losses, PDF_CHART_WIDTHS.portrait),
-        describeLosses(losses),
-      ),
-    renderTable({
-      columns: [
-        { header: "Reason" },
-        { header: "Stops", align: "right" },
-        { header: "Minutes", align: "right" },
-        { header: "Share", align: "right" },
-        { header: "Cumulative", align: "right" },
-      ],
-      rows: losses.map((loss) => [
-        getReasonLabel(loss.reason),
-        loss.stops.length,
-        formatNumber(loss.durationMin, 1),
-        formatPercent(loss.share),
-        formatPercent(loss.cumulativeShare),
-      ]),
-      emptyText: "No stops",
-    }),
-  ]);
+export function renderLossTable(losses: DowntimeLoss[]): Content {
+  return renderTable({
+    columns: [
+      { header: "Reason" },
+      { header: "Stops", align: "right" },
+      { header: "Minutes", align: "right" },
+      { header: "Share", align: "right" },
+      { header: "Cumulative", align: "right" },
+    ],
+    rows: losses.map((loss) => [
+      getReasonLabel(loss.reason),
+      loss.stops.length,
+      formatNumber(loss.durationMin, 1),
+      formatPercent(loss.share),
+      formatPercent(loss.cumulativeShare),
+    ]),
+    emptyText: "No stops",
+  });
 }

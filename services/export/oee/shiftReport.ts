@@ -24,7 +24,11 @@ import { renderKeyValueGrid, renderSection } from "../pdf/parts";
 import { PDF_CHART_WIDTHS, renderDrawing } from "../pdf/renderDrawing";
 import { renderTable } from "../pdf/renderTable";
 import type { ReportDefinition } from "../types";
-import { renderLosses, renderOeeFigures, renderTimeSplit } from "./oeePdfParts";
+import {
+  renderLossTable,
+  renderOeeFigures,
+  renderTimeSplit,
+} from "./oeePdfParts";
 import {
   buildLossesSheet,
   buildShiftsSheet,
@@ -88,7 +92,8 @@ export const shiftReport: ReportDefinition<"shift_log"> = {
           renderDrawing(timeline, "Run time and stops over the shift"),
           renderStopsTable(measuredShift.stops, timeZone),
         ]),
-        losses.length > 0 && renderLosses(losses),
+        losses.length > 0 &&
+          renderSection("Downtime by reason", renderLossTable(losses)),
       ],
     };
   },

@@ -5,6 +5,7 @@ import {
   type OeePeriod,
   type OeeShift,
   type OeeSource,
+  SHIFT_STATES,
 } from "@taktwell/domain";
 
 import type { RecordReader } from "@/services/database/createRecordReader";
@@ -52,14 +53,21 @@ async function completeShifts(
   );
 }
 
-export async function loadShiftsById(
+/** Returns the shifts that are not closed, of one machine or of the site. */
+export async function loadLiveShifts(
   records: RecordReader,
-  ids: string[],
+  machineId?: string,
 ): Promise<OeeShift[]> {
-  const logs = (await records.getRecords(ids)).filter((record) =>
-    isRecordOfType(record, "shift_log"),
+  const logsByState = await Promise.all(
+    SHIFT_STATES.filter((state) => state !== "closed").map((state) =>
+      records.listRecords({
+        type: "shift_log",
+        parentIds: machineId ? [machineId] : undefined,
+        dataEquals: { state },
+      }),
+    ),
   );
-  return completeShifts(records, logs);
+  return completeShifts(records, logsByState.flat());
 }
 
 /** Latest start first. */
