@@ -57,9 +57,7 @@ export function AccountScreen() {
         />
         <SheetRow
           title="Password"
-          subtitle={
-            user.hasPassword ? "Set" : "Not set. You sign in with e-mail codes."
-          }
+          subtitle={user.hasPassword ? "Set" : "Not set"}
           icon={KeyRound}
           renderSheet={(onClose) => (
             <PasswordSheet hasPassword={user.hasPassword} onClose={onClose} />
@@ -83,7 +81,7 @@ export function AccountScreen() {
           title="Sign out"
           icon={LogOut}
           tone="neutral"
-          onPress={signOut}
+          onPress={() => void signOut()}
         />
         <SheetRow
           title="Delete account"

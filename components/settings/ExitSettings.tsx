@@ -42,7 +42,7 @@ export function ExitSettings() {
           title="Sign out"
           icon={LogOut}
           tone="neutral"
-          onPress={signOut}
+          onPress={() => void signOut()}
         />
       )}
       {site.isShared && (
@@ -50,7 +50,7 @@ export function ExitSettings() {
           title="Leave this site"
           icon={DoorOpen}
           tone="danger"
-          onPress={confirmLeaving}
+          onPress={() => void confirmLeaving()}
         />
       )}
       {canManageSite(site.role) && (

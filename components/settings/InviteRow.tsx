@@ -2,8 +2,8 @@ import Mail from "lucide-react-native/icons/mail";
 import MailX from "lucide-react-native/icons/mail-x";
 import Send from "lucide-react-native/icons/send";
 
-import { RolePill } from "@/components/sites/RolePill";
 import { MenuSheet } from "@/components/ui/MenuSheet";
+import { ROLE_CONFIGS } from "@/config/roles";
 import { useSite } from "@/hooks/useSite";
 import { useThunkRunner } from "@/hooks/useThunkRunner";
 import { useToast } from "@/hooks/useToast";
@@ -34,10 +34,9 @@ export function InviteRow({ invite, onChange }: InviteRowProps) {
   return (
     <SheetRow
       title={invite.email}
-      subtitle={`Code ${invite.code} · until ${formatShortDate(expiryDate)}`}
+      subtitle={`${ROLE_CONFIGS[invite.role].label} · code ${invite.code}\nWorks until ${formatShortDate(expiryDate)}`}
       icon={Mail}
       tone="warning"
-      trailing={<RolePill role={invite.role} />}
       renderSheet={(onClose) => (
         <MenuSheet
           title={invite.email}

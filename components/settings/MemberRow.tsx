@@ -5,9 +5,10 @@ import Pencil from "lucide-react-native/icons/pencil";
 import UserMinus from "lucide-react-native/icons/user-minus";
 import { useState } from "react";
 
-import { RolePill } from "@/components/sites/RolePill";
 import { Avatar } from "@/components/ui/Avatar";
 import { MenuSheet } from "@/components/ui/MenuSheet";
+import { Pill } from "@/components/ui/Pill";
+import { ROLE_CONFIGS } from "@/config/roles";
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { useSite } from "@/hooks/useSite";
 import { useThunkRunner } from "@/hooks/useThunkRunner";
@@ -26,6 +27,7 @@ export function MemberRow({ member }: { member: Member }) {
   const [isRenaming, setIsRenaming] = useState(false);
   const isSelf = member.id === site.memberId;
   const hasAccount = member.email !== null;
+  const { label, tone } = ROLE_CONFIGS[member.role];
 
   async function changeRole(role: Role) {
     const isConfirmed =
@@ -67,7 +69,7 @@ export function MemberRow({ member }: { member: Member }) {
         title={isSelf ? `${member.name} (you)` : member.name}
         subtitle={member.email ?? "No account"}
         leading={<Avatar name={member.name} size="regular" />}
-        trailing={hasAccount && <RolePill role={member.role} />}
+        trailing={hasAccount && <Pill label={label} tone={tone} />}
         isEditable={canManageSite(site.role)}
         renderSheet={(onClose) => (
           <MenuSheet
