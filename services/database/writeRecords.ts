@@ -1,11 +1,5 @@
 import { canEditRecords, DomainError } from "@taktwell/domain";
 
-import { findLimitViolation } from "@/domain/src/sync/findLimitViolation";
-import { trackSignedContent } from "@/services/signatures/trackSignedContent";
-import type { Clock, Hashing, SqlConnection } from "@/services/types";
-import type { SiteRecord } from "@/types/records";
-import type { Site } from "@/types/sites";
-
 import {
   type AppliedEdit,
   applyEdit,
@@ -19,6 +13,12 @@ import {
   markSummariesStale,
   type RecordsChange,
 } from "./summaries/staleSummaries";
+
+import { findLimitViolation } from "@/domain/src/sync/findLimitViolation";
+import { trackSignedContent } from "@/services/signatures/trackSignedContent";
+import type { Clock, Hashing, SqlConnection } from "@/services/types";
+import type { SiteRecord } from "@/types/records";
+import type { Site } from "@/types/sites";
 
 export type { RecordEdit };
 

@@ -1,5 +1,9 @@
 import { Mutex } from "async-mutex";
 
+import { copySite } from "./copySite";
+import { createSiteOpener } from "./createSiteOpener";
+import type { SiteStore, Workspace, WorkspaceListeners } from "./types";
+
 import { openDatabase } from "@/services/database/openDatabase";
 import {
   eraseSite,
@@ -12,10 +16,6 @@ import { createMediaFiles } from "@/services/media/createMediaFiles";
 import { createMediaReader } from "@/services/media/createMediaReader";
 import { selectAttachments } from "@/services/media/uploadRows";
 import type { Services } from "@/services/types";
-
-import { copySite } from "./copySite";
-import { createSiteOpener } from "./createSiteOpener";
-import type { SiteStore, Workspace, WorkspaceListeners } from "./types";
 
 export interface LocalWorkspace extends Workspace {
   /** Moves a site, with every record and file, to an account's workspace. It can be repeated. */

@@ -28,7 +28,7 @@ export function SignatureRow({ signature, isVoid }: SignatureRowProps) {
           aria-label={`Signature of ${data.name}`}
           source={{ uri: data.imageUrl }}
           resizeMode="contain"
-          style={{ width: "100%", height: "100%", opacity: isVoid ? 0.45 : 1 }}
+          style={{ width: "100%", height: "100%", opacity: isVoid ? 0.7 : 1 }}
         />
       </View>
       <View className="flex-1 gap-0.5">

@@ -9,6 +9,8 @@ import { formatCount } from "@/utils/numbers";
 
 import { AttachmentImage } from "../attachments/AttachmentImage";
 
+const MAX_HALF_WIDTH_LENGTH = 32;
+
 function SignedAttachments({ ids }: { ids: string[] }) {
   const { data: attachments } = useListSignedAttachmentsQuery(ids);
   if (!attachments) return null;
@@ -43,13 +45,15 @@ function SignedAttachments({ ids }: { ids: string[] }) {
 export function SignedGroupCard({ group }: { group: SignedGroup }) {
   return (
     <Card title={group.title}>
-      <View className="flex-row flex-wrap gap-x-6 gap-y-3">
+      <View className="flex-row flex-wrap gap-y-3">
         {group.fields.map(({ label, text }) => (
           <ReadOnlyField
             key={label}
             label={label}
             text={text}
-            className="min-w-[40%] max-w-full grow"
+            className={
+              text.length > MAX_HALF_WIDTH_LENGTH ? "w-full" : "w-1/2 pr-3"
+            }
           />
         ))}
       </View>

@@ -61,5 +61,17 @@ export function buildFmeaSheets(
       context,
       ({ parentId }) => titlesByRowId.get(parentId ?? ""),
     ),
+    {
+      name: "Summary",
+      columns: [
+        { header: "Field", width: 16, type: "text" },
+        { header: "Value", width: 60, type: "number" },
+      ],
+      rows: [
+        ["Title", tree.root.data.title],
+        ["Scope", tree.root.data.scope],
+        ["RPN threshold", context.site.rpnThreshold],
+      ],
+    },
   ];
 }
