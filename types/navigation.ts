@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
+import type { RecordData } from "./records";
+
 import type { SignatureType } from "./signatures";
 
 /** `status` is one of the tool's statuses, or `open`. */
@@ -81,8 +83,18 @@ export type RootStackParamList = {
   Machine: RecordParams;
 
   // 5S
+  FiveSList: ToolListParams;
+  FiveS: RecordParams;
+  /** Without `partId`, opens the first unanswered question. */
+  FiveSQuestion: RecordParams;
+  FiveSChecklistList: undefined;
+  FiveSChecklist: { id?: string } | undefined;
 
   // VSM and Kaizen
+  VsmList: ToolListParams;
+  Vsm: RecordParams;
+  KaizenList: ToolListParams;
+  Kaizen: RecordParams;
 
   // LOTO
   LotoRunList: ToolListParams;
@@ -96,6 +108,8 @@ export type RootStackParamList = {
   // Search and assistant
 
   // Import
+  /** `targetId` is the characteristic that receives the readings. */
+  Import: { type: RecordData<"import_batch">["rootType"]; targetId?: string };
 };
 
 export type RouteName = keyof RootStackParamList;

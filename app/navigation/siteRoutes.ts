@@ -3,6 +3,10 @@ import { EIGHT_D_ROUTES } from "../eight-d/routes";
 import { OEE_ROUTES } from "../oee/routes";
 import { RCA_ROUTES } from "../rca/routes";
 import { FMEA_ROUTES } from "../fmea/routes";
+import { IMPORT_ROUTES } from "../import/routes";
+import { FIVE_S_ROUTES } from "../five-s/routes";
+import { KAIZEN_ROUTES } from "../kaizen/routes";
+import { VSM_ROUTES } from "../vsm/routes";
 import { LOTO_ROUTES } from "../loto/routes";
 import { MSA_ROUTES } from "../msa/routes";
 import { MACHINE_ROUTES } from "../machines/routes";
@@ -19,10 +23,14 @@ export const SITE_ROUTES: Route[] = [
   ...A3_ROUTES,
   ...RCA_ROUTES,
   ...FMEA_ROUTES,
+  ...IMPORT_ROUTES,
   ...SPC_ROUTES,
   ...LOTO_ROUTES,
   ...MSA_ROUTES,
   ...MACHINE_ROUTES,
+  ...FIVE_S_ROUTES,
+  ...VSM_ROUTES,
+  ...KAIZEN_ROUTES,
   ...OEE_ROUTES,
   ...SETTINGS_ROUTES,
   ...SIGNATURE_ROUTES,

@@ -6,6 +6,9 @@ import { A3_TOOL } from "./a3";
 import { EIGHT_D_TOOL } from "./eightD";
 import { RCA_TOOL } from "./rca";
 import { FMEA_TOOL } from "./fmea";
+import { FIVE_S_TOOL } from "./fiveS";
+import { KAIZEN_TOOL } from "./kaizen";
+import { VSM_TOOL } from "./vsm";
 import { LOTO_PROCEDURE_TOOL, LOTO_RUN_TOOL } from "./loto";
 import { MACHINE_TOOL } from "./machines";
 import { MSA_TOOL } from "./msa";
@@ -25,6 +28,9 @@ export const TOOLS = {
   msa_study: MSA_TOOL,
   machine: MACHINE_TOOL,
   shift_log: OEE_TOOL,
+  audit_5s: FIVE_S_TOOL,
+  vsm: VSM_TOOL,
+  kaizen: KAIZEN_TOOL,
 } satisfies Partial<Record<RecordType, ToolConfig>>;
 
 export type RootType = keyof typeof TOOLS;

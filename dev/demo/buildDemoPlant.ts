@@ -2,6 +2,9 @@ import { addDemoA3s } from "./addDemoA3s";
 import { addDemoAnalyses } from "./addDemoAnalyses";
 import { addDemoEightDs } from "./addDemoEightDs";
 import { addDemoFmeas } from "./addDemoFmeas";
+import { addDemoAudits } from "./addDemoAudits";
+import { addDemoKaizens } from "./addDemoKaizens";
+import { addDemoValueStreams } from "./addDemoValueStreams";
 import { addDemoLockouts } from "./addDemoLockouts";
 import { addDemoMachines } from "./addDemoMachines";
 import { addDemoGageStudies } from "./addDemoGageStudies";
@@ -21,5 +24,8 @@ export function buildDemoPlant(nowMs: number): DemoBuilder {
   addDemoSpc(demo);
   addDemoLockouts(demo);
   addDemoGageStudies(demo);
+  addDemoAudits(demo);
+  addDemoValueStreams(demo);
+  addDemoKaizens(demo);
   return demo;
 }

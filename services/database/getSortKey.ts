@@ -1,3 +1,4 @@
+import { getAuditSortKey } from "@/services/tools/five-s/auditSortKey";
 import type { SiteRecord } from "@/types/records";
 
 /** Sorts after every date. */
@@ -12,6 +13,8 @@ export function getSortKey(record: SiteRecord): string {
         : `done:${record.data.doneAt ?? record.updatedAt}`;
     case "approval":
       return `${record.data.status}:${record.createdAt}`;
+    case "audit_5s":
+      return getAuditSortKey(record);
     case "shift_log":
       // Normalized, because an instant may be stored with or without milliseconds.
       return new Date(record.data.start).toISOString();

@@ -4,6 +4,9 @@ import { a3Report } from "./a3/a3Report";
 import { eightDReport } from "./eight-d/eightDReport";
 import { rcaReport } from "./rca/rcaReport";
 import { fmeaReport } from "./fmea/fmeaReport";
+import { fiveSReport } from "./five-s/fiveSReport";
+import { kaizenReport } from "./kaizen/kaizenReport";
+import { vsmReport } from "./vsm/vsmReport";
 import { lotoProcedureReport } from "./loto/lotoProcedureReport";
 import { lotoRunReport } from "./loto/lotoRunReport";
 import { machineReport } from "./machines/machineReport";
@@ -22,6 +25,9 @@ const REPORTS: { [Type in RootType]: ReportDefinition<Type> } = {
   loto_run: lotoRunReport,
   msa_study: msaReport,
   machine: machineReport,
+  audit_5s: fiveSReport,
+  vsm: vsmReport,
+  kaizen: kaizenReport,
   shift_log: shiftReport,
 };
 

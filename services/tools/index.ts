@@ -4,6 +4,9 @@ import { a3Definition } from "./a3/a3Definition";
 import { eightDDefinition } from "./eight-d/eightDDefinition";
 import { rcaDefinition } from "./rca/rcaDefinition";
 import { fmeaDefinition } from "./fmea/fmeaDefinition";
+import { fiveSDefinition } from "./five-s/fiveSDefinition";
+import { kaizenDefinition } from "./kaizen/kaizenDefinition";
+import { vsmDefinition } from "./vsm/vsmDefinition";
 import { lotoProcedureDefinition } from "./loto/lotoProcedureDefinition";
 import { lotoRunDefinition } from "./loto/lotoRunDefinition";
 import { machineDefinition } from "./machines/machineDefinition";
@@ -22,6 +25,9 @@ const TOOL_DEFINITIONS: { [Type in RootType]: ToolDefinition<Type> } = {
   loto_run: lotoRunDefinition,
   msa_study: msaDefinition,
   machine: machineDefinition,
+  audit_5s: fiveSDefinition,
+  vsm: vsmDefinition,
+  kaizen: kaizenDefinition,
   shift_log: shiftDefinition,
 };
 

@@ -3,6 +3,11 @@ import Share from "lucide-react-native/icons/share";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { FlatList } from "react-native";
 
+import { ListExportSheet } from "./ListExportSheet";
+import { ListFilterBar } from "./ListFilterBar";
+import { createListFilters, isFiltered, toSummaryQuery } from "./listFilters";
+import { NoMatchesState, NoRecordsState } from "./ListStates";
+
 import { ErrorState } from "@/components/ui/ErrorState";
 import {
   FLOATING_BUTTON_CLEARANCE,
@@ -17,11 +22,6 @@ import { useSite } from "@/hooks/useSite";
 import { useListSummariesQuery } from "@/store/recordsApi";
 import type { RecordSummary } from "@/types/records";
 
-import { createListFilters, isFiltered, toSummaryQuery } from "./listFilters";
-import { ListExportSheet } from "./ListExportSheet";
-import { ListFilterBar } from "./ListFilterBar";
-import { NoMatchesState, NoRecordsState } from "./ListStates";
-
 const PAGE_SIZE = 30;
 
 interface ToolListScreenProps<Detail> {
@@ -34,8 +34,11 @@ interface ToolListScreenProps<Detail> {
   createLabel?: string;
   /** Fixed below the top bar. */
   header?: ReactNode;
-  /** Scrolls above the search field, such as totals. */
-  overview?: ReactNode;
+  /** Scrolls above the search field, such as totals. It receives the status filter. */
+  renderOverview?(
+    status: string | null,
+    selectStatus: (status: string | null) => void,
+  ): ReactNode;
   /** A second top-bar icon. */
   action?: IconButtonProps;
   /** The sheets that the tool opens from this screen. */
@@ -43,8 +46,7 @@ interface ToolListScreenProps<Detail> {
 }
 
 export function ToolListScreen<Detail>(props: ToolListScreenProps<Detail>) {
-  const { type, renderCard, onCreate, header, overview, action, children } =
-    props;
+  const { type, renderCard, onCreate, header, action, children } = props;
   const tool = TOOLS[type];
   const { canEdit } = useSite();
   const contentStyle = useContentStyle();
@@ -119,7 +121,9 @@ export function ToolListScreen<Detail>(props: ToolListScreenProps<Detail>) {
         ListHeaderComponent={
           hasNoRecords ? null : (
             <>
-              {overview}
+              {props.renderOverview?.(filters.status, (status) =>
+                changeFilters({ ...filters, status }),
+              )}
               <ListFilterBar
                 type={type}
                 filters={filters}

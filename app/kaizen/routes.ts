@@ -1,0 +1,8 @@
+import type { Route } from "../navigation/types";
+import { KaizenListScreen } from "./KaizenListScreen";
+import { KaizenScreen } from "./KaizenScreen";
+
+export const KAIZEN_ROUTES: Route[] = [
+  { name: "KaizenList", component: KaizenListScreen, path: "kaizen" },
+  { name: "Kaizen", component: KaizenScreen, path: "kaizen/:id" },
+];

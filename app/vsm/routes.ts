@@ -1,0 +1,8 @@
+import type { Route } from "../navigation/types";
+import { VsmListScreen } from "./VsmListScreen";
+import { VsmScreen } from "./VsmScreen";
+
+export const VSM_ROUTES: Route[] = [
+  { name: "VsmList", component: VsmListScreen, path: "vsm" },
+  { name: "Vsm", component: VsmScreen, path: "vsm/:id" },
+];

@@ -1,0 +1,60 @@
+import { useIsFocused } from "@react-navigation/native";
+import { KAIZEN_STATUSES, type KaizenStatus } from "@taktwell/domain";
+import { View } from "react-native";
+
+import { Card } from "@/components/ui/Card";
+import { CountTile } from "@/components/ui/CountTile";
+import { Metric, MetricRow } from "@/components/ui/Metric";
+import { KAIZEN_STATUS_CONFIGS } from "@/config/tools/kaizen";
+import { useGetKaizenTotalsQuery } from "@/store/kaizenApi";
+import { formatNumber } from "@/utils/numbers";
+
+interface KaizenOverviewProps {
+  selectedStatus: string | null;
+  /** Called with null when the selected tile is pressed again. */
+  onSelectStatus(status: KaizenStatus | null): void;
+}
+
+export function KaizenOverview({
+  selectedStatus,
+  onSelectStatus,
+}: KaizenOverviewProps) {
+  const { data: totals } = useGetKaizenTotalsQuery(undefined, {
+    skip: !useIsFocused(),
+  });
+  if (!totals) return null;
+  return (
+    <>
+      <View className="flex-row gap-2">
+        {KAIZEN_STATUSES.map((status) => (
+          <CountTile
+            key={status}
+            count={totals.countByStatus[status]}
+            label={KAIZEN_STATUS_CONFIGS[status].label}
+            tone={KAIZEN_STATUS_CONFIGS[status].tone}
+            isSelected={status === selectedStatus}
+            onPress={() =>
+              onSelectStatus(status === selectedStatus ? null : status)
+            }
+          />
+        ))}
+      </View>
+      {totals.totalSaving > 0 && (
+        <Card title="Yearly savings">
+          <MetricRow>
+            <Metric label="Total" value={formatNumber(totals.totalSaving, 0)} />
+            <Metric
+              label="Achieved"
+              value={formatNumber(totals.achievedSaving, 0)}
+              color="success"
+            />
+            <Metric
+              label="Expected"
+              value={formatNumber(totals.expectedSaving, 0)}
+            />
+          </MetricRow>
+        </Card>
+      )}
+    </>
+  );
+}
