@@ -1,5 +1,5 @@
 import { INTERIM_STEP_KEYS } from "@taktwell/domain";
-import { act, screen, waitFor } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { buildEightD } from "@/services/tools/eight-d/buildEightD";
 import { buildRca } from "@/services/tools/rca/buildRca";
@@ -185,7 +185,8 @@ it("reopens a closed report when its analysis is unlocked", async () => {
   await pressButton(/Reamer wear/);
   await screen.findByText(/^Signed as part of 8D-/);
 
-  await pressButton("Edit");
+  // pressButton awaits the handler, which is pending until the dialog is answered.
+  fireEvent.press(screen.getByRole("button", { name: "Edit" }));
   await pressButton("Void and edit");
   await screen.findByRole("button", { name: "Ask why" });
   await pressButton("Go back");

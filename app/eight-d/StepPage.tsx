@@ -1,11 +1,9 @@
 import type { EightDStepKey } from "@taktwell/domain";
-import Check from "lucide-react-native/icons/check";
 import type { ComponentType } from "react";
 import { View } from "react-native";
 
 import { ContainmentPill } from "@/components/eight-d/ContainmentPill";
 import { RecordNotices } from "@/components/records/RecordNotices";
-import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { EIGHT_D_STEPS, getStepLabel } from "@/config/tools/eightDLabels";
 import { useRecordAccess } from "@/hooks/useRecordAccess";
@@ -52,9 +50,6 @@ export function StepPage({ tree, detail, stepKey }: StepPageProps) {
           <Text role="heading" variant="heading" className="grow">
             {getStepLabel(stepKey)}
           </Text>
-          {tree.root.data.steps[stepKey].done && (
-            <Pill label="Done" icon={Check} tone="success" />
-          )}
           <ContainmentPill detail={detail} />
         </View>
         <Text variant="caption">{EIGHT_D_STEPS[stepKey].guidance}</Text>

@@ -69,7 +69,7 @@ function WhyCard({ analysis, why, position, isEditable }: WhyCardProps) {
         {isEditable && (
           <View className="flex-row items-center">
             <Chip
-              label="Root cause"
+              label="Root"
               accessibilityLabel={`Root cause: ${label}`}
               icon={Target}
               isSelected={isRoot}

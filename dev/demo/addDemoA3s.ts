@@ -68,6 +68,7 @@ function addSealReport(demo: DemoBuilder): void {
   const data = buildA3({
     title: "Stop seal rework on the G40 line",
     status: "closed",
+    ownerId: owner,
     linkedRcaId: getDemoId("rca-leak"),
     sections: {
       background:

@@ -7,7 +7,7 @@ export const LABEL_HEIGHT = 22;
 const CAUSE_PADDING = 8;
 const TEXT_INSET = 6;
 /** The lines that the causes of one category share. Each cause gets at least one. */
-const LINE_BUDGET = 30;
+const LINE_BUDGET = 25;
 const MAX_CAUSE_LINE_COUNT = 6;
 
 export interface BoneContent {

@@ -19,7 +19,7 @@ section { margin-top: 5pt; }
 h2 { padding-block: 1.5pt; }
 .compact .photo-frame { height: ${PHOTO_HEIGHT_PT}pt; }
 .compact .signature { min-height: ${SIGNATURE_HEIGHT_PT}pt; padding-block: 3pt; line-height: 1.25; }
-.compact .signature-image { position: absolute; top: 15pt; right: 9pt; width: 38%; height: 19pt; margin: 0; }
+.compact .signature-image { position: absolute; top: 15pt; right: 9pt; width: 34%; height: 19pt; margin: 0; }
 .compact .signature-hash { margin-top: 1pt; font-size: 0.55rem; }
 .compact .void-mark { top: 1.9rem; left: 75%; font-size: 1.2rem; }
 .signature-lines { height: ${SIGNATURE_HEIGHT_PT}pt; align-items: end; }

@@ -15,18 +15,26 @@ import { type Content, html } from "../html";
 import { renderColumns, renderParagraph, renderSection } from "../pdf/parts";
 import { renderPhotoGrid } from "../pdf/renderPhotoGrid";
 import type { PdfDocument } from "../pdf/types";
-import { listAnalysisItems } from "../rca/analysisItems";
 import { renderFishbone } from "../rca/renderAnalysis";
 import type { ExportContext } from "../types";
 import { A3_COLUMNS, A3_CSS, PHOTO_COLUMN_COUNT } from "./a3Layout";
+import {
+  estimateColumnSize,
+  findOverflowingSections,
+} from "./findOverflowingSections";
+import { listAnalysisLines } from "./listAnalysisLines";
+
+/** Absorbs the error of the estimate, so that filling the page cannot overflow it. */
+const PAGE_FILL_TOLERANCE_PT = 20;
 
 function renderCompactAnalysis(analysis: RecordData<"rca">): Content {
-  if (analysis.mode === "fishbone") return renderFishbone(analysis);
-  const lines = listAnalysisItems(analysis).map(
-    ({ label, text, isRoot }) =>
-      html`<p><b>${label}${isRoot && ", root cause"}:</b> ${text}</p>`,
+  const lines = listAnalysisLines(analysis).map(
+    ({ label, text }) => html`<p><b>${label}</b> ${text}</p>`,
   );
-  return html`<div class="block">${lines}</div>`;
+  return [
+    analysis.mode === "fishbone" && renderFishbone(analysis),
+    lines.length > 0 && html`<div class="block">${lines}</div>`,
+  ];
 }
 
 async function renderA3Section(
@@ -66,6 +74,18 @@ function renderSignatureLines(): Content {
   </div>`;
 }
 
+/** Spreads the sections of a report that fits over the height of the page. */
+function buildPageFillCss(
+  tree: RecordTree<"report_a3">,
+  { site }: ExportContext,
+): string {
+  if (findOverflowingSections(tree, site).length > 0) return "";
+  const heightPt = Math.floor(
+    estimateColumnSize(tree, site).height - PAGE_FILL_TOLERANCE_PT,
+  );
+  return `main > .columns > div { display: grid; grid-template-columns: minmax(0, 1fr); min-height: ${heightPt}pt; }`;
+}
+
 export async function buildA3Pdf(
   tree: RecordTree<"report_a3">,
   context: ExportContext,
@@ -86,6 +106,6 @@ export async function buildA3Pdf(
       renderColumns(columns),
       listDescendants(tree, "signature").length === 0 && renderSignatureLines(),
     ],
-    extraCss: A3_CSS,
+    extraCss: A3_CSS + buildPageFillCss(tree, context),
   };
 }

@@ -12,7 +12,6 @@ import {
 
 import { getPageLayout } from "../pdf/pageLayout";
 import { PDF_CHART_WIDTHS } from "../pdf/renderDrawing";
-import { listAnalysisItems } from "../rca/analysisItems";
 import {
   A3_COLUMNS,
   ACTION_TEXT_WIDTH_PERCENT,
@@ -20,6 +19,7 @@ import {
   PHOTO_HEIGHT_PT,
   SIGNATURE_HEIGHT_PT,
 } from "./a3Layout";
+import { listAnalysisLines } from "./listAnalysisLines";
 
 // Lengths are in points and follow the compact report CSS with A3_CSS applied.
 const FONT_SIZES = { title: 14.8, body: 8, table: 7.2, caption: 6.8 };
@@ -56,15 +56,14 @@ function estimateAnalysisHeight(
   analysis: RecordData<"rca">,
   width: number,
 ): number {
-  if (analysis.mode === "fishbone") {
-    const drawing = buildFishboneDrawing(analysis, PDF_CHART_WIDTHS.portrait);
-    return (drawing.height * width) / drawing.width;
-  }
-  const lines = listAnalysisItems(analysis).map(
-    ({ label, text, isRoot }) =>
-      `${label}${isRoot ? ", root cause" : ""}: ${text}`,
+  const textHeight = sumValues(
+    listAnalysisLines(analysis).map(({ label, text }) =>
+      estimateTextHeight(`${label} ${text}`, width, FONT_SIZES.body),
+    ),
   );
-  return estimateTextHeight(lines.join("\n"), width, FONT_SIZES.body);
+  if (analysis.mode === "five_whys") return textHeight;
+  const drawing = buildFishboneDrawing(analysis, PDF_CHART_WIDTHS.portrait);
+  return (drawing.height * width) / drawing.width + BLOCK_GAP + textHeight;
 }
 
 function estimateActionsHeight(
@@ -144,20 +143,18 @@ function estimateSectionHeight(
   );
 }
 
-/**
- * Returns the tallest section of each column that does not fit on page 1.
- * It is an estimate, because the phone cannot measure a page before printing it.
- */
-export function findOverflowingSections(
+type PaperSetting = Pick<Site, "paperSize">;
+
+/** Returns the size of one column on page 1, between the frame and the signatures. */
+export function estimateColumnSize(
   tree: RecordTree<"report_a3">,
-  site: Pick<Site, "paperSize">,
-): A3SectionKey[] {
+  site: PaperSetting,
+): { width: number; height: number } {
   const { widthPt, heightPt, marginPt } = getPageLayout(
     { orientation: "landscape", isCompact: true },
     site.paperSize === "letter" ? "Letter" : "A4",
   );
   const pageWidth = widthPt - 2 * marginPt;
-  const columnWidth = (pageWidth - COLUMN_GAP) / 2;
   const signatureRowCount = Math.max(
     1,
     Math.ceil(
@@ -173,13 +170,26 @@ export function findOverflowingSections(
     ) +
     SECTION_HEADING_HEIGHT +
     signatureRowCount * (SIGNATURE_HEIGHT_PT + CARD_GAP);
+  return {
+    width: (pageWidth - COLUMN_GAP) / 2,
+    height: heightPt - 2 * marginPt - reservedHeight,
+  };
+}
 
+/**
+ * Returns the tallest section of each column that does not fit on page 1.
+ * It is an estimate, because the phone cannot measure a page before printing it.
+ */
+export function findOverflowingSections(
+  tree: RecordTree<"report_a3">,
+  site: PaperSetting,
+): A3SectionKey[] {
+  const columnSize = estimateColumnSize(tree, site);
   return A3_COLUMNS.flatMap((sectionKeys) => {
     const heights = sectionKeys.map((key) =>
-      estimateSectionHeight(tree, key, columnWidth),
+      estimateSectionHeight(tree, key, columnSize.width),
     );
-    if (reservedHeight + sumValues(heights) <= heightPt - 2 * marginPt)
-      return [];
+    if (sumValues(heights) <= columnSize.height) return [];
     return sectionKeys[heights.indexOf(Math.max(...heights))] ?? [];
   });
 }

@@ -36,8 +36,12 @@ import type { ExportContext } from "../types";
 
 type EightDTree = RecordTree<"report_8d">;
 
-const EXTRA_CSS =
-  "h3 { font-size: 1rem; break-after: avoid; } h3 .muted { font-weight: 400; }";
+// Preserved white space between blocks creates anonymous boxes, which defeat break-after.
+const EXTRA_CSS = `
+section { white-space: normal; }
+section > * { white-space: pre-line; }
+h3 { font-size: 1rem; break-after: avoid; }
+h3 .muted { font-weight: 400; }`;
 
 function renderStock({ stock = [] }: RecordData<"report_8d">): Content {
   if (stock.length === 0) return null;
