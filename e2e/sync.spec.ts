@@ -2,8 +2,6 @@ import { randomUUID } from "node:crypto";
 
 import type { Page } from "@playwright/test";
 
-import { EMPTY_FMEA_ROW } from "@/services/tools/fmea/emptyFmeaRow";
-
 import { addMember, createSharedSite, seedRecords } from "./support/api";
 import {
   getButton,
@@ -14,6 +12,8 @@ import {
 } from "./support/screen";
 import { signIn, waitUntilSynced } from "./support/session";
 import { expect, test } from "./support/test";
+
+import { EMPTY_FMEA_ROW } from "@/services/tools/fmea/emptyFmeaRow";
 
 const PHOTO_PATH = "dev/demo/photos/housing-bore.jpg";
 

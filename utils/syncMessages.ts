@@ -2,7 +2,8 @@ const VIEWER_MESSAGE = "Your role in this site is view only.";
 const ERASED_MESSAGE = "The record was erased from the trash.";
 
 const FILE_MESSAGES: Record<string, string> = {
-  payload_too_large: "The file is too large. The limit is 15 MB.",
+  file_too_large: "The file is too large. The limit is 15 MB.",
+  payload_too_large: "The file is larger than the server accepts.",
   unsupported_media_type: "Only JPEG, PNG and PDF files are accepted.",
   file_missing: "The file is no longer on this phone.",
   forbidden: VIEWER_MESSAGE,

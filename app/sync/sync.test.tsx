@@ -187,6 +187,19 @@ describe("the Sync screen", () => {
   });
 });
 
+it("takes a colleague's change into an open editor without losing the text being typed", async () => {
+  const { pushRecords } = await renderSharedSite({ records, role: "editor" });
+  await openRow();
+  await fillField("Cause", "Worn wren");
+
+  await act(() =>
+    pushRecords([{ ...ROW, data: { ...ROW.data, effect: "Oil leak" } }]),
+  );
+
+  expect(await screen.findByDisplayValue("Oil leak")).toBeVisible();
+  expect(screen.getByDisplayValue("Worn wren")).toBeVisible();
+});
+
 it("restores a replaced value from its conflict notice", async () => {
   const data = {
     kind: "replaced_value" as const,

@@ -2,6 +2,9 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import { FlatList } from "react-native";
 
+import { HistoryCard } from "./HistoryCard";
+import { useHistory } from "./useHistory";
+
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -12,9 +15,6 @@ import { useSyncState } from "@/hooks/useSyncState";
 import { groupHistory } from "@/services/sync/groupHistory";
 import type { RecordTree } from "@/types/records";
 
-import { HistoryCard } from "./HistoryCard";
-import { useHistory } from "./useHistory";
-
 const UNAVAILABLE_STATES = {
   unsent: {
     icon: CloudUpload,
@@ -24,7 +24,8 @@ const UNAVAILABLE_STATES = {
   unreachable: {
     icon: CloudOff,
     title: "History needs a connection",
-    message: "It is kept on the server, which did not answer.",
+    message:
+      "The history is kept on the server. Check the network and try again.",
   },
 };
 

@@ -1,3 +1,7 @@
+import { getRecordLabel } from "./getRecordLabel";
+import { RejectedWriteCard } from "./RejectedWriteCard";
+import { RejectionButtons } from "./RejectionButtons";
+
 import { UploadFailure } from "@/components/records/attachments/UploadFailure";
 import { ConflictCard } from "@/components/records/conflicts/ConflictCard";
 import { SectionLabel } from "@/components/ui/SectionLabel";
@@ -5,10 +9,6 @@ import { useSite } from "@/hooks/useSite";
 import type { SyncOverview } from "@/services/sync/syncOverview";
 import { useListOpenConflictsQuery } from "@/store/syncApi";
 import { formatNumber } from "@/utils/numbers";
-
-import { getRecordLabel } from "./getRecordLabel";
-import { RejectedWriteCard } from "./RejectedWriteCard";
-import { RejectionButtons } from "./RejectionButtons";
 
 const MAX_CONFLICT_COUNT = 20;
 

@@ -1,13 +1,13 @@
 import { View } from "react-native";
 
+import { describeSyncState, type SyncState } from "./describeSyncState";
+
 import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
 import { useSite } from "@/hooks/useSite";
 import { formatDateTime } from "@/utils/dates";
 import { formatNumber } from "@/utils/numbers";
-
-import { describeSyncState, type SyncState } from "./describeSyncState";
 
 export function SyncSummaryCard({ state }: { state: SyncState }) {
   const { site } = useSite();

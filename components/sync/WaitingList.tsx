@@ -1,14 +1,18 @@
+import FileText from "lucide-react-native/icons/file-text";
+import ImageIcon from "lucide-react-native/icons/image";
+
+import { getRecordLabel } from "./getRecordLabel";
+
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionLabel } from "@/components/ui/SectionLabel";
+import { TOOLS } from "@/config/tools";
 import { useSite } from "@/hooks/useSite";
 import type { SyncOverview } from "@/services/sync/syncOverview";
 import type { SyncCounts } from "@/services/sync/types";
 import { formatDateTime } from "@/utils/dates";
 import { formatCount } from "@/utils/numbers";
-
-import { getRecordLabel } from "./getRecordLabel";
 
 interface WaitingListProps {
   writes: SyncOverview["waitingWrites"];
@@ -26,10 +30,18 @@ export function WaitingList({ writes, counts }: WaitingListProps) {
         {writes.map(({ record, root, isStalled }) => (
           <ListRow
             key={record.id}
+            icon={
+              record.type === "attachment"
+                ? ImageIcon
+                : root
+                  ? TOOLS[root.type].icon
+                  : FileText
+            }
+            tone={root ? TOOLS[root.type].tone : "neutral"}
             title={getRecordLabel(record, root)}
             subtitle={
               isStalled
-                ? "The server keeps failing on this one. It is tried again by itself."
+                ? "The server keeps failing on this one. The app keeps trying."
                 : formatDateTime(record.updatedAt, site.timezone)
             }
             trailing={isStalled && <Pill label="Stuck" tone="warning" />}

@@ -95,7 +95,7 @@ export function describeSyncState({
           ? "The server is out of reach"
           : "Sync is not working right now",
       message:
-        "Keep working. Your changes are saved on this phone and are sent by themselves later.",
+        "Keep working. Your changes are saved on this phone and sent later.",
       icon: CloudOff,
       tone: "neutral",
     };

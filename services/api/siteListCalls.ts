@@ -1,8 +1,8 @@
-import type { ApiSchemas } from "@/types/records";
-import type { Site } from "@/types/sites";
-
 import { createUnexpectedResponseError } from "./ApiError";
 import type { ApiClient } from "./createApiClient";
+
+import type { ApiSchemas } from "@/types/records";
+import type { Site } from "@/types/sites";
 
 export async function fetchSites(client: ApiClient): Promise<Site[]> {
   const { data, status } = await client.get<{ sites: ApiSchemas["Site"][] }>(

@@ -1,11 +1,11 @@
 import { Mutex } from "async-mutex";
 
-import type { Services, SqlConnection } from "@/services/types";
-
 import { applyMigrations } from "./migrations";
 import { runInTransaction } from "./runInTransaction";
 
-export type SqlOperation<Result> = (sql: SqlConnection) => Promise<Result>;
+import type { Services, SqlConnection } from "@/services/types";
+
+type SqlOperation<Result> = (sql: SqlConnection) => Promise<Result>;
 
 /**
  * One connection behind one mutex: a statement issued during another caller's
@@ -23,7 +23,10 @@ export async function openDatabase(
   fileName: string,
 ): Promise<Database> {
   const sql = await services.openDatabase(fileName);
-  await sql.execAsync("PRAGMA journal_mode = WAL; PRAGMA busy_timeout = 5000");
+  // Random ids spread a batch over many index pages, which the default 2 MB cache does not hold.
+  await sql.execAsync(
+    "PRAGMA journal_mode = WAL; PRAGMA busy_timeout = 5000; PRAGMA cache_size = -16000",
+  );
   await applyMigrations(sql);
 
   const mutex = new Mutex();

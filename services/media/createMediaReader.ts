@@ -1,11 +1,11 @@
 import { Semaphore } from "async-mutex";
 
+import type { Attachment, MediaFiles } from "./createMediaFiles";
+
 import { ApiError } from "@/services/api/ApiError";
 import type { ApiClient } from "@/services/api/createApiClient";
 import { downloadMedia } from "@/services/api/mediaCalls";
 import type { Hashing } from "@/services/types";
-
-import type { Attachment, MediaFiles } from "./createMediaFiles";
 
 /** Leaves connections free for the long poll, a push and an upload. */
 const MAX_PARALLEL_DOWNLOADS = 2;

@@ -1,9 +1,9 @@
 import { DomainError, MAX_MEDIA_BYTES } from "@taktwell/domain";
 
+import type { MediaFiles, MediaType } from "./createMediaFiles";
+
 import type { Hashing } from "@/services/types";
 import type { NewRecord } from "@/types/records";
-
-import type { MediaFiles, MediaType } from "./createMediaFiles";
 
 export interface AttachmentTarget {
   /** Null for the report logo. */
@@ -23,7 +23,7 @@ export type NewAttachment = NewRecord<"attachment"> & { id: string };
 export function checkMediaSize(byteCount: number): void {
   if (byteCount <= MAX_MEDIA_BYTES) return;
   throw new DomainError(
-    "payload_too_large",
+    "file_too_large",
     `byteCount must be at most ${MAX_MEDIA_BYTES}, received ${byteCount}`,
   );
 }
@@ -38,13 +38,13 @@ export async function storeAttachmentFiles(
   pickedFiles: PickedFile[],
   saveRecords: (records: NewAttachment[]) => Promise<void>,
 ): Promise<string[]> {
-  const ids: string[] = [];
+  // Records of one write are listed by id, so ascending ids keep the picked order.
+  const ids = pickedFiles.map(() => hashing.createUuid()).sort();
   const records: NewAttachment[] = [];
   try {
-    for (const { uri, mimeType, fileName } of pickedFiles) {
-      const id = hashing.createUuid();
+    for (const [index, { uri, mimeType, fileName }] of pickedFiles.entries()) {
+      const id = ids[index] ?? hashing.createUuid();
       const path = files.getPath({ id, data: { mimeType } });
-      ids.push(id);
       await files.fileStore.importFile(uri, path);
       const bytes = await files.fileStore.readBytes(path);
       const byteCount = bytes.length;

@@ -87,13 +87,24 @@ it("marks a file that the server refuses as failed, and uploads the next", async
   });
 });
 
+it("no longer counts a failed upload once its attachment is removed", async () => {
+  const { editorPhone, id } = await startTwoPhones(createInMemoryTeam());
+  const fileId = await editorPhone.addPhoto(id, Uint8Array.from([1, 2, 3]));
+  await editorPhone.syncNow();
+
+  await editorPhone.writeRecords([{ kind: "delete", id: fileId }]);
+  await editorPhone.syncNow();
+
+  expect(editorPhone.getStatus()?.failedUploadCount).toBe(0);
+});
+
 it("refuses a file over 15 MB at once and keeps no copy", async () => {
   const { editorPhone, id } = await startTwoPhones(createInMemoryTeam());
 
   await expect(
     editorPhone.addPhoto(id, new Uint8Array(MAX_MEDIA_BYTES + 1)),
   ).rejects.toMatchObject({
-    code: "payload_too_large",
+    code: "file_too_large",
   });
   expect(editorPhone.device.fileStore.files.size).toBe(0);
 });

@@ -1,13 +1,13 @@
-import { ApiError } from "@/services/api/ApiError";
-import { hasMedia, uploadMedia } from "@/services/api/mediaCalls";
-import type { SiteContext } from "@/services/sync/types";
-
 import {
   deleteUploads,
   markUploadFailed,
   type PendingUpload,
   selectUploads,
 } from "./uploadRows";
+
+import { ApiError } from "@/services/api/ApiError";
+import { hasMedia, uploadMedia } from "@/services/api/mediaCalls";
+import type { SiteContext } from "@/services/sync/types";
 
 const PERMANENT_STATUSES = [400, 403, 409, 410, 413, 415, 422];
 

@@ -1,9 +1,9 @@
+import type { Attachment } from "./createMediaFiles";
+
 import { RECORD_JSON, selectRecords } from "@/services/database/recordRows";
 import { runForRows } from "@/services/database/runForRows";
 import type { SqlConnection } from "@/services/types";
 import type { SiteRecord } from "@/types/records";
-
-import type { Attachment } from "./createMediaFiles";
 
 /** A file that the server does not have yet. */
 export interface PendingUpload {

@@ -1,8 +1,5 @@
 import { isJsonEqual } from "@taktwell/domain";
 
-import { selectRecordsById } from "@/services/database/recordRows";
-import type { SqlConnection } from "@/services/types";
-
 import {
   createPendingWrite,
   selectPendingWrites,
@@ -14,6 +11,9 @@ import {
   selectPullState,
   upsertPullState,
 } from "./pullStateRows";
+
+import { selectRecordsById } from "@/services/database/recordRows";
+import type { SqlConnection } from "@/services/types";
 
 /**
  * Answers `cursor_reset`. Versions of the lost history are not comparable with

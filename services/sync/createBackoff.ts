@@ -24,7 +24,12 @@ export function createBackoff(retry: () => void) {
       );
     },
 
-    reset() {
+    /** Keeps a scheduled retry, which may belong to work that failed meanwhile. */
+    resetDelay() {
+      attemptCount = 0;
+    },
+
+    cancelRetry() {
       clearTimeout(timer);
       timer = undefined;
       attemptCount = 0;

@@ -1,8 +1,5 @@
 import { MAX_BATCH_WRITE_COUNT } from "@taktwell/domain";
 
-import { ApiError, hasErrorCode } from "@/services/api/ApiError";
-import { uploadFiles } from "@/services/media/uploadFiles";
-
 import { createBackoff } from "./createBackoff";
 import { createCoalescedTask } from "./createCoalescedTask";
 import { createStatusReporter } from "./createStatusReporter";
@@ -10,6 +7,9 @@ import type { WriteQueue } from "./openWriteQueue";
 import { pullChanges } from "./pullChanges";
 import { pushWrites } from "./pushWrites";
 import type { AccountContext, SiteContext } from "./types";
+
+import { ApiError, hasErrorCode } from "@/services/api/ApiError";
+import { uploadFiles } from "@/services/media/uploadFiles";
 
 /** Below the 30 to 60 seconds after which proxies close an idle request. */
 const LONG_POLL_TIMEOUT_SEC = 25;
@@ -123,8 +123,7 @@ export function createSiteSync(
       (await pullTask.run()) &&
       (await sendPendingWork()) &&
       (!pushState.hasUnpulledWrites || (await pullTask.run()));
-    // A poll that has failed meanwhile still needs its retry.
-    if (isSynced && (poll || !host.shouldPoll())) backoff.reset();
+    if (isSynced) backoff.resetDelay();
     await reporter.waitUntilReported();
     return isSynced;
   }
@@ -145,7 +144,7 @@ export function createSiteSync(
     /** Ends the long poll and the retries; requests in flight continue. */
     pause(): void {
       poll?.controller.abort();
-      backoff.reset();
+      backoff.cancelRetry();
     },
 
     /** `host.canSync` must already return false. */
@@ -153,7 +152,7 @@ export function createSiteSync(
       const tasks = [pullTask, pushTask, uploadTask];
       await Promise.all(tasks.map((task) => task.waitUntilIdle()));
       await stopPolling();
-      backoff.reset();
+      backoff.cancelRetry();
       await reporter.close();
     },
   };

@@ -1,9 +1,9 @@
-import { selectSites } from "@/services/database/siteRows";
-
 import { createSiteSync, type SiteSync } from "./createSiteSync";
 import { dropSite } from "./dropSite";
 import { openWriteQueue } from "./openWriteQueue";
 import type { AccountContext } from "./types";
+
+import { selectSites } from "@/services/database/siteRows";
 
 export interface SyncEngineHost {
   /** False while the server refuses the token. */

@@ -1,7 +1,3 @@
-import { eraseSite, selectSite } from "@/services/database/siteRows";
-import { selectAttachments, selectUploads } from "@/services/media/uploadRows";
-import type { SqlConnection } from "@/services/types";
-
 import {
   createPendingWrite,
   selectPendingIds,
@@ -9,6 +5,10 @@ import {
 } from "./pendingWriteRows";
 import { insertRejections, selectRejectedWrites } from "./rejectedWriteRows";
 import type { SiteContext } from "./types";
+
+import { eraseSite, selectSite } from "@/services/database/siteRows";
+import { selectAttachments, selectUploads } from "@/services/media/uploadRows";
+import type { SqlConnection } from "@/services/types";
 
 /** Moves unsent records and files to the rejected writes, which outlive the site. */
 async function keepUnsentWork(

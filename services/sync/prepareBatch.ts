@@ -1,7 +1,5 @@
 import { MAX_BATCH_BYTES } from "@taktwell/domain";
 
-import type { SqlConnection } from "@/services/types";
-
 import { MAX_QUEUE_LENGTH } from "./openWriteQueue";
 import {
   type PendingWrite,
@@ -12,6 +10,8 @@ import {
 } from "./pendingWriteRows";
 import { selectPullState } from "./pullStateRows";
 import type { SiteContext } from "./types";
+
+import type { SqlConnection } from "@/services/types";
 
 // A UTF-16 code unit takes at most 3 bytes in UTF-8; the rest is margin.
 const MAX_BATCH_LENGTH = MAX_BATCH_BYTES / 4;

@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 
+import { shareRejectedWrites } from "./rejectedWriteActions";
+
 import { buildFmeaEdits } from "@/testing/sync/buildFmeaEdits";
 import { startTestPhone, stopTestPhones } from "@/testing/sync/startTestPhone";
 import { createInMemoryTeam, startTwoPhones } from "@/testing/sync/testTeams";
 import { waitUntil } from "@/testing/sync/waitUntil";
-
-import { shareRejectedWrites } from "./rejectedWriteActions";
 
 jest.mock("react-native-svg", () => ({}));
 afterEach(stopTestPhones);

@@ -1,5 +1,7 @@
 import { MAX_BATCH_BYTES } from "@taktwell/domain";
 
+import { resendRejectedWrites } from "./resendRejectedWrites";
+
 import { getEditedId } from "@/services/database/applyEdit";
 import { buildFmeaEdits } from "@/testing/sync/buildFmeaEdits";
 import { getPushedWrites } from "@/testing/sync/createTestNetwork";
@@ -9,8 +11,6 @@ import {
   setMemberRole,
   startTwoPhones,
 } from "@/testing/sync/testTeams";
-
-import { resendRejectedWrites } from "./resendRejectedWrites";
 
 jest.mock("react-native-svg", () => ({}));
 afterEach(stopTestPhones);

@@ -1,14 +1,14 @@
 import { MAX_BATCH_WRITE_COUNT } from "@taktwell/domain";
 
-import { ApiError } from "@/services/api/ApiError";
-import { sendWrites } from "@/services/api/syncCalls";
-
 import { isContentFailure } from "./isContentFailure";
 import { type RecordWrite, selectPendingIds } from "./pendingWriteRows";
 import { prepareBatch, prepareSingleWrite } from "./prepareBatch";
 import type { WriteResult } from "./settleWrite";
 import { storeResults } from "./storeResults";
 import type { SiteContext } from "./types";
+
+import { ApiError } from "@/services/api/ApiError";
+import { sendWrites } from "@/services/api/syncCalls";
 
 /** Failing writes cost several requests each, so a run isolates only this many. */
 const MAX_FAILURES_PER_RUN = 3;

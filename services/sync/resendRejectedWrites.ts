@@ -1,7 +1,3 @@
-import type { RecordEdit } from "@/services/database/applyEdit";
-import { selectRecordsById } from "@/services/database/recordRows";
-import { insertUploads } from "@/services/media/uploadRows";
-
 import {
   createPendingWrite,
   selectPendingWrites,
@@ -10,6 +6,10 @@ import {
 import { deleteRejectedWrites, type RejectedWrite } from "./rejectedWriteRows";
 import { storeServerRecords } from "./storeServerRecords";
 import type { SiteContext } from "./types";
+
+import type { RecordEdit } from "@/services/database/applyEdit";
+import { selectRecordsById } from "@/services/database/recordRows";
+import { insertUploads } from "@/services/media/uploadRows";
 
 function listRepeatedEdits({ record, base }: RejectedWrite): RecordEdit[] {
   const { id, data, deletedAt } = record;

@@ -1,7 +1,7 @@
-import type { SiteRecord } from "@/types/records";
-
 import { createPendingWrite } from "./pendingWriteRows";
 import { settleWrite } from "./settleWrite";
+
+import type { SiteRecord } from "@/types/records";
 
 jest.mock("react-native-svg", () => ({}));
 

@@ -1,7 +1,3 @@
-import { selectSite, upsertSite } from "@/services/database/siteRows";
-import type { SqlConnection } from "@/services/types";
-import type { ApiSchemas } from "@/types/records";
-
 import { queueMissingRecords, queueOutdatedRecords } from "./backupRecovery";
 import {
   selectPendingWrites,
@@ -11,6 +7,10 @@ import {
 import { selectPullState, upsertPullState } from "./pullStateRows";
 import { storeServerRecords } from "./storeServerRecords";
 import type { SiteContext } from "./types";
+
+import { selectSite, upsertSite } from "@/services/database/siteRows";
+import type { SqlConnection } from "@/services/types";
+import type { ApiSchemas } from "@/types/records";
 
 type ChangesPage = ApiSchemas["ChangesResponse"];
 

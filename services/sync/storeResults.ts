@@ -1,7 +1,5 @@
 import { isJsonEqual } from "@taktwell/domain";
 
-import type { SqlConnection } from "@/services/types";
-
 import {
   deletePendingWrites,
   type PendingWrite,
@@ -12,15 +10,27 @@ import {
 } from "./pendingWriteRows";
 import { insertRejections, type Rejection } from "./rejectedWriteRows";
 import { settleWrite, type WriteResult } from "./settleWrite";
-import { storeServerRecords } from "./storeServerRecords";
+import { storeServerRecords, storeVersions } from "./storeServerRecords";
 import type { SiteContext } from "./types";
+
+import type { SqlConnection } from "@/services/types";
 
 const CONFLICT_STATUS = 409;
 
-function isShownAlike(left: ServerRecord, right: ServerRecord): boolean {
+const ENVELOPE_FIELDS = [
+  "createdAt",
+  "createdBy",
+  "updatedAt",
+  "updatedBy",
+  "deletedAt",
+] as const;
+
+function isEqualExceptVersion(
+  left: ServerRecord,
+  right: ServerRecord,
+): boolean {
   return (
-    left.updatedAt === right.updatedAt &&
-    left.deletedAt === right.deletedAt &&
+    ENVELOPE_FIELDS.every((field) => left[field] === right[field]) &&
     isJsonEqual(left.data, right.data)
   );
 }
@@ -35,7 +45,7 @@ async function settleBatch(
   const pendingById = await selectPendingWrites(sql, siteId, ids);
   const rejectedAt = new Date(clock.getTimeMs()).toISOString();
   const remainingWrites: PendingWrite[] = [];
-  const settledRecords: ServerRecord[] = [];
+  const unchangedRecords: ServerRecord[] = [];
   const changedRecords: ServerRecord[] = [];
   const rejections: Rejection[] = [];
 
@@ -50,26 +60,22 @@ async function settleBatch(
       continue;
     }
     const { record, base } = pending;
-    settledRecords.push(settlement.record);
-    if (!isShownAlike(settlement.record, record)) {
-      changedRecords.push(settlement.record);
-    }
+    const isUnchanged = isEqualExceptVersion(settlement.record, record);
+    (isUnchanged ? unchangedRecords : changedRecords).push(settlement.record);
     if (settlement.kind === "rejected") {
       rejections.push({ record, base, ...settlement.error, rejectedAt });
     }
   }
 
-  const settledIds = settledRecords.map(({ id }) => id);
+  const settledIds = [...unchangedRecords, ...changedRecords].map(
+    ({ id }) => id,
+  );
   await upsertPendingWrites(sql, siteId, remainingWrites);
   await deletePendingWrites(sql, siteId, settledIds);
   await insertRejections(sql, rejections);
+  await storeVersions(sql, siteId, unchangedRecords);
   return {
-    change: await storeServerRecords(
-      sql,
-      siteId,
-      settledRecords,
-      changedRecords,
-    ),
+    change: await storeServerRecords(sql, siteId, changedRecords),
     settledIds,
     rejections,
     failedIds: remainingWrites.flatMap(({ record, failureCount }) =>

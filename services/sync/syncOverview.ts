@@ -1,3 +1,7 @@
+import { selectPendingIds } from "./pendingWriteRows";
+import { type RejectedWrite, selectRejectedWrites } from "./rejectedWriteRows";
+import { STALLED_FAILURE_COUNT } from "./syncQueries";
+
 import {
   selectRecords,
   selectRecordsById,
@@ -6,10 +10,6 @@ import { loadRootLabels, type RootLabel } from "@/services/database/trash";
 import { type PendingUpload, selectUploads } from "@/services/media/uploadRows";
 import type { SqlConnection } from "@/services/types";
 import type { SiteRecord } from "@/types/records";
-
-import { selectPendingIds } from "./pendingWriteRows";
-import { type RejectedWrite, selectRejectedWrites } from "./rejectedWriteRows";
-import { STALLED_FAILURE_COUNT } from "./syncQueries";
 
 /** The Sync screen lists this many of each kind, and counts the rest. */
 const LIST_LIMIT = 20;
@@ -73,7 +73,7 @@ export async function loadSyncOverview(
   );
   const rejectedWrites = await selectRejectedWrites(sql, siteId, limit);
   const failedUploads = (await selectUploads(sql, siteId))
-    .filter(({ errorCode }) => errorCode !== null)
+    .filter(({ errorCode, attachment }) => errorCode && !attachment.deletedAt)
     .slice(0, limit);
   return {
     waitingWrites: await addRoots(

@@ -1,7 +1,7 @@
-import type { SqlConnection } from "@/services/types";
-
 import { selectPullState } from "./pullStateRows";
 import type { SyncCounts } from "./types";
+
+import type { SqlConnection } from "@/services/types";
 
 /** After this many failures, a waiting write is shown as a problem. */
 export const STALLED_FAILURE_COUNT = 3;
@@ -18,22 +18,28 @@ export async function selectSyncCounts(
   siteId: string,
 ): Promise<SyncCounts> {
   const [counts] = await sql.getAllAsync<SyncCounts>(
-    `SELECT
-       (SELECT count(*) FROM pending_writes WHERE site_id = ?1) + (
+    `WITH waiting AS MATERIALIZED (
+       SELECT count(*) AS waitingCount FROM pending_writes WHERE site_id = ?1
+     )
+     SELECT waitingCount,
+       waitingCount + (
          SELECT count(*) FROM pending_uploads AS upload WHERE site_id = ?1 AND error_code IS NULL
            AND NOT EXISTS (SELECT 1 FROM pending_writes WHERE id = upload.id AND +site_id = ?1)
        ) AS unsentCount,
-       (SELECT count(*) FROM pending_writes WHERE site_id = ?1) AS waitingCount,
        (SELECT count(*) FROM pending_writes WHERE site_id = ?1 AND failure_count >= ?2) AS stalledCount,
        (SELECT count(*) FROM rejected_writes WHERE site_id = ?1) AS rejectedCount,
        (SELECT count(*) FROM pending_uploads WHERE site_id = ?1 AND error_code IS NULL) AS waitingUploadCount,
-       (SELECT count(error_code) FROM pending_uploads WHERE site_id = ?1) AS failedUploadCount,
+       (SELECT count(*) FROM pending_uploads AS upload
+        CROSS JOIN records AS record ON record.id = upload.id AND record.site_id = ?1
+        WHERE upload.site_id = ?1 AND upload.error_code IS NOT NULL AND record.deleted_at IS NULL
+       ) AS failedUploadCount,
        (SELECT count(*) FROM records AS conflict INDEXED BY records_by_type
         CROSS JOIN records AS parent ON parent.id = conflict.parent_id AND parent.site_id = ?1
         WHERE conflict.site_id = ?1 AND conflict.type = 'conflict' AND parent.deleted_at IS NOT NULL
           AND conflict.data ->> 'kind' = 'deleted_after_edit' AND conflict.data ->> 'resolvedAt' IS NULL
           AND conflict.data ->> 'replacedMemberId' = (SELECT site ->> 'memberId' FROM sites WHERE id = ?1)
-       ) AS deletedEditCount`,
+       ) AS deletedEditCount
+     FROM waiting`,
     [siteId, STALLED_FAILURE_COUNT],
   );
   if (!counts) throw new Error("an aggregate query returned no row");

@@ -1,11 +1,5 @@
 import { DomainError, type RecordContent } from "@taktwell/domain";
 
-import { combineBases } from "@/services/database/applyEdit";
-import { selectSite } from "@/services/database/siteRows";
-import type { EditedRecord } from "@/services/database/writeRecords";
-import { insertUploads } from "@/services/media/uploadRows";
-import type { SqlConnection } from "@/services/types";
-
 import {
   createPendingWrite,
   type PendingWrite,
@@ -14,6 +8,12 @@ import {
 } from "./pendingWriteRows";
 import { selectPullState } from "./pullStateRows";
 import type { SiteContext } from "./types";
+
+import { combineBases } from "@/services/database/applyEdit";
+import { selectSite } from "@/services/database/siteRows";
+import type { EditedRecord } from "@/services/database/writeRecords";
+import { insertUploads } from "@/services/media/uploadRows";
+import type { SqlConnection } from "@/services/types";
 
 function getBase(
   { previous, baseData }: EditedRecord,

@@ -1,3 +1,5 @@
+import type { Workspace } from "./types";
+
 import {
   selectRecords,
   selectRecordsById,
@@ -13,8 +15,6 @@ import {
 import type { SqlConnection } from "@/services/types";
 import type { SiteRecord } from "@/types/records";
 import type { Site } from "@/types/sites";
-
-import type { Workspace } from "./types";
 
 const PAGE_SIZE = 2000;
 

@@ -1,5 +1,7 @@
 import { Mutex } from "async-mutex";
 
+import type { SiteStore } from "./types";
+
 import { createRecordReader } from "@/services/database/createRecordReader";
 import type { Database } from "@/services/database/openDatabase";
 import { createSummaryReader } from "@/services/database/summaries/createSummaryReader";
@@ -11,8 +13,6 @@ import { storeAttachmentFiles } from "@/services/media/storeAttachmentFiles";
 import { selectRecordSyncStates } from "@/services/sync/syncQueries";
 import type { Hashing } from "@/services/types";
 import type { Site } from "@/types/sites";
-
-import type { SiteStore } from "./types";
 
 const DEFAULT_TRASH_LIMIT = 500;
 

@@ -1,8 +1,8 @@
+import { buildLocalSite } from "./buildLocalSite";
+
 import { buildFmeaEdits } from "@/testing/sync/buildFmeaEdits";
 import { startTestPhone, stopTestPhones } from "@/testing/sync/startTestPhone";
 import { createInMemoryTeam, startTwoPhones } from "@/testing/sync/testTeams";
-
-import { buildLocalSite } from "./buildLocalSite";
 
 jest.mock("react-native-svg", () => ({}));
 afterEach(stopTestPhones);

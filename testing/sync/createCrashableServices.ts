@@ -1,7 +1,7 @@
-import type { SqlConnection } from "@/services/types";
-
 import type { FakeServices } from "../createFakeServices";
 import { createFakeConnectivity } from "../fakes/fakeEnvironment";
+
+import type { SqlConnection } from "@/services/types";
 
 /**
  * The services of one run of the app. After a crash every call hangs, as if the

@@ -4,7 +4,7 @@ const HOUR_MS = 60 * 60 * 1000;
 const YEAR_MS = 365 * 24 * HOUR_MS;
 
 /** Two object keys, and two items of a list. */
-export const FIELDS = ["first", "second", "item-1", "item-2"] as const;
+const FIELDS = ["first", "second", "item-1", "item-2"] as const;
 export type Field = (typeof FIELDS)[number];
 
 const phoneIndex = fc.nat(2);

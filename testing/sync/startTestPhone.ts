@@ -1,6 +1,11 @@
 import type { JsonObject } from "@taktwell/domain";
 import type { AxiosAdapter } from "axios";
 
+import { createFakeServices } from "../createFakeServices";
+
+import { createCrashableServices } from "./createCrashableServices";
+import { createTestNetwork } from "./createTestNetwork";
+
 import { selectRecords } from "@/services/database/recordRows";
 import type { RecordEdit } from "@/services/database/writeRecords";
 import { selectRejectedWrites } from "@/services/sync/rejectedWriteRows";
@@ -8,11 +13,6 @@ import type { SiteSyncStatus, SyncNotice } from "@/services/sync/types";
 import { createWorkspaces } from "@/services/workspace/createWorkspaces";
 import type { AccountCredentials } from "@/services/workspace/types";
 import type { NewRecord, SiteRecord } from "@/types/records";
-
-import { createFakeServices } from "../createFakeServices";
-
-import { createCrashableServices } from "./createCrashableServices";
-import { createTestNetwork } from "./createTestNetwork";
 
 export interface TestMember extends AccountCredentials {
   token: string;

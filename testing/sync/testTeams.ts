@@ -1,10 +1,5 @@
 import type { Role } from "@taktwell/domain";
 
-import { createInMemoryServer } from "@/dev/in-memory-server";
-import { createApiClient } from "@/services/api/createApiClient";
-import { fetchChanges } from "@/services/api/syncCalls";
-import type { ServerRecord } from "@/services/sync/pendingWriteRows";
-
 import { createFakeClock } from "../fakes/fakeEnvironment";
 
 import {
@@ -12,6 +7,11 @@ import {
   type TestMember,
   type TestTeam,
 } from "./startTestPhone";
+
+import { createInMemoryServer } from "@/dev/in-memory-server";
+import { createApiClient } from "@/services/api/createApiClient";
+import { fetchChanges } from "@/services/api/syncCalls";
+import type { ServerRecord } from "@/services/sync/pendingWriteRows";
 
 export function createInMemoryTeam({ pageSize = 1000 } = {}) {
   const serverClock = createFakeClock();

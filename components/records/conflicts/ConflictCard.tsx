@@ -2,6 +2,9 @@ import GitMerge from "lucide-react-native/icons/git-merge";
 import Trash from "lucide-react-native/icons/trash";
 import { View } from "react-native";
 
+import { ConflictValues } from "./ConflictValues";
+import { useConflictActions } from "./useConflictActions";
+
 import { getRecordLabel } from "@/components/sync/getRecordLabel";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
@@ -9,9 +12,6 @@ import { useOpenRecord } from "@/hooks/useAppNavigation";
 import { useSite } from "@/hooks/useSite";
 import type { OpenConflict } from "@/services/sync/syncOverview";
 import { capitalizeText, getRecordNoun } from "@/utils/fieldText";
-
-import { ConflictValues } from "./ConflictValues";
-import { useConflictActions } from "./useConflictActions";
 
 interface ConflictCardProps {
   openConflict: OpenConflict;
@@ -42,7 +42,7 @@ export function ConflictCard({
     ? `${capitalizeText(getName(winningMemberId))} deleted this ${getRecordNoun(record.type)} while ${getName(replacedMemberId)} worked on it`
     : "Two people changed this at once";
   const messageLines = [
-    isOnRecord && !isDeletion ? partLabel : getRecordLabel(record, root),
+    isOnRecord ? partLabel : getRecordLabel(record, root),
     isDeletion && "It is in the trash, with the latest changes.",
     isLocked && canEdit && "Unlock the signed record to restore it.",
   ];

@@ -1,11 +1,11 @@
+import { ConflictCard } from "./ConflictCard";
+
 import type { RootType } from "@/config/tools";
 import { useRecordAccess } from "@/hooks/useRecordAccess";
 import { useSite } from "@/hooks/useSite";
 import { getToolDefinition } from "@/services/tools";
 import { useListOpenConflictsQuery } from "@/store/syncApi";
-import type { RecordTree } from "@/types/records";
-
-import { ConflictCard } from "./ConflictCard";
+import type { RecordTree, SiteRecord } from "@/types/records";
 
 /** The open conflicts of a record. They are queried, because a tree omits deleted rows. */
 export function ConflictNotice({ tree }: { tree: RecordTree<RootType> }) {
@@ -16,6 +16,13 @@ export function ConflictNotice({ tree }: { tree: RecordTree<RootType> }) {
   });
   const definition = getToolDefinition(tree.root.type);
 
+  function getPartLabel(record: SiteRecord) {
+    const descendants = record.deletedAt
+      ? [...tree.descendants, record]
+      : tree.descendants;
+    return definition.getPartLabel?.({ ...tree, descendants }, record.id);
+  }
+
   return conflicts
     .filter(({ root }) => root?.id === tree.root.id)
     .map((openConflict) => (
@@ -24,7 +31,7 @@ export function ConflictNotice({ tree }: { tree: RecordTree<RootType> }) {
         openConflict={openConflict}
         isOnRecord
         isLocked={isLocked}
-        partLabel={definition.getPartLabel?.(tree, openConflict.record.id)}
+        partLabel={getPartLabel(openConflict.record)}
       />
     ));
 }
