@@ -1,3 +1,5 @@
+import { createSiteQuery, getTypeTags, localApi } from "./localApi";
+
 import { ROOT_TYPES } from "@/config/tools";
 import {
   type ActionEntry,
@@ -11,7 +13,6 @@ import {
   toApprovalQuery,
 } from "@/services/signatures/listApprovalEntries";
 
-import { createSiteQuery, getTypeTags, localApi } from "./localApi";
 
 // Deleting or restoring a source hides or shows its children, so root types invalidate too.
 const ACTION_TAGS = getTypeTags(["action", ...ROOT_TYPES]);

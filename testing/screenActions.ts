@@ -4,7 +4,10 @@ type Role = "button" | "checkbox" | "radio" | "tab";
 
 async function pressByRole(role: Role, name: string | RegExp): Promise<void> {
   const element = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(element));
+  // The handler's promise is not awaited, because it may wait for a dialog's answer.
+  await act(async () => {
+    fireEvent.press(element);
+  });
 }
 
 export const pressButton = (name: string | RegExp) =>

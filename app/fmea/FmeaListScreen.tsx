@@ -32,13 +32,14 @@ function FmeaCard({ summary }: { summary: RecordSummary<FmeaAssessment> }) {
   );
 }
 
-export function FmeaListScreen({ route }: ScreenProps<"FmeaList">) {
+export function FmeaListScreen({ route, navigation }: ScreenProps<"FmeaList">) {
   const [isCreating, setIsCreating] = useState(false);
   return (
     <ToolListScreen<FmeaAssessment>
       type="fmea"
       initialStatus={route.params?.status}
       renderCard={(summary) => <FmeaCard summary={summary} />}
+      onImport={() => navigation.navigate("Import", { type: "fmea" })}
       onCreate={() => setIsCreating(true)}
     >
       {isCreating && <FmeaDetailsSheet onClose={() => setIsCreating(false)} />}

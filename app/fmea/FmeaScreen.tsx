@@ -2,6 +2,8 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
 import { useCallback, useState } from "react";
 
+import { FmeaRowEditor } from "./FmeaRowEditor";
+
 import { FmeaDetailsSheet } from "@/components/fmea/FmeaDetailsSheet";
 import { FmeaRowList } from "@/components/fmea/FmeaRowList";
 import { RecordLoader } from "@/components/records/RecordLoader";
@@ -17,7 +19,6 @@ import type { RecordTree, SiteRecord } from "@/types/records";
 import { formatCount } from "@/utils/numbers";
 import { listDescendants } from "@/utils/recordTree";
 
-import { FmeaRowEditor } from "./FmeaRowEditor";
 
 function FmeaOverview({ tree }: { tree: RecordTree<"fmea"> }) {
   const navigation = useAppNavigation();

@@ -1,4 +1,5 @@
 import type { Route } from "../navigation/types";
+
 import { FmeaListScreen } from "./FmeaListScreen";
 import { FmeaScreen } from "./FmeaScreen";
 

@@ -1,6 +1,9 @@
+import { TOOL_ICONS } from "@/config/toolIcons";
 import Signature from "lucide-react-native/icons/signature";
 import { useState } from "react";
 import { View } from "react-native";
+
+import { AnyRecordLoader } from "./AnyRecordLoader";
 
 import { SignatureForm } from "@/components/records/signatures/SignatureForm";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -26,8 +29,6 @@ import { formatSections } from "@/utils/formatSections";
 import { listDescendants } from "@/utils/recordTree";
 import { joinDetails } from "@/utils/text";
 
-import { AnyRecordLoader } from "./AnyRecordLoader";
-
 const TYPE_OPTIONS = (["prepared", "verified", "approved"] as const).map(
   (value) => ({ value, label: SIGNATURE_TYPE_LABELS[value] }),
 );
@@ -47,7 +48,8 @@ function SignRecord({ tree, params }: SignRecordProps) {
   const [chosenType, setChosenType] = useState<SignatureType>("prepared");
 
   const definition = getToolDefinition(tree.root.type);
-  const { icon, tone } = TOOLS[tree.root.type];
+  const { tone } = TOOLS[tree.root.type];
+  const icon = TOOL_ICONS[tree.root.type];
   const requestedApproval = listDescendants(seenTree, "approval").find(
     ({ id }) => id === params.approvalId,
   );
@@ -114,6 +116,17 @@ function SignRecord({ tree, params }: SignRecordProps) {
   );
 }
 
+/** A link passes its query as unchecked text. */
+function hasValidParams({
+  sections = [],
+  signatureType = "prepared",
+}: SignRecordProps["params"]) {
+  return (
+    Array.isArray(sections) &&
+    Object.hasOwn(SIGNATURE_TYPE_LABELS, signatureType)
+  );
+}
+
 export function SignScreen({ route: { params } }: ScreenProps<"Sign">) {
   const { canEdit } = useSite();
 
@@ -121,6 +134,7 @@ export function SignScreen({ route: { params } }: ScreenProps<"Sign">) {
     const definition = getToolDefinition(tree.root.type);
     if (
       canEdit &&
+      hasValidParams(params) &&
       definition.getSignedContent &&
       !definition.hasOwnSigningFlow
     ) {

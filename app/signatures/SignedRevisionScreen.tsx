@@ -1,6 +1,8 @@
 import Signature from "lucide-react-native/icons/signature";
 import { FlatList } from "react-native";
 
+import { AnyRecordLoader } from "./AnyRecordLoader";
+
 import { SignatureRow } from "@/components/records/signatures/SignatureRow";
 import { SignedChangeList } from "@/components/records/signatures/SignedChangeList";
 import { SignedGroupCard } from "@/components/records/signatures/SignedGroupCard";
@@ -21,8 +23,6 @@ import { getToolDefinition } from "@/services/tools";
 import type { ScreenProps } from "@/types/navigation";
 import type { RecordTree, SiteRecord } from "@/types/records";
 import { listDescendants } from "@/utils/recordTree";
-
-import { AnyRecordLoader } from "./AnyRecordLoader";
 
 interface SignedRevisionProps {
   tree: RecordTree<RootType>;

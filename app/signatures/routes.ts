@@ -1,4 +1,5 @@
 import type { Route } from "../navigation/types";
+
 import { SignedRevisionScreen } from "./SignedRevisionScreen";
 import { SignScreen } from "./SignScreen";
 

@@ -41,8 +41,9 @@ async function openWork(
 }
 
 async function openActionAtSource() {
-  await pressButton(/Add a torque check.*FMEA · Gearbox · Torque too low/);
-  await screen.findByText("Actions");
+  await screen.findAllByText("FMEA · Gearbox · Torque too low");
+  await pressButton(/Add a torque check/);
+  await screen.findByRole("button", { name: "Go back" });
   await pressButton(/Add a torque check/);
 }
 

@@ -3,6 +3,8 @@ import Signature from "lucide-react-native/icons/signature";
 import { Fragment } from "react";
 import { ScrollView } from "react-native";
 
+import { ApprovalRow } from "./ApprovalRow";
+
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorState } from "@/components/ui/ErrorState";
 import { RowGroup } from "@/components/ui/RowGroup";
@@ -13,7 +15,6 @@ import { useSite } from "@/hooks/useSite";
 import type { ApprovalEntry } from "@/services/signatures/listApprovalEntries";
 import { useListApprovalEntriesQuery } from "@/store/workApi";
 
-import { ApprovalRow } from "./ApprovalRow";
 
 const GROUPS = [
   "Waiting for you",

@@ -1,3 +1,4 @@
+import { TOOL_ICONS } from "@/config/toolIcons";
 import { Pressable, View } from "react-native";
 
 import { IconTile } from "@/components/ui/IconTile";
@@ -18,7 +19,8 @@ export function ApprovalRow({ approval, source }: ApprovalEntry) {
   const today = useToday();
   const { approverId, status, message, reason, decidedAt, signedSections } =
     approval.data;
-  const { icon, tone } = TOOLS[source.type];
+  const { tone } = TOOLS[source.type];
+  const icon = TOOL_ICONS[source.type];
   const approverName = getMemberName(approverId);
   const date = getInstantDate(decidedAt ?? approval.createdAt, site.timezone);
   const note = status === "sent_back" ? reason : message;

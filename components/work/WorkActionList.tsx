@@ -3,6 +3,9 @@ import { getDueState } from "@taktwell/domain";
 import { type ReactElement, useState } from "react";
 import { FlatList, View } from "react-native";
 
+import { NoActionsState } from "./NoActionsState";
+import { WorkActionRow } from "./WorkActionRow";
+
 import { ErrorState } from "@/components/ui/ErrorState";
 import { useContentStyle } from "@/components/ui/ScrollContent";
 import { SectionLabel } from "@/components/ui/SectionLabel";
@@ -14,8 +17,6 @@ import type {
 } from "@/services/actions/actionQueries";
 import { useListActionEntriesQuery } from "@/store/workApi";
 
-import { NoActionsState } from "./NoActionsState";
-import { WorkActionRow } from "./WorkActionRow";
 
 const PAGE_SIZE = 40;
 

@@ -1,3 +1,6 @@
+import { buildActionsSheet, renderActions } from "./actionExports";
+import type { Exportable, ExportContext } from "./types";
+
 import {
   type ActionFilter,
   listActionEntries,
@@ -7,8 +10,6 @@ import type { SiteRecord } from "@/types/records";
 import { formatCount } from "@/utils/numbers";
 import { joinDetails } from "@/utils/text";
 
-import { buildActionsSheet, renderActions } from "./actionExports";
-import type { Exportable, ExportContext } from "./types";
 
 /** Bounds the trees that are in memory at once. */
 const TREE_BATCH_SIZE = 50;

@@ -105,13 +105,14 @@ export async function openAccountWorkspace(
       files,
       hashing,
       media: createMediaReader(files, hashing, client),
-      async writeRecords(site, edits) {
+      async writeRecords(site, edits, onProgress) {
         const { context, requestSend } = await engine.getSiteSync(site.id);
         const change = await writeRecords(
           database,
           {
             clock,
             hashing,
+            onProgress,
             trackEdits: (sql, edited) => trackEdits(sql, context, edited),
           },
           site,

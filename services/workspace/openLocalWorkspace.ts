@@ -43,9 +43,9 @@ export async function openLocalWorkspace(
     files,
     hashing,
     media: createMediaReader(files, hashing, null),
-    async writeRecords(site, edits) {
+    async writeRecords(site, edits, onProgress) {
       listeners.onRecordsChanged(
-        await writeRecords(database, { clock, hashing }, site, edits),
+        await writeRecords(database, { clock, hashing, onProgress }, site, edits),
       );
     },
   });
@@ -80,8 +80,8 @@ export async function openLocalWorkspace(
       const getStore = () => movedStores.get(site.id) ?? store;
       return {
         ...getStore(),
-        writeRecords: (edits) =>
-          moveMutex.runExclusive(() => getStore().writeRecords(edits)),
+        writeRecords: (edits, onProgress) =>
+          moveMutex.runExclusive(() => getStore().writeRecords(edits, onProgress)),
         addAttachments: (target, pickedFiles) =>
           moveMutex.runExclusive(() =>
             getStore().addAttachments(target, pickedFiles),

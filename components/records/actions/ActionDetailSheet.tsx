@@ -1,5 +1,7 @@
 import { View } from "react-native";
 
+import { AttachmentStrip } from "../attachments/AttachmentStrip";
+
 import { AutosaveTextField } from "@/components/ui/fields/AutosaveTextField";
 import { ReadOnlyField } from "@/components/ui/fields/FieldFrame";
 import { Sheet } from "@/components/ui/Sheet";
@@ -10,7 +12,6 @@ import type { SiteRecord } from "@/types/records";
 import { formatDate, formatDateTime } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
-import { AttachmentStrip } from "../attachments/AttachmentStrip";
 
 interface ActionDetailSheetProps {
   action: SiteRecord<"action">;

@@ -1,5 +1,9 @@
 import { useState } from "react";
 
+import { ActionDetailSheet } from "./ActionDetailSheet";
+import { ActionRow } from "./ActionRow";
+import { ActionSheet } from "./ActionSheet";
+
 import { AddRow } from "@/components/ui/AddRow";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
@@ -7,9 +11,6 @@ import { useSite } from "@/hooks/useSite";
 import type { RecordTree, SiteRecord } from "@/types/records";
 import { listPartChildren } from "@/utils/recordTree";
 
-import { ActionDetailSheet } from "./ActionDetailSheet";
-import { ActionRow } from "./ActionRow";
-import { ActionSheet } from "./ActionSheet";
 
 interface ActionListProps {
   tree: RecordTree;

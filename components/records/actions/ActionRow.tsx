@@ -1,5 +1,7 @@
 import { Pressable, View } from "react-native";
 
+import { DuePill } from "./DuePill";
+
 import { Avatar } from "@/components/ui/Avatar";
 import { CheckMark } from "@/components/ui/CheckRow";
 import { Pill } from "@/components/ui/Pill";
@@ -11,7 +13,6 @@ import { useToast } from "@/hooks/useToast";
 import type { SiteRecord } from "@/types/records";
 import { formatDateTime } from "@/utils/dates";
 
-import { DuePill } from "./DuePill";
 
 interface ActionRowProps {
   action: SiteRecord<"action">;

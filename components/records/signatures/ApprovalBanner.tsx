@@ -4,6 +4,8 @@ import Undo from "lucide-react-native/icons/undo-2";
 import { useState } from "react";
 import { View } from "react-native";
 
+import { SendBackSheet } from "./SendBackSheet";
+
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
@@ -13,7 +15,6 @@ import type { SiteRecord } from "@/types/records";
 import { formatSections } from "@/utils/formatSections";
 import { joinDetails } from "@/utils/text";
 
-import { SendBackSheet } from "./SendBackSheet";
 
 interface ApprovalBannerProps {
   rootId: string;

@@ -3,6 +3,9 @@ import Signature from "lucide-react-native/icons/signature";
 import { useState } from "react";
 import { Pressable, View } from "react-native";
 
+import { RequestApprovalSheet } from "./RequestApprovalSheet";
+import { SignatureRow } from "./SignatureRow";
+
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
@@ -15,8 +18,6 @@ import { getToolDefinition } from "@/services/tools";
 import type { RecordTree } from "@/types/records";
 import { listDescendants } from "@/utils/recordTree";
 
-import { RequestApprovalSheet } from "./RequestApprovalSheet";
-import { SignatureRow } from "./SignatureRow";
 
 function SigningButtons({ tree }: { tree: RecordTree<RootType> }) {
   const navigation = useAppNavigation();

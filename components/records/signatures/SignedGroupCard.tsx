@@ -1,5 +1,7 @@
 import { View } from "react-native";
 
+import { AttachmentImage } from "../attachments/AttachmentImage";
+
 import { Card } from "@/components/ui/Card";
 import { ReadOnlyField } from "@/components/ui/fields/FieldFrame";
 import { Text } from "@/components/ui/Text";
@@ -7,7 +9,6 @@ import type { SignedGroup } from "@/services/signatures/describeSignedContent";
 import { useListSignedAttachmentsQuery } from "@/store/signaturesApi";
 import { formatCount } from "@/utils/numbers";
 
-import { AttachmentImage } from "../attachments/AttachmentImage";
 
 const MAX_HALF_WIDTH_LENGTH = 32;
 

@@ -1,4 +1,5 @@
 import type { ReportDefinition } from "../types";
+
 import { buildFmeaPdf } from "./buildFmeaPdf";
 import { buildFmeaSheets } from "./buildFmeaSheets";
 

@@ -2,7 +2,6 @@ import { type Content, html, type Markup } from "../html";
 
 import type { Tone } from "@/config/theme";
 
-
 function isBlank(content: Content): boolean {
   if (typeof content === "string") return content.trim() === "";
   return content === null || content === undefined || content === false;
@@ -15,7 +14,11 @@ export function renderSection(
   detail?: Content,
 ): Markup {
   return html`<section>
-    <h2><span>${title}</span><span class="section-detail">${detail}</span></h2>
+    <div class="section-heading">
+      <h2>
+        <span>${title}</span><span class="section-detail">${detail}</span>
+      </h2>
+    </div>
     ${content}
   </section>`;
 }
