@@ -1,9 +1,5 @@
 import type { Page } from "@playwright/test";
 
-import { buildEightD } from "@/services/tools/eight-d/buildEightD";
-import { buildDoneSteps } from "@/testing/problemSolvingBuilders";
-import type { RecordData } from "@/types/records";
-
 import { addMember, createSharedSite, seedRecords } from "./support/api";
 import { readExportedPdf, readExportedWorkbook } from "./support/exports";
 import {
@@ -18,6 +14,10 @@ import {
 import { signIn, startOfflineSite } from "./support/session";
 import { confirmSignature } from "./support/signatures";
 import { expect, test } from "./support/test";
+
+import { buildEightD } from "@/services/tools/eight-d/buildEightD";
+import { buildDoneSteps } from "@/testing/problemSolvingBuilders";
+import type { RecordData } from "@/types/records";
 
 const D2_FIELD = "Problem statement";
 const D3_FIELD = "Containment and first good shipment";

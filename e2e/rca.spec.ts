@@ -1,6 +1,3 @@
-import { buildRca } from "@/services/tools/rca/buildRca";
-import { buildLongCauses } from "@/testing/problemSolvingBuilders";
-
 import { createSharedSite, seedRecords } from "./support/api";
 import { readExportedPdf, readExportedWorkbook } from "./support/exports";
 import {
@@ -12,6 +9,9 @@ import {
 } from "./support/screen";
 import { signIn, startOfflineSite } from "./support/session";
 import { expect, test } from "./support/test";
+
+import { buildRca } from "@/services/tools/rca/buildRca";
+import { buildLongCauses } from "@/testing/problemSolvingBuilders";
 
 test("an analysis started from D4 survives a change of mode and appears in the 8D's PDF", async ({
   openPhone,

@@ -1,4 +1,5 @@
 import type { Route } from "../navigation/types";
+
 import { A3ListScreen } from "./A3ListScreen";
 import { A3PreviewScreen } from "./A3PreviewScreen";
 import { A3Screen } from "./A3Screen";

@@ -4,6 +4,11 @@ import FileCheck from "lucide-react-native/icons/file-check";
 import Pencil from "lucide-react-native/icons/pencil";
 import { useMemo, useState } from "react";
 
+import { ClosureFooter } from "./ClosureFooter";
+import { ClosurePage } from "./ClosurePage";
+import { StepFooter } from "./StepFooter";
+import { StepPage } from "./StepPage";
+
 import { EightDDetailsSheet } from "@/components/eight-d/EightDDetailsSheet";
 import { type EightDPage, StepRail } from "@/components/eight-d/StepRail";
 import { ExportSheet } from "@/components/records/ExportSheet";
@@ -19,11 +24,6 @@ import { getPartKey } from "@/services/tools/getPartKey";
 import type { ScreenProps } from "@/types/navigation";
 import type { RecordTree, SiteRecord } from "@/types/records";
 import { joinDetails } from "@/utils/text";
-
-import { ClosureFooter } from "./ClosureFooter";
-import { ClosurePage } from "./ClosurePage";
-import { StepFooter } from "./StepFooter";
-import { StepPage } from "./StepPage";
 
 interface EightDEditorProps {
   tree: RecordTree<"report_8d">;

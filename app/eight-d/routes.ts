@@ -1,4 +1,5 @@
 import type { Route } from "../navigation/types";
+
 import { EightDListScreen } from "./EightDListScreen";
 import { EightDPreviewScreen } from "./EightDPreviewScreen";
 import { EightDScreen } from "./EightDScreen";

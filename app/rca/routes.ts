@@ -1,4 +1,5 @@
 import type { Route } from "../navigation/types";
+
 import { RcaListScreen } from "./RcaListScreen";
 import { RcaScreen } from "./RcaScreen";
 

@@ -2,6 +2,13 @@ import { yupResolver } from "@hookform/resolvers/yup";
 import { Controller, useForm, useWatch } from "react-hook-form";
 import { View } from "react-native";
 
+import {
+  detailsSchema,
+  type DetailsValues,
+  parseDetailsValues,
+  toDetailsValues,
+} from "./eightDDetailsForm";
+
 import { DateField } from "@/components/ui/fields/DateField";
 import {
   FormNumberField,
@@ -16,13 +23,6 @@ import { useServices } from "@/hooks/useServices";
 import { useSite } from "@/hooks/useSite";
 import { buildEightD } from "@/services/tools/eight-d/buildEightD";
 import type { SiteRecord } from "@/types/records";
-
-import {
-  detailsSchema,
-  type DetailsValues,
-  parseDetailsValues,
-  toDetailsValues,
-} from "./eightDDetailsForm";
 
 const SOURCE_OPTIONS = [
   { value: "customer", label: "Customer complaint" },

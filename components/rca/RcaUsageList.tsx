@@ -1,3 +1,4 @@
+import { TOOL_ICONS } from "@/config/toolIcons";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionLabel } from "@/components/ui/SectionLabel";
@@ -16,7 +17,7 @@ export function RcaUsageList({ usages }: { usages: RcaUsage[] }) {
         {usages.map(({ tree, partId }) => (
           <ListRow
             key={tree.root.id}
-            icon={TOOLS[tree.root.type].icon}
+            icon={TOOL_ICONS[tree.root.type]}
             title={getToolDefinition(tree.root.type).getTitle(tree)}
             subtitle={getRecordNumber(tree.root)}
             onPress={() => openRecord(tree.root, partId)}

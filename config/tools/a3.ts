@@ -1,5 +1,4 @@
 import { A3_SECTION_KEYS } from "@taktwell/domain";
-import FileText from "lucide-react-native/icons/file-text";
 
 import { A3_SECTIONS } from "./a3Labels";
 import type { ToolConfig } from "./types";
@@ -10,7 +9,6 @@ export const A3_TOOL: ToolConfig = {
   recordNoun: "A3",
   description: "Tell the story of a problem and its solution on a single page.",
   numberPrefix: "A3",
-  icon: FileText,
   tone: "info",
   tileIndex: 1,
   listRoute: "A3List",

@@ -1,5 +1,4 @@
 import { EIGHT_D_PROBLEM_KEYS, EIGHT_D_STEP_KEYS } from "@taktwell/domain";
-import ClipboardList from "lucide-react-native/icons/clipboard-list";
 
 import {
   EIGHT_D_ANALYSES,
@@ -15,7 +14,6 @@ export const EIGHT_D_TOOL: ToolConfig = {
   description:
     "Answer a complaint step by step, from containment to a signed report.",
   numberPrefix: "8D",
-  icon: ClipboardList,
   tone: "info",
   tileIndex: 0,
   listRoute: "EightDList",
@@ -52,6 +50,7 @@ export const EIGHT_D_TOOL: ToolConfig = {
     due: "Due date",
     done: "Done",
     team: "Team",
+    memberId: "Name",
     role: "Role",
     problem: "Problem",
     stock: "Stock",

@@ -1,5 +1,3 @@
-import GitFork from "lucide-react-native/icons/git-fork";
-
 import type { ToolConfig } from "./types";
 
 export const RCA_TOOL: ToolConfig = {
@@ -8,7 +6,6 @@ export const RCA_TOOL: ToolConfig = {
   recordNoun: "analysis",
   description: "Find out why it failed, with 5 Whys or a fishbone diagram.",
   numberPrefix: "RC",
-  icon: GitFork,
   tone: "info",
   tileIndex: 2,
   listRoute: "RcaList",

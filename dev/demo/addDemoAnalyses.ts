@@ -1,6 +1,5 @@
-import type { FishboneCategory } from "@taktwell/domain";
-
 import { buildRca } from "@/services/tools/rca/buildRca";
+import type { FishboneCategory } from "@taktwell/domain";
 
 import { type DemoBuilder, getDemoId } from "./createDemoBuilder";
 

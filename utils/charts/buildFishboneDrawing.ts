@@ -1,9 +1,5 @@
 import { FISHBONE_CATEGORIES, findRootCause } from "@taktwell/domain";
 
-import { FISHBONE_CATEGORY_LABELS } from "@/config/tools/rcaLabels";
-import type { RecordData } from "@/types/records";
-import { formatCount } from "@/utils/numbers";
-
 import type { Drawing, Point, Shape } from "./drawing";
 import {
   type Bone,
@@ -15,6 +11,10 @@ import {
   measureBone,
 } from "./fishboneBone";
 import { wrapText } from "./scale";
+
+import { FISHBONE_CATEGORY_LABELS } from "@/config/tools/rcaLabels";
+import type { RecordData } from "@/types/records";
+import { formatCount } from "@/utils/numbers";
 
 /** Below this width the spine is vertical, so that the text keeps its size. */
 const MIN_HORIZONTAL_WIDTH = 560;

@@ -1,6 +1,6 @@
-import { HeaderCard } from "@/components/eight-d/HeaderCard";
-
 import { StepFields, type StepProps } from "./StepFields";
+
+import { HeaderCard } from "@/components/eight-d/HeaderCard";
 
 export function PrepareStep(props: StepProps) {
   return (

@@ -1,6 +1,6 @@
-import { ActionList } from "@/components/records/actions/ActionList";
-
 import { StepFields, type StepProps } from "./StepFields";
+
+import { ActionList } from "@/components/records/actions/ActionList";
 
 export function PreventStep(props: StepProps) {
   const { tree, stepKey, isLocked } = props;

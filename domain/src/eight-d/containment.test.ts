@@ -1,4 +1,5 @@
 import { MS_PER_HOUR } from "../records";
+
 import {
   getContainmentDeadline,
   getContainmentRemainingMs,

@@ -1,4 +1,5 @@
 import { MS_PER_HOUR } from "../records";
+
 import type { EightDAssessment } from "./assessEightD";
 
 export const DEFAULT_CONTAINMENT_HOURS = 24;

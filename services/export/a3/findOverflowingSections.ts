@@ -1,5 +1,17 @@
 import type { A3SectionKey } from "@taktwell/domain";
 
+import { getPageLayout } from "../pdf/pageLayout";
+import { PDF_CHART_WIDTHS } from "../pdf/renderDrawing";
+
+import {
+  A3_COLUMNS,
+  ACTION_TEXT_WIDTH_PERCENT,
+  PHOTO_COLUMN_COUNT,
+  PHOTO_HEIGHT_PT,
+  SIGNATURE_HEIGHT_PT,
+} from "./a3Layout";
+import { listAnalysisLines } from "./listAnalysisLines";
+
 import type { RecordData, RecordTree, SiteRecord } from "@/types/records";
 import type { Site } from "@/types/sites";
 import { buildFishboneDrawing } from "@/utils/charts/buildFishboneDrawing";
@@ -9,17 +21,6 @@ import {
   listDescendants,
   listPartChildren,
 } from "@/utils/recordTree";
-
-import { getPageLayout } from "../pdf/pageLayout";
-import { PDF_CHART_WIDTHS } from "../pdf/renderDrawing";
-import {
-  A3_COLUMNS,
-  ACTION_TEXT_WIDTH_PERCENT,
-  PHOTO_COLUMN_COUNT,
-  PHOTO_HEIGHT_PT,
-  SIGNATURE_HEIGHT_PT,
-} from "./a3Layout";
-import { listAnalysisLines } from "./listAnalysisLines";
 
 // Lengths are in points and follow the compact report CSS with A3_CSS applied.
 const FONT_SIZES = { title: 14.8, body: 8, table: 7.2, caption: 6.8 };

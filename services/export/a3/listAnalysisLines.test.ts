@@ -1,6 +1,6 @@
-import { buildRca } from "@/services/tools/rca/buildRca";
-
 import { listAnalysisLines } from "./listAnalysisLines";
+
+import { buildRca } from "@/services/tools/rca/buildRca";
 
 function buildFishbone(text: string) {
   return buildRca({

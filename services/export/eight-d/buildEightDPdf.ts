@@ -5,6 +5,20 @@ import {
   sumStockCounts,
 } from "@taktwell/domain";
 
+import { renderActions } from "../actionExports";
+import { type Content, html } from "../html";
+import {
+  renderKeyValueGrid,
+  renderParagraph,
+  renderPill,
+  renderSection,
+} from "../pdf/parts";
+import { renderPhotoGrid } from "../pdf/renderPhotoGrid";
+import { renderTable } from "../pdf/renderTable";
+import type { PdfDocument } from "../pdf/types";
+import { renderAnalysis } from "../rca/renderAnalysis";
+import type { ExportContext } from "../types";
+
 import {
   EIGHT_D_ANALYSES,
   EIGHT_D_STEPS,
@@ -19,20 +33,6 @@ import { formatDate } from "@/utils/dates";
 import { formatNumber } from "@/utils/numbers";
 import { findLinkedTree, listPartChildren } from "@/utils/recordTree";
 import { joinDetails } from "@/utils/text";
-
-import { renderActions } from "../actionExports";
-import { type Content, html } from "../html";
-import {
-  renderKeyValueGrid,
-  renderParagraph,
-  renderPill,
-  renderSection,
-} from "../pdf/parts";
-import { renderPhotoGrid } from "../pdf/renderPhotoGrid";
-import { renderTable } from "../pdf/renderTable";
-import type { PdfDocument } from "../pdf/types";
-import { renderAnalysis } from "../rca/renderAnalysis";
-import type { ExportContext } from "../types";
 
 type EightDTree = RecordTree<"report_8d">;
 

@@ -5,6 +5,11 @@ import {
   getContainmentDeadline,
 } from "@taktwell/domain";
 
+import { buildActionsSheet } from "../actionExports";
+import type { Sheet } from "../excel/types";
+import { buildAnalysisSheet } from "../rca/analysisItems";
+import type { ExportContext } from "../types";
+
 import { getRecordNumber, getStatusConfig } from "@/config/tools";
 import {
   EIGHT_D_ANALYSES,
@@ -18,11 +23,6 @@ import {
 } from "@/services/tools/eight-d/eightDDefinition";
 import type { RecordData, RecordTree } from "@/types/records";
 import { findLinkedTree, listPartChildren } from "@/utils/recordTree";
-
-import { buildActionsSheet } from "../actionExports";
-import type { Sheet } from "../excel/types";
-import { buildAnalysisSheet } from "../rca/analysisItems";
-import type { ExportContext } from "../types";
 
 type EightDTree = RecordTree<"report_8d">;
 

@@ -1,4 +1,5 @@
 import type { ReportDefinition } from "../types";
+
 import { buildEightDPdf } from "./buildEightDPdf";
 import { buildEightDSheets } from "./buildEightDSheets";
 

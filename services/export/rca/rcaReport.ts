@@ -1,15 +1,16 @@
+import { buildActionsSheet, renderActions } from "../actionExports";
+import { renderSection } from "../pdf/parts";
+import { renderPhotoGrid } from "../pdf/renderPhotoGrid";
+import type { ReportDefinition } from "../types";
+
+import { buildAnalysisSheet } from "./analysisItems";
+import { renderAnalysis } from "./renderAnalysis";
+
 import {
   describeRcaMethod,
   rcaDefinition,
 } from "@/services/tools/rca/rcaDefinition";
 import { listDescendants, listPartChildren } from "@/utils/recordTree";
-
-import { buildActionsSheet, renderActions } from "../actionExports";
-import { renderSection } from "../pdf/parts";
-import { renderPhotoGrid } from "../pdf/renderPhotoGrid";
-import type { ReportDefinition } from "../types";
-import { buildAnalysisSheet } from "./analysisItems";
-import { renderAnalysis } from "./renderAnalysis";
 
 export const rcaReport: ReportDefinition<"rca"> = {
   async buildPdf(tree, context) {

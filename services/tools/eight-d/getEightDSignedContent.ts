@@ -6,11 +6,11 @@ import {
   type JsonObject,
 } from "@taktwell/domain";
 
-import type { RecordTree } from "@/types/records";
-
 import { getSignedActions } from "../getSignedActions";
 import { getSignedAnalysis } from "../rca/getSignedAnalysis";
 import { getSignedAttachments, sortById } from "../signedContent";
+
+import type { RecordTree } from "@/types/records";
 
 type EightDTree = RecordTree<"report_8d">;
 
@@ -24,7 +24,14 @@ function getStepExtras(tree: EightDTree, stepKey: EightDStepKey): JsonObject {
   } = tree.root.data;
   switch (stepKey) {
     case "D1":
-      return { team: sortById(team).map(({ id, role }) => ({ id, role })) };
+      // The signed-revision screen hides `id` and shows `memberId` as a name.
+      return {
+        team: sortById(team).map(({ id, role }) => ({
+          id,
+          memberId: id,
+          role,
+        })),
+      };
     case "D2":
       return {
         problem: Object.fromEntries(
