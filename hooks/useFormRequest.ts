@@ -1,10 +1,10 @@
 import { DomainError } from "@taktwell/domain";
 import type { FieldPath, FieldValues, UseFormSetError } from "react-hook-form";
 
-import { useAppDispatch } from "./useStore";
-
 import type { AppThunk } from "@/store/types";
 import { getErrorMessage } from "@/utils/getErrorMessage";
+
+import { useAppDispatch } from "./useStore";
 
 /**
  * Returns a dispatch for a form's submit handler, which resolves to false on

@@ -3,9 +3,6 @@ import { randomUUID } from "node:crypto";
 import type { Role } from "@taktwell/domain";
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { createFakeServices, type FakeServices } from "./createFakeServices";
-import { renderApp } from "./renderApp";
-
 import { createInMemoryServer } from "@/dev/in-memory-server";
 import { createApiClient } from "@/services/api/createApiClient";
 import { sendWrites } from "@/services/api/syncCalls";
@@ -17,6 +14,9 @@ import {
 import { createWorkspaces } from "@/services/workspace/createWorkspaces";
 import { PREFERENCES_KEY } from "@/store/sessionThunks";
 import type { NewRecord } from "@/types/records";
+
+import { createFakeServices, type FakeServices } from "./createFakeServices";
+import { renderApp } from "./renderApp";
 
 export const SHARED_SITE_USERS = {
   owner: { email: "olivia@harbour.test", name: "Olivia Owner" },

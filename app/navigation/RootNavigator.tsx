@@ -12,14 +12,14 @@ import { selectActiveSite } from "@/store/sessionSlice";
 import { restoreSession } from "@/store/sessionThunks";
 import type { RootStackParamList, RouteName } from "@/types/navigation";
 
-import { SignInScreen } from "../auth/SignInScreen";
-import { AccountScreen } from "../settings/AccountScreen";
-import { JoinScreen } from "../sites/JoinScreen";
-import { SitePickerScreen } from "../sites/SitePickerScreen";
 import { LINKING } from "./linking";
 import { SITE_ROUTES } from "./siteRoutes";
 import { TabNavigator } from "./TabNavigator";
 import type { Route } from "./types";
+import { SignInScreen } from "../auth/SignInScreen";
+import { AccountScreen } from "../settings/AccountScreen";
+import { JoinScreen } from "../sites/JoinScreen";
+import { SitePickerScreen } from "../sites/SitePickerScreen";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 

@@ -4,6 +4,7 @@ import Eye from "lucide-react-native/icons/eye";
 import Pencil from "lucide-react-native/icons/pencil";
 import UserMinus from "lucide-react-native/icons/user-minus";
 import { useState } from "react";
+import { useWindowDimensions } from "react-native";
 
 import { Avatar } from "@/components/ui/Avatar";
 import { MenuSheet } from "@/components/ui/MenuSheet";
@@ -18,6 +19,9 @@ import type { Member } from "@/types/sites";
 import { NameSheet } from "./NameSheet";
 import { SheetRow } from "./SheetRow";
 
+/** Below this width, at the standard font size, the role pill leaves the e-mail no room. */
+const MIN_PILL_LAYOUT_WIDTH = 360;
+
 const ROLE_ICONS = { owner: Crown, editor: Pencil, viewer: Eye };
 
 export function MemberRow({ member }: { member: Member }) {
@@ -28,6 +32,9 @@ export function MemberRow({ member }: { member: Member }) {
   const isSelf = member.id === site.memberId;
   const hasAccount = member.email !== null;
   const { label, tone } = ROLE_CONFIGS[member.role];
+  const { width, fontScale } = useWindowDimensions();
+  const hasPill = width / fontScale >= MIN_PILL_LAYOUT_WIDTH;
+  const roleLine = hasAccount && !hasPill ? `\n${label}` : "";
 
   async function changeRole(role: Role) {
     const isConfirmed =
@@ -67,9 +74,9 @@ export function MemberRow({ member }: { member: Member }) {
     <>
       <SheetRow
         title={isSelf ? `${member.name} (you)` : member.name}
-        subtitle={member.email ?? "No account"}
+        subtitle={(member.email ?? "No account") + roleLine}
         leading={<Avatar name={member.name} size="regular" />}
-        trailing={hasAccount && <Pill label={label} tone={tone} />}
+        trailing={hasAccount && hasPill && <Pill label={label} tone={tone} />}
         isEditable={canManageSite(site.role)}
         renderSheet={(onClose) => (
           <MenuSheet

@@ -10,6 +10,7 @@ import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
+import { TOOL_ICONS } from "@/config/toolIcons";
 import { TOOLS } from "@/config/tools";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useSite } from "@/hooks/useSite";
@@ -62,7 +63,6 @@ export function TrashCard({
   const { site, canEdit, getMemberName } = useSite();
   const { record, root, erasedAt } = entry;
   const { title, context } = describeEntry(entry);
-  const tool = root && TOOLS[root.type];
   const deletedAt = record.deletedAt ?? record.updatedAt;
   // The server's clock may be ahead of this phone's.
   const remainingMs =
@@ -78,8 +78,8 @@ export function TrashCard({
     <Card>
       <View className="flex-row gap-3">
         <IconTile
-          icon={tool?.icon ?? FileText}
-          tone={tool?.tone ?? "neutral"}
+          icon={root ? TOOL_ICONS[root.type] : FileText}
+          tone={root ? TOOLS[root.type].tone : "neutral"}
         />
         <View className="flex-1 gap-0.5">
           <Text variant="title" numberOfLines={2}>

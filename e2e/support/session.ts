@@ -1,9 +1,9 @@
 import type { Page } from "@playwright/test";
 
+import { TEST_SIGN_IN_CODE } from "@/dev/testLogins";
+
 import { getButton, getField, pressButton } from "./screen";
 import { expect } from "./test";
-
-import { TEST_SIGN_IN_CODE } from "@/dev/testLogins";
 
 async function waitForHome(phone: Page): Promise<void> {
   await expect(phone.getByRole("tab", { name: "Home" })).toBeVisible();
