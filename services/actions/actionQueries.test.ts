@@ -1,9 +1,9 @@
-import { type ActionFilter, listActionEntries } from "./actionQueries";
 
 import { createFakeServices } from "@/testing/createFakeServices";
 import { seedLocalSite } from "@/testing/seedLocalSite";
 import type { NewRecord, RecordData } from "@/types/records";
 
+import { type ActionFilter, listActionEntries } from "./actionQueries";
 
 const FMEA_ID = "00000000-0000-4000-8000-000000000001";
 const OWNER_ID = "00000000-0000-4000-8000-000000000002";

@@ -4,7 +4,7 @@ import type { RecordReader } from "@/services/database/createRecordReader";
 import type { RecordQuery } from "@/services/database/recordQuery";
 import type { SiteRecord } from "@/types/records";
 
-export interface ActionScope {
+interface ActionScope {
   /** The site's current date, as YYYY-MM-DD. */
   today: string;
   /** Omit it for everyone's actions. */
