@@ -81,6 +81,11 @@ module.exports = defineConfig([
         {
           alphabetize: { order: "asc", caseInsensitive: true },
           "newlines-between": "always",
+          pathGroups: [
+            { pattern: "@/**", group: "external", position: "after" },
+          ],
+          pathGroupsExcludedImportTypes: [],
+          groups: ["builtin", "external", ["parent", "sibling", "index"]],
         },
       ],
     },

@@ -1479,6 +1479,14 @@ export interface components {
                 revisedDetection?: number | null;
                 position?: number;
             };
+            import_batch: {
+                /** @enum {string} */
+                rootType: "fmea" | "characteristic" | "msa_study";
+                isRootNew: boolean;
+                fileName: string;
+                contentHash: string;
+                countText: string;
+            };
             kaizen: {
                 title: string;
                 problem: string;
@@ -1699,6 +1707,8 @@ export interface components {
                 defectCount?: number | null;
                 sampleSize?: number | null;
                 lot?: string;
+                /** Format: uuid */
+                importId?: string;
                 note?: string;
                 exclusionReason?: string | null;
                 acknowledgement?: {

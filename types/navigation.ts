@@ -2,7 +2,6 @@ import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { RecordData } from "./records";
-
 import type { SignatureType } from "./signatures";
 
 /** `status` is one of the tool's statuses, or `open`. */

@@ -16,6 +16,7 @@ import { ErrorState } from "@/components/ui/ErrorState";
 import { useContentStyle } from "@/components/ui/ScrollContent";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
+import { TOOL_ICONS } from "@/config/toolIcons";
 import { MACHINE_TOOL } from "@/config/tools/machines";
 import { useSite } from "@/hooks/useSite";
 
@@ -48,7 +49,7 @@ export function MachinesScreen() {
     }
     return (
       <EmptyState
-        icon={MACHINE_TOOL.icon}
+        icon={TOOL_ICONS.machine}
         title={canEdit ? "Add your first machine" : "No machines yet"}
         message={MACHINE_TOOL.description}
       >

@@ -37,7 +37,7 @@ function MsaCard({ summary }: { summary: RecordSummary<MsaDetail> }) {
   );
 }
 
-export function MsaListScreen({ route }: ScreenProps<"MsaList">) {
+export function MsaListScreen({ route, navigation }: ScreenProps<"MsaList">) {
   const { site } = useSite();
   const { createRecord } = useRecordWriter();
   const openRecord = useOpenRecord();
@@ -59,6 +59,7 @@ export function MsaListScreen({ route }: ScreenProps<"MsaList">) {
       type="msa_study"
       initialStatus={route.params?.status}
       renderCard={(summary) => <MsaCard summary={summary} />}
+      onImport={() => navigation.navigate("Import", { type: "msa_study" })}
       onCreate={createStudy}
     />
   );

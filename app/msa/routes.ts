@@ -1,7 +1,6 @@
-import type { Route } from "../navigation/types";
-
 import { MsaListScreen } from "./MsaListScreen";
 import { MsaScreen } from "./MsaScreen";
+import type { Route } from "../navigation/types";
 
 export const MSA_ROUTES: Route[] = [
   { name: "MsaList", component: MsaListScreen, path: "msa" },

@@ -16,6 +16,7 @@ import { ErrorState } from "@/components/ui/ErrorState";
 import { Screen } from "@/components/ui/Screen";
 import { SelectChip } from "@/components/ui/SelectChip";
 import { Skeleton } from "@/components/ui/Skeleton";
+import { TOOL_ICONS } from "@/config/toolIcons";
 import { OEE_TOOL } from "@/config/tools/oee";
 import { useMachines } from "@/hooks/useMachines";
 import { useOeeAnalysis } from "@/hooks/useOeeAnalysis";
@@ -62,7 +63,7 @@ export function OeeDashboard({
     const hasMachines = machines.length > 0;
     return (
       <EmptyState
-        icon={OEE_TOOL.icon}
+        icon={TOOL_ICONS.shift_log}
         tone={OEE_TOOL.tone}
         title={
           hasMachines ? "No shifts in this period" : "Start with a machine"

@@ -1,9 +1,6 @@
-import { TOOL_ICONS } from "@/config/toolIcons";
 import Signature from "lucide-react-native/icons/signature";
 import { useState } from "react";
 import { View } from "react-native";
-
-import { AnyRecordLoader } from "./AnyRecordLoader";
 
 import { SignatureForm } from "@/components/records/signatures/SignatureForm";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -12,6 +9,7 @@ import { Screen } from "@/components/ui/Screen";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { Text } from "@/components/ui/Text";
 import { SIGNATURE_TYPE_LABELS } from "@/config/signatures";
+import { TOOL_ICONS } from "@/config/toolIcons";
 import { getRecordNumber, type RootType, TOOLS } from "@/config/tools";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useRecordAccess } from "@/hooks/useRecordAccess";
@@ -28,6 +26,8 @@ import type { SignatureInput, SignatureType } from "@/types/signatures";
 import { formatSections } from "@/utils/formatSections";
 import { listDescendants } from "@/utils/recordTree";
 import { joinDetails } from "@/utils/text";
+
+import { AnyRecordLoader } from "./AnyRecordLoader";
 
 const TYPE_OPTIONS = (["prepared", "verified", "approved"] as const).map(
   (value) => ({ value, label: SIGNATURE_TYPE_LABELS[value] }),

@@ -1,3 +1,4 @@
+import FileInput from "lucide-react-native/icons/file-input";
 import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
@@ -53,6 +54,15 @@ function CharacteristicView({ tree, partId }: CharacteristicViewProps) {
           label: "Edit characteristic",
           icon: Pencil,
           onPress: () => setEditedCharacteristic(tree.root),
+        },
+        canEdit && {
+          label: "Import readings",
+          icon: FileInput,
+          onPress: () =>
+            navigation.navigate("Import", {
+              type: "characteristic",
+              targetId: tree.root.id,
+            }),
         },
       ]}
       // A signature does not cover subgroups, so entry depends on the role alone.

@@ -22,6 +22,7 @@ import { StepList } from "@/components/vsm/StepList";
 import { type StepEdit, StepSheet } from "@/components/vsm/StepSheet";
 import { StreamTotals } from "@/components/vsm/StreamTotals";
 import { TaktCard } from "@/components/vsm/TaktCard";
+import { TOOL_ICONS } from "@/config/toolIcons";
 import { VSM_TOOL } from "@/config/tools/vsm";
 import { useRecordAccess } from "@/hooks/useRecordAccess";
 import type { ScreenProps } from "@/types/navigation";
@@ -75,7 +76,7 @@ function ValueStreamMap({ tree }: { tree: RecordTree<"vsm"> }) {
       <RecordNotices tree={tree} />
       {steps.length === 0 ? (
         <EmptyState
-          icon={VSM_TOOL.icon}
+          icon={TOOL_ICONS.vsm}
           tone={VSM_TOOL.tone}
           title="No steps yet"
           message="Follow one part from start to finish. Each place where it is worked on, checked or moved is a step."

@@ -12,6 +12,7 @@ import { Metric, MetricRow } from "@/components/ui/Metric";
 import { useContentStyle } from "@/components/ui/ScrollContent";
 import { Text } from "@/components/ui/Text";
 import { WIDE_LAYOUT_MIN_WIDTH } from "@/config/theme";
+import { TOOL_ICONS } from "@/config/toolIcons";
 import { TOOLS } from "@/config/tools";
 import { useSite } from "@/hooks/useSite";
 import {
@@ -96,7 +97,7 @@ export function FmeaRowList({ tree, onOpenRow }: FmeaRowListProps) {
       ListHeaderComponent={header}
       ListEmptyComponent={
         <EmptyState
-          icon={TOOLS.fmea.icon}
+          icon={TOOL_ICONS.fmea}
           title={
             entries.length > 0 ? "Nothing needs action" : "No failure modes yet"
           }

@@ -4,6 +4,7 @@ import { Pressable, View } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
+import { TOOL_ICONS } from "@/config/toolIcons";
 import { ROOT_TYPES, type RootType, TOOLS } from "@/config/tools";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useCountOpenRecordsQuery } from "@/store/recordsApi";
@@ -18,7 +19,8 @@ const TILE_TYPES = ROOT_TYPES.filter(
 
 function ToolTile({ type, openCount }: { type: RootType; openCount: number }) {
   const navigation = useAppNavigation();
-  const { label, icon, tone, listRoute } = TOOLS[type];
+  const { label, tone, listRoute } = TOOLS[type];
+  const icon = TOOL_ICONS[type];
   return (
     <Pressable
       role="button"

@@ -5,9 +5,6 @@ import Unlink from "lucide-react-native/icons/unlink";
 import { useState } from "react";
 import { Pressable, View } from "react-native";
 
-import { NewRcaSheet } from "./NewRcaSheet";
-import { RootCauseText } from "./RootCauseText";
-
 import { Button } from "@/components/ui/Button";
 import { IconButton } from "@/components/ui/IconButton";
 import { IconTile } from "@/components/ui/IconTile";
@@ -25,6 +22,9 @@ import { useListSummariesQuery } from "@/store/recordsApi";
 import type { RecordTree } from "@/types/records";
 import { findLinkedTree } from "@/utils/recordTree";
 import { joinDetails } from "@/utils/text";
+
+import { NewRcaSheet } from "./NewRcaSheet";
+import { RootCauseText } from "./RootCauseText";
 
 function RcaPickerSheet(props: {
   onSelect(rcaId: string): void;

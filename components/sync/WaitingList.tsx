@@ -1,18 +1,19 @@
 import FileText from "lucide-react-native/icons/file-text";
 import ImageIcon from "lucide-react-native/icons/image";
 
-import { getRecordLabel } from "./getRecordLabel";
-
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionLabel } from "@/components/ui/SectionLabel";
+import { TOOL_ICONS } from "@/config/toolIcons";
 import { TOOLS } from "@/config/tools";
 import { useSite } from "@/hooks/useSite";
 import type { SyncOverview } from "@/services/sync/syncOverview";
 import type { SyncCounts } from "@/services/sync/types";
 import { formatDateTime } from "@/utils/dates";
 import { formatCount } from "@/utils/numbers";
+
+import { getRecordLabel } from "./getRecordLabel";
 
 interface WaitingListProps {
   writes: SyncOverview["waitingWrites"];
@@ -34,7 +35,7 @@ export function WaitingList({ writes, counts }: WaitingListProps) {
               record.type === "attachment"
                 ? ImageIcon
                 : root
-                  ? TOOLS[root.type].icon
+                  ? TOOL_ICONS[root.type]
                   : FileText
             }
             tone={root ? TOOLS[root.type].tone : "neutral"}

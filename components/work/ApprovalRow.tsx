@@ -1,9 +1,9 @@
-import { TOOL_ICONS } from "@/config/toolIcons";
 import { Pressable, View } from "react-native";
 
 import { IconTile } from "@/components/ui/IconTile";
 import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
+import { TOOL_ICONS } from "@/config/toolIcons";
 import { TOOLS } from "@/config/tools";
 import { useOpenRecord } from "@/hooks/useAppNavigation";
 import { useSite } from "@/hooks/useSite";

@@ -1,5 +1,3 @@
-import Radar from "lucide-react-native/icons/radar";
-
 import type { ToolConfig } from "./types";
 
 export const FIVE_S_TOOL: ToolConfig = {
@@ -9,7 +7,6 @@ export const FIVE_S_TOOL: ToolConfig = {
   description:
     "Walk an area, score what you see and leave with photos and actions.",
   numberPrefix: "5S",
-  icon: Radar,
   tone: "success",
   tileIndex: 8,
   listRoute: "FiveSList",

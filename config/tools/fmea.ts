@@ -1,5 +1,3 @@
-import ShieldAlert from "lucide-react-native/icons/shield-alert";
-
 import type { ToolConfig } from "./types";
 
 export const FMEA_TOOL: ToolConfig = {
@@ -9,7 +7,6 @@ export const FMEA_TOOL: ToolConfig = {
   description:
     "List what could fail, rate the risk and act on the worst before it happens.",
   numberPrefix: "FM",
-  icon: ShieldAlert,
   tone: "info",
   tileIndex: 3,
   listRoute: "FmeaList",

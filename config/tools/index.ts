@@ -4,17 +4,17 @@ import type { RecordType, SiteRecord } from "@/types/records";
 
 import { A3_TOOL } from "./a3";
 import { EIGHT_D_TOOL } from "./eightD";
-import { RCA_TOOL } from "./rca";
-import { FMEA_TOOL } from "./fmea";
 import { FIVE_S_TOOL } from "./fiveS";
+import { FMEA_TOOL } from "./fmea";
 import { KAIZEN_TOOL } from "./kaizen";
-import { VSM_TOOL } from "./vsm";
 import { LOTO_PROCEDURE_TOOL, LOTO_RUN_TOOL } from "./loto";
 import { MACHINE_TOOL } from "./machines";
 import { MSA_TOOL } from "./msa";
 import { OEE_TOOL } from "./oee";
+import { RCA_TOOL } from "./rca";
 import { SPC_TOOL } from "./spc";
 import type { StatusConfig, ToolConfig } from "./types";
+import { VSM_TOOL } from "./vsm";
 
 /** One entry per root type: a record that has its own screen and list entry. */
 export const TOOLS = {

@@ -1,5 +1,4 @@
 import type { KaizenStatus } from "@taktwell/domain";
-import TrendingUp from "lucide-react-native/icons/trending-up";
 
 import type { StatusConfig, ToolConfig } from "./types";
 
@@ -17,7 +16,6 @@ export const KAIZEN_TOOL: ToolConfig = {
   description:
     "Take an improvement from idea to done, with the before and after to prove it.",
   numberPrefix: "KZ",
-  icon: TrendingUp,
   tone: "success",
   tileIndex: 10,
   listRoute: "KaizenList",

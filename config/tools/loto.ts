@@ -1,6 +1,3 @@
-import ListChecks from "lucide-react-native/icons/list-checks";
-import Lock from "lucide-react-native/icons/lock";
-
 import type { ToolConfig } from "./types";
 
 export const LOTO_PROCEDURE_TOOL: ToolConfig = {
@@ -10,7 +7,6 @@ export const LOTO_PROCEDURE_TOOL: ToolConfig = {
   description:
     "Write down a machine's energy sources and the steps that isolate them.",
   numberPrefix: "LP",
-  icon: ListChecks,
   tone: "danger",
   listRoute: "LotoProcedureList",
   recordRoute: "LotoProcedure",
@@ -41,7 +37,6 @@ export const LOTO_RUN_TOOL: ToolConfig = {
   description:
     "Isolate a machine step by step, with photos, personal locks and signatures.",
   numberPrefix: "LO",
-  icon: Lock,
   tone: "danger",
   tileIndex: 7,
   listRoute: "LotoRunList",

@@ -1,5 +1,3 @@
-import Factory from "lucide-react-native/icons/factory";
-
 import type { ToolConfig } from "./types";
 
 export const MACHINE_TOOL: ToolConfig = {
@@ -9,7 +7,6 @@ export const MACHINE_TOOL: ToolConfig = {
   description:
     "One list of your equipment, for shifts, control charts and lockouts.",
   numberPrefix: "MC",
-  icon: Factory,
   tone: "info",
   listRoute: "Oee",
   recordRoute: "Machine",

@@ -1,5 +1,3 @@
-import Ruler from "lucide-react-native/icons/ruler";
-
 import type { ToolConfig } from "./types";
 
 export const MSA_TOOL: ToolConfig = {
@@ -9,7 +7,6 @@ export const MSA_TOOL: ToolConfig = {
   description:
     "Find out whether a gauge, and the people who use it, can be trusted.",
   numberPrefix: "GR",
-  icon: Ruler,
   tone: "violet",
   tileIndex: 5,
   listRoute: "MsaList",

@@ -1,5 +1,4 @@
 import type { DowntimeReason, ShiftState } from "@taktwell/domain";
-import Gauge from "lucide-react-native/icons/gauge";
 
 import type { StatusConfig, ToolConfig } from "./types";
 
@@ -16,7 +15,6 @@ export const OEE_TOOL: ToolConfig = {
   description:
     "See how much planned time becomes good parts, and where the rest goes.",
   numberPrefix: "SH",
-  icon: Gauge,
   tone: "violet",
   tileIndex: 6,
   listRoute: "Oee",

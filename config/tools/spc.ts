@@ -1,5 +1,4 @@
 import type { SpcChartType } from "@taktwell/domain";
-import ChartLine from "lucide-react-native/icons/chart-line";
 
 import type { ToolConfig } from "./types";
 
@@ -10,7 +9,6 @@ export const SPC_TOOL: ToolConfig = {
   description:
     "Chart a measurement or a defect count and see when the process drifts.",
   numberPrefix: "SPC",
-  icon: ChartLine,
   tone: "violet",
   tileIndex: 4,
   listRoute: "SpcList",

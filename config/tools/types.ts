@@ -1,5 +1,3 @@
-import type { LucideIcon } from "lucide-react-native";
-
 import type { Tone } from "@/config/theme";
 import type {
   RecordParams,
@@ -24,7 +22,6 @@ export interface ToolConfig {
   /** One line on what the tool is for. */
   description: string;
   numberPrefix: string;
-  icon: LucideIcon;
   tone: Tone;
   /** The position of its tile on Home; omitted for a type without a tile. */
   tileIndex?: number;

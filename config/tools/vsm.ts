@@ -1,5 +1,3 @@
-import Workflow from "lucide-react-native/icons/workflow";
-
 import type { ToolConfig } from "./types";
 
 export const VSM_TOOL: ToolConfig = {
@@ -8,7 +6,6 @@ export const VSM_TOOL: ToolConfig = {
   recordNoun: "value stream map",
   description: "Time each step of a process and see how much of it is waiting.",
   numberPrefix: "VS",
-  icon: Workflow,
   tone: "success",
   tileIndex: 9,
   listRoute: "VsmList",

@@ -1,4 +1,3 @@
-
 import { createFakeServices } from "@/testing/createFakeServices";
 import { seedLocalSite } from "@/testing/seedLocalSite";
 import type { NewRecord, RecordData } from "@/types/records";

@@ -2,8 +2,6 @@ import { createFakeServices } from "@/testing/createFakeServices";
 import { seedLocalSite } from "@/testing/seedLocalSite";
 import type { NewRecord } from "@/types/records";
 
-jest.mock("react-native-svg", () => ({}));
-
 function buildAction(
   id: string,
   due: string,

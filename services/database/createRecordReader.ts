@@ -1,11 +1,11 @@
+import type { RootType } from "@/config/tools";
+import type { RecordTree, RecordType, SiteRecord } from "@/types/records";
+
 import { findRoots, type RootReference } from "./findRoots";
 import type { Database } from "./openDatabase";
 import { buildQueryFilter, type RecordQuery } from "./recordQuery";
 import { selectRecords, selectRecordsById } from "./recordRows";
 import { loadRecordTrees } from "./recordTrees";
-
-import type { RootType } from "@/config/tools";
-import type { RecordTree, RecordType, SiteRecord } from "@/types/records";
 
 /** Reads the records of one site. */
 export interface RecordReader {

@@ -1,6 +1,6 @@
-import { runInTransaction } from "./runInTransaction";
-
 import type { SqlConnection } from "@/services/types";
+
+import { runInTransaction } from "./runInTransaction";
 
 /** Entry n upgrades `user_version` n to n + 1. A released entry never changes. */
 const MIGRATIONS = [

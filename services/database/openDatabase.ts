@@ -1,9 +1,9 @@
 import { Mutex } from "async-mutex";
 
+import type { Services, SqlConnection } from "@/services/types";
+
 import { applyMigrations } from "./migrations";
 import { runInTransaction } from "./runInTransaction";
-
-import type { Services, SqlConnection } from "@/services/types";
 
 type SqlOperation<Result> = (sql: SqlConnection) => Promise<Result>;
 

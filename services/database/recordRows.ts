@@ -1,8 +1,8 @@
-import { getSortKey } from "./getSortKey";
-import { runForRows } from "./runForRows";
-
 import type { SqlConnection, SqlValue } from "@/services/types";
 import type { RecordType, SiteRecord } from "@/types/records";
+
+import { getSortKey } from "./getSortKey";
+import { runForRows } from "./runForRows";
 
 /**
  * Selects the table aliased `record` as one JSON text per row, which crosses

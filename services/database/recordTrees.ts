@@ -1,9 +1,9 @@
-import { RECORD_JSON, selectRecordsById } from "./recordRows";
-
 import { isRootRecord, type RootType } from "@/config/tools";
 import { getToolDefinition } from "@/services/tools";
 import type { SqlConnection } from "@/services/types";
 import type { RecordTree, RecordType, SiteRecord } from "@/types/records";
+
+import { RECORD_JSON, selectRecordsById } from "./recordRows";
 
 /** Types that load with their root. Unbounded series, such as subgroups, are queried instead. */
 const DESCENDANT_TYPES: RecordType[] = [

@@ -1,9 +1,9 @@
 import { toStorableJson } from "@taktwell/domain";
 
-import { markSiteSummariesStale } from "./summaries/staleSummaries";
-
 import type { SqlConnection } from "@/services/types";
 import type { Member, Site } from "@/types/sites";
+
+import { markSiteSummariesStale } from "./summaries/staleSummaries";
 
 export interface StoredSite {
   site: Site;

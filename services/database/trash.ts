@@ -1,14 +1,14 @@
 import { TRASH_RETENTION_DAYS } from "@taktwell/domain";
 
-import { findRoots } from "./findRoots";
-import { HAS_NO_DELETED_ANCESTOR } from "./recordQuery";
-import { eraseRecords, selectRecords } from "./recordRows";
-import { loadRecordTrees } from "./recordTrees";
-
 import type { RootType } from "@/config/tools";
 import { getToolDefinition } from "@/services/tools";
 import type { SqlConnection } from "@/services/types";
 import type { SiteRecord } from "@/types/records";
+
+import { findRoots } from "./findRoots";
+import { HAS_NO_DELETED_ANCESTOR } from "./recordQuery";
+import { eraseRecords, selectRecords } from "./recordRows";
+import { loadRecordTrees } from "./recordTrees";
 
 const RETENTION_MS = TRASH_RETENTION_DAYS * 24 * 60 * 60 * 1000;
 

@@ -4,8 +4,6 @@ import { createFakeServices } from "@/testing/createFakeServices";
 import { seedLocalSite } from "@/testing/seedLocalSite";
 import { buildFmeaEdits } from "@/testing/sync/buildFmeaEdits";
 
-jest.mock("react-native-svg", () => ({}));
-
 const id = "fmea-1";
 const STEPS = [
   { id: "first", text: "Drill" },

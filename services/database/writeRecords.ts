@@ -1,4 +1,13 @@
-import { canEditRecords, DomainError } from "@taktwell/domain";
+import {
+  canEditRecords,
+  DomainError,
+  findLimitViolation,
+} from "@taktwell/domain";
+
+import { trackSignedContent } from "@/services/signatures/trackSignedContent";
+import type { Clock, Hashing, SqlConnection } from "@/services/types";
+import type { SiteRecord } from "@/types/records";
+import type { Site } from "@/types/sites";
 
 import {
   type AppliedEdit,
@@ -14,13 +23,13 @@ import {
   type RecordsChange,
 } from "./summaries/staleSummaries";
 
-import { findLimitViolation } from "@/domain/src/sync/findLimitViolation";
-import { trackSignedContent } from "@/services/signatures/trackSignedContent";
-import type { Clock, Hashing, SqlConnection } from "@/services/types";
-import type { SiteRecord } from "@/types/records";
-import type { Site } from "@/types/sites";
-
 export type { RecordEdit };
+
+/** Bounds memory, and lets the screen draw between the statements of a large write. */
+const RECORDS_PER_STATEMENT = 1000;
+
+/** `ratio` runs from 0 to 1. */
+export type OnProgress = (ratio: number) => void;
 
 /** The net effect of one call on one record. */
 export interface EditedRecord extends AppliedEdit {
@@ -31,6 +40,7 @@ export interface EditedRecord extends AppliedEdit {
 export interface WriteOptions {
   clock: Clock;
   hashing: Hashing;
+  onProgress?: OnProgress;
   /** Runs in the write's transaction. A shared site queues the records here. */
   trackEdits?(sql: SqlConnection, editedRecords: EditedRecord[]): Promise<void>;
 }
@@ -59,41 +69,56 @@ function applyEdits(
   return [...editedById.values()];
 }
 
+async function storeRecords(
+  sql: SqlConnection,
+  editedRecords: EditedRecord[],
+  { trackEdits, onProgress }: WriteOptions,
+): Promise<void> {
+  for (
+    let index = 0;
+    index < editedRecords.length;
+    index += RECORDS_PER_STATEMENT
+  ) {
+    onProgress?.(index / editedRecords.length);
+    const chunk = editedRecords.slice(index, index + RECORDS_PER_STATEMENT);
+    const records = chunk.map(({ record }) => record);
+    for (const { type, data } of records) {
+      const violation = findLimitViolation(type, data);
+      if (violation) throw new DomainError("record_too_large", violation);
+    }
+    await trackEdits?.(sql, chunk);
+    await upsertRecords(sql, records);
+  }
+}
+
 /** Stores all of `edits`, in order, or none of them. It voids the signatures whose content they change. */
 export async function writeRecords(
   database: Database,
-  { clock, hashing, trackEdits }: WriteOptions,
+  options: WriteOptions,
   site: Site,
   edits: RecordEdit[],
 ): Promise<RecordsChange> {
   if (!canEditRecords(site.role)) {
     throw new DomainError("forbidden", `role ${site.role} cannot write`);
   }
+  const { clock, hashing } = options;
   const now = new Date(clock.getTimeMs()).toISOString();
   return database.transact(async (sql) => {
     const ids = [...new Set(edits.map(getEditedId))];
     const storedRecords = await selectRecordsById(sql, site.id, ids);
     const editedRecords = applyEdits(edits, storedRecords, site, now);
     const records = editedRecords.map(({ record }) => record);
-    for (const { type, data } of records) {
-      const violation = findLimitViolation(type, data);
-      if (violation) throw new DomainError("record_too_large", violation);
-    }
     const listVoidEdits = await trackSignedContent(
       sql,
       site.id,
       records,
       hashing,
     );
-    await trackEdits?.(sql, editedRecords);
-    await upsertRecords(sql, records);
+    await storeRecords(sql, editedRecords, options);
 
     const voidings = applyEdits(await listVoidEdits(), [], site, now);
     const voidRecords = voidings.map(({ record }) => record);
-    if (voidings.length > 0) {
-      await trackEdits?.(sql, voidings);
-      await upsertRecords(sql, voidRecords);
-    }
+    await storeRecords(sql, voidings, options);
     return markSummariesStale(sql, site.id, [...records, ...voidRecords]);
   });
 }

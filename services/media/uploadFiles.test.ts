@@ -3,7 +3,6 @@ import { MAX_MEDIA_BYTES } from "@taktwell/domain";
 import { stopTestPhones, type TestPhone } from "@/testing/sync/startTestPhone";
 import { createInMemoryTeam, startTwoPhones } from "@/testing/sync/testTeams";
 
-jest.mock("react-native-svg", () => ({}));
 afterEach(stopTestPhones);
 
 async function openFirstPhoto(phone: TestPhone) {

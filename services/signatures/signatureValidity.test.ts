@@ -13,7 +13,6 @@ import {
   startTwoPhones,
 } from "@/testing/sync/testTeams";
 
-
 const VALID = { valid: 1, void: 0 };
 const VOID = { valid: 0, void: 1 };
 

@@ -1,6 +1,3 @@
-import { listSignedChanges, listSignedGroups } from "./describeSignedContent";
-import { hasUnseenChange } from "./hasUnseenChange";
-
 import { EMPTY_FMEA_ROW } from "@/services/tools/fmea/emptyFmeaRow";
 import { addPhoto } from "@/testing/addPhoto";
 import { loadTree, signRecord } from "@/testing/signRecord";
@@ -8,6 +5,8 @@ import { stopTestPhones } from "@/testing/sync/startTestPhone";
 import { createInMemoryTeam, startTwoPhones } from "@/testing/sync/testTeams";
 import { listDescendants } from "@/utils/recordTree";
 
+import { listSignedChanges, listSignedGroups } from "./describeSignedContent";
+import { hasUnseenChange } from "./hasUnseenChange";
 
 const TEXT_CONTEXT = { timeZone: "UTC", members: [] };
 

@@ -1,7 +1,6 @@
 import { stopTestPhones } from "@/testing/sync/startTestPhone";
 import { createInMemoryTeam, startTwoPhones } from "@/testing/sync/testTeams";
 
-jest.mock("react-native-svg", () => ({}));
 afterEach(stopTestPhones);
 
 const HOUR_MS = 60 * 60 * 1000;

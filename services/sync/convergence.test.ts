@@ -4,8 +4,6 @@ import { runScenario } from "@/testing/sync/runScenario";
 import { scenarioArbitrary } from "@/testing/sync/scenarioSteps";
 import { createInMemoryTeam } from "@/testing/sync/testTeams";
 
-jest.mock("react-native-svg", () => ({}));
-
 const SEED = Number(process.env.SYNC_SEED ?? 20270110);
 // sql.js can hold the databases of about 200 runs.
 const RUN_COUNT = Number(process.env.SYNC_RUN_COUNT ?? 40);

@@ -1,13 +1,12 @@
 import { randomUUID } from "node:crypto";
 
-import { shareRejectedWrites } from "./rejectedWriteActions";
-
 import { buildFmeaEdits } from "@/testing/sync/buildFmeaEdits";
 import { startTestPhone, stopTestPhones } from "@/testing/sync/startTestPhone";
 import { createInMemoryTeam, startTwoPhones } from "@/testing/sync/testTeams";
 import { waitUntil } from "@/testing/sync/waitUntil";
 
-jest.mock("react-native-svg", () => ({}));
+import { shareRejectedWrites } from "./rejectedWriteActions";
+
 afterEach(stopTestPhones);
 
 it("delivers an edit to a second phone by long poll", async () => {

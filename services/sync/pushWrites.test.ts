@@ -1,7 +1,5 @@
 import { MAX_BATCH_BYTES } from "@taktwell/domain";
 
-import { resendRejectedWrites } from "./resendRejectedWrites";
-
 import { getEditedId } from "@/services/database/applyEdit";
 import { buildFmeaEdits } from "@/testing/sync/buildFmeaEdits";
 import { getPushedWrites } from "@/testing/sync/createTestNetwork";
@@ -12,7 +10,8 @@ import {
   startTwoPhones,
 } from "@/testing/sync/testTeams";
 
-jest.mock("react-native-svg", () => ({}));
+import { resendRejectedWrites } from "./resendRejectedWrites";
+
 afterEach(stopTestPhones);
 
 async function startOfflinePhone() {

@@ -13,7 +13,6 @@ import { stopTestPhones, type TestTeam } from "@/testing/sync/startTestPhone";
 import { listServerRecords, startTwoPhones } from "@/testing/sync/testTeams";
 import { waitUntil } from "@/testing/sync/waitUntil";
 
-jest.mock("react-native-svg", () => ({}));
 jest.setTimeout(180_000);
 
 let server: RealServer;

@@ -1,9 +1,7 @@
-import { createPendingWrite } from "./pendingWriteRows";
-import { settleWrite } from "./settleWrite";
-
 import type { SiteRecord } from "@/types/records";
 
-jest.mock("react-native-svg", () => ({}));
+import { createPendingWrite } from "./pendingWriteRows";
+import { settleWrite } from "./settleWrite";
 
 const SAVED_AT = "2027-01-10T09:00:00.000Z";
 const REFUSAL = { status: 403, error: { code: "forbidden", message: "" } };

@@ -1,5 +1,3 @@
-import type { Workspace } from "./types";
-
 import {
   selectRecords,
   selectRecordsById,
@@ -15,6 +13,8 @@ import {
 import type { SqlConnection } from "@/services/types";
 import type { SiteRecord } from "@/types/records";
 import type { Site } from "@/types/sites";
+
+import type { Workspace } from "./types";
 
 const PAGE_SIZE = 2000;
 

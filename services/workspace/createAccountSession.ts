@@ -1,9 +1,9 @@
-import type { AccountCredentials } from "./types";
-
 import { hasErrorCode } from "@/services/api/ApiError";
 import { createApiClient } from "@/services/api/createApiClient";
 import type { SyncListeners } from "@/services/sync/types";
 import type { Services } from "@/services/types";
+
+import type { AccountCredentials } from "./types";
 
 /** The API client of one account, and whether the server still accepts its token. */
 export function createAccountSession(

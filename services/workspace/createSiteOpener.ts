@@ -1,18 +1,18 @@
 import { Mutex } from "async-mutex";
 
-import type { SiteStore } from "./types";
-
 import { createRecordReader } from "@/services/database/createRecordReader";
 import type { Database } from "@/services/database/openDatabase";
 import { createSummaryReader } from "@/services/database/summaries/createSummaryReader";
 import { listTrashEntries } from "@/services/database/trash";
-import type { RecordEdit } from "@/services/database/writeRecords";
+import type { OnProgress, RecordEdit } from "@/services/database/writeRecords";
 import type { MediaFiles } from "@/services/media/createMediaFiles";
 import type { MediaReader } from "@/services/media/createMediaReader";
 import { storeAttachmentFiles } from "@/services/media/storeAttachmentFiles";
 import { selectRecordSyncStates } from "@/services/sync/syncQueries";
 import type { Hashing } from "@/services/types";
 import type { Site } from "@/types/sites";
+
+import type { SiteStore } from "./types";
 
 const DEFAULT_TRASH_LIMIT = 500;
 
@@ -21,7 +21,11 @@ interface SiteOpenerOptions {
   files: MediaFiles;
   media: MediaReader;
   hashing: Hashing;
-  writeRecords(site: Site, edits: RecordEdit[]): Promise<void>;
+  writeRecords(
+    site: Site,
+    edits: RecordEdit[],
+    onProgress?: OnProgress,
+  ): Promise<void>;
 }
 
 /** Returns a workspace's `openSite`. Workspaces differ only in how they write. */
@@ -35,7 +39,8 @@ export function createSiteOpener(options: SiteOpenerOptions) {
       ...reader,
       summaries: createSummaryReader(database, reader, refreshMutex),
       media,
-      writeRecords: (edits) => writeRecords(site, edits),
+      writeRecords: (edits, onProgress) =>
+        writeRecords(site, edits, onProgress),
 
       addAttachments: (target, pickedFiles) =>
         storeAttachmentFiles(options, target, pickedFiles, (records) =>

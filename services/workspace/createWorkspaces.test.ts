@@ -1,10 +1,9 @@
-import { buildLocalSite } from "./buildLocalSite";
-
 import { buildFmeaEdits } from "@/testing/sync/buildFmeaEdits";
 import { startTestPhone, stopTestPhones } from "@/testing/sync/startTestPhone";
 import { createInMemoryTeam, startTwoPhones } from "@/testing/sync/testTeams";
 
-jest.mock("react-native-svg", () => ({}));
+import { buildLocalSite } from "./buildLocalSite";
+
 afterEach(stopTestPhones);
 
 const DAY_MS = 24 * 60 * 60 * 1000;

@@ -1,6 +1,16 @@
 import { DomainError } from "@taktwell/domain";
 import { Mutex } from "async-mutex";
 
+import type { StoredSite } from "@/services/database/siteRows";
+import {
+  listRemovedSites,
+  type RemovedSite,
+} from "@/services/sync/syncOverview";
+import { countUnsentWork } from "@/services/sync/syncQueries";
+import type { SyncListeners } from "@/services/sync/types";
+import type { Services } from "@/services/types";
+import type { Site } from "@/types/sites";
+
 import { eraseAccountData } from "./eraseAccountData";
 import { openAccountWorkspace } from "./openAccountWorkspace";
 import { openLocalWorkspace } from "./openLocalWorkspace";
@@ -11,16 +21,6 @@ import type {
   Workspace,
   WorkspaceListeners,
 } from "./types";
-
-import type { StoredSite } from "@/services/database/siteRows";
-import {
-  listRemovedSites,
-  type RemovedSite,
-} from "@/services/sync/syncOverview";
-import { countUnsentWork } from "@/services/sync/syncQueries";
-import type { SyncListeners } from "@/services/sync/types";
-import type { Services } from "@/services/types";
-import type { Site } from "@/types/sites";
 
 /** The open workspaces: the local one, and that of the signed-in account. */
 export interface Workspaces {

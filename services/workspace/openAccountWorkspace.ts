@@ -1,9 +1,3 @@
-import { createAccountSession } from "./createAccountSession";
-import { createSiteOpener } from "./createSiteOpener";
-import type { LocalWorkspace } from "./openLocalWorkspace";
-import { finishInterruptedMoves, refreshSiteList } from "./siteList";
-import type { AccountCredentials, AccountWorkspace } from "./types";
-
 import { ROOT_TYPES } from "@/config/tools";
 import { ApiError } from "@/services/api/ApiError";
 import { openDatabase } from "@/services/database/openDatabase";
@@ -21,6 +15,12 @@ import { openServerClock } from "@/services/sync/openServerClock";
 import { trackEdits } from "@/services/sync/trackEdits";
 import type { SyncListeners } from "@/services/sync/types";
 import type { Services } from "@/services/types";
+
+import { createAccountSession } from "./createAccountSession";
+import { createSiteOpener } from "./createSiteOpener";
+import type { LocalWorkspace } from "./openLocalWorkspace";
+import { finishInterruptedMoves, refreshSiteList } from "./siteList";
+import type { AccountCredentials, AccountWorkspace } from "./types";
 
 const ACCOUNT_KEY_LENGTH = 24;
 

@@ -1,9 +1,5 @@
 import { Mutex } from "async-mutex";
 
-import { copySite } from "./copySite";
-import { createSiteOpener } from "./createSiteOpener";
-import type { SiteStore, Workspace, WorkspaceListeners } from "./types";
-
 import { openDatabase } from "@/services/database/openDatabase";
 import {
   eraseSite,
@@ -16,6 +12,10 @@ import { createMediaFiles } from "@/services/media/createMediaFiles";
 import { createMediaReader } from "@/services/media/createMediaReader";
 import { selectAttachments } from "@/services/media/uploadRows";
 import type { Services } from "@/services/types";
+
+import { copySite } from "./copySite";
+import { createSiteOpener } from "./createSiteOpener";
+import type { SiteStore, Workspace, WorkspaceListeners } from "./types";
 
 export interface LocalWorkspace extends Workspace {
   /** Moves a site, with every record and file, to an account's workspace. It can be repeated. */
@@ -45,7 +45,12 @@ export async function openLocalWorkspace(
     media: createMediaReader(files, hashing, null),
     async writeRecords(site, edits, onProgress) {
       listeners.onRecordsChanged(
-        await writeRecords(database, { clock, hashing, onProgress }, site, edits),
+        await writeRecords(
+          database,
+          { clock, hashing, onProgress },
+          site,
+          edits,
+        ),
       );
     },
   });
@@ -81,7 +86,9 @@ export async function openLocalWorkspace(
       return {
         ...getStore(),
         writeRecords: (edits, onProgress) =>
-          moveMutex.runExclusive(() => getStore().writeRecords(edits, onProgress)),
+          moveMutex.runExclusive(() =>
+            getStore().writeRecords(edits, onProgress),
+          ),
         addAttachments: (target, pickedFiles) =>
           moveMutex.runExclusive(() =>
             getStore().addAttachments(target, pickedFiles),

@@ -1,9 +1,9 @@
 import { DomainError } from "@taktwell/domain";
 
+import { fetchSites, registerLocalSite } from "@/services/api/siteListCalls";
+
 import type { LocalWorkspace } from "./openLocalWorkspace";
 import type { AccountWorkspace } from "./types";
-
-import { fetchSites, registerLocalSite } from "@/services/api/siteListCalls";
 
 /** Shares a local-only site. Its records and files then go out like any unsent work. */
 export async function publishSite(

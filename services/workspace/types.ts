@@ -3,7 +3,7 @@ import type { Database } from "@/services/database/openDatabase";
 import type { StoredSite } from "@/services/database/siteRows";
 import type { SummaryReader } from "@/services/database/summaries/createSummaryReader";
 import type { TrashEntry } from "@/services/database/trash";
-import type { RecordEdit } from "@/services/database/writeRecords";
+import type { OnProgress, RecordEdit } from "@/services/database/writeRecords";
 import type { MediaFiles } from "@/services/media/createMediaFiles";
 import type { MediaReader } from "@/services/media/createMediaReader";
 import type {
@@ -20,7 +20,7 @@ export interface SiteStore extends SiteReader {
   summaries: SummaryReader;
   media: MediaReader;
   /** Stores all of `edits` or none. It never waits for the network. */
-  writeRecords(edits: RecordEdit[]): Promise<void>;
+  writeRecords(edits: RecordEdit[], onProgress?: OnProgress): Promise<void>;
   /** Stores the files and their attachment records. Resolves to the new ids. */
   addAttachments(
     target: AttachmentTarget,

@@ -5,8 +5,8 @@ import { createListExport } from "@/services/export/createListExport";
 import { openActiveSite } from "@/store/openActiveSite";
 import { joinDetails } from "@/utils/text";
 
-import { ExportSheet } from "../ExportSheet";
 import { type ListFilters, OPEN_STATUS, toSummaryQuery } from "./listFilters";
+import { ExportSheet } from "../ExportSheet";
 
 interface ListExportSheetProps {
   type: RootType;

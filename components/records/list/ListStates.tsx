@@ -3,24 +3,28 @@ import SearchX from "lucide-react-native/icons/search-x";
 
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
-import type { ToolConfig } from "@/config/tools/types";
+import { TOOL_ICONS } from "@/config/toolIcons";
+import { type RootType, TOOLS } from "@/config/tools";
 import { useSite } from "@/hooks/useSite";
 
 interface NoRecordsStateProps {
-  tool: ToolConfig;
+  type: RootType;
   createLabel: string;
   onCreate(): unknown;
+  onImport?(): void;
 }
 
 export function NoRecordsState({
-  tool,
+  type,
   createLabel,
   onCreate,
+  onImport,
 }: NoRecordsStateProps) {
   const { canEdit } = useSite();
+  const tool = TOOLS[type];
   return (
     <EmptyState
-      icon={tool.icon}
+      icon={TOOL_ICONS[type]}
       tone={tool.tone}
       title={
         canEdit ? `Start your first ${tool.recordNoun}` : "Nothing here yet"
@@ -28,6 +32,13 @@ export function NoRecordsState({
       message={tool.description}
     >
       {canEdit && <Button label={createLabel} icon={Plus} onPress={onCreate} />}
+      {canEdit && onImport && (
+        <Button
+          label="Import a spreadsheet"
+          variant="link"
+          onPress={onImport}
+        />
+      )}
     </EmptyState>
   );
 }

@@ -1,12 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
+import FileInput from "lucide-react-native/icons/file-input";
 import Share from "lucide-react-native/icons/share";
 import { type ReactElement, type ReactNode, useState } from "react";
 import { FlatList } from "react-native";
-
-import { ListExportSheet } from "./ListExportSheet";
-import { ListFilterBar } from "./ListFilterBar";
-import { createListFilters, isFiltered, toSummaryQuery } from "./listFilters";
-import { NoMatchesState, NoRecordsState } from "./ListStates";
 
 import { ErrorState } from "@/components/ui/ErrorState";
 import {
@@ -22,6 +18,11 @@ import { useSite } from "@/hooks/useSite";
 import { useListSummariesQuery } from "@/store/recordsApi";
 import type { RecordSummary } from "@/types/records";
 
+import { ListExportSheet } from "./ListExportSheet";
+import { ListFilterBar } from "./ListFilterBar";
+import { createListFilters, isFiltered, toSummaryQuery } from "./listFilters";
+import { NoMatchesState, NoRecordsState } from "./ListStates";
+
 const PAGE_SIZE = 30;
 
 interface ToolListScreenProps<Detail> {
@@ -30,6 +31,8 @@ interface ToolListScreenProps<Detail> {
   /** Usually a `SummaryCard`. `Detail` is what the tool's `summarize` returns. */
   renderCard(summary: RecordSummary<Detail>): ReactElement;
   onCreate(): unknown;
+  /** Offers the import of a spreadsheet. */
+  onImport?(): void;
   /** Defaults to "New" and the tool's `recordNoun`. */
   createLabel?: string;
   /** Fixed below the top bar. */
@@ -46,7 +49,8 @@ interface ToolListScreenProps<Detail> {
 }
 
 export function ToolListScreen<Detail>(props: ToolListScreenProps<Detail>) {
-  const { type, renderCard, onCreate, header, action, children } = props;
+  const { type, renderCard, onCreate, onImport, header, action, children } =
+    props;
   const tool = TOOLS[type];
   const { canEdit } = useSite();
   const contentStyle = useContentStyle();
@@ -83,9 +87,10 @@ export function ToolListScreen<Detail>(props: ToolListScreenProps<Detail>) {
     }
     return (
       <NoRecordsState
-        tool={tool}
+        type={type}
         createLabel={createLabel}
         onCreate={onCreate}
+        onImport={onImport}
       />
     );
   }
@@ -95,6 +100,9 @@ export function ToolListScreen<Detail>(props: ToolListScreenProps<Detail>) {
       title={tool.listTitle}
       actions={[
         ...(action ? [action] : []),
+        ...(canEdit && onImport
+          ? [{ icon: FileInput, label: "Import", onPress: onImport }]
+          : []),
         {
           icon: Share,
           label: "Export",

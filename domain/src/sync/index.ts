@@ -2,6 +2,7 @@ export * from "./createDeletionWrite";
 export * from "./cursors";
 export { LIST_ORDER_KEY } from "./dataShapes";
 export * from "./decideWrite";
+export * from "./findLimitViolation";
 export * from "./listFieldChanges";
 export * from "./mergeRecordData";
 export * from "./types";

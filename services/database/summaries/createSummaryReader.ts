@@ -1,14 +1,13 @@
 import type { Mutex } from "async-mutex";
 
-import type { Database } from "../openDatabase";
-
-import { refreshSummaries } from "./refreshSummaries";
-
 import type { RootType } from "@/config/tools";
 import type { SiteReader } from "@/services/tools/types";
 import type { SqlValue } from "@/services/types";
 import type { RecordSummary } from "@/types/records";
 import { toSearchText } from "@/utils/text";
+
+import { refreshSummaries } from "./refreshSummaries";
+import type { Database } from "../openDatabase";
 
 export interface SummaryFilter {
   types: RootType[];

@@ -1,11 +1,11 @@
-import type { Database } from "../openDatabase";
-import { getLinkedIds } from "../recordTrees";
-
 import { getRecordNumber, type RootType } from "@/config/tools";
 import { getToolDefinition } from "@/services/tools";
 import type { SiteReader } from "@/services/tools/types";
 import type { RecordSummary, RecordTree } from "@/types/records";
 import { toSearchText } from "@/utils/text";
+
+import type { Database } from "../openDatabase";
+import { getLinkedIds } from "../recordTrees";
 
 const REFRESH_BATCH_SIZE = 200;
 

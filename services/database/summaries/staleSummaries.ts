@@ -1,8 +1,8 @@
-import { findRoots } from "../findRoots";
-
 import { isRootType, type RootType } from "@/config/tools";
 import type { SqlConnection } from "@/services/types";
 import type { RecordType, SiteRecord } from "@/types/records";
+
+import { findRoots } from "../findRoots";
 
 /** What a write or a pull affected; the store invalidates its queries by it. */
 export interface RecordsChange {

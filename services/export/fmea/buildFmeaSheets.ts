@@ -1,7 +1,3 @@
-import { buildActionsSheet } from "../actionExports";
-import type { Sheet, SheetColumn } from "../excel/types";
-import type { ExportContext } from "../types";
-
 import { ACTION_PRIORITIES } from "@/config/tools/fmea";
 import {
   getFailureModeTitle,
@@ -9,6 +5,9 @@ import {
 } from "@/services/tools/fmea/listFmeaEntries";
 import type { RecordTree } from "@/types/records";
 
+import { buildActionsSheet } from "../actionExports";
+import type { Sheet, SheetColumn } from "../excel/types";
+import type { ExportContext } from "../types";
 
 const COLUMNS: SheetColumn[] = [
   { header: "Item or function", width: 26, type: "text" },

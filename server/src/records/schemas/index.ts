@@ -5,6 +5,7 @@ import { conflictSchemas } from "./conflicts";
 import { eightDSchemas } from "./eightD";
 import { fiveSSchemas } from "./fiveS";
 import { fmeaSchemas } from "./fmea";
+import { importSchemas } from "./imports";
 import { kaizenSchemas } from "./kaizen";
 import { lotoSchemas } from "./loto";
 import { machineSchemas } from "./machines";
@@ -27,6 +28,7 @@ export const recordDataSchemas = {
   ...eightDSchemas,
   ...fiveSSchemas,
   ...fmeaSchemas,
+  ...importSchemas,
   ...kaizenSchemas,
   ...lotoSchemas,
   ...machineSchemas,

@@ -69,6 +69,8 @@ export const spcSchemas = {
     defectCount: z.int().min(0).max(MAX_SPC_MAGNITUDE).nullish(),
     sampleSize: z.number().positive().max(MAX_SPC_MAGNITUDE).nullish(),
     lot: textSchema.optional(),
+    /** The `import_batch` that created it. */
+    importId: idSchema.optional(),
     note: textSchema.optional(),
     /** Set while the subgroup is excluded from limits and capability. */
     exclusionReason: textSchema.nullish(),

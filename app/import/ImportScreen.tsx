@@ -1,0 +1,217 @@
+import CircleCheck from "lucide-react-native/icons/circle-check";
+import Eye from "lucide-react-native/icons/eye";
+import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
+import TriangleAlert from "lucide-react-native/icons/triangle-alert";
+
+import { ColumnMapping } from "@/components/import/ColumnMapping";
+import { EarlierImports } from "@/components/import/EarlierImports";
+import { ImportPreview } from "@/components/import/ImportPreview";
+import { ImportProgressCard } from "@/components/import/ImportProgressCard";
+import { useUndoImport } from "@/components/import/useUndoImport";
+import { RecordLoader } from "@/components/records/RecordLoader";
+import { Banner } from "@/components/ui/Banner";
+import { Button } from "@/components/ui/Button";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Footer } from "@/components/ui/Footer";
+import { Screen } from "@/components/ui/Screen";
+import { TOOLS } from "@/config/tools";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useSite } from "@/hooks/useSite";
+import type { ImportType } from "@/services/import/importKinds";
+import type { ScreenProps } from "@/types/navigation";
+import type { SiteRecord } from "@/types/records";
+
+import { useImportFlow } from "./useImportFlow";
+
+const LAYOUT_HINTS: Record<ImportType, string> = {
+  fmea: "An Excel or CSV file with one failure mode in each row. A title block and merged cells are fine.",
+  characteristic:
+    "An Excel or CSV file with one subgroup, or one reading, in each row. Time and lot are optional.",
+  msa_study:
+    "An Excel or CSV file with one reading in each row, or with the trials in columns.",
+};
+
+interface ImportFlowProps {
+  type: ImportType;
+  target?: SiteRecord<"characteristic">;
+}
+
+function ImportFlow({ type, target }: ImportFlowProps) {
+  const navigation = useAppNavigation();
+  const undoImport = useUndoImport();
+  const {
+    step,
+    progress,
+    errorMessage,
+    showStep,
+    pickFile,
+    previewImport,
+    confirmImport,
+  } = useImportFlow(type, target);
+  const titles = {
+    title: "Import",
+    subtitle:
+      "file" in step
+        ? step.file.name
+        : (target?.data.name ?? TOOLS[type].label),
+  };
+  const errorBanner = errorMessage !== null && (
+    <Banner tone="danger" icon={TriangleAlert} message={errorMessage} />
+  );
+
+  if (progress) {
+    return (
+      <Screen {...titles}>
+        <ImportProgressCard {...progress} />
+      </Screen>
+    );
+  }
+
+  switch (step.name) {
+    case "pick":
+      return (
+        <Screen {...titles}>
+          {errorBanner}
+          <EmptyState
+            icon={FileSpreadsheet}
+            tone={TOOLS[type].tone}
+            title="Bring in a spreadsheet"
+            message={LAYOUT_HINTS[type]}
+          >
+            <Button label="Choose a file" onPress={pickFile} />
+          </EmptyState>
+          <EarlierImports type={type} />
+        </Screen>
+      );
+
+    case "columns":
+      return (
+        <Screen
+          {...titles}
+          footer={
+            <Footer>
+              <Button
+                label="Back"
+                variant="secondary"
+                onPress={() => showStep({ name: "pick" })}
+              />
+              <Button
+                label="Preview"
+                onPress={() => previewImport(step.file, step.settings)}
+                className="flex-1"
+              />
+            </Footer>
+          }
+        >
+          {errorBanner}
+          <ColumnMapping
+            {...step}
+            type={type}
+            hasTarget={!!target}
+            onChange={(settings) => showStep({ ...step, settings })}
+          />
+        </Screen>
+      );
+
+    case "preview": {
+      const { file, settings, plan } = step;
+      return (
+        <Screen
+          {...titles}
+          isScrollable={false}
+          footer={
+            <Footer
+              hint={
+                errorMessage ??
+                (plan.status === "ready"
+                  ? "Nothing is saved until you import."
+                  : "Settle the point above first.")
+              }
+            >
+              <Button
+                label="Back"
+                variant="secondary"
+                onPress={() => showStep({ name: "columns", file, settings })}
+              />
+              <Button
+                label="Import"
+                isDisabled={plan.status !== "ready"}
+                onPress={() =>
+                  plan.status === "ready" && confirmImport(step, plan)
+                }
+                className="flex-1"
+              />
+            </Footer>
+          }
+        >
+          <ImportPreview
+            file={file}
+            plan={plan}
+            onAnswer={(answer) =>
+              previewImport(file, { ...settings, ...answer })
+            }
+          />
+        </Screen>
+      );
+    }
+
+    case "done":
+      return (
+        <Screen
+          {...titles}
+          footer={
+            <Footer>
+              <Button
+                label="Undo"
+                variant="secondary"
+                onPress={async () =>
+                  (await undoImport(step.importId)) &&
+                  showStep({ name: "pick" })
+                }
+              />
+              <Button
+                label="Open"
+                onPress={() =>
+                  target
+                    ? navigation.goBack()
+                    : navigation.replace(TOOLS[type].recordRoute, {
+                        id: step.rootId,
+                      })
+                }
+                className="flex-1"
+              />
+            </Footer>
+          }
+        >
+          <EmptyState
+            icon={CircleCheck}
+            tone="success"
+            title="Imported"
+            message={step.countText}
+          />
+        </Screen>
+      );
+  }
+}
+
+export function ImportScreen({ route }: ScreenProps<"Import">) {
+  const { type, targetId } = route.params;
+  if (!useSite().canEdit) {
+    return (
+      <Screen title="Import">
+        <EmptyState
+          icon={Eye}
+          tone="neutral"
+          title="You can read this site"
+          message="Ask an owner for the editor role to import."
+        />
+      </Screen>
+    );
+  }
+  if (!targetId) return <ImportFlow type={type} />;
+  return (
+    <RecordLoader type="characteristic" id={targetId}>
+      {({ root }) => <ImportFlow type={type} target={root} />}
+    </RecordLoader>
+  );
+}

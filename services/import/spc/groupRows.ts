@@ -1,0 +1,34 @@
+import { getLabelKey } from "../cells";
+import type { SubgroupRow } from "./readSubgroupRows";
+
+/** Adjacent rows with the same label form a group, so that labels may restart each day. */
+export function groupByLabel(rows: SubgroupRow[]): SubgroupRow[][] {
+  const groups: SubgroupRow[][] = [];
+  for (const row of rows) {
+    const group = groups.at(-1);
+    if (group && getLabelKey(group[0]?.label ?? "") === getLabelKey(row.label))
+      group.push(row);
+    else groups.push([row]);
+  }
+  return groups;
+}
+
+export function groupBySize(
+  rows: SubgroupRow[],
+  groupSize: number,
+): SubgroupRow[][] {
+  return Array.from(
+    { length: Math.ceil(rows.length / groupSize) },
+    (_, index) => rows.slice(index * groupSize, (index + 1) * groupSize),
+  );
+}
+
+export function findCommonestSize(groups: SubgroupRow[][]): number {
+  const countsBySize = new Map<number, number>();
+  for (const { length } of groups)
+    countsBySize.set(length, (countsBySize.get(length) ?? 0) + 1);
+  const [commonest] = [...countsBySize].sort(
+    (left, right) => right[1] - left[1] || right[0] - left[0],
+  );
+  return commonest?.[0] ?? 1;
+}
