@@ -13,7 +13,6 @@ import { useContentStyle } from "@/components/ui/ScrollContent";
 import { Text } from "@/components/ui/Text";
 import { WIDE_LAYOUT_MIN_WIDTH } from "@/config/theme";
 import { TOOL_ICONS } from "@/config/toolIcons";
-import { TOOLS } from "@/config/tools";
 import { useSite } from "@/hooks/useSite";
 import {
   listFmeaEntries,

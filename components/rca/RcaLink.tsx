@@ -10,6 +10,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { IconTile } from "@/components/ui/IconTile";
 import { OptionSheet } from "@/components/ui/OptionSheet";
 import { Text } from "@/components/ui/Text";
+import { TOOL_ICONS } from "@/config/toolIcons";
 import { TOOLS } from "@/config/tools";
 import { useOpenRecord } from "@/hooks/useAppNavigation";
 import { buildUpdate, useRecordWriter } from "@/hooks/useRecordWriter";
@@ -64,7 +65,7 @@ function LinkedAnalysis({
           onPress={() => openRecord(tree.root)}
           className="min-h-12 flex-1 flex-row items-center gap-3 active:opacity-60"
         >
-          <IconTile icon={TOOLS.rca.icon} tone={TOOLS.rca.tone} size="small" />
+          <IconTile icon={TOOL_ICONS.rca} tone={TOOLS.rca.tone} size="small" />
           <View className="flex-1 gap-0.5">
             <Text weight="semibold" color="accent" numberOfLines={3}>
               {rcaDefinition.getTitle(tree)}

@@ -2,7 +2,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionLabel } from "@/components/ui/SectionLabel";
 import { TOOL_ICONS } from "@/config/toolIcons";
-import { getRecordNumber, TOOLS } from "@/config/tools";
+import { getRecordNumber } from "@/config/tools";
 import { useOpenRecord } from "@/hooks/useAppNavigation";
 import { getToolDefinition } from "@/services/tools";
 import type { RcaUsage } from "@/services/tools/rca/listRcaUsages";
