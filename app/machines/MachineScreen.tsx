@@ -1,3 +1,4 @@
+import { canManageSite } from "@taktwell/domain";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import Pencil from "lucide-react-native/icons/pencil";
 import { useState } from "react";
@@ -29,7 +30,7 @@ const RECENT_SHIFT_COUNT = 6;
 
 function MachineOverview({ tree }: { tree: RecordTree<"machine"> }) {
   const navigation = useAppNavigation();
-  const { canEdit } = useSite();
+  const { site, canEdit } = useSite();
   const machine = tree.root;
   const machineId = machine.id;
   const { data: liveShifts } = useListLiveShiftsQuery({ machineId });
@@ -42,12 +43,15 @@ function MachineOverview({ tree }: { tree: RecordTree<"machine"> }) {
   );
   const [editedMachine, setEditedMachine] =
     useState<SiteRecord<"machine"> | null>(null);
+  // Its shifts go with a machine, and only an owner may delete signed ones.
+  const canDeleteShifts =
+    canManageSite(site.role) || recentShifts?.length === 0;
 
   return (
     <RecordScreen
       tree={tree}
       subtitle={formatMachineDetails(machine.data)}
-      isDeletable={!isLockedOut}
+      isDeletable={canDeleteShifts && !isLockedOut}
       menuItems={[
         canEdit && {
           label: "Edit machine",

@@ -1,5 +1,5 @@
-import { screen } from "@testing-library/react-native";
 import { MS_PER_MINUTE } from "@taktwell/domain";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import {
   buildBreakdown,
@@ -42,6 +42,11 @@ async function renderLiveShift(...options: Parameters<typeof renderMachine>) {
   const site = await renderMachine(...options);
   await pressButton("Live shift");
   return site;
+}
+
+/** `pressButton` awaits the handler, which here awaits the answer to a dialog. */
+async function pressWithoutWaiting(name: string) {
+  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 it("records a stop from Stop to Run, with its reason in one tap", async () => {
@@ -178,7 +183,7 @@ describe("a machine that is locked out", () => {
     await screen.findByText("Today's OEE");
     await screen.findByText("Mill 2 is being locked out");
 
-    await pressButton("Start shift");
+    await pressWithoutWaiting("Start shift");
 
     expect(
       await screen.findByText("This machine is locked out"),
@@ -191,7 +196,7 @@ describe("a machine that is locked out", () => {
       ...LOCKOUT,
     ]);
     await screen.findByText("Mill 2 is being locked out");
-    await pressButton("Run");
+    await pressWithoutWaiting("Run");
 
     await pressButton("Cancel");
 

@@ -1,7 +1,7 @@
-import type { Route } from "../navigation/types";
 import { LogShiftScreen } from "./LogShiftScreen";
 import { OeeScreen } from "./OeeScreen";
 import { ShiftScreen } from "./ShiftScreen";
+import type { Route } from "../navigation/types";
 
 export const OEE_ROUTES: Route[] = [
   { name: "Oee", component: OeeScreen, path: "oee" },

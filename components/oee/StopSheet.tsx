@@ -26,7 +26,7 @@ import {
 
 import { ReasonPicker } from "./ReasonPicker";
 
-export type StopSheetShift = Pick<
+type StopSheetShift = Pick<
   OeeShift,
   "start" | "end" | "plannedMin" | "isClosed" | "stops"
 >;

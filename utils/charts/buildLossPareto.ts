@@ -3,9 +3,9 @@ import type { DowntimeLoss } from "@taktwell/domain";
 import { getReasonLabel } from "@/config/tools/oee";
 
 import { formatPercent } from "../numbers";
-import { formatMinutes } from "../oee/formatOee";
 import type { Drawing, Shape } from "./drawing";
 import { createLinearScale, estimateTextWidth } from "./scale";
+import { formatMinutes } from "../oee/formatOee";
 
 const HEIGHT = 176;
 const PLOT = { top: 10, bottom: HEIGHT - 36, rightMargin: 40 };

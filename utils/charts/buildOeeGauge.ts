@@ -1,6 +1,6 @@
 import { formatPercent } from "../numbers";
-import { formatTarget } from "../oee/formatOee";
 import type { Drawing, Point, Shape } from "./drawing";
+import { formatTarget } from "../oee/formatOee";
 
 const START_ANGLE_DEG = 135;
 const SWEEP_ANGLE_DEG = 270;

@@ -32,7 +32,7 @@ function getStopEnd(start: string, durationText: string): string | null {
   return durationMin === null ? null : addMinutesToInstant(start, durationMin);
 }
 
-export interface StopRules {
+interface StopRules {
   schedule: ShiftSchedule;
   otherStops: ShiftStop[];
   /** True for the stop in progress, whose duration may stay blank. */

@@ -1,4 +1,3 @@
-import { addDays, countDaysBetween, getSiteDate } from "../records/siteDates";
 import { calculateOee, type OeeResult } from "./calculateOee";
 import {
   type MeasuredShift,
@@ -7,6 +6,7 @@ import {
   sumStopMinutes,
 } from "./measureShifts";
 import { DOWNTIME_REASONS, type DowntimeReason, type OeeShift } from "./shifts";
+import { addDays, countDaysBetween, getSiteDate } from "../records/siteDates";
 
 export const MAX_OEE_PERIOD_DAYS = 366;
 

@@ -1,4 +1,3 @@
-import { MS_PER_HOUR } from "../records/siteDates";
 import { measureStops, sumStopMinutes } from "./measureShifts";
 import {
   countMinutesBetween,
@@ -12,6 +11,7 @@ import {
   sumIntervalMinutes,
   toTimeInterval,
 } from "./timeIntervals";
+import { MS_PER_HOUR } from "../records/siteDates";
 
 export function isGoodCountValid(counts: {
   totalCount: number;

@@ -1,5 +1,5 @@
-import { MS_PER_MINUTE } from "../records/siteDates";
 import { type TimeInterval, toTimeInterval } from "./timeIntervals";
+import { MS_PER_MINUTE } from "../records/siteDates";
 
 export const DOWNTIME_REASONS = [
   "breakdown",
