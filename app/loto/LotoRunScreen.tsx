@@ -16,6 +16,7 @@ import { StageRail } from "@/components/loto/StageRail";
 import { useEventWriter } from "@/components/loto/useEventWriter";
 import { type LockoutView, useLockout } from "@/components/loto/useLockout";
 import { RecordLoader } from "@/components/records/RecordLoader";
+import { RecordNotices } from "@/components/records/RecordNotices";
 import { RecordScreen } from "@/components/records/RecordScreen";
 import { useOpenRecord } from "@/hooks/useAppNavigation";
 import { useSite } from "@/hooks/useSite";
@@ -98,6 +99,7 @@ function LockoutOverview({ tree }: { tree: RunTree }) {
     >
       {state !== "cancelled" && <StageRail lockout={lockout} />}
       <LockoutNotices view={view} />
+      <RecordNotices tree={tree} />
       <EnergyPills sources={procedure.energySources} />
       {!closure && <ActiveStage view={view} />}
       {state !== "started" && <LockoutTimeline tree={tree} />}

@@ -1,3 +1,4 @@
+import { usePreventRemove } from "@react-navigation/native";
 import OctagonAlert from "lucide-react-native/icons/octagon-alert";
 import { useState } from "react";
 
@@ -10,6 +11,7 @@ import { Footer } from "@/components/ui/Footer";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useConfirmation } from "@/hooks/useConfirmation";
 import { useSite } from "@/hooks/useSite";
 import type { EventFields } from "@/services/tools/loto/buildLotoRecords";
 import type { RunTree } from "@/services/tools/loto/getLockoutState";
@@ -33,9 +35,15 @@ interface SignedEventFlowProps {
   blocker: string | null;
 }
 
-function SigningSteps(props: SignedEventFlowProps) {
+interface SigningStepsProps extends SignedEventFlowProps {
+  isSubmitted: boolean;
+  onSubmittedChange(isSubmitted: boolean): void;
+}
+
+function SigningSteps(props: SigningStepsProps) {
   const { tree, title, items, needsReason, fields, signatureType } = props;
   const navigation = useAppNavigation();
+  const requestConfirmation = useConfirmation();
   const { addSignedEvent } = useEventWriter(tree);
   const checklist = useChecklist(items);
   const [reason, setReason] = useState("");
@@ -44,13 +52,30 @@ function SigningSteps(props: SignedEventFlowProps) {
   const isReasonMissing = needsReason && reason.trim() === "";
   const hint = checklist.blocker ?? (isReasonMissing ? "Give a reason" : null);
 
+  usePreventRemove(reason !== "" && !props.isSubmitted, async ({ data }) => {
+    const shouldLeave = await requestConfirmation({
+      title: "Discard what you entered?",
+      message: "It has not been signed.",
+      confirmLabel: "Discard",
+      cancelLabel: "Keep editing",
+      isDestructive: true,
+    });
+    if (shouldLeave) navigation.dispatch(data.action);
+  });
+
   async function signEvent(input: SignatureInput) {
     const eventFields = {
       ...fields,
       checks: items.map(({ id }) => id),
       ...(needsReason && { reason: reason.trim() }),
     };
-    const isSaved = await addSignedEvent(eventFields, signatureType, input);
+    let isSaved = false;
+    props.onSubmittedChange(true);
+    try {
+      isSaved = await addSignedEvent(eventFields, signatureType, input);
+    } finally {
+      props.onSubmittedChange(isSaved);
+    }
     if (isSaved) navigation.popTo("LotoRun", { id: tree.root.id });
     return isSaved;
   }
@@ -98,8 +123,18 @@ function SigningSteps(props: SignedEventFlowProps) {
 export function SignedEventFlow(props: SignedEventFlowProps) {
   const navigation = useAppNavigation();
   const { canEdit } = useSite();
+  // The saved event itself raises a blocker, which must not show while the screen closes.
+  const [isSubmitted, setIsSubmitted] = useState(false);
   const blocker = canEdit ? props.blocker : "Your role is view only";
-  if (blocker === null) return <SigningSteps {...props} />;
+  if (blocker === null || isSubmitted) {
+    return (
+      <SigningSteps
+        {...props}
+        isSubmitted={isSubmitted}
+        onSubmittedChange={setIsSubmitted}
+      />
+    );
+  }
   return (
     <Screen
       title={props.title}

@@ -75,7 +75,7 @@ export const DEMO_PROCEDURES: Record<
       {
         id: "gas",
         type: "chemical",
-        magnitude: "natural gas",
+        magnitude: "20 mbar gas",
         isolationPoint: "Gas cock G1",
       },
       {

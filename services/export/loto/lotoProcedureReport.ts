@@ -1,4 +1,3 @@
-import { THEMES } from "@/config/theme";
 import {
   getReviewDate,
   lotoProcedureDefinition,
@@ -6,7 +5,7 @@ import {
 } from "@/services/tools/loto/lotoProcedureDefinition";
 import { formatStepSource } from "@/services/tools/loto/procedureText";
 import { formatDate } from "@/utils/dates";
-import { listPartChildren } from "@/utils/recordTree";
+import { listDescendants, listPartChildren } from "@/utils/recordTree";
 
 import type { Sheet } from "../excel/types";
 import { html } from "../html";
@@ -14,29 +13,11 @@ import { renderParagraph, renderPill, renderSection } from "../pdf/parts";
 import { renderTable } from "../pdf/renderTable";
 import type { PdfDocument } from "../pdf/types";
 import type { ExportContext, ReportDefinition } from "../types";
+import { buildPlacardCss } from "./buildPlacardCss";
 import { buildEnergySheet, renderEnergySources } from "./energySourceExports";
-
-/** Above this many steps and sources, the placard needs smaller type to stay on one page. */
-const MAX_REGULAR_ROW_COUNT = 9;
-/** The height that the reference pictures share. */
-const PICTURE_BUDGET_PT = 200;
-const MAX_PICTURE_HEIGHT_PT = 60;
 
 const RELEASE_TEXT =
   "Take tools out and refit guards. Check that everyone is clear. Each person removes their own lock. Undo the steps from last to first. Tell everyone affected before the equipment starts.";
-
-function buildPlacardCss(pictureCount: number): string {
-  const { dangerFill, onFill } = THEMES.light;
-  const pictureHeightPt = Math.min(
-    MAX_PICTURE_HEIGHT_PT,
-    PICTURE_BUDGET_PT / Math.max(1, pictureCount),
-  );
-  return `
-.danger-band { display: flex; align-items: center; gap: 12pt; padding: 7pt 12pt; border-radius: 6pt; background: ${dangerFill}; color: ${onFill}; font-weight: 600; }
-.danger-band b { font-size: 1.7rem; letter-spacing: 0.08em; white-space: nowrap; }
-.reference { display: block; height: ${pictureHeightPt}pt; max-width: 100%; border-radius: 3pt; object-fit: cover; }
-td { vertical-align: middle; }`;
-}
 
 async function loadReferenceUri(
   tree: ProcedureTree,
@@ -78,8 +59,11 @@ async function buildPlacard(
     title: lotoProcedureDefinition.getTitle(tree),
     subtitle: "Lockout/tagout procedure",
     orientation: "portrait",
-    isCompact: rows.length + data.energySources.length > MAX_REGULAR_ROW_COUNT,
-    extraCss: buildPlacardCss(referenceUris.filter(Boolean).length),
+    isCompact: true,
+    extraCss: buildPlacardCss(data, {
+      pictureCount: referenceUris.filter(Boolean).length,
+      signatureCount: listDescendants(tree, "signature").length,
+    }),
     body: [
       html`<div class="danger-band block">
         <b>DANGER</b>

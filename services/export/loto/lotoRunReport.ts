@@ -1,3 +1,4 @@
+import { THEMES } from "@/config/theme";
 import { getSignatureStatus } from "@/services/tools/getSignatureStatus";
 import {
   describeLockout,
@@ -14,7 +15,6 @@ import {
 } from "@/services/tools/loto/listTimelineEntries";
 import { lotoRunDefinition } from "@/services/tools/loto/lotoRunDefinition";
 import { formatDateTime } from "@/utils/dates";
-import { joinDetails } from "@/utils/text";
 
 import type { Sheet } from "../excel/types";
 import { html } from "../html";
@@ -24,6 +24,9 @@ import { renderTable } from "../pdf/renderTable";
 import type { PdfDocument } from "../pdf/types";
 import type { ExportContext, ReportDefinition } from "../types";
 import { buildEnergySheet, renderEnergySources } from "./energySourceExports";
+
+/** Nothing in a lockout record is green, not even the mark of a valid signature. */
+const NO_GREEN_CSS = `.tone-success { background: ${THEMES.light.infoSoft}; color: ${THEMES.light.infoText}; }`;
 
 function getHeadline(tree: RunTree, { site, getMemberName }: ExportContext) {
   // Version 0 marks a record that the server has not acknowledged.
@@ -42,7 +45,7 @@ function formatSigner({ signature }: TimelineEntry): string | undefined {
 async function loadPhotos(entries: TimelineEntry[], context: ExportContext) {
   const photos = entries.flatMap(({ photo, details, time }) => {
     const takenAt = formatDateTime(time, context.site.timezone);
-    const caption = joinDetails(...details, takenAt);
+    const caption = [...details, takenAt].join("\n");
     return photo ? { ...photo, data: { ...photo.data, caption } } : [];
   });
   return context.loadAttachments(photos);
@@ -80,6 +83,7 @@ async function buildPdf(
     title: lotoRunDefinition.getTitle(tree),
     subtitle: "Lockout/tagout record",
     orientation: "portrait",
+    extraCss: NO_GREEN_CSS,
     body: [
       renderCallout(
         `As of ${formatTime(new Date(nowMs).toISOString())}: ${headline.title}. ${headline.message}`,
