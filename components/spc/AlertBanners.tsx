@@ -1,3 +1,4 @@
+import CircleCheck from "lucide-react-native/icons/circle-check";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 
 import { Banner } from "@/components/ui/Banner";
@@ -17,6 +18,7 @@ export function AlertBanners({
 }: AlertBannersProps) {
   const { latestAlert, alertCount, incompleteCount, firstIncompleteId } =
     detail;
+  const isLatestViolation = detail.sparkline.at(-1)?.isViolation;
   return (
     <>
       {latestAlert && (
@@ -30,6 +32,15 @@ export function AlertBanners({
           }
           message={latestAlert.message}
           onPress={onOpenAlerts}
+        />
+      )}
+      {!latestAlert && detail.baselineCount === null && (
+        <Banner
+          tone="success"
+          icon={CircleCheck}
+          title={
+            isLatestViolation ? "Every alert is acknowledged" : "In control"
+          }
         />
       )}
       {firstIncompleteId !== null && (

@@ -126,7 +126,7 @@ export function addDemoSpc(demo: DemoBuilder): void {
       machineId: getDemoId("machine-mill-2"),
     },
     measurements: [
-      ...buildReadings(7, 5, 0.008, 3, [
+      ...buildReadings(1049, 5, 0.008, 3, [
         ...repeatValue(42, 40),
         42.003,
         42.005,

@@ -34,7 +34,8 @@ export function listHistogramBins(values: number[]) {
     MAX_BIN_COUNT,
     Math.ceil(Math.sqrt(values.length)),
   );
-  const binWidth = step * Math.ceil((spread / step + 1) / targetCount);
+  const binWidth =
+    step * Math.ceil(Math.round(spread / step + 1) / targetCount);
   const start = min - step / 2;
   const indices = values.map((value) => Math.floor((value - start) / binWidth));
   return Array.from({ length: Math.max(0, ...indices) + 1 }, (_, binIndex) => ({

@@ -90,11 +90,11 @@ function renderCharts(
       formatValue: formatter.formatStatistic,
       formatTime: (instant) => formatDateTime(instant, context.site.timezone),
     });
-    return html`<p><b>${title}</b></p>
+    return html`<p class="block"><b>${title}</b></p>
       ${renderDrawing(drawing, describeControlChart(title, chart, points, formatter))}`;
   };
   return html`<div class="unbroken">
-    ${renderChart("location", 150)}${renderChart("dispersion", 90)}
+    ${renderChart("location", 140)}${renderChart("dispersion", 80)}
   </div>`;
 }
 
@@ -153,6 +153,8 @@ export async function buildSpcPdf(
     title: spcDefinition.getTitle(tree),
     subtitle: "Statistical process control",
     orientation: "portrait",
+    // Index names are case-sensitive symbols.
+    extraCss: ".metric .label { text-transform: none; font-size: 1em; }",
     body: [
       renderVerdict(input),
       renderKeyValueGrid(
@@ -174,11 +176,13 @@ export async function buildSpcPdf(
           LEGEND,
         ),
       study && renderCapability(input, study),
-      renderSection(
-        "Control limits",
-        renderPhaseTable(input),
-        "A signature covers the definition and the frozen limits",
-      ),
+      html`<div class="unbroken">
+        ${renderSection(
+          "Control limits",
+          renderPhaseTable(input),
+          "A signature covers the definition and the frozen limits",
+        )}
+      </div>`,
       renderSection(
         "Alerts",
         renderViolationTable(input),

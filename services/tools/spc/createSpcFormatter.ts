@@ -103,9 +103,9 @@ export function createSpcFormatter(
       if (!limits) return "";
       const hasFixedLimits = chartType !== "p" && chartType !== "u";
       return joinDetails(
-        hasFixedLimits && `LCL ${formatStatistic(limits.lcl)}`,
-        `CL ${formatStatistic(limits.cl)}`,
-        hasFixedLimits && `UCL ${formatStatistic(limits.ucl)}`,
+        hasFixedLimits && `LCL\u00a0${formatStatistic(limits.lcl)}`,
+        `CL\u00a0${formatStatistic(limits.cl)}`,
+        hasFixedLimits && `UCL\u00a0${formatStatistic(limits.ucl)}`,
       );
     },
   };

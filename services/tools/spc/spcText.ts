@@ -82,8 +82,8 @@ export function describeSpecification({
 }: CharacteristicData): string | null {
   const [lower, upper] = [formatNumberInput(lsl), formatNumberInput(usl)];
   if (lower && upper) return joinUnit(`${lower} to ${upper}`, unit);
-  if (lower) return joinUnit(`${lower} or more`, unit);
-  return upper ? joinUnit(`${upper} or less`, unit) : null;
+  if (lower) return `${joinUnit(lower, unit)} or more`;
+  return upper ? `${joinUnit(upper, unit)} or less` : null;
 }
 
 export function explainZeroWidthLimits(
