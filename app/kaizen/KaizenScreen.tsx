@@ -63,8 +63,8 @@ function KaizenProject({ tree }: { tree: RecordTree<"kaizen"> }) {
       <RecordNotices tree={tree} />
       <PhotoComparison tree={tree} isEditable={isEditable} />
       <KaizenResultCard kaizen={kaizen.data} />
-      <MeasureCard kaizen={kaizen} isEditable={isEditable} />
       <ProjectCard kaizen={kaizen} isEditable={isEditable} />
+      <MeasureCard kaizen={kaizen} isEditable={isEditable} />
       {(isEditable || hasPhotos) && (
         <Card title="Photos">
           {KAIZEN_PHASES.map(({ fieldKey, label }) => (

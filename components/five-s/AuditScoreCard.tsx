@@ -45,16 +45,16 @@ function ChangePill({ assessment, previous }: AuditScoreCardProps) {
 export function AuditScoreCard({ assessment, previous }: AuditScoreCardProps) {
   return (
     <Card>
-      <View>
-        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
+      <View className="flex-row flex-wrap items-start justify-between gap-2">
+        <View>
           <Text variant="display">{formatPercent(assessment.ratio, 0)}</Text>
-          <ChangePill assessment={assessment} previous={previous} />
+          <Text variant="caption">
+            {assessment.ratio === null
+              ? "Nothing scored yet"
+              : `${describePoints(assessment)}${assessment.isComplete ? "" : " so far"}`}
+          </Text>
         </View>
-        <Text variant="caption">
-          {assessment.ratio === null
-            ? "Nothing scored yet"
-            : `${describePoints(assessment)}${assessment.isComplete ? "" : " so far"}`}
-        </Text>
+        <ChangePill assessment={assessment} previous={previous} />
       </View>
       <ResponsiveChart
         buildDrawing={(width) =>

@@ -9,6 +9,8 @@ import { KAIZEN_STATUS_CONFIGS } from "@/config/tools/kaizen";
 import { useGetKaizenTotalsQuery } from "@/store/kaizenApi";
 import { formatNumber } from "@/utils/numbers";
 
+const STATUS_ROWS = [KAIZEN_STATUSES.slice(0, 2), KAIZEN_STATUSES.slice(2)];
+
 interface KaizenOverviewProps {
   selectedStatus: string | null;
   /** Called with null when the selected tile is pressed again. */
@@ -25,18 +27,22 @@ export function KaizenOverview({
   if (!totals) return null;
   return (
     <>
-      <View className="flex-row gap-2">
-        {KAIZEN_STATUSES.map((status) => (
-          <CountTile
-            key={status}
-            count={totals.countByStatus[status]}
-            label={KAIZEN_STATUS_CONFIGS[status].label}
-            tone={KAIZEN_STATUS_CONFIGS[status].tone}
-            isSelected={status === selectedStatus}
-            onPress={() =>
-              onSelectStatus(status === selectedStatus ? null : status)
-            }
-          />
+      <View className="gap-2">
+        {STATUS_ROWS.map((statuses) => (
+          <View key={statuses[0]} className="flex-row gap-2">
+            {statuses.map((status) => (
+              <CountTile
+                key={status}
+                count={totals.countByStatus[status]}
+                label={KAIZEN_STATUS_CONFIGS[status].label}
+                tone={KAIZEN_STATUS_CONFIGS[status].tone}
+                isSelected={status === selectedStatus}
+                onPress={() =>
+                  onSelectStatus(status === selectedStatus ? null : status)
+                }
+              />
+            ))}
+          </View>
         ))}
       </View>
       {totals.totalSaving > 0 && (

@@ -5,8 +5,8 @@ import { formatInventoryDays, formatSeconds } from "../vsm/durations";
 import type { Drawing, Point, Shape } from "./drawing";
 import { wrapText } from "./scale";
 
-const BOX_WIDTH = 108;
-const QUEUE_WIDTH = 60;
+const BOX_WIDTH = 104;
+const QUEUE_WIDTH = 66;
 const BOX_TOP = 2;
 const HEADER_BOTTOM = BOX_TOP + 38;
 const BOX_BOTTOM = HEADER_BOTTOM + 68;
@@ -31,7 +31,7 @@ function buildBox(step: AnalyzedVsmStep, x: number): Shape[] {
   const textX = x + PADDING;
   const nameLines = wrapText(step.name, {
     maxWidth: BOX_WIDTH - 2 * PADDING,
-    fontSize: 13.5,
+    fontSize: 13,
     maxLineCount: 2,
   });
   const nameY = BOX_TOP + (nameLines.length > 1 ? 16 : 24);

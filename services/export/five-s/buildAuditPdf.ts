@@ -61,7 +61,6 @@ function renderTotals(
       label: "Last audit",
       value: formatPercent(previous?.assessment.ratio, 0),
       detail: change?.text,
-      tone: change?.tone,
     },
     {
       label: "Low scores",
@@ -185,7 +184,10 @@ export async function buildAuditPdf(
           ),
         ),
       renderAnswers(current, previous),
-      photos.length > 0 && renderSection("Photos", renderPhotoGrid(photos)),
+      photos.length > 0 &&
+        html`<div class="unbroken">
+          ${renderSection("Photos", renderPhotoGrid(photos))}
+        </div>`,
     ],
   };
 }

@@ -26,8 +26,6 @@ import { formatInventoryDays, formatSeconds } from "@/utils/vsm/durations";
 import { renderActions } from "../actionExports";
 import type { Content } from "../html";
 import {
-  renderCallout,
-  renderColumns,
   renderMetricTiles,
   renderParagraph,
   renderPill,
@@ -115,27 +113,25 @@ function renderComparison(
 ): Content {
   const comparison = compareValueStreams(currentState, futureState);
   const change = describeLeadTimeChange(comparison);
+  const figures = listComparisonRows(comparison);
   const table = renderTable({
     columns: [
-      { header: "Figure" },
-      { header: "Current", align: "right" },
-      { header: "Future", align: "right" },
+      { header: "State" },
+      ...figures.map(({ label }) => ({
+        header: label,
+        align: "right" as const,
+      })),
     ],
-    rows: listComparisonRows(comparison).map(
-      ({ label, currentText, futureText }) => [label, currentText, futureText],
-    ),
+    rows: [
+      ["Current", ...figures.map(({ currentText }) => currentText)],
+      ["Future", ...figures.map(({ futureText }) => futureText)],
+    ],
   });
-  const notes = [
-    change && renderCallout(change.text, change.tone),
-    listStepChanges(comparison).map((text) => renderParagraph(text)),
-  ];
-  return [
-    renderSection("Against the current state", renderColumns([table, notes])),
-    renderSection(
-      "Flow of the current state",
-      renderFlow(analyzeValueStream(currentState).steps),
-    ),
-  ];
+  return renderSection(
+    "Against the current state",
+    [table, listStepChanges(comparison).map((text) => renderParagraph(text))],
+    change && renderPill(change.text, change.tone),
+  );
 }
 
 export async function buildVsmPdf(
@@ -163,6 +159,11 @@ export async function buildVsmPdf(
       ),
       currentState && renderComparison(currentState.root.data, data),
       renderSection("Steps", renderSteps(analysis)),
+      currentState &&
+        renderSection(
+          "Flow of the current state",
+          renderFlow(analyzeValueStream(currentState.root.data).steps),
+        ),
       actions.length > 0 &&
         renderSection("Actions", renderActions(actions, context)),
       photos.length > 0 && renderSection("Photos", renderPhotoGrid(photos, 4)),

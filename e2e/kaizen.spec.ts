@@ -1,0 +1,94 @@
+import { join } from "node:path";
+
+import type { Page } from "@playwright/test";
+
+import { addMember, createSharedSite } from "./support/api";
+import { readExportedPdf, readExportedWorkbook } from "./support/exports";
+import { getField, getText, openTool, pressButton } from "./support/screen";
+import { signIn, startOfflineSite } from "./support/session";
+import { expect, test } from "./support/test";
+
+async function createKaizen(phone: Page) {
+  await openTool(phone, "Kaizen");
+  await pressButton(phone, "New Kaizen");
+  await getField(phone, "Title").fill("Shadow board");
+  await pressButton(phone, "Create Kaizen");
+}
+
+async function takePhoto(phone: Page, phase: "before" | "after") {
+  const fileChooser = phone.waitForEvent("filechooser");
+  await pressButton(phone, `Take ${phase} photo`);
+  await (
+    await fileChooser
+  ).setFiles(join(__dirname, `../dev/demo/photos/bench-${phase}.jpg`));
+}
+
+async function waitForBeforePhoto(phone: Page) {
+  const photo = phone.locator('img[alt="Before photo"]');
+  await expect
+    .poll(() => photo.evaluate((image: HTMLImageElement) => image.naturalWidth))
+    .toBeGreaterThan(0);
+}
+
+test("check 9: a Kaizen with a photo created offline reaches a second phone after reconnecting", async ({
+  openPhone,
+}) => {
+  const site = await createSharedSite();
+  const editor = await addMember(site, "Eddie Editor", "editor");
+  const [firstPhone, secondPhone] = [await openPhone(), await openPhone()];
+  await signIn(firstPhone, site.owner);
+  await signIn(secondPhone, editor);
+  await firstPhone.context().setOffline(true);
+  await createKaizen(firstPhone);
+  await takePhoto(firstPhone, "before");
+  await waitForBeforePhoto(firstPhone);
+  await openTool(secondPhone, "Kaizen");
+  await expect(getText(secondPhone, /your first Kaizen/)).toBeVisible();
+
+  await firstPhone.context().setOffline(false);
+
+  await pressButton(secondPhone, /Shadow board/);
+  await waitForBeforePhoto(secondPhone);
+});
+
+test("dragging the slider moves the divider between the photos", async ({
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  await startOfflineSite(phone);
+  await createKaizen(phone);
+  await takePhoto(phone, "before");
+  await takePhoto(phone, "after");
+  const slider = phone.getByRole("slider", { name: "Before and after photos" });
+
+  await slider.dragTo(slider, {
+    sourcePosition: { x: 200, y: 100 },
+    targetPosition: { x: 1, y: 100 },
+    steps: 10,
+  });
+
+  await expect(slider).toHaveAttribute("aria-valuenow", "0");
+});
+
+test("the reports hold the photo and a change from 0 without a percentage", async ({
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  await startOfflineSite(phone);
+  await createKaizen(phone);
+  await takePhoto(phone, "before");
+  await waitForBeforePhoto(phone);
+
+  await getField(phone, "Before value").fill("0");
+  await getField(phone, "After value").fill("1,15");
+  await expect(getText(phone, "Worse: up 1.15")).toBeVisible();
+
+  await pressButton(phone, "Export");
+  const { Kaizen: rows } = await readExportedWorkbook(phone);
+  expect(rows).toMatchObject([{ Before: 0, After: 1.15, Change: 1.15 }]);
+  expect(rows?.[0]).not.toHaveProperty(["Change (%)"]);
+  await pressButton(phone, "Export");
+  const { text, html } = await readExportedPdf(phone);
+  expect(text).toContain("Worse: up 1.15");
+  expect(html).toContain("data:image/jpeg;base64,");
+});
