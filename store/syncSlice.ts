@@ -2,6 +2,8 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { SiteSyncStatus, SyncNotice } from "@/services/sync/types";
 
+import { setAccount } from "./sessionSlice";
+
 export interface SyncState {
   /** Shared sites only. */
   statusBySiteId: Record<string, SiteSyncStatus>;
@@ -30,6 +32,11 @@ export const syncSlice = createSlice({
     setSyncNotice(state, action: PayloadAction<SyncNotice | null>) {
       state.notice = action.payload;
     },
+  },
+  extraReducers(builder) {
+    builder.addCase(setAccount, (state, { payload: account }) =>
+      account ? state : initialState,
+    );
   },
   selectors: {
     /** Undefined for a local-only site. */

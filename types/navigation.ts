@@ -118,6 +118,15 @@ export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<
   Name
 >;
 
+/** The routes whose parameters are exactly `RecordParams`. */
+export type RecordRouteName = {
+  [Name in RouteName]: Required<
+    RootStackParamList[Name]
+  > extends Required<RecordParams>
+    ? Name
+    : never;
+}[RouteName];
+
 /** The routes that can be opened with `Params`. */
 export type RouteAccepting<Params> = {
   [Name in RouteName]: [Params] extends [RootStackParamList[Name]]

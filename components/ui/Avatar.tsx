@@ -1,8 +1,8 @@
 import { View } from "react-native";
 
-import { getInitials } from "@/utils/text";
-
 import { Text } from "./Text";
+
+import { getInitials } from "@/utils/text";
 
 interface AvatarProps {
   name: string;

@@ -1,12 +1,12 @@
 import type { LucideIcon } from "lucide-react-native";
 import { ActivityIndicator, Pressable } from "react-native";
 
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
 import type { ColorName } from "@/config/theme";
 import { useSingleFlight } from "@/hooks/useSingleFlight";
 import { useThemeColors } from "@/hooks/useThemeColors";
-
-import { Icon } from "./Icon";
-import { Text } from "./Text";
 
 const VARIANTS = {
   primary: { className: "bg-primary", color: "onFill" },

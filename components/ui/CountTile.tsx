@@ -1,9 +1,9 @@
 import { Pressable } from "react-native";
 
-import type { Tone } from "@/config/theme";
-
 import { Text } from "./Text";
 import { TONE_STYLES } from "./toneStyles";
+
+import type { Tone } from "@/config/theme";
 
 interface CountTileProps {
   count: number;

@@ -5,10 +5,10 @@ import {
   useFormState,
 } from "react-hook-form";
 
-import { useConfirmation } from "@/hooks/useConfirmation";
-
 import { Button } from "./Button";
 import { Sheet } from "./Sheet";
+
+import { useConfirmation } from "@/hooks/useConfirmation";
 
 interface FormSheetProps<Values extends FieldValues, Output> {
   title: string;

@@ -1,9 +1,9 @@
 import { View } from "react-native";
 
+import { Text } from "./Text";
+
 import type { ColorName } from "@/config/theme";
 import { useThemeColors } from "@/hooks/useThemeColors";
-
-import { Text } from "./Text";
 
 interface ProgressBarProps {
   /** From 0 to 1; values outside are clamped. */

@@ -1,6 +1,6 @@
 import type { Tone } from "@/config/theme";
 import type {
-  RecordParams,
+  RecordRouteName,
   RouteAccepting,
   ToolListParams,
 } from "@/types/navigation";
@@ -26,7 +26,7 @@ export interface ToolConfig {
   /** The position of its tile on Home; omitted for a type without a tile. */
   tileIndex?: number;
   listRoute: RouteAccepting<ToolListParams>;
-  recordRoute: RouteAccepting<RecordParams>;
+  recordRoute: RecordRouteName;
   /** Open statuses first. */
   statuses: Record<string, StatusConfig>;
   /** Names the `data` keys of the root and its descendants in history and conflicts. */

@@ -8,7 +8,6 @@ import {
   parseDecimal,
 } from "@/utils/numbers";
 
-
 interface AutosaveNumberFieldProps
   extends
     Omit<NumberFieldProps, "value" | "onChangeText" | "onBlur">,

@@ -1,6 +1,6 @@
-import { useAutosave } from "@/hooks/useAutosave";
-
 import { TextField, type TextFieldProps } from "./TextField";
+
+import { useAutosave } from "@/hooks/useAutosave";
 
 interface AutosaveTextFieldProps extends Omit<
   TextFieldProps,

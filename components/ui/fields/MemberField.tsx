@@ -1,9 +1,10 @@
-import { useSite } from "@/hooks/useSite";
-
 import { Avatar } from "../Avatar";
 import type { Option } from "../OptionSheet";
+
 import type { FieldProps } from "./FieldFrame";
 import { SelectField } from "./SelectField";
+
+import { useSite } from "@/hooks/useSite";
 
 interface MemberFieldProps extends FieldProps {
   value: string | null | undefined;

@@ -3,17 +3,18 @@ import type { LucideIcon } from "lucide-react-native";
 import { type ReactNode, type Ref, useState } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 
-import { FONT_FAMILIES } from "@/config/theme";
-import { useThemeColors } from "@/hooks/useThemeColors";
-import { formatNumber } from "@/utils/numbers";
-
 import { Icon } from "../Icon";
+
 import {
   FieldFrame,
   type FieldProps,
   INPUT_BOX_CLASS_NAME,
   ReadOnlyField,
 } from "./FieldFrame";
+
+import { FONT_FAMILIES } from "@/config/theme";
+import { useThemeColors } from "@/hooks/useThemeColors";
+import { formatNumber } from "@/utils/numbers";
 
 export interface TextFieldProps
   extends

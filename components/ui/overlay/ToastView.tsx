@@ -1,12 +1,14 @@
-import { useEffect } from "react";
+import { useContext, useEffect, useState } from "react";
 import { AccessibilityInfo, Pressable, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { SHADOWS } from "@/config/theme";
-import type { Toast } from "@/hooks/useToast";
-
 import { Text } from "../Text";
+
 import { Entrance } from "./Entrance";
+
+import { SHADOWS } from "@/config/theme";
+import { SiteContext } from "@/hooks/useSite";
+import type { Toast } from "@/hooks/useToast";
 
 const DURATION_MS = 6000;
 /** Clears a footer, the tab bar and a floating button. */
@@ -20,7 +22,11 @@ export function ToastView({
   onClose(): void;
 }) {
   const insets = useSafeAreaInsets();
-  const { message, isError, action } = toast;
+  const siteId = useContext(SiteContext)?.site.id;
+  const [initialSiteId] = useState(siteId);
+  const { message, isError } = toast;
+  // An action such as Undo belongs to the site in which it was offered.
+  const action = siteId === initialSiteId ? toast.action : undefined;
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
