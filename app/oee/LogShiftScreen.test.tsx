@@ -13,6 +13,7 @@ import {
   pressRadio,
   pressTab,
 } from "@/testing/screenActions";
+import { confirmSignature } from "@/testing/signatureActions";
 
 const SHIFT_WITH_STOP = [buildShiftLog(), buildBreakdown("08:00", "09:00")];
 
@@ -106,6 +107,19 @@ describe("logged shifts", () => {
     await pressButton(/665 good of 700/);
 
     expect(await screen.findByLabelText("OEE 69.3%")).toBeOnTheScreen();
+  });
+
+  it("become read-only once signed", async () => {
+    await renderMachine("15:00", SHIFT_WITH_STOP);
+    await pressButton(/665 good of 700/);
+    await pressButton("Sign");
+
+    await confirmSignature("Production manager");
+
+    await screen.findByLabelText("Downtime 60 min");
+    expect(
+      screen.queryByRole("button", { name: /^(Counts|Add stop)$/ }),
+    ).toBeNull();
   });
 
   it("lead from the Pareto to the stops of a reason", async () => {

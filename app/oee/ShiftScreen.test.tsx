@@ -1,5 +1,5 @@
 import { MS_PER_MINUTE } from "@taktwell/domain";
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 
 import {
   buildBreakdown,
@@ -42,11 +42,6 @@ async function renderLiveShift(...options: Parameters<typeof renderMachine>) {
   const site = await renderMachine(...options);
   await pressButton("Live shift");
   return site;
-}
-
-/** `pressButton` awaits the handler, which here awaits the answer to a dialog. */
-async function pressWithoutWaiting(name: string) {
-  fireEvent.press(await screen.findByRole("button", { name }));
 }
 
 it("records a stop from Stop to Run, with its reason in one tap", async () => {
@@ -183,7 +178,7 @@ describe("a machine that is locked out", () => {
     await screen.findByText("Today's OEE");
     await screen.findByText("Mill 2 is being locked out");
 
-    await pressWithoutWaiting("Start shift");
+    await pressButton("Start shift");
 
     expect(
       await screen.findByText("This machine is locked out"),
@@ -196,7 +191,7 @@ describe("a machine that is locked out", () => {
       ...LOCKOUT,
     ]);
     await screen.findByText("Mill 2 is being locked out");
-    await pressWithoutWaiting("Run");
+    await pressButton("Run");
 
     await pressButton("Cancel");
 
