@@ -45,6 +45,7 @@ section { margin-top: calc(var(--gap) * 1.5); }
 h2 { display: flex; align-items: center; justify-content: space-between; gap: 8pt; padding: calc(var(--gap) * 0.45) 8pt; break-after: avoid; break-inside: avoid;
   border-left: 2.5pt solid ${colors.primary}; background: ${colors.tint}; color: ${colors.primary}; font-size: 1.1rem; }
 .section-detail { color: ${colors.textLabel}; font-size: 0.9rem; font-weight: 400; text-align: right; }
+.section-heading { white-space: normal; }
 .section-heading + .block { margin-top: calc(var(--gap) * 0.7); }
 .columns { display: grid; grid-auto-flow: column; grid-auto-columns: minmax(0, 1fr); gap: calc(var(--gap) + 4pt); }
 .fields { display: grid; gap: calc(var(--gap) * 0.8) 14pt; }
