@@ -2,7 +2,6 @@ import { randomUUID } from "node:crypto";
 
 import type { Page } from "@playwright/test";
 
-
 import { createSharedSite, seedRecords } from "./support/api";
 import { readExportedPdf, readExportedWorkbook } from "./support/exports";
 import { getButton, openTool, pressButton } from "./support/screen";

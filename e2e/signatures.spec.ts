@@ -1,6 +1,5 @@
 import { randomUUID } from "node:crypto";
 
-
 import { addMember, createSharedSite, seedRecords } from "./support/api";
 import {
   getButton,

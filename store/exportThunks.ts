@@ -1,4 +1,3 @@
-
 import { openActiveSite } from "./openActiveSite";
 import { selectActiveSite } from "./sessionSlice";
 import type { AppThunk } from "./types";

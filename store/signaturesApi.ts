@@ -3,7 +3,6 @@ import { createSiteQuery, getTypeTags, localApi } from "./localApi";
 import type { SiteRecord } from "@/types/records";
 import { isRecordOfType } from "@/utils/recordTree";
 
-
 const signaturesApi = localApi.injectEndpoints({
   endpoints: (build) => ({
     /** Includes deleted attachments, because a signed revision still shows them. */

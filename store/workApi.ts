@@ -13,7 +13,6 @@ import {
   toApprovalQuery,
 } from "@/services/signatures/listApprovalEntries";
 
-
 // Deleting or restoring a source hides or shows its children, so root types invalidate too.
 const ACTION_TAGS = getTypeTags(["action", ...ROOT_TYPES]);
 const APPROVAL_TAGS = getTypeTags(["approval", ...ROOT_TYPES]);

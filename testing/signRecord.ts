@@ -6,7 +6,6 @@ import { getSignatureStatus } from "@/services/tools/getSignatureStatus";
 import type { Services } from "@/services/types";
 import type { SiteStore } from "@/services/workspace/types";
 
-
 export async function loadTree({ records }: SiteStore, id: string) {
   const [tree] = await records.loadTrees([id]);
   if (!tree) throw new Error(`id ${id} matches no root record`);

@@ -19,7 +19,6 @@ import type { RecordTree, SiteRecord } from "@/types/records";
 import { formatCount } from "@/utils/numbers";
 import { listDescendants } from "@/utils/recordTree";
 
-
 function FmeaOverview({ tree }: { tree: RecordTree<"fmea"> }) {
   const navigation = useAppNavigation();
   const { isEditable } = useRecordAccess(tree);

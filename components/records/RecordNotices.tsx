@@ -4,7 +4,6 @@ import { SignatureNotices } from "./signatures/SignatureNotices";
 import type { RootType } from "@/config/tools";
 import type { RecordTree } from "@/types/records";
 
-
 interface RecordNoticesProps {
   tree: RecordTree<RootType>;
   /** The section on screen, where signatures cover sections separately. */

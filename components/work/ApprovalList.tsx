@@ -15,7 +15,6 @@ import { useSite } from "@/hooks/useSite";
 import type { ApprovalEntry } from "@/services/signatures/listApprovalEntries";
 import { useListApprovalEntriesQuery } from "@/store/workApi";
 
-
 const GROUPS = [
   "Waiting for you",
   "Sent back",

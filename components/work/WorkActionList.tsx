@@ -17,7 +17,6 @@ import type {
 } from "@/services/actions/actionQueries";
 import { useListActionEntriesQuery } from "@/store/workApi";
 
-
 const PAGE_SIZE = 40;
 
 interface WorkActionListProps {

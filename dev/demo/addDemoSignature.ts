@@ -2,7 +2,6 @@ import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
-
 import type { ToolDefinition } from "@/services/tools/types";
 import type { RecordTree, RecordType, SiteRecord } from "@/types/records";
 import type { SignatureType } from "@/types/signatures";

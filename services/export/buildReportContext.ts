@@ -16,7 +16,6 @@ import { formatDate, formatDateTime } from "@/utils/dates";
 import { formatSections } from "@/utils/formatSections";
 import { listDescendants } from "@/utils/recordTree";
 
-
 /** The `fieldKey` of the parentless attachment that reports show as the logo. */
 export const REPORT_LOGO_FIELD_KEY = "report_logo";
 

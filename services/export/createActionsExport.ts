@@ -10,7 +10,6 @@ import type { SiteRecord } from "@/types/records";
 import { formatCount } from "@/utils/numbers";
 import { joinDetails } from "@/utils/text";
 
-
 /** Bounds the trees that are in memory at once. */
 const TREE_BATCH_SIZE = 50;
 

@@ -12,7 +12,6 @@ import type { SiteRecord } from "@/types/records";
 import { formatDate, formatDateTime } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
-
 interface ActionDetailSheetProps {
   action: SiteRecord<"action">;
   onClose(): void;

@@ -11,7 +11,6 @@ import { useSite } from "@/hooks/useSite";
 import type { RecordTree, SiteRecord } from "@/types/records";
 import { listPartChildren } from "@/utils/recordTree";
 
-
 interface ActionListProps {
   tree: RecordTree;
   /** The root or one of its descendants. Defaults to the root. */

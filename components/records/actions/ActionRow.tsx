@@ -13,7 +13,6 @@ import { useToast } from "@/hooks/useToast";
 import type { SiteRecord } from "@/types/records";
 import { formatDateTime } from "@/utils/dates";
 
-
 interface ActionRowProps {
   action: SiteRecord<"action">;
   /** Where the action comes from. */

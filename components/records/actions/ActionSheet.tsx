@@ -13,7 +13,6 @@ import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useSite } from "@/hooks/useSite";
 import type { SiteRecord } from "@/types/records";
 
-
 const actionSchema = object({
   text: string().trim().required("Say what needs doing."),
   ownerId: string().nullable().defined(),

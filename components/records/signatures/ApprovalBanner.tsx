@@ -15,7 +15,6 @@ import type { SiteRecord } from "@/types/records";
 import { formatSections } from "@/utils/formatSections";
 import { joinDetails } from "@/utils/text";
 
-
 interface ApprovalBannerProps {
   rootId: string;
   /** Pending or sent back. */

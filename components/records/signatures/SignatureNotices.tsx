@@ -5,7 +5,6 @@ import type { RootType } from "@/config/tools";
 import { listOpenApprovals } from "@/services/signatures/approvals";
 import type { RecordTree } from "@/types/records";
 
-
 interface SignatureNoticesProps {
   tree: RecordTree<RootType>;
   section?: string;

@@ -18,7 +18,6 @@ import { getToolDefinition } from "@/services/tools";
 import type { RecordTree } from "@/types/records";
 import { listDescendants } from "@/utils/recordTree";
 
-
 function SigningButtons({ tree }: { tree: RecordTree<RootType> }) {
   const navigation = useAppNavigation();
   const { site, members } = useSite();

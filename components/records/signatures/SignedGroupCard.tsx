@@ -9,7 +9,6 @@ import type { SignedGroup } from "@/services/signatures/describeSignedContent";
 import { useListSignedAttachmentsQuery } from "@/store/signaturesApi";
 import { formatCount } from "@/utils/numbers";
 
-
 const MAX_HALF_WIDTH_LENGTH = 32;
 
 function SignedAttachments({ ids }: { ids: string[] }) {

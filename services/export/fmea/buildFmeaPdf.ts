@@ -26,7 +26,6 @@ import { formatNumber } from "@/utils/numbers";
 import { listDescendants } from "@/utils/recordTree";
 import { joinDetails } from "@/utils/text";
 
-
 const RATING_COLUMN = { align: "center", widthPercent: 3 } as const;
 
 const COLUMNS: TableColumn[] = [
