@@ -1,4 +1,3 @@
-import type { Route } from "../navigation/types";
 import { LotoProcedureListScreen, LotoRunListScreen } from "./LotoListScreens";
 import { LotoProcedureScreen } from "./LotoProcedureScreen";
 import { LotoRunScreen } from "./LotoRunScreen";
@@ -7,6 +6,7 @@ import {
   LotoReleaseScreen,
   LotoVerificationScreen,
 } from "./LotoSigningScreens";
+import type { Route } from "../navigation/types";
 
 export const LOTO_ROUTES: Route[] = [
   { name: "LotoRunList", component: LotoRunListScreen, path: "loto" },

@@ -1,6 +1,6 @@
 import { OptionSheet } from "@/components/ui/OptionSheet";
-import { useOpenRecord } from "@/hooks/useAppNavigation";
 import { getStatusConfig } from "@/config/tools";
+import { useOpenRecord } from "@/hooks/useAppNavigation";
 import type { RecordSummary } from "@/types/records";
 import { joinDetails } from "@/utils/text";
 

@@ -1,6 +1,6 @@
 import { usePreventRemove } from "@react-navigation/native";
 import OctagonAlert from "lucide-react-native/icons/octagon-alert";
-import { useState } from "react";
+import { useRef, useState } from "react";
 
 import { SignatureForm } from "@/components/records/signatures/SignatureForm";
 import { Banner } from "@/components/ui/Banner";
@@ -36,7 +36,6 @@ interface SignedEventFlowProps {
 }
 
 interface SigningStepsProps extends SignedEventFlowProps {
-  isSubmitted: boolean;
   onSubmittedChange(isSubmitted: boolean): void;
 }
 
@@ -48,18 +47,21 @@ function SigningSteps(props: SigningStepsProps) {
   const checklist = useChecklist(items);
   const [reason, setReason] = useState("");
   const [isSigning, setIsSigning] = useState(false);
+  const isSavedRef = useRef(false);
   const subtitle = lotoRunDefinition.getTitle(tree);
   const isReasonMissing = needsReason && reason.trim() === "";
   const hint = checklist.blocker ?? (isReasonMissing ? "Give a reason" : null);
 
-  usePreventRemove(reason !== "" && !props.isSubmitted, async ({ data }) => {
-    const shouldLeave = await requestConfirmation({
-      title: "Discard what you entered?",
-      message: "It has not been signed.",
-      confirmLabel: "Discard",
-      cancelLabel: "Keep editing",
-      isDestructive: true,
-    });
+  usePreventRemove(reason !== "", async ({ data }) => {
+    const shouldLeave =
+      isSavedRef.current ||
+      (await requestConfirmation({
+        title: "Discard what you entered?",
+        message: "It has not been signed.",
+        confirmLabel: "Discard",
+        cancelLabel: "Keep editing",
+        isDestructive: true,
+      }));
     if (shouldLeave) navigation.dispatch(data.action);
   });
 
@@ -76,6 +78,7 @@ function SigningSteps(props: SigningStepsProps) {
     } finally {
       props.onSubmittedChange(isSaved);
     }
+    isSavedRef.current = isSaved;
     if (isSaved) navigation.popTo("LotoRun", { id: tree.root.id });
     return isSaved;
   }
@@ -130,7 +133,7 @@ export function SignedEventFlow(props: SignedEventFlowProps) {
     return (
       <SigningSteps
         {...props}
-        isSubmitted={isSubmitted}
+
         onSubmittedChange={setIsSubmitted}
       />
     );

@@ -9,7 +9,6 @@ import {
   type LotoSignature,
 } from "../loto";
 import { canManageSite, isJsonEqual } from "../records";
-
 import type {
   RecordChange,
   StoredRecord,
