@@ -970,6 +970,55 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/sites/{siteId}/restore-point": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        /** After cursor_reset: how much of a cursor's history survived */
+        get: {
+            parameters: {
+                query: {
+                    since: string;
+                };
+                header?: never;
+                path: {
+                    siteId: string;
+                };
+                cookie?: never;
+            };
+            requestBody?: never;
+            responses: {
+                /** @description Result */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["RestorePointResponse"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ApiError"];
+                    };
+                };
+            };
+        };
+        put?: never;
+        post?: never;
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
     "/records/{type}/{id}": {
         parameters: {
             query?: never;
@@ -1449,7 +1498,7 @@ export interface components {
                 /** Format: uuid */
                 ownerId?: string | null;
             };
-            checklist_5s: {
+            five_s_checklist: {
                 name: string;
                 questions: {
                     id: string;
@@ -1848,7 +1897,7 @@ export interface components {
         };
         ApiError: {
             /** @enum {string} */
-            code: "invalid_request" | "unauthenticated" | "invalid_code" | "invalid_credentials" | "forbidden" | "signer_mismatch" | "not_approver" | "signed_record" | "wrong_password" | "invite_email_mismatch" | "not_found" | "invalid_invite" | "already_member" | "id_in_use" | "last_owner" | "cursor_reset" | "record_erased" | "payload_too_large" | "unsupported_media_type" | "invalid_record" | "limit_exceeded" | "immutable_field" | "hash_mismatch" | "record_immutable" | "account_required" | "rate_limited" | "internal_error" | "mail_unavailable" | "database_unavailable";
+            code: "invalid_request" | "unauthenticated" | "invalid_code" | "invalid_credentials" | "forbidden" | "signer_mismatch" | "not_approver" | "signed_record" | "wrong_password" | "invite_email_mismatch" | "not_found" | "site_removed" | "invalid_invite" | "already_member" | "id_in_use" | "last_owner" | "cursor_reset" | "record_erased" | "payload_too_large" | "unsupported_media_type" | "invalid_record" | "limit_exceeded" | "immutable_field" | "hash_mismatch" | "record_immutable" | "account_required" | "rate_limited" | "internal_error" | "mail_unavailable" | "database_unavailable";
             message: string;
         };
         RequestCodeRequest: {
@@ -1899,6 +1948,13 @@ export interface components {
             memberId?: string;
             /** Format: date-time */
             createdAt?: string;
+            namedMembers?: {
+                /** Format: uuid */
+                id: string;
+                name: string;
+                /** Format: date-time */
+                removedAt: string | null;
+            }[];
             rpnThreshold?: number;
             /** @enum {string} */
             units?: "metric" | "imperial";
@@ -1956,6 +2012,9 @@ export interface components {
         };
         AcceptInviteRequest: {
             code: string;
+        };
+        RestorePointResponse: {
+            restoredVersion: number;
         };
         HistoryResponse: {
             entries: components["schemas"]["HistoryEntry"][];

@@ -14,6 +14,7 @@ import { Footer } from "@/components/ui/Footer";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
+import { ScrollContent } from "@/components/ui/ScrollContent";
 import { Sheet } from "@/components/ui/Sheet";
 import { useRecordAccess } from "@/hooks/useRecordAccess";
 import {
@@ -61,6 +62,7 @@ export function AuditQuestions({ tree, initialId }: AuditQuestionsProps) {
           onPress: () => setIsGridOpen(true),
         },
       ]}
+      isScrollable={false}
       footer={
         <Footer hint={runningTotal}>
           {previousId !== undefined && (
@@ -78,29 +80,31 @@ export function AuditQuestions({ tree, initialId }: AuditQuestionsProps) {
         </Footer>
       }
     >
-      <RecordNotices tree={tree} />
-      <CategoryProgress assessment={assessment} />
-      <QuestionPrompt
-        question={answer}
-        previousScore={findAnswerScore(earlierAudits?.at(-1), answer.id)}
-      />
-      {isEditable ? (
-        <ScoreTiles value={answer.score} onChange={saveScore} />
-      ) : (
-        <RowGroup>
-          <ListRow
-            title={describeScore(answer.score)}
-            leading={<ScoreBadge score={answer.score} />}
-          />
-        </RowGroup>
-      )}
-      <AnswerEvidence
-        key={answer.id}
-        tree={tree}
-        answer={answer}
-        isEditable={isEditable}
-        onSaveNote={saveNote}
-      />
+      {/* The key resets the scroll position and the note field for each question. */}
+      <ScrollContent key={answer.id}>
+        <RecordNotices tree={tree} />
+        <CategoryProgress assessment={assessment} />
+        <QuestionPrompt
+          question={answer}
+          previousScore={findAnswerScore(earlierAudits?.at(-1), answer.id)}
+        />
+        {isEditable ? (
+          <ScoreTiles value={answer.score} onChange={saveScore} />
+        ) : (
+          <RowGroup>
+            <ListRow
+              title={describeScore(answer.score)}
+              leading={<ScoreBadge score={answer.score} />}
+            />
+          </RowGroup>
+        )}
+        <AnswerEvidence
+          tree={tree}
+          answer={answer}
+          isEditable={isEditable}
+          onSaveNote={saveNote}
+        />
+      </ScrollContent>
       {isGridOpen && (
         <Sheet
           title="All questions"

@@ -6,13 +6,17 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import { useRecords } from "@/hooks/useRecords";
+import { getChecklistTitle } from "@/services/tools/five-s/auditText";
 import type { ScreenProps } from "@/types/navigation";
 import { formatCount } from "@/utils/numbers";
 
 export function ChecklistListScreen({
   navigation,
 }: ScreenProps<"FiveSChecklistList">) {
-  const checklists = useRecords({ type: "checklist_5s", order: "descending" });
+  const checklists = useRecords({
+    type: "five_s_checklist",
+    order: "descending",
+  });
   return (
     <Screen title="Checklists" subtitle="5S audits">
       <RowGroup>
@@ -21,7 +25,7 @@ export function ChecklistListScreen({
             key={id}
             icon={ListChecks}
             tone="success"
-            title={data.name || "Unnamed checklist"}
+            title={getChecklistTitle(data)}
             subtitle={formatCount(data.questions.length, "question")}
             onPress={() => navigation.push("FiveSChecklist", { id })}
           />

@@ -17,6 +17,7 @@ import { Skeleton } from "@/components/ui/Skeleton";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useSite } from "@/hooks/useSite";
+import { getChecklistTitle } from "@/services/tools/five-s/auditText";
 import { useListRecordsQuery } from "@/store/recordsApi";
 import type { ScreenProps } from "@/types/navigation";
 import type { RecordData, SiteRecord } from "@/types/records";
@@ -28,12 +29,12 @@ function CopyFooter({
   copy,
 }: {
   label: string;
-  copy: RecordData<"checklist_5s">;
+  copy: RecordData<"five_s_checklist">;
 }) {
   const navigation = useAppNavigation();
   const { createRecord } = useRecordWriter();
   async function copyChecklist() {
-    const id = await createRecord({ type: "checklist_5s", data: copy });
+    const id = await createRecord({ type: "five_s_checklist", data: copy });
     if (id) navigation.replace("FiveSChecklist", { id });
   }
   return (
@@ -73,7 +74,7 @@ function StandardChecklist() {
 function SiteChecklist({
   checklist,
 }: {
-  checklist: SiteRecord<"checklist_5s">;
+  checklist: SiteRecord<"five_s_checklist">;
 }) {
   const navigation = useAppNavigation();
   const { canEdit } = useSite();
@@ -88,7 +89,7 @@ function SiteChecklist({
 
   return (
     <Screen
-      title={name || "Unnamed checklist"}
+      title={getChecklistTitle(checklist.data)}
       subtitle={formatCount(questions.length, "question")}
       actions={
         canEdit
@@ -141,12 +142,12 @@ function SiteChecklist({
 export function ChecklistScreen({ route }: ScreenProps<"FiveSChecklist">) {
   const id = route.params?.id;
   const { data: records = [], isFetching } = useListRecordsQuery({
-    type: "checklist_5s",
+    type: "five_s_checklist",
     order: "descending",
   });
   const checklist = records.find((record) => record.id === id);
   if (id === undefined) return <StandardChecklist />;
-  if (checklist && isRecordOfType(checklist, "checklist_5s"))
+  if (checklist && isRecordOfType(checklist, "five_s_checklist"))
     return <SiteChecklist checklist={checklist} />;
   return (
     <Screen title="Checklist">

@@ -19,12 +19,3 @@ export function FiveSScreen({ route }: ScreenProps<"FiveS">) {
     </RecordLoader>
   );
 }
-
-export function FiveSQuestionScreen({ route }: ScreenProps<"FiveSQuestion">) {
-  const { id, partId } = route.params;
-  return (
-    <RecordLoader type="audit_5s" id={id}>
-      {(tree) => <AuditQuestions tree={tree} initialId={partId} />}
-    </RecordLoader>
-  );
-}

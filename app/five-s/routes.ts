@@ -1,8 +1,9 @@
-import type { Route } from "../navigation/types";
 import { ChecklistListScreen } from "./ChecklistListScreen";
 import { ChecklistScreen } from "./ChecklistScreen";
 import { FiveSListScreen } from "./FiveSListScreen";
-import { FiveSQuestionScreen, FiveSScreen } from "./FiveSScreen";
+import { FiveSQuestionScreen } from "./FiveSQuestionScreen";
+import { FiveSScreen } from "./FiveSScreen";
+import type { Route } from "../navigation/types";
 
 export const FIVE_S_ROUTES: Route[] = [
   { name: "FiveSList", component: FiveSListScreen, path: "five-s" },

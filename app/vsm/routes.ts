@@ -1,6 +1,6 @@
-import type { Route } from "../navigation/types";
 import { VsmListScreen } from "./VsmListScreen";
 import { VsmScreen } from "./VsmScreen";
+import type { Route } from "../navigation/types";
 
 export const VSM_ROUTES: Route[] = [
   { name: "VsmList", component: VsmListScreen, path: "vsm" },

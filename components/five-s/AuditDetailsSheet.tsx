@@ -14,6 +14,7 @@ import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useRecords } from "@/hooks/useRecords";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useToday } from "@/hooks/useToday";
+import { getChecklistTitle } from "@/services/tools/five-s/auditText";
 import type { SiteRecord } from "@/types/records";
 import { formatCount } from "@/utils/numbers";
 
@@ -39,7 +40,7 @@ export function AuditDetailsSheet({ audit, onClose }: AuditDetailsSheetProps) {
   const { createRecord, updateRecord } = useRecordWriter();
   const { knownAreas, findLatestAudit } = useKnownAreas();
   const siteChecklists =
-    useRecords({ type: "checklist_5s", order: "descending" }) ?? [];
+    useRecords({ type: "five_s_checklist", order: "descending" }) ?? [];
   const form = useForm({
     resolver: yupResolver(detailsSchema),
     defaultValues: {
@@ -120,7 +121,7 @@ export function AuditDetailsSheet({ audit, onClose }: AuditDetailsSheetProps) {
           label="Checklist"
           options={checklists.map(({ id, data }) => ({
             value: id,
-            label: data.name || "Unnamed checklist",
+            label: getChecklistTitle(data),
             description: formatCount(data.questions.length, "question"),
           }))}
           value={checklist.id}

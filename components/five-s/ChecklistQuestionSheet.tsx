@@ -11,9 +11,9 @@ import { type InferType, object, string } from "yup";
 import { Button } from "@/components/ui/Button";
 import { FormTextField } from "@/components/ui/fields/FormFields";
 import { FormSheet } from "@/components/ui/FormSheet";
-import { useUndoableUpdate } from "@/hooks/useUndoableUpdate";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useServices } from "@/hooks/useServices";
+import { useUndoableUpdate } from "@/hooks/useUndoableUpdate";
 import type { SiteRecord } from "@/types/records";
 
 const questionSchema = object({
@@ -23,7 +23,7 @@ const questionSchema = object({
 
 export interface QuestionEdit {
   /** The checklist as it was when the sheet opened. */
-  checklist: SiteRecord<"checklist_5s">;
+  checklist: SiteRecord<"five_s_checklist">;
   category: FiveSCategory;
   /** Omit it to add a question. */
   question?: ChecklistQuestion;

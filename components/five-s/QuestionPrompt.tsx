@@ -4,7 +4,8 @@ import {
   FIVE_S_CATEGORY_LABELS,
 } from "@taktwell/domain";
 import Eye from "lucide-react-native/icons/eye";
-import { View } from "react-native";
+import { useEffect } from "react";
+import { AccessibilityInfo, View } from "react-native";
 
 import { Icon } from "@/components/ui/Icon";
 import { Pill } from "@/components/ui/Pill";
@@ -20,6 +21,11 @@ export function QuestionPrompt({
   question: { category, question, hint },
   previousScore,
 }: QuestionPromptProps) {
+  // A question can appear without a press, which a screen reader would not notice.
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(question);
+  }, [question]);
+
   return (
     <View className="gap-3">
       <View className="flex-row flex-wrap items-center justify-between gap-2">
@@ -31,7 +37,7 @@ export function QuestionPrompt({
       {/* The minimum heights keep the score tiles under the thumb from one question to the next. */}
       <Text
         role="heading"
-        aria-live="polite"
+
         variant="heading"
         style={{ minHeight: 52 }}
       >

@@ -29,7 +29,7 @@ interface DraggableRowProps {
   handleLabel: string;
   /** Offers the same moves without a gesture. */
   onPressHandle(): void;
-  onMove(toIndex: number): void;
+  onMove(toIndex: number): Promise<unknown>;
   children: ReactNode;
 }
 
@@ -53,6 +53,13 @@ export function DraggableRow({
 }: DraggableRowProps) {
   const height = useSharedValue(1);
 
+  /** A drag that changes nothing counts as a press, because a gloved tap often slips. */
+  async function dropRow(toIndex: number) {
+    if (toIndex === index) onPressHandle();
+    else await onMove(toIndex);
+    drag.set(null);
+  }
+
   const gesture = Gesture.Pan()
     .activeOffsetY([-ACTIVATION_OFFSET, ACTIVATION_OFFSET])
     .onUpdate(({ translationY }) => {
@@ -70,9 +77,8 @@ export function DraggableRow({
       });
     })
     .onEnd((_event, isCompleted) => {
-      const toIndex = drag.get()?.toIndex ?? index;
-      if (isCompleted && toIndex !== index) scheduleOnRN(onMove, toIndex);
-      drag.set(null);
+      if (isCompleted) scheduleOnRN(dropRow, drag.get()?.toIndex ?? index);
+      else drag.set(null);
     });
 
   const animatedStyle = useAnimatedStyle(() => ({
@@ -94,7 +100,9 @@ export function DraggableRow({
             <IconButton
               icon={GripVertical}
               label={handleLabel}
-              onPress={onPressHandle}
+              onPress={() => {
+                if (!drag.get()) onPressHandle();
+              }}
             />
           </View>
         </GestureDetector>

@@ -31,7 +31,7 @@ export function StepList({ map, steps, onEditStep }: StepListProps) {
   const lastIndex = steps.length - 1;
 
   function moveStep(fromIndex: number, toIndex: number) {
-    void updateRecord(map, (draft) => {
+    return updateRecord(map, (draft) => {
       draft.steps.splice(toIndex, 0, ...draft.steps.splice(fromIndex, 1));
     });
   }

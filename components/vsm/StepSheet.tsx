@@ -11,9 +11,9 @@ import {
 } from "@/components/ui/fields/FormFields";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { RowGroup } from "@/components/ui/RowGroup";
-import { useUndoableUpdate } from "@/hooks/useUndoableUpdate";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useServices } from "@/hooks/useServices";
+import { useUndoableUpdate } from "@/hooks/useUndoableUpdate";
 import type { SiteRecord } from "@/types/records";
 import {
   stepSchema,

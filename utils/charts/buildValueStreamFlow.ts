@@ -1,9 +1,9 @@
 import type { AnalyzedVsmStep } from "@taktwell/domain";
 
 import { formatCount, formatNumber } from "../numbers";
-import { formatInventoryDays, formatSeconds } from "../vsm/durations";
 import type { Drawing, Point, Shape } from "./drawing";
 import { wrapText } from "./scale";
+import { formatInventoryDays, formatSeconds } from "../vsm/durations";
 
 const BOX_WIDTH = 104;
 const QUEUE_WIDTH = 66;

@@ -8,7 +8,7 @@ import {
 } from "../numbers";
 
 export const SEC_PER_UNIT = { s: 1, min: 60, h: 3600, days: SEC_PER_DAY };
-export type DurationUnit = keyof typeof SEC_PER_UNIT;
+type DurationUnit = keyof typeof SEC_PER_UNIT;
 export const DURATION_UNITS = ["s", "min", "h", "days"] as const;
 
 /** A duration as it is typed. */

@@ -78,3 +78,7 @@ export function describeAuditTrend(audits: AssessedAudit[]): string {
   );
   return `Trend: ${parts.join(", ")}`;
 }
+
+export function getChecklistTitle({ name }: { name: string }): string {
+  return name.trim() || "Unnamed checklist";
+}

@@ -25,11 +25,11 @@ export const fiveSSchemas = {
     date: dateSchema,
     /** Holds its own copy of the questions. */
     scores: z.array(answerSchema),
-    /** The `checklist_5s` that was copied; null for the standard checklist. */
+    /** The `five_s_checklist` that was copied; null for the standard checklist. */
     checklistId: idSchema.nullish(),
     ownerId: ownerIdSchema,
   }),
-  checklist_5s: z.looseObject({
+  five_s_checklist: z.looseObject({
     name: textSchema,
     questions: z.array(questionSchema),
   }),
