@@ -1,6 +1,6 @@
 import { skipToken } from "@reduxjs/toolkit/query";
-import FileQuestion from "lucide-react-native/icons/file-question-mark";
 import Eye from "lucide-react-native/icons/eye";
+import FileQuestion from "lucide-react-native/icons/file-question-mark";
 import { useState } from "react";
 
 import { RecordLoader } from "@/components/records/RecordLoader";

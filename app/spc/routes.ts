@@ -1,7 +1,7 @@
-import type { Route } from "../navigation/types";
 import { CharacteristicScreen } from "./CharacteristicScreen";
 import { SpcListScreen } from "./SpcListScreen";
 import { SubgroupEntryScreen } from "./SubgroupEntryScreen";
+import type { Route } from "../navigation/types";
 
 export const SPC_ROUTES: Route[] = [
   { name: "SpcList", component: SpcListScreen, path: "spc" },

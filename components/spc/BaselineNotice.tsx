@@ -47,7 +47,9 @@ export function BaselineNotice({
         title={describeBaselineProgress(baselineCount)}
         message={`Limits appear after ${formatCount(missingCount, `more ${entryNoun}`)}.`}
       >
-        <ProgressBar ratio={baselineCount / BASELINE_SUBGROUP_COUNT} />
+        {baselineCount > 0 && (
+          <ProgressBar ratio={baselineCount / BASELINE_SUBGROUP_COUNT} />
+        )}
       </Banner>
     );
   }

@@ -1,4 +1,5 @@
 import { getSpcChartType } from "@taktwell/domain";
+import type { SpcPoint } from "@taktwell/domain";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 
 import { Banner } from "@/components/ui/Banner";
@@ -10,7 +11,6 @@ import {
   describeViolations,
 } from "@/services/tools/spc/spcText";
 import type { Characteristic, Subgroup } from "@/services/tools/spc/types";
-import type { SpcPoint } from "@taktwell/domain";
 import { formatDateTime } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 

@@ -3,7 +3,7 @@ import type { Limits } from "@taktwell/domain";
 import type { Point, Shape } from "./drawing";
 
 /** The horizontal extent of one point and the y coordinates of its limits. */
-export interface LimitSlot {
+interface LimitSlot {
   left: number;
   right: number;
   phaseId: string;

@@ -14,7 +14,7 @@ export function buildViolationMark({ x, y }: Point, radius: number): Shape {
   };
 }
 
-export interface MarkState {
+interface MarkState {
   isViolation: boolean;
   hasOpenAlert: boolean;
   isExcluded: boolean;

@@ -4,8 +4,8 @@ import {
   type SpcChartType,
 } from "@taktwell/domain";
 
-import type { SparklinePoint } from "@/utils/charts/controlSparkline";
 import type { RecordTree } from "@/types/records";
+import type { SparklinePoint } from "@/utils/charts/controlSparkline";
 import { findLinkedTree } from "@/utils/recordTree";
 
 import { sortById } from "../signedContent";

@@ -18,7 +18,7 @@ export function getChartConfig(characteristic: CharacteristicData) {
   return SPC_CHARTS[getSpcChartType(characteristic)];
 }
 
-export function describeViolation(
+function describeViolation(
   chartType: SpcChartType,
   { chart, rule, isHigh }: SpcViolation,
 ): string {
