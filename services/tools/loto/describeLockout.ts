@@ -2,7 +2,7 @@ import type { LockoutState } from "@taktwell/domain";
 
 import type { Tone } from "@/config/theme";
 
-export interface LockoutHeadline {
+interface LockoutHeadline {
   /** Never `success`. */
   tone: Extract<Tone, "danger" | "warning" | "neutral">;
   title: string;

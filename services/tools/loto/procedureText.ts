@@ -4,7 +4,7 @@ import { joinDetails } from "@/utils/text";
 
 type Procedure = RecordData<"loto_procedure">;
 export type EnergySource = Procedure["energySources"][number];
-export type ProcedureStep = Procedure["steps"][number];
+type ProcedureStep = Procedure["steps"][number];
 
 /** "Electric 400 V" */
 export function formatEnergy({ type, magnitude = "" }: EnergySource): string {
