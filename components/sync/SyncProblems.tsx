@@ -1,4 +1,5 @@
 import { getRecordLabel } from "./getRecordLabel";
+import { MissingSiteCard } from "./MissingSiteCard";
 import { RejectedWriteCard } from "./RejectedWriteCard";
 import { RejectionButtons } from "./RejectionButtons";
 
@@ -6,6 +7,7 @@ import { UploadFailure } from "@/components/records/attachments/UploadFailure";
 import { ConflictCard } from "@/components/records/conflicts/ConflictCard";
 import { SectionLabel } from "@/components/ui/SectionLabel";
 import { useSite } from "@/hooks/useSite";
+import { useSyncState } from "@/hooks/useSyncState";
 import type { SyncOverview } from "@/services/sync/syncOverview";
 import { useListOpenConflictsQuery } from "@/store/syncApi";
 import { formatNumber } from "@/utils/numbers";
@@ -17,9 +19,10 @@ interface SyncProblemsProps {
   rejectedCount: number;
 }
 
-/** What needs the member's decision: rejected writes, failed uploads and conflicts. */
+/** What needs the member's decision: a missing site, rejected writes, failed uploads and conflicts. */
 export function SyncProblems({ overview, rejectedCount }: SyncProblemsProps) {
   const { site, canEdit } = useSite();
+  const { status } = useSyncState();
   const { rejectedWrites, failedUploads } = overview;
   const { currentData: conflicts = [] } = useListOpenConflictsQuery(site.id);
   const ownConflicts = conflicts
@@ -30,6 +33,8 @@ export function SyncProblems({ overview, rejectedCount }: SyncProblemsProps) {
 
   return (
     <>
+      {status?.connection === "site_missing" && <MissingSiteCard />}
+
       {rejectedWrites.length > 0 && (
         <SectionLabel>{`Not saved · ${formatNumber(rejectedCount)}`}</SectionLabel>
       )}

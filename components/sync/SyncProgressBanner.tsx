@@ -12,7 +12,8 @@ export function SyncProgressBanner() {
 
   const { progress, connection } = status;
   const isPaused =
-    isSignInRequired || connection === "offline" || connection === "failing";
+    isSignInRequired ||
+    (connection !== "connecting" && connection !== "online");
   return (
     <View className="border-b border-border bg-tint px-4 py-3">
       <View className="w-full max-w-[688px] self-center">

@@ -43,6 +43,15 @@ const SIGN_IN_REQUIRED: SyncDescription = {
   tone: "warning",
 };
 
+const SITE_MISSING: SyncDescription = {
+  label: "Not synced",
+  title: "The server does not list this site for you",
+  message:
+    "It may have been restored from an older backup. Everything is still on this phone, and you can keep working.",
+  icon: TriangleAlert,
+  tone: "warning",
+};
+
 const SYNCING: SyncDescription = {
   label: "Syncing",
   title: "Syncing",
@@ -67,6 +76,7 @@ export function describeSyncState({
   if (!isShared) return LOCAL_SITE;
   if (isSignInRequired) return SIGN_IN_REQUIRED;
   if (!status) return SYNCING;
+  if (status.connection === "site_missing") return SITE_MISSING;
 
   const problemCount =
     status.rejectedCount +

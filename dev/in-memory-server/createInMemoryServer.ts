@@ -1,7 +1,7 @@
 import { randomUUID } from "node:crypto";
 
 import type { Clock } from "@/services/types";
-import type { Role, StoredRecord } from "@taktwell/domain";
+import { formatCursor, type Role, type StoredRecord } from "@taktwell/domain";
 import { Mutex } from "async-mutex";
 
 import { accountRoutes, renameUser, toUser } from "./accountRoutes";
@@ -61,6 +61,7 @@ export function createInMemoryServer({
     users: new Map(),
     userIdsByToken: new Map(),
     sites: new Map(),
+    deletedSites: new Map(),
     changeListeners: new Set(),
   };
 
@@ -132,11 +133,21 @@ export function createInMemoryServer({
       return [...getSite(siteId).media.keys()];
     },
 
+    /** Has the effect of restoring a backup that is older than the site. */
+    forgetSite(siteId: string): void {
+      state.sites.delete(siteId);
+      notifyListeners(state);
+    },
+
     /** Returns a function that restores the site as it is now and resets its cursors. */
     createBackup(siteId: string): () => void {
       const backup = copySite(getSite(siteId));
       return () => {
-        state.sites.set(siteId, { ...copySite(backup), epoch: randomUUID() });
+        state.sites.set(siteId, {
+          ...copySite(backup),
+          epoch: randomUUID(),
+          restoredCursor: formatCursor(backup),
+        });
         notifyListeners(state);
       };
     },

@@ -1,6 +1,7 @@
 import type { ApiSchemas } from "@/types/records";
 import {
   createDeletionWrite,
+  getRestoredVersion,
   getSeenVersion,
   MAX_BATCH_BYTES,
   MAX_BATCH_WRITE_COUNT,
@@ -53,6 +54,17 @@ function requireRecord(site: SiteState, [type, id = ""]: string[]) {
 }
 
 export const recordRoutes: Route[] = [
+  {
+    pattern: "GET /sites/:siteId/restore-point",
+    handle({ token, pathValues: [siteId], query }, state) {
+      const { site } = requireMember(state, token, siteId);
+      const restoredVersion = getRestoredVersion(
+        site.restoredCursor,
+        query.get("since") ?? "",
+      );
+      return { status: 200, body: { restoredVersion } };
+    },
+  },
   {
     pattern: "POST /sites/:siteId/changes",
     async handle(

@@ -74,6 +74,10 @@ export function requireMember(
   const site = state.sites.get(siteId ?? "");
   const member = site && findMember(site, user);
   if (site && member) return { site, member };
+  const formerSite = site ?? state.deletedSites.get(siteId ?? "");
+  if (formerSite?.members.some(({ userId }) => userId === user.id)) {
+    throw new HttpError(404, "site_removed", `site ${siteId} was removed`);
+  }
   throw new HttpError(404, "not_found", `site ${siteId} was not found`);
 }
 

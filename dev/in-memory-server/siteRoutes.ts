@@ -54,6 +54,14 @@ export function updateMember(
   return toMember(member);
 }
 
+function addNamedMember(
+  site: SiteState,
+  member: Pick<Member, "id" | "name" | "removedAt">,
+): void {
+  if (site.members.some(({ id }) => id === member.id)) return;
+  site.members.push({ ...member, userId: null, email: null, role: "viewer" });
+}
+
 export const siteRoutes: Route[] = [
   {
     pattern: "GET /sites",
@@ -69,11 +77,11 @@ export const siteRoutes: Route[] = [
   {
     pattern: "POST /sites",
     handle(
-      { token, body }: RouteRequest<SiteSettings & { memberId?: string }>,
+      { token, body }: RouteRequest<ApiSchemas["CreateSiteRequest"]>,
       state,
     ) {
       const user = requireUser(state, token);
-      const { memberId, ...settings } = body;
+      const { memberId, namedMembers = [], ...settings } = body;
       const existingSite = state.sites.get(settings.id);
       const site = existingSite ?? createSite(state, settings);
       const member = existingSite
@@ -82,6 +90,7 @@ export const siteRoutes: Route[] = [
       if (!member) {
         throw new HttpError(409, "id_in_use", `site ${settings.id} exists`);
       }
+      for (const namedMember of namedMembers) addNamedMember(site, namedMember);
       return { status: 200, body: { site: toSite({ site, member }) } };
     },
   },
@@ -106,6 +115,7 @@ export const siteRoutes: Route[] = [
     handle({ token, pathValues: [siteId] }, state) {
       const { site } = requireOwner(requireMember(state, token, siteId));
       state.sites.delete(site.settings.id);
+      state.deletedSites.set(site.settings.id, site);
       notifyListeners(state);
       return { status: 204 };
     },
@@ -129,16 +139,7 @@ export const siteRoutes: Route[] = [
     ) {
       const { site } = requireOwner(requireMember(state, token, siteId));
       const { id = randomUUID(), name } = body;
-      if (!site.members.some((member) => member.id === id)) {
-        site.members.push({
-          id,
-          name,
-          userId: null,
-          email: null,
-          role: "viewer",
-          removedAt: null,
-        });
-      }
+      addNamedMember(site, { id, name, removedAt: null });
       return {
         status: 200,
         body: { member: updateMember(state, site, id, {}) },

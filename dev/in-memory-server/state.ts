@@ -27,6 +27,7 @@ export interface SiteState {
   epoch: string;
   version: number;
   settingsVersion: number;
+  restoredCursor: string | null;
   records: Map<string, StoredRecord>;
   writeLog: WriteLogEntry[];
   media: Map<string, { mimeType: string; bytes: Uint8Array }>;
@@ -40,6 +41,8 @@ export interface ServerState {
   users: Map<string, UserState>;
   userIdsByToken: Map<string, string>;
   sites: Map<string, SiteState>;
+  /** Their former members get `site_removed`. */
+  deletedSites: Map<string, SiteState>;
   /** One per waiting long poll. */
   changeListeners: Set<() => void>;
 }
@@ -91,6 +94,7 @@ export function createSite(
     epoch: randomUUID(),
     version: 0,
     settingsVersion: 0,
+    restoredCursor: null,
     records: new Map(),
     writeLog: [],
     media: new Map(),

@@ -72,7 +72,7 @@ CREATE TABLE "records" (
 	"updated_at" timestamp (3) with time zone NOT NULL,
 	"updated_by" uuid NOT NULL,
 	"deleted_at" timestamp (3) with time zone,
-	"data" jsonb,
+	"data" json,
 	"byte_count" integer GENERATED ALWAYS AS (coalesce(octet_length(data::text), 0)) STORED NOT NULL,
 	CONSTRAINT "records_id_site_id_pk" PRIMARY KEY("id","site_id")
 );
@@ -91,6 +91,12 @@ CREATE TABLE "sign_in_codes" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "site_removals" (
+	"user_id" uuid NOT NULL,
+	"site_id" uuid NOT NULL,
+	CONSTRAINT "site_removals_user_id_site_id_pk" PRIMARY KEY("user_id","site_id")
+);
+--> statement-breakpoint
 CREATE TABLE "sites" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"name" text NOT NULL,
@@ -100,7 +106,8 @@ CREATE TABLE "sites" (
 	"paper_size" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"version" bigint NOT NULL,
-	"settings_version" bigint NOT NULL
+	"settings_version" bigint NOT NULL,
+	"restored_cursor" text
 );
 --> statement-breakpoint
 CREATE TABLE "users" (
@@ -119,6 +126,7 @@ ALTER TABLE "members" ADD CONSTRAINT "members_user_id_users_id_fk" FOREIGN KEY (
 ALTER TABLE "record_writes" ADD CONSTRAINT "record_writes_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "records" ADD CONSTRAINT "records_site_id_sites_id_fk" FOREIGN KEY ("site_id") REFERENCES "public"."sites"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "site_removals" ADD CONSTRAINT "site_removals_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "media_site_index" ON "media" USING btree ("site_id");--> statement-breakpoint
 CREATE INDEX "records_version_index" ON "records" USING btree ("site_id","version") WHERE version > 0;--> statement-breakpoint
 CREATE INDEX "records_parent_index" ON "records" USING btree ("parent_id","site_id") WHERE "records"."parent_id" is not null;--> statement-breakpoint

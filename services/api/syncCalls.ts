@@ -34,6 +34,21 @@ export async function fetchChanges(
   return data;
 }
 
+/** After `cursor_reset`: the server has lost the versions above the result. */
+export async function fetchRestoredVersion(
+  client: ApiClient,
+  siteId: string,
+  cursor: string,
+): Promise<number> {
+  const { data, status } = await client.get<ApiSchemas["RestorePointResponse"]>(
+    `/sites/${siteId}/restore-point`,
+    { params: { since: cursor } },
+  );
+  if (!Number.isInteger(data.restoredVersion))
+    throw createUnexpectedResponseError(status);
+  return data.restoredVersion;
+}
+
 export async function sendWrites(
   client: ApiClient,
   siteId: string,

@@ -1,4 +1,8 @@
-import { isJsonEqual } from "@taktwell/domain";
+import { isJsonEqual, type RecordContent } from "@taktwell/domain";
+
+import { selectRecordsById } from "@/services/database/recordRows";
+import { selectSite, type StoredSite } from "@/services/database/siteRows";
+import type { SqlConnection } from "@/services/types";
 
 import {
   createPendingWrite,
@@ -8,53 +12,59 @@ import {
 } from "./pendingWriteRows";
 import {
   INITIAL_PULL_STATE,
+  type Recovery,
   selectPullState,
   upsertPullState,
 } from "./pullStateRows";
 
-import { selectRecordsById } from "@/services/database/recordRows";
-import type { SqlConnection } from "@/services/types";
+/** With this base, the server reports a conflict for every field that differs. */
+const UNKNOWN_BASE: RecordContent = { data: {}, deletedAt: null };
+
+/** The server accepts these only from the member whom they name. */
+const PERSONAL_TYPES = ["approval", "loto_event", "loto_run", "signature"];
 
 /**
- * Answers `cursor_reset`. Versions of the lost history are not comparable with
- * new ones, so each becomes 0, which means "not confirmed by the server".
+ * Answers `cursor_reset`. The server reuses the versions above `restoredVersion`,
+ * so each becomes 0, which means "not confirmed by the server".
  */
 export async function startRecovery(
   sql: SqlConnection,
   siteId: string,
+  restoredVersion: number,
 ): Promise<void> {
-  await sql.runAsync("UPDATE records SET version = 0 WHERE site_id = ?", [
-    siteId,
-  ]);
+  const stored = await selectSite(sql, siteId);
+  if (!stored) return;
   await sql.runAsync(
-    `UPDATE pending_writes SET seen_cursor = NULL, server_copy = json_set(server_copy, '$.version', 0)
-     WHERE site_id = ?`,
-    [siteId],
+    "UPDATE records SET version = 0 WHERE site_id = ? AND version > ?",
+    [siteId, restoredVersion],
   );
-  const { lastPullStartedAt } = await selectPullState(sql, siteId);
+  await sql.runAsync(
+    `UPDATE pending_writes SET seen_cursor = NULL, server_copy = iif(
+       server_copy ->> 'version' > ?2, json_set(server_copy, '$.version', 0), server_copy
+     ) WHERE site_id = ?1`,
+    [siteId, restoredVersion],
+  );
+  const { lastPullStartedAt, recovery } = await selectPullState(sql, siteId);
+  const { memberId } = recovery ?? stored.site;
   await upsertPullState(sql, siteId, {
     ...INITIAL_PULL_STATE,
     lastPullStartedAt,
-    isRecovering: true,
+    recovery: { memberId, restoredVersion },
   });
 }
 
-function isNewerState(known: ServerRecord, pulled: ServerRecord): boolean {
+function isLostState(known: ServerRecord, pulled: ServerRecord): boolean {
   const hasSameContent =
     (known.deletedAt === null) === (pulled.deletedAt === null) &&
     isJsonEqual(known.data, pulled.data);
-  return (
-    known.version === 0 &&
-    known.updatedAt >= pulled.updatedAt &&
-    !hasSameContent
-  );
+  return known.version === 0 && !hasSameContent;
 }
 
-/** Makes a pending write of each record of `memberId` that the server holds in an older state. */
+/** Makes a pending write of each pulled record whose last edit, by this member, the server lost. */
 export async function queueOutdatedRecords(
   sql: SqlConnection,
   siteId: string,
-  memberId: string,
+  { memberId, restoredVersion }: Recovery,
   pulledRecords: ServerRecord[],
 ): Promise<void> {
   const pulledById = new Map(pulledRecords.map((row) => [row.id, row]));
@@ -66,28 +76,41 @@ export async function queueOutdatedRecords(
     const pending = pendingById.get(record.id);
     const known = pending ? pending.serverCopy : record;
     if (!pulled?.data || known?.updatedBy !== memberId) return [];
-    if (!isNewerState(known, pulled)) return [];
-    const base = { data: pulled.data, deletedAt: pulled.deletedAt };
+    if (!isLostState(known, pulled)) return [];
+    // Once a colleague has edited the restored record, neither side has the common ancestor.
+    const base =
+      pulled.version > restoredVersion
+        ? UNKNOWN_BASE
+        : { data: pulled.data, deletedAt: pulled.deletedAt };
     return createPendingWrite(record, { base, serverCopy: pulled });
   });
   await upsertPendingWrites(sql, siteId, writes);
 }
 
-/** Runs after the last page: queues the member's records that never came, and all their files. */
+/**
+ * Runs after the last page: queues the member's records that never came, and all their
+ * files. The only account of a site also queues its colleagues', whom the server has lost.
+ */
 export async function queueMissingRecords(
   sql: SqlConnection,
-  siteId: string,
-  memberId: string,
+  { site, members }: StoredSite,
+  { memberId }: Recovery,
 ): Promise<void> {
+  const isOnlyAccount = members.every(
+    ({ id, email, removedAt }) => id === site.memberId || !email || removedAt,
+  );
+  const parameters = [site.id, memberId, Number(isOnlyAccount)];
   await sql.runAsync(
     `INSERT OR IGNORE INTO pending_writes (site_id, id)
-     SELECT site_id, id FROM records
-     WHERE site_id = ?1 AND version = 0 AND ?2 IN (created_by, updated_by) ORDER BY created_at`,
-    [siteId, memberId],
+     SELECT site_id, id FROM records WHERE site_id = ?1 AND version = 0 AND (
+       ?2 IN (created_by, updated_by) OR (?3 AND type NOT IN (SELECT value FROM json_each(?4)))
+     ) ORDER BY created_at`,
+    [...parameters, JSON.stringify(PERSONAL_TYPES)],
   );
   await sql.runAsync(
     `INSERT OR IGNORE INTO pending_uploads (site_id, id, is_resend)
-     SELECT site_id, id, 1 FROM records WHERE site_id = ? AND type = 'attachment' AND created_by = ?`,
-    [siteId, memberId],
+     SELECT site_id, id, 1 FROM records
+     WHERE site_id = ?1 AND type = 'attachment' AND (created_by = ?2 OR ?3)`,
+    parameters,
   );
 }

@@ -6,7 +6,7 @@ import { createStatusReporter } from "./createStatusReporter";
 import type { WriteQueue } from "./openWriteQueue";
 import { pullChanges } from "./pullChanges";
 import { pushWrites } from "./pushWrites";
-import type { AccountContext, SiteContext } from "./types";
+import type { AccountContext, ConnectionState, SiteContext } from "./types";
 
 import { ApiError, hasErrorCode } from "@/services/api/ApiError";
 import { uploadFiles } from "@/services/media/uploadFiles";
@@ -21,6 +21,12 @@ export interface SiteSyncHost {
   shouldPoll(): boolean;
   onPulled(): void;
   onSiteLost(): void;
+}
+
+function getConnectionState(failure: unknown): ConnectionState {
+  if (!(failure instanceof ApiError)) return "failing";
+  if (!failure.isFromServer) return "offline";
+  return failure.code === "not_found" ? "site_missing" : "failing";
 }
 
 export type SiteSync = ReturnType<typeof createSiteSync>;
@@ -44,10 +50,9 @@ export function createSiteSync(
 
   function handleFailure(error: unknown): void {
     if (!host.canSync()) return;
-    const isOffline = error instanceof ApiError && !error.isFromServer;
     if (!(error instanceof ApiError)) console.error("sync failed", error);
     reportStatus({
-      connection: isOffline ? "offline" : "failing",
+      connection: getConnectionState(error),
       progress: null,
     });
     if (host.canRetry()) backoff.scheduleRetry();
@@ -77,7 +82,7 @@ export function createSiteSync(
       });
       if (hasRecovered) void sendPendingWork();
     } catch (error) {
-      if (hasErrorCode(error, "forbidden", "not_found")) host.onSiteLost();
+      if (hasErrorCode(error, "site_removed")) host.onSiteLost();
       throw error;
     }
     reportStatus({ connection: "online", progress: null });

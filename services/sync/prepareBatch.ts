@@ -64,7 +64,7 @@ export function prepareBatch(
 ): Promise<RecordWrite[]> {
   const { database, siteId, queue } = context;
   return database.transact(async (sql) => {
-    if ((await selectPullState(sql, siteId)).isRecovering) return [];
+    if ((await selectPullState(sql, siteId)).recovery) return [];
     for (;;) {
       if (queue.peekIds(1, excludedIds).length === 0) {
         const limit = MAX_QUEUE_LENGTH;

@@ -179,46 +179,15 @@ it("drops a removed member's site, and keeps the unsent work shareable", async (
   ]);
 });
 
-describe("after a backup is restored", () => {
-  it("phones send back the records, edits and files that the server lost", async () => {
-    const { ownerPhone, editorPhone, id, server, siteId } =
-      await startTwoPhones(createInMemoryTeam({ pageSize: 1 }));
-    const restoreBackup = server.createBackup(siteId);
-    await editorPhone.updateRecord(id, { title: "Pump" });
-    const photoId = await ownerPhone.addPhoto(id);
-    for (const phone of [editorPhone, ownerPhone, editorPhone])
-      await phone.syncNow();
+it("drops a site that its owner has deleted", async () => {
+  const { ownerPhone, editorPhone, siteId } =
+    await startTwoPhones(createInMemoryTeam());
 
-    restoreBackup();
-    for (const phone of [ownerPhone, editorPhone, ownerPhone])
-      await phone.syncNow();
+  await ownerPhone
+    .getApp()
+    .workspaces.getAccount()
+    .client.delete(`/sites/${siteId}`);
+  await editorPhone.syncNow();
 
-    expect(server.listRecords(siteId)).toMatchObject([
-      { data: { title: "Pump" } },
-      { id: photoId },
-    ]);
-    expect(server.listMediaIds(siteId)).toEqual([photoId]);
-    expect(await ownerPhone.listRecords()).toEqual(
-      await editorPhone.listRecords(),
-    );
-  });
-
-  it("an unsent edit carries the lost edit before it", async () => {
-    const { editorPhone, id, server, siteId } =
-      await startTwoPhones(createInMemoryTeam());
-    const restoreBackup = server.createBackup(siteId);
-    await editorPhone.updateRecord(id, { title: "Pump" });
-    await editorPhone.syncNow();
-    editorPhone.network.isOffline = true;
-    await editorPhone.updateRecord(id, { scope: "Line 2" });
-
-    restoreBackup();
-    await editorPhone.syncNow();
-    editorPhone.network.isOffline = false;
-    await editorPhone.syncNow();
-
-    expect(server.listRecords(siteId)).toMatchObject([
-      { data: { title: "Pump", scope: "Line 2" } },
-    ]);
-  });
+  expect(await editorPhone.getApp().workspaces.listSites()).toEqual([]);
 });

@@ -4,7 +4,11 @@ import { storePage } from "./storePage";
 import type { PullProgress, SiteContext } from "./types";
 
 import { hasErrorCode } from "@/services/api/ApiError";
-import { type ChangesRequest, fetchChanges } from "@/services/api/syncCalls";
+import {
+  type ChangesRequest,
+  fetchChanges,
+  fetchRestoredVersion,
+} from "@/services/api/syncCalls";
 
 export interface PullOptions extends Omit<ChangesRequest, "cursor"> {
   onProgress(progress: PullProgress): void;
@@ -18,7 +22,8 @@ async function fetchPage(context: SiteContext, request: ChangesRequest) {
     return page;
   } catch (error) {
     if (!request.cursor || !hasErrorCode(error, "cursor_reset")) throw error;
-    await database.transact((sql) => startRecovery(sql, siteId));
+    const version = await fetchRestoredVersion(client, siteId, request.cursor);
+    await database.transact((sql) => startRecovery(sql, siteId, version));
     return fetchPage(context, { ...request, cursor: null, timeoutSec: 0 });
   }
 }

@@ -1,5 +1,12 @@
 import type { SqlConnection } from "@/services/types";
 
+export interface Recovery {
+  /** The account's member id in the lost history. A new invite gives it another. */
+  memberId: string;
+  /** The last version that the lost history and the server's have in common. */
+  restoredVersion: number;
+}
+
 export interface PullState {
   cursor: string | null;
   /** The highest record version that a pull has delivered. */
@@ -8,8 +15,8 @@ export interface PullState {
   confirmedVersion: number;
   /** When the last complete pull started, in server time. */
   lastPullStartedAt: string | null;
-  /** True from a `cursor_reset` until the following pull is complete. */
-  isRecovering: boolean;
+  /** Set from a `cursor_reset` until the following pull is complete. */
+  recovery: Recovery | null;
 }
 
 export const INITIAL_PULL_STATE: PullState = {
@@ -17,7 +24,7 @@ export const INITIAL_PULL_STATE: PullState = {
   pulledVersion: 0,
   confirmedVersion: 0,
   lastPullStartedAt: null,
-  isRecovering: false,
+  recovery: null,
 };
 
 export async function selectPullState(

@@ -52,18 +52,16 @@ async function storePageRows(
   const stored = await selectSite(sql, siteId);
   if (!stored) return null;
   const site = { ...stored.site, ...page.site };
-  if (page.site) {
-    await upsertSite(sql, { site, members: page.members ?? stored.members });
-  }
+  const members = page.members ?? stored.members;
+  if (page.site) await upsertSite(sql, { site, members });
 
   const state = await selectPullState(sql, siteId);
-  if (state.isRecovering) {
-    await queueOutdatedRecords(sql, siteId, site.memberId, page.records);
-  }
+  const { recovery } = state;
+  if (recovery) await queueOutdatedRecords(sql, siteId, recovery, page.records);
   const records = await selectStorableRecords(sql, siteId, page.records);
   const change = await storeServerRecords(sql, siteId, records);
-  const hasRecovered = state.isRecovering && !page.hasMore;
-  if (hasRecovered) await queueMissingRecords(sql, siteId, site.memberId);
+  const hasRecovered = recovery !== null && !page.hasMore;
+  if (hasRecovered) await queueMissingRecords(sql, { site, members }, recovery);
 
   const pulledVersion = page.records.at(-1)?.version ?? state.pulledVersion;
   await upsertPullState(sql, siteId, {
@@ -73,7 +71,7 @@ async function storePageRows(
     ...(!page.hasMore && {
       confirmedVersion: pulledVersion,
       lastPullStartedAt: pullStartedAt,
-      isRecovering: false,
+      recovery: null,
     }),
   });
 

@@ -7,8 +7,12 @@ import type { RecordsChange } from "@/services/database/summaries/staleSummaries
 import type { MediaFiles } from "@/services/media/createMediaFiles";
 import type { Services } from "@/services/types";
 
-/** `failing`: the server answers, but the pull cannot be completed. */
-type ConnectionState = "connecting" | "online" | "offline" | "failing";
+/**
+ * `failing`: the server answers, but the pull cannot be completed. `site_missing`:
+ * it does not know the site or the membership, as after restoring an older backup.
+ */
+export type ConnectionState =
+  "connecting" | "online" | "offline" | "failing" | "site_missing";
 
 export interface PullProgress {
   loadedCount: number;

@@ -8,7 +8,6 @@ import {
 } from "@/services/sync/syncOverview";
 import { countUnsentWork } from "@/services/sync/syncQueries";
 import type { SyncListeners } from "@/services/sync/types";
-import type { Services } from "@/services/types";
 import type { Site } from "@/types/sites";
 
 import { eraseAccountData } from "./eraseAccountData";
@@ -20,6 +19,7 @@ import type {
   AccountWorkspace,
   Workspace,
   WorkspaceListeners,
+  WorkspaceServices,
 } from "./types";
 
 /** The open workspaces: the local one, and that of the signed-in account. */
@@ -52,7 +52,7 @@ export interface Workspaces {
 function ignoreEvent(): void {}
 
 export function createWorkspaces(
-  services: Services,
+  services: WorkspaceServices,
   workspaceListeners: WorkspaceListeners,
 ): Workspaces {
   const listeners: SyncListeners = {

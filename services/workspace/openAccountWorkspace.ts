@@ -14,19 +14,22 @@ import { createSyncEngine } from "@/services/sync/createSyncEngine";
 import { openServerClock } from "@/services/sync/openServerClock";
 import { trackEdits } from "@/services/sync/trackEdits";
 import type { SyncListeners } from "@/services/sync/types";
-import type { Services } from "@/services/types";
 
 import { createAccountSession } from "./createAccountSession";
 import { createSiteOpener } from "./createSiteOpener";
 import type { LocalWorkspace } from "./openLocalWorkspace";
 import { finishInterruptedMoves, refreshSiteList } from "./siteList";
-import type { AccountCredentials, AccountWorkspace } from "./types";
+import type {
+  AccountCredentials,
+  AccountWorkspace,
+  WorkspaceServices,
+} from "./types";
 
 const ACCOUNT_KEY_LENGTH = 24;
 
 /** Opens the data of one account on one server, and starts to sync it. It needs no network. */
 export async function openAccountWorkspace(
-  services: Services,
+  services: WorkspaceServices,
   credentials: AccountCredentials,
   localWorkspace: LocalWorkspace,
   listeners: SyncListeners,

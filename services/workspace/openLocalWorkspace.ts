@@ -11,11 +11,15 @@ import { writeRecords } from "@/services/database/writeRecords";
 import { createMediaFiles } from "@/services/media/createMediaFiles";
 import { createMediaReader } from "@/services/media/createMediaReader";
 import { selectAttachments } from "@/services/media/uploadRows";
-import type { Services } from "@/services/types";
 
 import { copySite } from "./copySite";
 import { createSiteOpener } from "./createSiteOpener";
-import type { SiteStore, Workspace, WorkspaceListeners } from "./types";
+import type {
+  SiteStore,
+  Workspace,
+  WorkspaceListeners,
+  WorkspaceServices,
+} from "./types";
 
 export interface LocalWorkspace extends Workspace {
   /** Moves a site, with every record and file, to an account's workspace. It can be repeated. */
@@ -24,7 +28,7 @@ export interface LocalWorkspace extends Workspace {
 
 /** Opens the sites that exist on this phone alone, and purges their trash. */
 export async function openLocalWorkspace(
-  services: Services,
+  services: WorkspaceServices,
   listeners: WorkspaceListeners,
 ): Promise<LocalWorkspace> {
   const { hashing, clock } = services;

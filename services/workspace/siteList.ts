@@ -1,6 +1,11 @@
-import { DomainError } from "@taktwell/domain";
+import { canManageSite, DomainError } from "@taktwell/domain";
 
-import { fetchSites, registerLocalSite } from "@/services/api/siteListCalls";
+import {
+  fetchSites,
+  registerLocalSite,
+  registerMissingSite,
+} from "@/services/api/siteListCalls";
+import { selectSite } from "@/services/database/siteRows";
 
 import type { LocalWorkspace } from "./openLocalWorkspace";
 import type { AccountWorkspace } from "./types";
@@ -20,6 +25,22 @@ export async function publishSite(
   await registerLocalSite(account.client, site);
   await local.moveSite(siteId, account);
   (await account.engine.getSiteSync(siteId)).requestSend();
+}
+
+/**
+ * Sends back a site that the server has lost. The next pull gets `cursor_reset`, and
+ * its recovery queues the records. Rejects with `id_in_use` if the server has the site.
+ */
+export async function republishSite(
+  { client, database, engine }: AccountWorkspace,
+  siteId: string,
+): Promise<void> {
+  const stored = await database.read((sql) => selectSite(sql, siteId));
+  if (!stored || !canManageSite(stored.site.role)) {
+    throw new DomainError("forbidden", `role must be owner in site ${siteId}`);
+  }
+  await registerMissingSite(client, stored.site, stored.members);
+  (await engine.getSiteSync(siteId)).requestSend();
 }
 
 /** A site is in both workspaces if the app ended between the copy and the erasure. */

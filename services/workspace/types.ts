@@ -14,7 +14,20 @@ import type { SyncEngine } from "@/services/sync/createSyncEngine";
 import type { RecordSyncState } from "@/services/sync/syncQueries";
 import type { SyncListeners } from "@/services/sync/types";
 import type { SiteReader } from "@/services/tools/types";
+import type { Services } from "@/services/types";
 import type { Site } from "@/types/sites";
+
+export type WorkspaceServices = Pick<
+  Services,
+  | "clock"
+  | "connectivity"
+  | "fileStore"
+  | "hashing"
+  | "httpAdapter"
+  | "keyValueStore"
+  | "openDatabase"
+  | "uploader"
+>;
 
 export interface SiteStore extends SiteReader {
   summaries: SummaryReader;

@@ -23,3 +23,15 @@ export function getSeenVersion(
   const cursor = parseCursor(seenCursor ?? "");
   return cursor?.epoch === epoch ? cursor.version : undefined;
 }
+
+/**
+ * Returns the version up to which the history behind `since` survived in the backup
+ * that ends at `restoredCursor`, or 0 if the two are not of one epoch.
+ */
+export function getRestoredVersion(
+  restoredCursor: string | null,
+  since: string,
+): number {
+  const cursor = parseCursor(since);
+  return (cursor && getSeenVersion(restoredCursor, cursor.epoch)) ?? 0;
+}

@@ -13,6 +13,7 @@ const STATUS_BY_CODE = {
   wrong_password: 403,
   invite_email_mismatch: 403,
   not_found: 404,
+  site_removed: 404,
   invalid_invite: 404,
   already_member: 409,
   id_in_use: 409,

@@ -1,19 +1,23 @@
-import { MAX_BATCH_WRITE_COUNT } from "@taktwell/domain";
+import { getRestoredVersion, MAX_BATCH_WRITE_COUNT } from "@taktwell/domain";
 import { z } from "zod";
 
 import { ApiError } from "../http/ApiError";
 import { defineRoute } from "../http/defineRoute";
 import { siteParamsSchema } from "../sites/siteRequestSchemas";
 
+import { loadFeedState } from "./loadFeedState";
 import { pollChanges } from "./pollChanges";
 import {
   changesResponseSchema,
   pushRequestSchema,
   pushResponseSchema,
+  restorePointResponseSchema,
 } from "./syncSchemas";
 import { pushWrites } from "./writeRecords";
 
 const MAX_POLL_TIMEOUT_SEC = 60;
+
+const cursorSchema = z.string().max(100);
 
 export const changesRoutes = [
   defineRoute({
@@ -23,7 +27,7 @@ export const changesRoutes = [
       "Pull the changes after a cursor, waiting up to timeoutSec for one",
     params: siteParamsSchema,
     query: z.object({
-      since: z.string().max(100).optional(),
+      since: cursorSchema.optional(),
       timeoutSec: z.coerce.number().min(0).max(MAX_POLL_TIMEOUT_SEC).optional(),
     }),
     documentation: {
@@ -50,6 +54,23 @@ export const changesRoutes = [
       if (dependencies.changeListener.isClosed())
         response.set("Connection", "close");
       response.type("json").send(page.json);
+    },
+  }),
+  defineRoute({
+    method: "get",
+    path: "/sites/:siteId/restore-point",
+    summary: "After cursor_reset: how much of a cursor's history survived",
+    params: siteParamsSchema,
+    query: z.object({ since: cursorSchema }),
+    result: restorePointResponseSchema,
+    async handle(
+      { params: { siteId }, query, session: { userId } },
+      { database },
+    ) {
+      const { site } = await loadFeedState(database, { siteId, userId });
+      return {
+        restoredVersion: getRestoredVersion(site.restoredCursor, query.since),
+      };
     },
   }),
   defineRoute({

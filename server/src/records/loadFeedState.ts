@@ -1,10 +1,10 @@
 import { and, eq, isNull, sql } from "drizzle-orm";
 
 import type { Queryable } from "../database/connectDatabase";
-import { cursorResets } from "../database/tables/cursorResets";
+import { cursorResets, INITIAL_EPOCH } from "../database/tables/cursorResets";
 import { members } from "../database/tables/members";
 import { sites } from "../database/tables/sites";
-import { ApiError } from "../http/ApiError";
+import { createNonMemberError } from "../sites/siteRemovals";
 
 import type { SiteCaller } from "./runWriteBatch";
 
@@ -25,7 +25,7 @@ export async function loadFeedState(
         isNull(members.removedAt),
       ),
     );
-  if (!row) throw new ApiError("not_found", `site ${siteId} was not found`);
+  if (!row) throw await createNonMemberError(database, siteId, userId);
   const { site, member, resetEpoch } = row;
-  return { site, member, epoch: resetEpoch ?? "0" };
+  return { site, member, epoch: resetEpoch ?? INITIAL_EPOCH };
 }

@@ -11,10 +11,10 @@ export async function saveRecords(
   await transaction.execute(sql`
     insert into records (site_id, id, type, parent_id, version,
       created_at, created_by, updated_at, updated_by, deleted_at, data)
-    select ${siteId}, * from jsonb_to_recordset(${JSON.stringify(records)}) as record(
+    select ${siteId}, * from json_to_recordset(${JSON.stringify(records)}) as record(
       id uuid, type text, "parentId" uuid, version bigint,
       "createdAt" timestamptz, "createdBy" uuid, "updatedAt" timestamptz, "updatedBy" uuid,
-      "deletedAt" timestamptz, data jsonb)
+      "deletedAt" timestamptz, data json)
     on conflict (id, site_id) do update set
       version = excluded.version, updated_at = excluded.updated_at,
       updated_by = excluded.updated_by, deleted_at = excluded.deleted_at, data = excluded.data`);

@@ -80,6 +80,13 @@ export const changesResponseSchema = z
   })
   .meta({ id: "ChangesResponse" });
 
+export const restorePointResponseSchema = z
+  .object({
+    /** The server lost every change of the caller's history above this version. */
+    restoredVersion: z.int(),
+  })
+  .meta({ id: "RestorePointResponse" });
+
 const historyEntrySchema = z
   .object({
     recordType: recordTypeSchema,

@@ -12,6 +12,7 @@ import {
   requireRemainingOwner,
   updateMemberRow,
 } from "./memberRows";
+import { insertSiteRemovals } from "./siteRemovals";
 
 /** Adds a person without an account. Repeating an `id` returns that person unchanged. */
 export async function addNamedMember(
@@ -83,5 +84,6 @@ export async function removeMember(
     removedAt: member.removedAt ?? now,
     version,
   });
+  await insertSiteRemovals(transaction, [member]);
   await requireRemainingOwner(transaction, caller.siteId);
 }

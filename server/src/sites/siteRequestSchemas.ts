@@ -6,6 +6,9 @@ import { idSchema, instantSchema } from "../records/schemas/fields";
 
 import { siteSchema } from "./siteSchemas";
 
+/** Keeps one INSERT below PostgreSQL's 65,535 parameters. */
+const MAX_NAMED_MEMBER_COUNT = 5000;
+
 function isTimeZone(timeZone: string): boolean {
   try {
     new Intl.DateTimeFormat("en", { timeZone });
@@ -36,6 +39,17 @@ export const createSiteSchema = z
     /** Publishing a local-only site keeps the member id that its records use. */
     memberId: idSchema.optional(),
     createdAt: instantSchema.optional(),
+    /** People without an account. A site that is sent back keeps the names in its records. */
+    namedMembers: z
+      .array(
+        z.object({
+          id: idSchema,
+          name: nameSchema,
+          removedAt: instantSchema.nullable(),
+        }),
+      )
+      .max(MAX_NAMED_MEMBER_COUNT)
+      .optional(),
     ...optionalSettings,
   })
   .meta({ id: "CreateSiteRequest" });

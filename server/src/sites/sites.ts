@@ -11,6 +11,8 @@ import type { Dependencies } from "../dependencies";
 import { ApiError } from "../http/ApiError";
 
 import type { SiteChange } from "./changeSite";
+import { listAccountMembers } from "./memberRows";
+import { insertSiteRemovals } from "./siteRemovals";
 import type { createSiteSchema, updateSiteSchema } from "./siteRequestSchemas";
 import { toSite, type Site } from "./siteResponses";
 
@@ -53,7 +55,12 @@ export async function findSite(
 export function createSite(
   { database, clock }: Dependencies,
   user: UserRow,
-  { memberId, createdAt, ...settings }: z.infer<typeof createSiteSchema>,
+  {
+    memberId,
+    createdAt,
+    namedMembers = [],
+    ...settings
+  }: z.infer<typeof createSiteSchema>,
 ): Promise<Site> {
   return database.transaction(async (transaction) => {
     const { rowCount } = await transaction
@@ -67,15 +74,20 @@ export function createSite(
       })
       .onConflictDoNothing();
     if (rowCount === 1) {
-      await transaction.insert(members).values({
-        siteId: settings.id,
-        id: memberId,
-        userId: user.id,
-        email: user.email,
-        name: user.name,
-        role: "owner",
-        version: INITIAL_VERSION,
-      });
+      const common = { siteId: settings.id, version: INITIAL_VERSION };
+      const { id: userId, email, name } = user;
+      await transaction
+        .insert(members)
+        .values([
+          { ...common, id: memberId, userId, email, name, role: "owner" },
+          ...namedMembers.map((member) => ({
+            ...common,
+            ...member,
+            role: "viewer" as const,
+            removedAt: member.removedAt ? new Date(member.removedAt) : null,
+          })),
+        ])
+        .onConflictDoNothing();
     }
     const site = await findSite(transaction, user.id, settings.id);
     if (site?.role !== "owner") {
@@ -98,5 +110,7 @@ export async function updateSite(
 }
 
 export async function deleteSite({ transaction, caller }: SiteChange) {
+  const accountMembers = await listAccountMembers(transaction, caller.siteId);
+  await insertSiteRemovals(transaction, accountMembers);
   await transaction.delete(sites).where(eq(sites.id, caller.siteId));
 }

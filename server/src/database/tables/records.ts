@@ -3,7 +3,7 @@ import { isNotNull, sql } from "drizzle-orm";
 import {
   index,
   integer,
-  jsonb,
+  json,
   pgTable,
   primaryKey,
   text,
@@ -30,8 +30,8 @@ export const records = pgTable(
     updatedAt: defineInstantColumn().notNull(),
     updatedBy: uuid().notNull(),
     deletedAt: defineInstantColumn(),
-    /** Null in a tombstone. */
-    data: jsonb().$type<JsonObject>(),
+    /** Null in a tombstone. Not `jsonb`: no query looks inside, and text needs no conversion. */
+    data: json().$type<JsonObject>(),
     /** The size of `data` as text, which bounds a page without reading `data`. */
     byteCount: integer()
       .notNull()

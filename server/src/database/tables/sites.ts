@@ -15,6 +15,8 @@ export const sites = pgTable("sites", {
   version: defineVersionColumn().notNull(),
   /** The version of the last change to this row or to a member. */
   settingsVersion: defineVersionColumn().notNull(),
+  /** The last cursor that the most recently restored backup contains. */
+  restoredCursor: text(),
 });
 
 export type SiteRow = typeof sites.$inferSelect;
