@@ -2,6 +2,9 @@ import { randomUUID } from "node:crypto";
 
 import type { Page } from "@playwright/test";
 
+import { EMPTY_FMEA_ROW } from "@/services/tools/fmea/emptyFmeaRow";
+import type { RecordData } from "@/types/records";
+
 import { createSharedSite, seedRecords } from "./support/api";
 import { readExportedPdf, readExportedWorkbook } from "./support/exports";
 import { getButton, openTool, pressButton } from "./support/screen";
@@ -9,8 +12,6 @@ import { signIn } from "./support/session";
 import { confirmSignature } from "./support/signatures";
 import { expect, test } from "./support/test";
 
-import { EMPTY_FMEA_ROW } from "@/services/tools/fmea/emptyFmeaRow";
-import type { RecordData } from "@/types/records";
 
 const ROW_COUNT = 200;
 const HOSTILE_TEXTS = [

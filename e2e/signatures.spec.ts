@@ -1,5 +1,7 @@
 import { randomUUID } from "node:crypto";
 
+import { EMPTY_FMEA_ROW } from "@/services/tools/fmea/emptyFmeaRow";
+
 import { addMember, createSharedSite, seedRecords } from "./support/api";
 import {
   getButton,
@@ -14,7 +16,6 @@ import { signIn } from "./support/session";
 import { confirmSignature } from "./support/signatures";
 import { expect, test } from "./support/test";
 
-import { EMPTY_FMEA_ROW } from "@/services/tools/fmea/emptyFmeaRow";
 
 test("an FMEA is sent for approval, sent back, signed and voided", async ({
   openPhone,

@@ -1,8 +1,9 @@
 import { createContext } from "react";
 
+import { useRequiredContext } from "./useRequiredContext";
+
 import type { Services } from "@/services/types";
 
-import { useRequiredContext } from "./useRequiredContext";
 
 export const ServicesContext = createContext<Services | null>(null);
 

@@ -1,14 +1,15 @@
 import { isSectionCovered } from "@taktwell/domain";
 
+import type { RootType } from "@/config/tools";
+import { buildVoidEdit } from "@/services/signatures/buildVoidEdit";
+import { getToolDefinition } from "@/services/tools";
+import type { RecordTree } from "@/types/records";
+
 import { useConfirmation } from "./useConfirmation";
 import { useRecordAccess } from "./useRecordAccess";
 import { useRecordWriter } from "./useRecordWriter";
 import { useServices } from "./useServices";
 
-import type { RootType } from "@/config/tools";
-import { buildVoidEdit } from "@/services/signatures/buildVoidEdit";
-import { getToolDefinition } from "@/services/tools";
-import type { RecordTree } from "@/types/records";
 
 /**
  * Returns `unlockRecord`, which asks and then voids the signatures that cover

@@ -1,9 +1,10 @@
+import type { ReportAttachment } from "@/services/export/pdf/renderPhotoGrid";
+import type { ExportContext } from "@/services/export/types";
+
 import { openActiveSite } from "./openActiveSite";
 import { selectActiveSite } from "./sessionSlice";
 import type { AppThunk } from "./types";
 
-import type { ReportAttachment } from "@/services/export/pdf/renderPhotoGrid";
-import type { ExportContext } from "@/services/export/types";
 
 /** `onProgress` receives the number of attachments read so far. */
 export function createExportContext(

@@ -1,7 +1,8 @@
-import { createSiteQuery, getTypeTags, localApi } from "./localApi";
 
 import type { SiteRecord } from "@/types/records";
 import { isRecordOfType } from "@/utils/recordTree";
+
+import { createSiteQuery, getTypeTags, localApi } from "./localApi";
 
 const signaturesApi = localApi.injectEndpoints({
   endpoints: (build) => ({

@@ -1,4 +1,3 @@
-import { createSiteQuery, getTypeTags, localApi } from "./localApi";
 
 import { ROOT_TYPES } from "@/config/tools";
 import {
@@ -12,6 +11,8 @@ import {
   listApprovalEntries,
   toApprovalQuery,
 } from "@/services/signatures/listApprovalEntries";
+
+import { createSiteQuery, getTypeTags, localApi } from "./localApi";
 
 // Deleting or restoring a source hides or shows its children, so root types invalidate too.
 const ACTION_TAGS = getTypeTags(["action", ...ROOT_TYPES]);

@@ -1,6 +1,7 @@
+import type { SiteStore } from "@/services/workspace/types";
+
 import type { FakeServices } from "./createFakeServices";
 
-import type { SiteStore } from "@/services/workspace/types";
 
 /** Attaches a photo with unique content. Resolves to the attachment's id. */
 export async function addPhoto(

@@ -1,10 +1,11 @@
-import { FAKE_SIGNATURE_IMAGE } from "./fakes/fakeComponents";
 
 import { buildSignature } from "@/services/signatures/buildSignature";
 import { getToolDefinition } from "@/services/tools";
 import { getSignatureStatus } from "@/services/tools/getSignatureStatus";
 import type { Services } from "@/services/types";
 import type { SiteStore } from "@/services/workspace/types";
+
+import { FAKE_SIGNATURE_IMAGE } from "./fakes/fakeComponents";
 
 export async function loadTree({ records }: SiteStore, id: string) {
   const [tree] = await records.loadTrees([id]);

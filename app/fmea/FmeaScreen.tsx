@@ -2,7 +2,6 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
 import { useCallback, useState } from "react";
 
-import { FmeaRowEditor } from "./FmeaRowEditor";
 
 import { FmeaDetailsSheet } from "@/components/fmea/FmeaDetailsSheet";
 import { FmeaRowList } from "@/components/fmea/FmeaRowList";
@@ -18,6 +17,8 @@ import type { ScreenProps } from "@/types/navigation";
 import type { RecordTree, SiteRecord } from "@/types/records";
 import { formatCount } from "@/utils/numbers";
 import { listDescendants } from "@/utils/recordTree";
+
+import { FmeaRowEditor } from "./FmeaRowEditor";
 
 function FmeaOverview({ tree }: { tree: RecordTree<"fmea"> }) {
   const navigation = useAppNavigation();

@@ -1,7 +1,6 @@
 import Signature from "lucide-react-native/icons/signature";
 import { FlatList } from "react-native";
 
-import { AnyRecordLoader } from "./AnyRecordLoader";
 
 import { SignatureRow } from "@/components/records/signatures/SignatureRow";
 import { SignedChangeList } from "@/components/records/signatures/SignedChangeList";
@@ -23,6 +22,8 @@ import { getToolDefinition } from "@/services/tools";
 import type { ScreenProps } from "@/types/navigation";
 import type { RecordTree, SiteRecord } from "@/types/records";
 import { listDescendants } from "@/utils/recordTree";
+
+import { AnyRecordLoader } from "./AnyRecordLoader";
 
 interface SignedRevisionProps {
   tree: RecordTree<RootType>;

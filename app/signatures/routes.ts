@@ -1,7 +1,7 @@
-import type { Route } from "../navigation/types";
 
 import { SignedRevisionScreen } from "./SignedRevisionScreen";
 import { SignScreen } from "./SignScreen";
+import type { Route } from "../navigation/types";
 
 export const SIGNATURE_ROUTES: Route[] = [
   { name: "Sign", component: SignScreen, path: "sign/:id" },

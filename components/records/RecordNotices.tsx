@@ -1,8 +1,9 @@
+import type { RootType } from "@/config/tools";
+import type { RecordTree } from "@/types/records";
+
 import { ConflictNotice } from "./conflicts/ConflictNotice";
 import { SignatureNotices } from "./signatures/SignatureNotices";
 
-import type { RootType } from "@/config/tools";
-import type { RecordTree } from "@/types/records";
 
 interface RecordNoticesProps {
   tree: RecordTree<RootType>;

@@ -1,7 +1,8 @@
-import { SignaturesCard } from "./signatures/SignaturesCard";
 
 import type { RootType } from "@/config/tools";
 import type { RecordTree } from "@/types/records";
+
+import { SignaturesCard } from "./signatures/SignaturesCard";
 
 /** The cards that every tool shares. It closes the content of every record screen. */
 export function RecordSections({ tree }: { tree: RecordTree<RootType> }) {

@@ -3,7 +3,6 @@ import Signature from "lucide-react-native/icons/signature";
 import { Fragment } from "react";
 import { ScrollView } from "react-native";
 
-import { ApprovalRow } from "./ApprovalRow";
 
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorState } from "@/components/ui/ErrorState";
@@ -14,6 +13,8 @@ import { Skeleton } from "@/components/ui/Skeleton";
 import { useSite } from "@/hooks/useSite";
 import type { ApprovalEntry } from "@/services/signatures/listApprovalEntries";
 import { useListApprovalEntriesQuery } from "@/store/workApi";
+
+import { ApprovalRow } from "./ApprovalRow";
 
 const GROUPS = [
   "Waiting for you",

@@ -3,8 +3,6 @@ import { getDueState } from "@taktwell/domain";
 import { type ReactElement, useState } from "react";
 import { FlatList, View } from "react-native";
 
-import { NoActionsState } from "./NoActionsState";
-import { WorkActionRow } from "./WorkActionRow";
 
 import { ErrorState } from "@/components/ui/ErrorState";
 import { useContentStyle } from "@/components/ui/ScrollContent";
@@ -16,6 +14,9 @@ import type {
   ActionFilter,
 } from "@/services/actions/actionQueries";
 import { useListActionEntriesQuery } from "@/store/workApi";
+
+import { NoActionsState } from "./NoActionsState";
+import { WorkActionRow } from "./WorkActionRow";
 
 const PAGE_SIZE = 40;
 

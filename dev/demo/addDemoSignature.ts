@@ -2,14 +2,14 @@ import { createHash } from "node:crypto";
 import { readFileSync } from "node:fs";
 import { join } from "node:path";
 
+import { toCanonicalJson } from "@taktwell/domain";
+
 import type { ToolDefinition } from "@/services/tools/types";
 import type { RecordTree, RecordType, SiteRecord } from "@/types/records";
 import type { SignatureType } from "@/types/signatures";
 import { isTreeOfType } from "@/utils/recordTree";
-import { toCanonicalJson } from "@taktwell/domain";
 
 import { TEST_LOGINS } from "../testLogins";
-
 import type { DemoBuilder, DemoStamp } from "./createDemoBuilder";
 import { DEMO_MEMBER_IDS } from "./demoPlant";
 

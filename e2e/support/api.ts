@@ -3,11 +3,12 @@ import { randomUUID } from "node:crypto";
 import { type Role } from "@taktwell/domain";
 import axios, { type AxiosInstance } from "axios";
 
+import { API_URL } from "./settings";
+import { expect } from "./test";
+
 import { TEST_SIGN_IN_CODE } from "@/dev/testLogins";
 import type { NewRecord } from "@/types/records";
 
-import { API_URL } from "./settings";
-import { expect } from "./test";
 
 export interface TestAccount {
   email: string;

@@ -1,7 +1,5 @@
 import { getSiteDate, isJsonEqual } from "@taktwell/domain";
 
-import type { ReportContext, ReportSignature } from "./pdf/types";
-import type { Exportable, ExportContext } from "./types";
 
 import { SIGNATURE_TYPE_LABELS } from "@/config/signatures";
 import {
@@ -15,6 +13,9 @@ import type { RecordTree, SiteRecord } from "@/types/records";
 import { formatDate, formatDateTime } from "@/utils/dates";
 import { formatSections } from "@/utils/formatSections";
 import { listDescendants } from "@/utils/recordTree";
+
+import type { ReportContext, ReportSignature } from "./pdf/types";
+import type { Exportable, ExportContext } from "./types";
 
 /** The `fieldKey` of the parentless attachment that reports show as the logo. */
 export const REPORT_LOGO_FIELD_KEY = "report_logo";

@@ -1,5 +1,3 @@
-import { buildActionsSheet, renderActions } from "./actionExports";
-import type { Exportable, ExportContext } from "./types";
 
 import {
   type ActionFilter,
@@ -9,6 +7,9 @@ import { getActionSource } from "@/services/actions/getActionSource";
 import type { SiteRecord } from "@/types/records";
 import { formatCount } from "@/utils/numbers";
 import { joinDetails } from "@/utils/text";
+
+import { buildActionsSheet, renderActions } from "./actionExports";
+import type { Exportable, ExportContext } from "./types";
 
 /** Bounds the trees that are in memory at once. */
 const TREE_BATCH_SIZE = 50;

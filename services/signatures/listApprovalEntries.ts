@@ -1,10 +1,11 @@
-import { listOpenApprovals } from "./approvals";
 
 import { getRecordNumber, type RootType } from "@/config/tools";
 import type { RecordQuery } from "@/services/database/recordQuery";
 import { getToolDefinition } from "@/services/tools";
 import type { SiteReader } from "@/services/tools/types";
 import type { RecordData, SiteRecord } from "@/types/records";
+
+import { listOpenApprovals } from "./approvals";
 
 /** How many decided requests of each status are searched, latest first. */
 const DECIDED_LIMIT = 200;

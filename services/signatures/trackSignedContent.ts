@@ -1,6 +1,5 @@
 import { isJsonEqual } from "@taktwell/domain";
 
-import { buildVoidEdit } from "./buildVoidEdit";
 
 import type { RecordEdit } from "@/services/database/applyEdit";
 import { loadRecordTrees } from "@/services/database/recordTrees";
@@ -9,6 +8,8 @@ import { getToolDefinition } from "@/services/tools";
 import type { Hashing, SqlConnection } from "@/services/types";
 import type { SiteRecord } from "@/types/records";
 import { listDescendants } from "@/utils/recordTree";
+
+import { buildVoidEdit } from "./buildVoidEdit";
 
 /** Returns each signature of `rootIds` that no void record names, with the current content that it covers. */
 async function loadCoveredContent(

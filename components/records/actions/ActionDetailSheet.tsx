@@ -1,6 +1,5 @@
 import { View } from "react-native";
 
-import { AttachmentStrip } from "../attachments/AttachmentStrip";
 
 import { AutosaveTextField } from "@/components/ui/fields/AutosaveTextField";
 import { ReadOnlyField } from "@/components/ui/fields/FieldFrame";
@@ -11,6 +10,8 @@ import { useSite } from "@/hooks/useSite";
 import type { SiteRecord } from "@/types/records";
 import { formatDate, formatDateTime } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
+
+import { AttachmentStrip } from "../attachments/AttachmentStrip";
 
 interface ActionDetailSheetProps {
   action: SiteRecord<"action">;

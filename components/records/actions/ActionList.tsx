@@ -1,8 +1,5 @@
 import { useState } from "react";
 
-import { ActionDetailSheet } from "./ActionDetailSheet";
-import { ActionRow } from "./ActionRow";
-import { ActionSheet } from "./ActionSheet";
 
 import { AddRow } from "@/components/ui/AddRow";
 import { ListRow } from "@/components/ui/ListRow";
@@ -10,6 +7,10 @@ import { RowGroup } from "@/components/ui/RowGroup";
 import { useSite } from "@/hooks/useSite";
 import type { RecordTree, SiteRecord } from "@/types/records";
 import { listPartChildren } from "@/utils/recordTree";
+
+import { ActionDetailSheet } from "./ActionDetailSheet";
+import { ActionRow } from "./ActionRow";
+import { ActionSheet } from "./ActionSheet";
 
 interface ActionListProps {
   tree: RecordTree;

@@ -1,6 +1,5 @@
 import { Pressable, View } from "react-native";
 
-import { DuePill } from "./DuePill";
 
 import { Avatar } from "@/components/ui/Avatar";
 import { CheckMark } from "@/components/ui/CheckRow";
@@ -12,6 +11,8 @@ import { useSite } from "@/hooks/useSite";
 import { useToast } from "@/hooks/useToast";
 import type { SiteRecord } from "@/types/records";
 import { formatDateTime } from "@/utils/dates";
+
+import { DuePill } from "./DuePill";
 
 interface ActionRowProps {
   action: SiteRecord<"action">;

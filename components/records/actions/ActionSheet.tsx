@@ -2,7 +2,6 @@ import { yupResolver } from "@hookform/resolvers/yup";
 import { Controller, useForm } from "react-hook-form";
 import { type InferType, object, string } from "yup";
 
-import { AttachmentStrip } from "../attachments/AttachmentStrip";
 
 import { Button } from "@/components/ui/Button";
 import { DateField } from "@/components/ui/fields/DateField";
@@ -12,6 +11,8 @@ import { FormSheet } from "@/components/ui/FormSheet";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useSite } from "@/hooks/useSite";
 import type { SiteRecord } from "@/types/records";
+
+import { AttachmentStrip } from "../attachments/AttachmentStrip";
 
 const actionSchema = object({
   text: string().trim().required("Say what needs doing."),

@@ -4,7 +4,6 @@ import Undo from "lucide-react-native/icons/undo-2";
 import { useState } from "react";
 import { View } from "react-native";
 
-import { SendBackSheet } from "./SendBackSheet";
 
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
@@ -14,6 +13,8 @@ import { useSite } from "@/hooks/useSite";
 import type { SiteRecord } from "@/types/records";
 import { formatSections } from "@/utils/formatSections";
 import { joinDetails } from "@/utils/text";
+
+import { SendBackSheet } from "./SendBackSheet";
 
 interface ApprovalBannerProps {
   rootId: string;

@@ -1,9 +1,10 @@
-import { ApprovalBanner } from "./ApprovalBanner";
-import { SignedBanner } from "./SignedBanner";
 
 import type { RootType } from "@/config/tools";
 import { listOpenApprovals } from "@/services/signatures/approvals";
 import type { RecordTree } from "@/types/records";
+
+import { ApprovalBanner } from "./ApprovalBanner";
+import { SignedBanner } from "./SignedBanner";
 
 interface SignatureNoticesProps {
   tree: RecordTree<RootType>;

@@ -3,8 +3,6 @@ import Signature from "lucide-react-native/icons/signature";
 import { useState } from "react";
 import { Pressable, View } from "react-native";
 
-import { RequestApprovalSheet } from "./RequestApprovalSheet";
-import { SignatureRow } from "./SignatureRow";
 
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
@@ -17,6 +15,9 @@ import { listApprovers } from "@/services/signatures/approvals";
 import { getToolDefinition } from "@/services/tools";
 import type { RecordTree } from "@/types/records";
 import { listDescendants } from "@/utils/recordTree";
+
+import { RequestApprovalSheet } from "./RequestApprovalSheet";
+import { SignatureRow } from "./SignatureRow";
 
 function SigningButtons({ tree }: { tree: RecordTree<RootType> }) {
   const navigation = useAppNavigation();

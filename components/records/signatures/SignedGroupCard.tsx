@@ -1,6 +1,5 @@
 import { View } from "react-native";
 
-import { AttachmentImage } from "../attachments/AttachmentImage";
 
 import { Card } from "@/components/ui/Card";
 import { ReadOnlyField } from "@/components/ui/fields/FieldFrame";
@@ -8,6 +7,8 @@ import { Text } from "@/components/ui/Text";
 import type { SignedGroup } from "@/services/signatures/describeSignedContent";
 import { useListSignedAttachmentsQuery } from "@/store/signaturesApi";
 import { formatCount } from "@/utils/numbers";
+
+import { AttachmentImage } from "../attachments/AttachmentImage";
 
 const MAX_HALF_WIDTH_LENGTH = 32;
 

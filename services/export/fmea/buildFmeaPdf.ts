@@ -1,5 +1,18 @@
 import { assessFmea, getRevisedRatings } from "@taktwell/domain";
 
+import { ACTION_PRIORITIES } from "@/config/tools/fmea";
+import { fmeaDefinition } from "@/services/tools/fmea/fmeaDefinition";
+import {
+  type FmeaEntry,
+  getFailureModeTitle,
+  listFmeaEntries,
+  sortByRpn,
+} from "@/services/tools/fmea/listFmeaEntries";
+import type { RecordTree } from "@/types/records";
+import { formatNumber } from "@/utils/numbers";
+import { listDescendants } from "@/utils/recordTree";
+import { joinDetails } from "@/utils/text";
+
 import { renderActions } from "../actionExports";
 import { type Content, html } from "../html";
 import {
@@ -13,18 +26,6 @@ import { renderTable, type TableColumn } from "../pdf/renderTable";
 import type { PdfDocument } from "../pdf/types";
 import type { ExportContext } from "../types";
 
-import { ACTION_PRIORITIES } from "@/config/tools/fmea";
-import { fmeaDefinition } from "@/services/tools/fmea/fmeaDefinition";
-import {
-  type FmeaEntry,
-  getFailureModeTitle,
-  listFmeaEntries,
-  sortByRpn,
-} from "@/services/tools/fmea/listFmeaEntries";
-import type { RecordTree } from "@/types/records";
-import { formatNumber } from "@/utils/numbers";
-import { listDescendants } from "@/utils/recordTree";
-import { joinDetails } from "@/utils/text";
 
 const RATING_COLUMN = { align: "center", widthPercent: 3 } as const;
 

@@ -1,5 +1,4 @@
 import type { ReportDefinition } from "../types";
-
 import { buildFmeaPdf } from "./buildFmeaPdf";
 import { buildFmeaSheets } from "./buildFmeaSheets";
 
