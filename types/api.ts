@@ -1479,6 +1479,13 @@ export interface components {
                 linkedRcaId?: string | null;
                 /** Format: uuid */
                 escapeRcaId?: string | null;
+                proof?: {
+                    /** Format: uuid */
+                    characteristicId: string;
+                    /** Format: date-time */
+                    fixedAt: string;
+                    targetCount: number;
+                } | null;
             };
             audit_5s: {
                 area: string;
@@ -1551,6 +1558,31 @@ export interface components {
                 status: "idea" | "planned" | "in_progress" | "done";
                 /** Format: uuid */
                 ownerId?: string | null;
+                loss?: {
+                    /** Format: uuid */
+                    machineId: string | null;
+                    /** @enum {string|null} */
+                    reason: "breakdown" | "setup" | "material" | "minor_stop" | "other" | null;
+                    beforeShiftCount: number;
+                    /** Format: date-time */
+                    changedAt: string;
+                } | null;
+            };
+            link: {
+                /** @enum {string} */
+                kind: "origin" | "related";
+                source: {
+                    /** Format: uuid */
+                    id: string;
+                    partId?: string | null;
+                    partLabel?: string;
+                };
+                target: {
+                    /** Format: uuid */
+                    id: string;
+                    partId?: string | null;
+                    partLabel?: string;
+                };
             };
             loto_procedure: {
                 equipment: string;

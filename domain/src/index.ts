@@ -9,6 +9,7 @@ export * from "./loto";
 export * from "./rca";
 export * from "./oee";
 export * from "./msa";
+export * from "./proof";
 export * from "./records";
 export * from "./signatures";
 export * from "./spc";

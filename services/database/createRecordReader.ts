@@ -6,6 +6,7 @@ import type { Database } from "./openDatabase";
 import { buildQueryFilter, type RecordQuery } from "./recordQuery";
 import { selectRecords, selectRecordsById } from "./recordRows";
 import { loadRecordTrees } from "./recordTrees";
+import { selectLinks } from "./selectLinks";
 
 /** Reads the records of one site. */
 export interface RecordReader {
@@ -17,6 +18,8 @@ export interface RecordReader {
   countRecords(query: RecordQuery): Promise<number>;
   loadTrees(rootIds: string[]): Promise<RecordTree<RootType>[]>;
   findRoots(recordIds: string[]): Promise<RootReference[]>;
+  /** The links with an end in `rootIds`, oldest first. */
+  listLinks(rootIds: string[]): Promise<SiteRecord<"link">[]>;
 }
 
 const NO_LIMIT = -1;
@@ -57,5 +60,8 @@ export function createRecordReader(
 
     findRoots: (recordIds) =>
       database.read((sql) => findRoots(sql, siteId, recordIds)),
+
+    listLinks: (rootIds) =>
+      database.read((sql) => selectLinks(sql, siteId, rootIds)),
   };
 }

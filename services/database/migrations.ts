@@ -30,6 +30,8 @@ const MIGRATIONS = [
   CREATE INDEX records_by_type ON records (site_id, type, sort_key);
   CREATE INDEX records_in_trash ON records (site_id, deleted_at)
     WHERE deleted_at IS NOT NULL;
+  CREATE INDEX links_by_source ON records (data ->> '$.source.id') WHERE type = 'link';
+  CREATE INDEX links_by_target ON records (data ->> '$.target.id') WHERE type = 'link';
 
   CREATE TABLE summaries (
     site_id TEXT NOT NULL,

@@ -3,6 +3,7 @@ import {
   EIGHT_D_TEAM_ROLES,
   MAX_CONTAINMENT_HOURS,
   MAX_PART_COUNT,
+  MAX_PROOF_TARGET_COUNT,
 } from "@taktwell/domain";
 import { z } from "zod";
 
@@ -79,5 +80,13 @@ export const eightDSchemas = {
     linkedRcaId: idSchema.nullish(),
     /** D4: the analysis of why it was not detected. */
     escapeRcaId: idSchema.nullish(),
+    /** D6: the chart that judges the fix. The verdict is derived on read. */
+    proof: z
+      .looseObject({
+        characteristicId: idSchema,
+        fixedAt: instantSchema,
+        targetCount: z.int().min(1).max(MAX_PROOF_TARGET_COUNT),
+      })
+      .nullish(),
   }),
 };

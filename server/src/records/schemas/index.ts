@@ -7,6 +7,7 @@ import { fiveSSchemas } from "./fiveS";
 import { fmeaSchemas } from "./fmea";
 import { importSchemas } from "./imports";
 import { kaizenSchemas } from "./kaizen";
+import { linkSchemas } from "./links";
 import { lotoSchemas } from "./loto";
 import { machineSchemas } from "./machines";
 import { oeeSchemas } from "./oee";
@@ -30,6 +31,7 @@ export const recordDataSchemas = {
   ...fmeaSchemas,
   ...importSchemas,
   ...kaizenSchemas,
+  ...linkSchemas,
   ...lotoSchemas,
   ...machineSchemas,
   ...oeeSchemas,

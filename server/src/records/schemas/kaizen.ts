@@ -1,7 +1,11 @@
-import { KAIZEN_DIRECTIONS, KAIZEN_STATUSES } from "@taktwell/domain";
+import {
+  DOWNTIME_REASONS,
+  KAIZEN_DIRECTIONS,
+  KAIZEN_STATUSES,
+} from "@taktwell/domain";
 import { z } from "zod";
 
-import { ownerIdSchema, textSchema } from "./fields";
+import { idSchema, instantSchema, ownerIdSchema, textSchema } from "./fields";
 
 export const kaizenSchemas = {
   /** Its photos are attachments with the `fieldKey` `before` or `after`. */
@@ -17,5 +21,16 @@ export const kaizenSchemas = {
     yearlySaving: z.number().min(0).nullish(),
     status: z.enum(KAIZEN_STATUSES),
     ownerId: ownerIdSchema,
+    /** The downtime that `beforeValue` measures, in minutes per closed shift. */
+    loss: z
+      .looseObject({
+        /** Null for the whole site. */
+        machineId: idSchema.nullable(),
+        reason: z.enum(DOWNTIME_REASONS).nullable(),
+        beforeShiftCount: z.int().positive(),
+        /** The shifts that start at or after it give the after value. */
+        changedAt: instantSchema,
+      })
+      .nullish(),
   }),
 };
