@@ -4,8 +4,7 @@ import { SummaryCard } from "@/components/records/list/SummaryCard";
 import { ToolListScreen } from "@/components/records/list/ToolListScreen";
 import { Metric, MetricRow } from "@/components/ui/Metric";
 import { LabelledBar } from "@/components/ui/ProgressBar";
-import { useOpenRecord } from "@/hooks/useAppNavigation";
-import { useRecordWriter } from "@/hooks/useRecordWriter";
+import { useCreateRoot } from "@/hooks/useCreateRoot";
 import { useSite } from "@/hooks/useSite";
 import type { MsaDetail } from "@/services/tools/msa/msaDefinition";
 import { formatGagePercent } from "@/services/tools/msa/studyText";
@@ -39,8 +38,7 @@ function MsaCard({ summary }: { summary: RecordSummary<MsaDetail> }) {
 
 export function MsaListScreen({ route, navigation }: ScreenProps<"MsaList">) {
   const { site } = useSite();
-  const { createRecord } = useRecordWriter();
-  const openRecord = useOpenRecord();
+  const createRoot = useCreateRoot();
 
   async function createStudy() {
     const readings = resizeGageGrid([], DEFAULT_SIZE);
@@ -50,8 +48,7 @@ export function MsaListScreen({ route, navigation }: ScreenProps<"MsaList">) {
       unit: DEFAULT_UNITS[site.units],
       readings,
     };
-    const id = await createRecord({ type: "msa_study", data });
-    if (id) openRecord({ type: "msa_study", id });
+    await createRoot({ type: "msa_study", data });
   }
 
   return (

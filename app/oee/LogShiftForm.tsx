@@ -1,4 +1,3 @@
-import { usePreventRemove } from "@react-navigation/native";
 import {
   isStopWithinShift,
   MS_PER_MINUTE,
@@ -21,7 +20,7 @@ import { Card } from "@/components/ui/Card";
 import { Footer } from "@/components/ui/Footer";
 import { Screen } from "@/components/ui/Screen";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-import { useConfirmation } from "@/hooks/useConfirmation";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useServices } from "@/hooks/useServices";
 import { useToast } from "@/hooks/useToast";
@@ -45,7 +44,6 @@ export function LogShiftForm({ machine, lastShift }: LogShiftFormProps) {
   const navigation = useAppNavigation();
   const { clock, hashing } = useServices();
   const { writeEdits } = useRecordWriter();
-  const requestConfirmation = useConfirmation();
   const showToast = useToast();
   const [stops, setStops] = useState<ShiftStop[]>([]);
   const currentMinute = new Date(
@@ -62,22 +60,7 @@ export function LogShiftForm({ machine, lastShift }: LogShiftFormProps) {
   });
   const { isDirty, errors } = form.formState;
 
-  usePreventRemove(
-    isDirty || stops.length > 0,
-    async ({ data: { action } }) => {
-      // Only a successful save replaces this screen.
-      const canLeave =
-        action.type === "REPLACE" ||
-        (await requestConfirmation({
-          title: "Discard this shift?",
-          message: "It has not been saved.",
-          confirmLabel: "Discard",
-          cancelLabel: "Keep editing",
-          isDestructive: true,
-        }));
-      if (canLeave) navigation.dispatch(action);
-    },
-  );
+  const markSaved = useDiscardGuard(isDirty || stops.length > 0);
 
   function getStartError(fields: ShiftFields): string | undefined {
     if (Date.parse(fields.start) > clock.getTimeMs())
@@ -102,7 +85,9 @@ export function LogShiftForm({ machine, lastShift }: LogShiftFormProps) {
 
   const saveAndOpen = form.handleSubmit(async (values) => {
     const id = await saveShift(values);
-    if (id) navigation.replace("Shift", { id });
+    if (!id) return;
+    markSaved();
+    navigation.replace("Shift", { id });
   });
 
   const saveAndContinue = form.handleSubmit(async (values) => {

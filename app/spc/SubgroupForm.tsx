@@ -1,7 +1,7 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { getSpcChartType, isAttributeChart } from "@taktwell/domain";
 import { useState } from "react";
-import { Controller, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 
 import { EntryFeedback } from "@/components/spc/EntryFeedback";
 import { CountFields, ReadingFields } from "@/components/spc/ReadingFields";
@@ -13,17 +13,19 @@ import {
 } from "@/components/spc/subgroupForm";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
-import { DateField } from "@/components/ui/fields/DateField";
-import { FormTextField } from "@/components/ui/fields/FormFields";
+import {
+  FormDateField,
+  FormTextField,
+} from "@/components/ui/fields/FormFields";
 import { Footer } from "@/components/ui/Footer";
 import { Screen } from "@/components/ui/Screen";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useServices } from "@/hooks/useServices";
 import { useToast } from "@/hooks/useToast";
 import { getChartConfig } from "@/services/tools/spc/spcText";
 import type { Characteristic, Subgroup } from "@/services/tools/spc/types";
-
-import { useEntryExit } from "./useEntryExit";
 
 const MAX_LOT_LENGTH = 100;
 
@@ -57,7 +59,13 @@ export function SubgroupForm({
   });
   const { control } = form;
   const { isDirty, isSubmitting } = form.formState;
-  const closeAfterSave = useEntryExit(isDirty);
+  const navigation = useAppNavigation();
+  const markSaved = useDiscardGuard(isDirty);
+
+  function closeAfterSave() {
+    markSaved();
+    navigation.goBack();
+  }
   const { entryNoun } = getChartConfig(characteristic.data);
   const Fields = isAttributeChart(getSpcChartType(characteristic.data))
     ? CountFields
@@ -128,19 +136,12 @@ export function SubgroupForm({
         />
       </Card>
       <Card>
-        <Controller
+        <FormDateField
           control={control}
           name="takenAt"
-          render={({ field, fieldState }) => (
-            <DateField
-              label="Time"
-              mode="datetime"
-              placeholder="Now"
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
+          label="Time"
+          mode="datetime"
+          placeholder="Now"
         />
         <FormTextField
           control={control}

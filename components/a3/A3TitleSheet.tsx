@@ -4,7 +4,7 @@ import { type InferType, object, string } from "yup";
 
 import { FormTextField } from "@/components/ui/fields/FormFields";
 import { FormSheet } from "@/components/ui/FormSheet";
-import { useOpenRecord } from "@/hooks/useAppNavigation";
+import { useCreateRoot } from "@/hooks/useCreateRoot";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useSite } from "@/hooks/useSite";
 import { buildA3 } from "@/services/tools/a3/buildA3";
@@ -22,8 +22,8 @@ interface A3TitleSheetProps {
 
 export function A3TitleSheet({ report, onClose }: A3TitleSheetProps) {
   const { site } = useSite();
-  const openRecord = useOpenRecord();
-  const { createRecord, updateRecord } = useRecordWriter();
+  const createRoot = useCreateRoot();
+  const { updateRecord } = useRecordWriter();
   const form = useForm({
     resolver: yupResolver(titleSchema),
     defaultValues: { title: report?.data.title ?? "" },
@@ -31,12 +31,10 @@ export function A3TitleSheet({ report, onClose }: A3TitleSheetProps) {
 
   async function saveTitle({ title }: InferType<typeof titleSchema>) {
     if (report) return updateRecord(report, { title });
-    const id = await createRecord({
+    return createRoot({
       type: "report_a3",
       data: buildA3({ title, ownerId: site.memberId }),
     });
-    if (id) openRecord({ type: "report_a3", id });
-    return id !== null;
   }
 
   return (

@@ -1,6 +1,21 @@
 import { yupResolver } from "@hookform/resolvers/yup";
-import { Controller, useForm, useWatch } from "react-hook-form";
+import { useForm, useWatch } from "react-hook-form";
 import { View } from "react-native";
+
+import {
+  FormDateField,
+  FormMemberField,
+  FormNumberField,
+  FormTextField,
+} from "@/components/ui/fields/FormFields";
+import { FormSheet } from "@/components/ui/FormSheet";
+import { SegmentedControl } from "@/components/ui/SegmentedControl";
+import { useCreateRoot } from "@/hooks/useCreateRoot";
+import { useRecordWriter } from "@/hooks/useRecordWriter";
+import { useServices } from "@/hooks/useServices";
+import { useSite } from "@/hooks/useSite";
+import { buildEightD } from "@/services/tools/eight-d/buildEightD";
+import type { SiteRecord } from "@/types/records";
 
 import {
   detailsSchema,
@@ -8,21 +23,6 @@ import {
   parseDetailsValues,
   toDetailsValues,
 } from "./eightDDetailsForm";
-
-import { DateField } from "@/components/ui/fields/DateField";
-import {
-  FormNumberField,
-  FormTextField,
-} from "@/components/ui/fields/FormFields";
-import { MemberField } from "@/components/ui/fields/MemberField";
-import { FormSheet } from "@/components/ui/FormSheet";
-import { SegmentedControl } from "@/components/ui/SegmentedControl";
-import { useOpenRecord } from "@/hooks/useAppNavigation";
-import { useRecordWriter } from "@/hooks/useRecordWriter";
-import { useServices } from "@/hooks/useServices";
-import { useSite } from "@/hooks/useSite";
-import { buildEightD } from "@/services/tools/eight-d/buildEightD";
-import type { SiteRecord } from "@/types/records";
 
 const SOURCE_OPTIONS = [
   { value: "customer", label: "Customer complaint" },
@@ -41,8 +41,8 @@ export function EightDDetailsSheet({
 }: EightDDetailsSheetProps) {
   const { site } = useSite();
   const { clock } = useServices();
-  const openRecord = useOpenRecord();
-  const { createRecord, updateRecord } = useRecordWriter();
+  const createRoot = useCreateRoot();
+  const { updateRecord } = useRecordWriter();
   const form = useForm({
     resolver: yupResolver(detailsSchema),
     defaultValues: toDetailsValues(
@@ -61,12 +61,10 @@ export function EightDDetailsSheet({
   async function saveDetails(values: DetailsValues) {
     const fields = parseDetailsValues(values);
     if (report) return updateRecord(report, fields);
-    const id = await createRecord({
+    return createRoot({
       type: "report_8d",
       data: buildEightD(fields),
     });
-    if (id) openRecord({ type: "report_8d", id });
-    return id !== null;
   }
 
   function changeSource(nextSource: DetailsValues["source"]) {
@@ -133,17 +131,11 @@ export function EightDDetailsSheet({
           className="flex-1"
         />
       </View>
-      <Controller
+      <FormDateField
         control={control}
         name="receivedAt"
-        render={({ field }) => (
-          <DateField
-            label="Received"
-            mode="datetime"
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        label="Received"
+        mode="datetime"
       />
       {isComplaint && (
         <FormNumberField
@@ -155,17 +147,7 @@ export function EightDDetailsSheet({
           isInteger
         />
       )}
-      <Controller
-        control={control}
-        name="ownerId"
-        render={({ field }) => (
-          <MemberField
-            label="Owner"
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <FormMemberField control={control} name="ownerId" label="Owner" />
     </FormSheet>
   );
 }

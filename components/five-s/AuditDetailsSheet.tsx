@@ -7,7 +7,7 @@ import {
 import { Controller, useForm, useWatch } from "react-hook-form";
 import { type InferType, object, string } from "yup";
 
-import { DateField } from "@/components/ui/fields/DateField";
+import { FormDateField } from "@/components/ui/fields/FormFields";
 import { SelectField } from "@/components/ui/fields/SelectField";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
@@ -105,17 +105,7 @@ export function AuditDetailsSheet({ audit, onClose }: AuditDetailsSheetProps) {
           />
         )}
       />
-      <Controller
-        control={form.control}
-        name="date"
-        render={({ field }) => (
-          <DateField
-            label="Date"
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <FormDateField control={form.control} name="date" label="Date" />
       {!audit && checklists.length > 1 && (
         <SelectField
           label="Checklist"

@@ -1,11 +1,13 @@
 import { yupResolver } from "@hookform/resolvers/yup";
-import { Controller, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { type InferType, object, string } from "yup";
 
-import { FormTextField } from "@/components/ui/fields/FormFields";
-import { MemberField } from "@/components/ui/fields/MemberField";
+import {
+  FormMemberField,
+  FormTextField,
+} from "@/components/ui/fields/FormFields";
 import { FormSheet } from "@/components/ui/FormSheet";
-import { useOpenRecord } from "@/hooks/useAppNavigation";
+import { useCreateRoot } from "@/hooks/useCreateRoot";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useSite } from "@/hooks/useSite";
 import type { SiteRecord } from "@/types/records";
@@ -24,8 +26,8 @@ interface FmeaDetailsSheetProps {
 
 export function FmeaDetailsSheet({ fmea, onClose }: FmeaDetailsSheetProps) {
   const { site } = useSite();
-  const openRecord = useOpenRecord();
-  const { createRecord, updateRecord } = useRecordWriter();
+  const createRoot = useCreateRoot();
+  const { updateRecord } = useRecordWriter();
   const form = useForm({
     resolver: yupResolver(detailsSchema),
     defaultValues: {
@@ -37,9 +39,7 @@ export function FmeaDetailsSheet({ fmea, onClose }: FmeaDetailsSheetProps) {
 
   async function saveDetails(data: InferType<typeof detailsSchema>) {
     if (fmea) return updateRecord(fmea, data);
-    const id = await createRecord({ type: "fmea", data });
-    if (id) openRecord({ type: "fmea", id });
-    return id !== null;
+    return createRoot({ type: "fmea", data });
   }
 
   return (
@@ -63,17 +63,7 @@ export function FmeaDetailsSheet({ fmea, onClose }: FmeaDetailsSheetProps) {
         placeholder="Where it starts and ends"
         multiline
       />
-      <Controller
-        control={form.control}
-        name="ownerId"
-        render={({ field }) => (
-          <MemberField
-            label="Owner"
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <FormMemberField control={form.control} name="ownerId" label="Owner" />
     </FormSheet>
   );
 }

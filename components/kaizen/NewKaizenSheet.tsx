@@ -5,8 +5,7 @@ import { type InferType, object, string } from "yup";
 
 import { FormTextField } from "@/components/ui/fields/FormFields";
 import { FormSheet } from "@/components/ui/FormSheet";
-import { useOpenRecord } from "@/hooks/useAppNavigation";
-import { useRecordWriter } from "@/hooks/useRecordWriter";
+import { useCreateRoot } from "@/hooks/useCreateRoot";
 import { buildKaizen } from "@/services/tools/kaizen/buildKaizen";
 
 const ideaSchema = object({
@@ -15,20 +14,17 @@ const ideaSchema = object({
 });
 
 export function NewKaizenSheet({ onClose }: { onClose(): void }) {
-  const openRecord = useOpenRecord();
-  const { createRecord } = useRecordWriter();
+  const createRoot = useCreateRoot();
   const form = useForm({
     resolver: yupResolver(ideaSchema),
     defaultValues: { title: "", problem: "" },
   });
 
   async function createKaizen(values: InferType<typeof ideaSchema>) {
-    const id = await createRecord({
+    return createRoot({
       type: "kaizen",
       data: buildKaizen(values),
     });
-    if (id) openRecord({ type: "kaizen", id });
-    return id !== null;
   }
 
   return (

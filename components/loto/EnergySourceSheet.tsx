@@ -1,11 +1,13 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { ENERGY_TYPES, MAX_NAME_LENGTH } from "@taktwell/domain";
-import { Controller, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { type InferType, object, string } from "yup";
 
 import { Button } from "@/components/ui/Button";
-import { FormTextField } from "@/components/ui/fields/FormFields";
-import { SelectField } from "@/components/ui/fields/SelectField";
+import {
+  FormSelectField,
+  FormTextField,
+} from "@/components/ui/fields/FormFields";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { Icon } from "@/components/ui/Icon";
 import { ENERGY_LABELS } from "@/config/loto";
@@ -83,17 +85,11 @@ export function EnergySourceSheet(props: ProcedureItemSheetProps) {
         )
       }
     >
-      <Controller
+      <FormSelectField
         control={form.control}
         name="type"
-        render={({ field }) => (
-          <SelectField
-            label="Energy type"
-            options={TYPE_OPTIONS}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        label="Energy type"
+        options={TYPE_OPTIONS}
       />
       <FormTextField
         control={form.control}

@@ -6,7 +6,7 @@ import { type InferType, object, string } from "yup";
 import { MachineField } from "@/components/machines/MachineField";
 import { FormTextField } from "@/components/ui/fields/FormFields";
 import { FormSheet } from "@/components/ui/FormSheet";
-import { useOpenRecord } from "@/hooks/useAppNavigation";
+import { useCreateRoot } from "@/hooks/useCreateRoot";
 import { useRecords } from "@/hooks/useRecords";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import type { SiteRecord } from "@/types/records";
@@ -25,9 +25,9 @@ interface EquipmentSheetProps {
 }
 
 export function EquipmentSheet({ procedure, onClose }: EquipmentSheetProps) {
-  const openRecord = useOpenRecord();
+  const createRoot = useCreateRoot();
   const machines = useRecords({ type: "machine" }) ?? [];
-  const { createRecord, updateRecord } = useRecordWriter();
+  const { updateRecord } = useRecordWriter();
   const form = useForm({
     resolver: yupResolver(equipmentSchema),
     defaultValues: {
@@ -46,9 +46,7 @@ export function EquipmentSheet({ procedure, onClose }: EquipmentSheetProps) {
   async function saveEquipment(fields: InferType<typeof equipmentSchema>) {
     if (procedure) return updateRecord(procedure, fields);
     const data = { ...fields, energySources: [], steps: [] };
-    const id = await createRecord({ type: "loto_procedure", data });
-    if (id) openRecord({ type: "loto_procedure", id });
-    return id !== null;
+    return createRoot({ type: "loto_procedure", data });
   }
 
   return (

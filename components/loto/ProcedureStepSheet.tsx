@@ -5,8 +5,10 @@ import { boolean, type InferType, number, object, string } from "yup";
 import { AttachmentStrip } from "@/components/records/attachments/AttachmentStrip";
 import { Button } from "@/components/ui/Button";
 import { CheckRow } from "@/components/ui/CheckRow";
-import { FormTextField } from "@/components/ui/fields/FormFields";
-import { SelectField } from "@/components/ui/fields/SelectField";
+import {
+  FormSelectField,
+  FormTextField,
+} from "@/components/ui/fields/FormFields";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { Text } from "@/components/ui/Text";
@@ -92,29 +94,17 @@ export function ProcedureStepSheet(props: ProcedureItemSheetProps) {
         maxLength={MAX_STEP_TEXT_LENGTH}
         multiline
       />
-      <Controller
+      <FormSelectField
         control={form.control}
         name="energySourceId"
-        render={({ field }) => (
-          <SelectField<string | null>
-            label="Isolates"
-            options={sourceOptions}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        label="Isolates"
+        options={sourceOptions}
       />
-      <Controller
+      <FormSelectField
         control={form.control}
         name="index"
-        render={({ field }) => (
-          <SelectField
-            label="Position"
-            options={positionOptions}
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
+        label="Position"
+        options={positionOptions}
       />
       <Controller
         control={form.control}

@@ -1,6 +1,5 @@
-import { usePreventRemove } from "@react-navigation/native";
 import OctagonAlert from "lucide-react-native/icons/octagon-alert";
-import { useRef, useState } from "react";
+import { useState } from "react";
 
 import { SignatureForm } from "@/components/records/signatures/SignatureForm";
 import { Banner } from "@/components/ui/Banner";
@@ -11,7 +10,7 @@ import { Footer } from "@/components/ui/Footer";
 import { Screen } from "@/components/ui/Screen";
 import { Text } from "@/components/ui/Text";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
-import { useConfirmation } from "@/hooks/useConfirmation";
+import { useDiscardGuard } from "@/hooks/useDiscardGuard";
 import { useSite } from "@/hooks/useSite";
 import type { EventFields } from "@/services/tools/loto/buildLotoRecords";
 import type { RunTree } from "@/services/tools/loto/getLockoutState";
@@ -42,28 +41,15 @@ interface SigningStepsProps extends SignedEventFlowProps {
 function SigningSteps(props: SigningStepsProps) {
   const { tree, title, items, needsReason, fields, signatureType } = props;
   const navigation = useAppNavigation();
-  const requestConfirmation = useConfirmation();
   const { addSignedEvent } = useEventWriter(tree);
   const checklist = useChecklist(items);
   const [reason, setReason] = useState("");
   const [isSigning, setIsSigning] = useState(false);
-  const isSavedRef = useRef(false);
   const subtitle = lotoRunDefinition.getTitle(tree);
   const isReasonMissing = needsReason && reason.trim() === "";
   const hint = checklist.blocker ?? (isReasonMissing ? "Give a reason" : null);
 
-  usePreventRemove(reason !== "", async ({ data }) => {
-    const shouldLeave =
-      isSavedRef.current ||
-      (await requestConfirmation({
-        title: "Discard what you entered?",
-        message: "It has not been signed.",
-        confirmLabel: "Discard",
-        cancelLabel: "Keep editing",
-        isDestructive: true,
-      }));
-    if (shouldLeave) navigation.dispatch(data.action);
-  });
+  const markSaved = useDiscardGuard(reason !== "");
 
   async function signEvent(input: SignatureInput) {
     const eventFields = {
@@ -78,9 +64,10 @@ function SigningSteps(props: SigningStepsProps) {
     } finally {
       props.onSubmittedChange(isSaved);
     }
-    isSavedRef.current = isSaved;
-    if (isSaved) navigation.popTo("LotoRun", { id: tree.root.id });
-    return isSaved;
+    if (!isSaved) return false;
+    markSaved();
+    navigation.popTo("LotoRun", { id: tree.root.id });
+    return true;
   }
 
   if (isSigning) {

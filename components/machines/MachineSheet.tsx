@@ -8,7 +8,7 @@ import {
   FormTextField,
 } from "@/components/ui/fields/FormFields";
 import { FormSheet } from "@/components/ui/FormSheet";
-import { useOpenRecord } from "@/hooks/useAppNavigation";
+import { useCreateRoot } from "@/hooks/useCreateRoot";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import type { SiteRecord } from "@/types/records";
 import { createNumberSchema } from "@/utils/formSchemas";
@@ -29,8 +29,8 @@ interface MachineSheetProps {
 }
 
 export function MachineSheet({ machine, onClose }: MachineSheetProps) {
-  const openRecord = useOpenRecord();
-  const { createRecord, updateRecord } = useRecordWriter();
+  const createRoot = useCreateRoot();
+  const { updateRecord } = useRecordWriter();
   const oeeTarget = machine?.data.oeeTarget;
   const form = useForm({
     resolver: yupResolver(machineSchema),
@@ -51,9 +51,7 @@ export function MachineSheet({ machine, onClose }: MachineSheetProps) {
       oeeTarget: targetPercent === null ? null : targetPercent / 100,
     };
     if (machine) return updateRecord(machine, data);
-    const id = await createRecord({ type: "machine", data });
-    if (id) openRecord({ type: "machine", id });
-    return id !== null;
+    return createRoot({ type: "machine", data });
   }
 
   return (

@@ -4,10 +4,10 @@ import {
   MAX_OEE_PERIOD_DAYS,
   type OeePeriod,
 } from "@taktwell/domain";
-import { Controller, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { object, string } from "yup";
 
-import { DateField } from "@/components/ui/fields/DateField";
+import { FormDateField } from "@/components/ui/fields/FormFields";
 import { FormSheet } from "@/components/ui/FormSheet";
 
 const rangeSchema = object({
@@ -62,18 +62,11 @@ export function PeriodRangeSheet({
       onClose={onClose}
     >
       {FIELDS.map(({ name, label }) => (
-        <Controller
+        <FormDateField
           key={name}
           control={form.control}
           name={name}
-          render={({ field, fieldState }) => (
-            <DateField
-              label={label}
-              value={field.value}
-              onChange={field.onChange}
-              error={fieldState.error?.message}
-            />
-          )}
+          label={label}
         />
       ))}
     </FormSheet>

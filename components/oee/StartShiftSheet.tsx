@@ -2,8 +2,7 @@ import { type OeeShift, planProduct, planShiftFrom } from "@taktwell/domain";
 import { FormProvider } from "react-hook-form";
 
 import { FormSheet } from "@/components/ui/FormSheet";
-import { useOpenRecord } from "@/hooks/useAppNavigation";
-import { useRecordWriter } from "@/hooks/useRecordWriter";
+import { useCreateRoot } from "@/hooks/useCreateRoot";
 import { useServices } from "@/hooks/useServices";
 import type { SiteRecord } from "@/types/records";
 import { readShiftValues, type ShiftValues } from "@/utils/oee/shiftSchemas";
@@ -24,8 +23,7 @@ export function StartShiftSheet({
   onClose,
 }: StartShiftSheetProps) {
   const { clock } = useServices();
-  const openRecord = useOpenRecord();
-  const { createRecord } = useRecordWriter();
+  const createRoot = useCreateRoot();
   const { form, validateSchedule } = useShiftForm({
     machineId: machine.id,
     stops: [],
@@ -40,13 +38,11 @@ export function StartShiftSheet({
   async function startShift(values: ShiftValues) {
     const fields = readShiftValues(values);
     if (!(await validateSchedule(fields))) return false;
-    const id = await createRecord({
+    return createRoot({
       type: "shift_log",
       parentId: machine.id,
       data: { ...fields, state: "running" },
     });
-    if (id) openRecord({ type: "shift_log", id });
-    return id !== null;
   }
 
   return (

@@ -9,8 +9,8 @@ import Scissors from "lucide-react-native/icons/scissors";
 import { Controller, useForm } from "react-hook-form";
 
 import { Button } from "@/components/ui/Button";
-import { DateField } from "@/components/ui/fields/DateField";
 import {
+  FormDateField,
   FormNumberField,
   FormTextField,
 } from "@/components/ui/fields/FormFields";
@@ -95,18 +95,11 @@ export function StopSheet({
           />
         )}
       />
-      <Controller
+      <FormDateField
         control={form.control}
         name="start"
-        render={({ field, fieldState }) => (
-          <DateField
-            mode="datetime"
-            label="Stopped at"
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
+        mode="datetime"
+        label="Stopped at"
       />
       <FormNumberField
         control={form.control}

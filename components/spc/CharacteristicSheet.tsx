@@ -9,13 +9,16 @@ import {
 import { Controller, useController, useForm } from "react-hook-form";
 
 import { MachineField } from "@/components/machines/MachineField";
-import { FormTextField } from "@/components/ui/fields/FormFields";
-import { MemberField } from "@/components/ui/fields/MemberField";
+import {
+  FormMemberField,
+  FormSelectField,
+  FormTextField,
+} from "@/components/ui/fields/FormFields";
 import { SelectField } from "@/components/ui/fields/SelectField";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { Text } from "@/components/ui/Text";
 import { SPC_CHARTS } from "@/config/tools/spc";
-import { useOpenRecord } from "@/hooks/useAppNavigation";
+import { useCreateRoot } from "@/hooks/useCreateRoot";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useSite } from "@/hooks/useSite";
 import type { Characteristic } from "@/services/tools/spc/types";
@@ -55,8 +58,8 @@ export function CharacteristicSheet({
   onClose,
 }: CharacteristicSheetProps) {
   const { site } = useSite();
-  const openRecord = useOpenRecord();
-  const { createRecord, updateRecord } = useRecordWriter();
+  const createRoot = useCreateRoot();
+  const { updateRecord } = useRecordWriter();
   const form = useForm<CharacteristicValues>({
     resolver: yupResolver(characteristicSchema),
     defaultValues: getCharacteristicValues(characteristic?.data, site.memberId),
@@ -76,12 +79,10 @@ export function CharacteristicSheet({
   async function saveCharacteristic(values: CharacteristicValues) {
     const data = toCharacteristicData(values);
     if (characteristic) return updateRecord(characteristic, data);
-    const id = await createRecord({
+    return createRoot({
       type: "characteristic",
       data: { ...data, frozenLimits: [] },
     });
-    if (id) openRecord({ type: "characteristic", id });
-    return id !== null;
   }
 
   return (
@@ -107,18 +108,13 @@ export function CharacteristicSheet({
         isEditable={!hasData}
       />
       {chartField.value === "xbar_r" && (
-        <Controller
+        <FormSelectField
           control={control}
           name="subgroupSize"
-          render={({ field }) => (
-            <SelectField
-              label="Subgroup size"
-              options={SIZE_OPTIONS}
-              value={field.value}
-              onChange={field.onChange}
-              isEditable={!hasData}
-            />
-          )}
+          label="Subgroup size"
+          options={SIZE_OPTIONS}
+
+          isEditable={!hasData}
         />
       )}
       {hasData && (
@@ -140,17 +136,7 @@ export function CharacteristicSheet({
           />
         )}
       />
-      <Controller
-        control={control}
-        name="ownerId"
-        render={({ field }) => (
-          <MemberField
-            label="Owner"
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <FormMemberField control={control} name="ownerId" label="Owner" />
     </FormSheet>
   );
 }

@@ -5,10 +5,11 @@ import {
   useFormState,
 } from "react-hook-form";
 
+import { useConfirmation } from "@/hooks/useConfirmation";
+import { DISCARD_CONFIRMATION } from "@/hooks/useDiscardGuard";
+
 import { Button } from "./Button";
 import { Sheet } from "./Sheet";
-
-import { useConfirmation } from "@/hooks/useConfirmation";
 
 interface FormSheetProps<Values extends FieldValues, Output> {
   title: string;
@@ -37,14 +38,7 @@ export function FormSheet<Values extends FieldValues, Output>({
 
   async function closeSheet() {
     const canClose =
-      !isDirty ||
-      (await requestConfirmation({
-        title: "Discard what you entered?",
-        message: "It has not been saved.",
-        confirmLabel: "Discard",
-        cancelLabel: "Keep editing",
-        isDestructive: true,
-      }));
+      !isDirty || (await requestConfirmation(DISCARD_CONFIRMATION));
     if (canClose) onClose();
   }
 

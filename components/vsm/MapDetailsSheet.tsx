@@ -1,15 +1,15 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { MAX_NAME_LENGTH, MAX_VSM_QUANTITY } from "@taktwell/domain";
-import { Controller, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { type InferType, object, string } from "yup";
 
 import {
+  FormMemberField,
   FormNumberField,
   FormTextField,
 } from "@/components/ui/fields/FormFields";
-import { MemberField } from "@/components/ui/fields/MemberField";
 import { FormSheet } from "@/components/ui/FormSheet";
-import { useOpenRecord } from "@/hooks/useAppNavigation";
+import { useCreateRoot } from "@/hooks/useCreateRoot";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useSite } from "@/hooks/useSite";
 import type { SiteRecord } from "@/types/records";
@@ -32,8 +32,8 @@ interface MapDetailsSheetProps {
 
 export function MapDetailsSheet({ map, onClose }: MapDetailsSheetProps) {
   const { site } = useSite();
-  const openRecord = useOpenRecord();
-  const { createRecord, updateRecord } = useRecordWriter();
+  const createRoot = useCreateRoot();
+  const { updateRecord } = useRecordWriter();
   const workingSec = map?.data.workingSecPerDay;
   const form = useForm({
     resolver: yupResolver(detailsSchema),
@@ -61,12 +61,10 @@ export function MapDetailsSheet({ map, onClose }: MapDetailsSheetProps) {
         parseDurationInput({ amount: workingHours, unit: "h" }) || null,
     };
     if (map) return updateRecord(map, details);
-    const id = await createRecord({
+    return createRoot({
       type: "vsm",
       data: { ...details, steps: [] },
     });
-    if (id) openRecord({ type: "vsm", id });
-    return id !== null;
   }
 
   return (
@@ -98,17 +96,7 @@ export function MapDetailsSheet({ map, onClose }: MapDetailsSheetProps) {
         unit="h"
         hint="Optional, without breaks. With demand it gives takt time."
       />
-      <Controller
-        control={form.control}
-        name="ownerId"
-        render={({ field }) => (
-          <MemberField
-            label="Owner"
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
+      <FormMemberField control={form.control} name="ownerId" label="Owner" />
     </FormSheet>
   );
 }

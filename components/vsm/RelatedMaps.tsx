@@ -5,8 +5,8 @@ import Workflow from "lucide-react-native/icons/workflow";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { useOpenRecord } from "@/hooks/useAppNavigation";
+import { useCreateRoot } from "@/hooks/useCreateRoot";
 import { useRecords } from "@/hooks/useRecords";
-import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useSingleFlight } from "@/hooks/useSingleFlight";
 import { useSite } from "@/hooks/useSite";
 import { describeLeadTimeChange } from "@/services/tools/vsm/vsmText";
@@ -24,7 +24,7 @@ interface RelatedMapsProps {
 export function RelatedMaps({ map, currentState }: RelatedMapsProps) {
   const { site, canEdit } = useSite();
   const openRecord = useOpenRecord();
-  const { createRecord } = useRecordWriter();
+  const createRoot = useCreateRoot();
   const futureStates = useRecords({
     type: "vsm",
     dataEquals: { currentStateId: map.id },
@@ -39,8 +39,7 @@ export function RelatedMaps({ map, currentState }: RelatedMapsProps) {
       currentStateId: map.id,
       ownerId: site.memberId,
     };
-    const id = await createRecord({ type: "vsm", data });
-    if (id) openRecord({ type: "vsm", id });
+    await createRoot({ type: "vsm", data });
   });
 
   return (

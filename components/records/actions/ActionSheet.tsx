@@ -1,12 +1,13 @@
 import { yupResolver } from "@hookform/resolvers/yup";
-import { Controller, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { type InferType, object, string } from "yup";
 
-
 import { Button } from "@/components/ui/Button";
-import { DateField } from "@/components/ui/fields/DateField";
-import { FormTextField } from "@/components/ui/fields/FormFields";
-import { MemberField } from "@/components/ui/fields/MemberField";
+import {
+  FormDateField,
+  FormMemberField,
+  FormTextField,
+} from "@/components/ui/fields/FormFields";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useSite } from "@/hooks/useSite";
@@ -90,28 +91,13 @@ export function ActionSheet({
         label="What needs doing"
         multiline
       />
-      <Controller
-        control={form.control}
-        name="ownerId"
-        render={({ field }) => (
-          <MemberField
-            label="Owner"
-            value={field.value}
-            onChange={field.onChange}
-          />
-        )}
-      />
-      <Controller
+      <FormMemberField control={form.control} name="ownerId" label="Owner" />
+      <FormDateField
         control={form.control}
         name="due"
-        render={({ field }) => (
-          <DateField
-            label="Due date"
-            value={field.value}
-            onChange={field.onChange}
-            onClear={() => field.onChange(null)}
-          />
-        )}
+        label="Due date"
+
+        isClearable
       />
       {action && (
         <>

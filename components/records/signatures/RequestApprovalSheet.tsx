@@ -1,10 +1,12 @@
 import { yupResolver } from "@hookform/resolvers/yup";
-import { Controller, useForm } from "react-hook-form";
+import { useForm } from "react-hook-form";
 import { type InferType, object, string } from "yup";
 
 import { Avatar } from "@/components/ui/Avatar";
-import { FormTextField } from "@/components/ui/fields/FormFields";
-import { SelectField } from "@/components/ui/fields/SelectField";
+import {
+  FormSelectField,
+  FormTextField,
+} from "@/components/ui/fields/FormFields";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useSite } from "@/hooks/useSite";
@@ -63,22 +65,16 @@ export function RequestApprovalSheet({
       onSubmit={sendRequest}
       onClose={onClose}
     >
-      <Controller
+      <FormSelectField
         control={form.control}
         name="approverId"
-        render={({ field, fieldState }) => (
-          <SelectField
-            label="Approver"
-            value={field.value}
-            error={fieldState.error?.message}
-            options={approvers.map(({ id, name }) => ({
-              value: id,
-              label: name,
-              leading: <Avatar name={name} />,
-            }))}
-            onChange={field.onChange}
-          />
-        )}
+        label="Approver"
+
+        options={approvers.map(({ id, name }) => ({
+          value: id,
+          label: name,
+          leading: <Avatar name={name} />,
+        }))}
       />
       <FormTextField
         control={form.control}

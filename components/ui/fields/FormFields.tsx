@@ -1,3 +1,4 @@
+import type { ComponentProps } from "react";
 import {
   type Control,
   type FieldPath,
@@ -5,12 +6,14 @@ import {
   useController,
 } from "react-hook-form";
 
+import { DateField } from "./DateField";
+import { MemberField } from "./MemberField";
 import { NumberField, type NumberFieldProps } from "./NumberField";
+import { SelectField } from "./SelectField";
 import { TextField, type TextFieldProps } from "./TextField";
 
 interface Binding<Values extends FieldValues, Output> {
   control: Control<Values, unknown, Output>;
-  /** The path of a string value. */
   name: FieldPath<Values>;
 }
 
@@ -44,4 +47,49 @@ export function FormNumberField<Values extends FieldValues, Output>({
   ...props
 }: Binding<Values, Output> & Omit<NumberFieldProps, BoundProps>) {
   return <NumberField {...useFieldBinding({ control, name })} {...props} />;
+}
+
+type PickedProps = "value" | "onChange" | "error";
+
+function usePickerBinding<Values extends FieldValues, Output>(
+  binding: Binding<Values, Output>,
+) {
+  const { field, fieldState } = useController(binding);
+  return {
+    value: field.value,
+    onChange: field.onChange,
+    error: fieldState.error?.message,
+  };
+}
+
+export function FormMemberField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Binding<Values, Output> &
+  Omit<ComponentProps<typeof MemberField>, PickedProps>) {
+  return <MemberField {...usePickerBinding({ control, name })} {...props} />;
+}
+
+export function FormDateField<Values extends FieldValues, Output>({
+  control,
+  name,
+  isClearable,
+  ...props
+}: Binding<Values, Output> &
+  Omit<ComponentProps<typeof DateField>, PickedProps | "onClear"> & {
+    isClearable?: boolean;
+  }) {
+  const binding = usePickerBinding({ control, name });
+  const onClear = isClearable ? () => binding.onChange(null) : undefined;
+  return <DateField {...binding} onClear={onClear} {...props} />;
+}
+
+export function FormSelectField<Values extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Binding<Values, Output> &
+  Omit<ComponentProps<typeof SelectField>, PickedProps>) {
+  return <SelectField {...usePickerBinding({ control, name })} {...props} />;
 }
