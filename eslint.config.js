@@ -48,6 +48,8 @@ const entryZones = [
 // These work in the browser preview and fail on a phone.
 const BROWSER_ONLY_CLASSES =
   "(^|\\s)(grid|grid-cols-\\S+|block|inline|inline-\\S+|fixed|sticky|space-[xy]-\\S+|divide-\\S+|ring-\\S+|outline-\\S+|bg-gradient-\\S+|backdrop-\\S+|object-\\S+|order-\\S+|overflow-(auto|x-\\S+|y-\\S+)|truncate|whitespace-\\S+|break-\\S+|[wh]-fit|border-none|shadow-inner|hover:\\S+)(\\s|$)";
+const REMOUNTING_CLASSES =
+  "(^|\\s)-?(active:|shadow|transition|animate-|scale-|rotate-|translate-)";
 const HERMES_MESSAGE = "Hermes does not provide this on every supported phone.";
 const MISSING_IN_HERMES = [
   { property: "toSorted" },
@@ -61,6 +63,22 @@ const MISSING_IN_HERMES = [
   { object: "Intl", property: "ListFormat" },
   { object: "Intl", property: "Segmenter" },
   { object: "Intl", property: "supportedValuesOf" },
+  { object: "Intl", property: "DisplayNames" },
+  { object: "Intl", property: "Locale" },
+  { property: "formatToParts" },
+  { property: "formatRange" },
+  { property: "throwIfAborted" },
+  { property: "isSubsetOf" },
+  { property: "isSupersetOf" },
+  { property: "symmetricDifference" },
+];
+const MISSING_GLOBALS = [
+  "Temporal",
+  "Buffer",
+  "document",
+  "localStorage",
+  "location",
+  "window",
 ];
 
 module.exports = defineConfig([
@@ -128,7 +146,7 @@ module.exports = defineConfig([
     files: LAYERS.map((layer) => `${layer}/**/*.{ts,tsx}`),
     ignores: [...TEST_FILES, "config/theme.ts"],
     rules: {
-      "no-restricted-globals": ["error", "Temporal"],
+      "no-restricted-globals": ["error", ...MISSING_GLOBALS],
       "no-restricted-properties": [
         "error",
         ...MISSING_IN_HERMES.map((entry) => ({
@@ -147,6 +165,17 @@ module.exports = defineConfig([
           message: "Read colours from config/theme.ts.",
         },
         { selector: "Literal[regex.flags=/v/]", message: HERMES_MESSAGE },
+        {
+          // Iterator helpers, as in map.values().filter(...).
+          selector:
+            "MemberExpression[object.callee.property.name=/^(keys|values|entries)$/][object.arguments.length=0][property.name!='next']",
+          message: HERMES_MESSAGE,
+        },
+        {
+          selector: `JSXAttribute[name.name="className"] ConditionalExpression :matches(Literal[value=/${REMOUNTING_CLASSES}/], TemplateElement[value.raw=/${REMOUNTING_CLASSES}/])`,
+          message:
+            "NativeWind remounts a component that gains or loses this class. Keep it constant.",
+        },
       ],
       "@typescript-eslint/no-restricted-imports": [
         "error",
@@ -159,15 +188,22 @@ module.exports = defineConfig([
                 "Import lucide-react-native/icons/<name>; the index adds 2 MB.",
             },
             {
-              name: "date-fns",
+              name: "@date-fns/tz",
               message:
-                "Import date-fns/<function>; Metro does not tree-shake the index.",
+                "It needs Intl polyfills on Hermes. Use getUtcOffsetMs from utils/dates.",
             },
             {
               name: "react-native",
               importNames: ["Alert"],
               message: "Use useConfirmation.",
             },
+            {
+              name: "react-native",
+              importNames: ["KeyboardAvoidingView", "SafeAreaView"],
+              message:
+                "These fail edge to edge on Android. Use Screen or Sheet.",
+            },
+            { name: "expo-file-system/legacy", message: "Use File and Paths." },
           ],
         },
       ],

@@ -1,7 +1,8 @@
-import { TZDate } from "@date-fns/tz";
 import {
   countDaysBetween,
   getSiteDate,
+  MS_PER_DAY,
+  MS_PER_HOUR,
   resolveTimeZone,
 } from "@taktwell/domain";
 
@@ -10,20 +11,28 @@ import {
 
 const formatters = new Map<string, Intl.DateTimeFormat>();
 
+function getFormatter(
+  timeZone: string,
+  options: Intl.DateTimeFormatOptions,
+  locale?: string,
+): Intl.DateTimeFormat {
+  const key = JSON.stringify([timeZone, options, locale]);
+  const formatter =
+    formatters.get(key) ??
+    new Intl.DateTimeFormat(locale, {
+      ...options,
+      timeZone: resolveTimeZone(timeZone),
+    });
+  formatters.set(key, formatter);
+  return formatter;
+}
+
 export function formatInstant(
   instant: string,
   timeZone: string,
   options: Intl.DateTimeFormatOptions,
 ): string {
-  const key = JSON.stringify([timeZone, options]);
-  const formatter =
-    formatters.get(key) ??
-    new Intl.DateTimeFormat(undefined, {
-      ...options,
-      timeZone: resolveTimeZone(timeZone),
-    });
-  formatters.set(key, formatter);
-  return formatter.format(Date.parse(instant));
+  return getFormatter(timeZone, options).format(Date.parse(instant));
 }
 
 const DAY_AND_MONTH = { day: "numeric", month: "short" } as const;
@@ -69,11 +78,36 @@ export function getInstantDate(instant: string, timeZone: string): string {
   return getSiteDate(Date.parse(instant), timeZone);
 }
 
+const WALL_CLOCK = {
+  year: "numeric",
+  month: "numeric",
+  day: "numeric",
+  hour: "numeric",
+  minute: "numeric",
+  second: "numeric",
+  hourCycle: "h23",
+} as const;
+
+/** Derived from the wall-clock time, because Hermes does not format offset names reliably. */
+export function getUtcOffsetMs(timeMs: number, timeZone: string): number {
+  const text = getFormatter(timeZone, WALL_CLOCK, "en-US").format(timeMs);
+  const [month = 1, day = 1, year = 0, hour = 0, minute = 0, second = 0] = text
+    .split(/\D+/)
+    .map(Number);
+  // Some engines write midnight as hour 24.
+  const wallClockMs = Date.UTC(year, month - 1, day, hour % 24, minute, second);
+  return wallClockMs - Math.floor(timeMs / 1000) * 1000;
+}
+
+/** At a clock change, a repeated hour resolves to its first occurrence and a skipped hour to the next. */
 function getSiteHour(date: string, hour: number, timeZone: string): Date {
-  const [year = 0, month = 1, day = 1] = date.split("-").map(Number);
-  return new Date(
-    new TZDate(year, month - 1, day, hour, resolveTimeZone(timeZone)).getTime(),
+  const wallClockMs = Date.parse(date) + hour * MS_PER_HOUR;
+  const earlierOffsetMs = getUtcOffsetMs(wallClockMs - MS_PER_DAY, timeZone);
+  const laterOffsetMs = getUtcOffsetMs(wallClockMs + MS_PER_DAY, timeZone);
+  const validOffsetMs = [earlierOffsetMs, laterOffsetMs].find(
+    (offsetMs) => getUtcOffsetMs(wallClockMs - offsetMs, timeZone) === offsetMs,
   );
+  return new Date(wallClockMs - (validOffsetMs ?? earlierOffsetMs));
 }
 
 /** Returns the instant at which `date` begins in `timeZone`. */

@@ -1,12 +1,8 @@
-import { tzOffset } from "@date-fns/tz";
-import {
-  MS_PER_DAY,
-  MS_PER_HOUR,
-  MS_PER_MINUTE,
-  resolveTimeZone,
-} from "@taktwell/domain";
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from "@taktwell/domain";
 
 import type { DateOrder } from "./types";
+
+import { getUtcOffsetMs } from "@/utils/dates";
 
 const MONTH_NAMES = [
   "jan",
@@ -144,14 +140,12 @@ export function detectDateOrder(
 
 /** Returns a function that turns a parsed date into an instant, in milliseconds. */
 export function createInstantResolver(timeZone: string) {
-  const zone = resolveTimeZone(timeZone);
   // Looking up an offset is slow, and it is the same all day except at a clock change.
   const offsetsByDay = new Map<number, number>();
-  const lookUpOffsetMs = (timeMs: number) =>
-    tzOffset(zone, new Date(timeMs)) * MS_PER_MINUTE;
   function getDayOffsetMs(dayIndex: number): number {
     const offsetMs =
-      offsetsByDay.get(dayIndex) ?? lookUpOffsetMs(dayIndex * MS_PER_DAY);
+      offsetsByDay.get(dayIndex) ??
+      getUtcOffsetMs(dayIndex * MS_PER_DAY, timeZone);
     offsetsByDay.set(dayIndex, offsetMs);
     return offsetMs;
   }
@@ -162,6 +156,8 @@ export function createInstantResolver(timeZone: string) {
     const earlierOffsetMs = getDayOffsetMs(dayIndex - 1);
     if (earlierOffsetMs === getDayOffsetMs(dayIndex + 2))
       return wallClockMs - earlierOffsetMs;
-    return wallClockMs - lookUpOffsetMs(wallClockMs - earlierOffsetMs);
+    return (
+      wallClockMs - getUtcOffsetMs(wallClockMs - earlierOffsetMs, timeZone)
+    );
   };
 }

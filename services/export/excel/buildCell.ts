@@ -1,7 +1,8 @@
-import { tzOffset } from "@date-fns/tz";
 import type { CellObject } from "xlsx";
 
 import type { CellFormat, CellValue } from "./types";
+
+import { getUtcOffsetMs } from "@/utils/dates";
 
 const MAX_TEXT_LENGTH = 32_767;
 const MS_PER_DAY = 86_400_000;
@@ -36,10 +37,10 @@ export function buildTextCell(text: string): CellObject {
 
 /** Excel has no time zones, so an instant becomes the wall-clock time at the site. */
 function toDateSerial(text: string, timeZone: string): number | null {
-  const date = new Date(text);
-  if (!ISO_DATE_PATTERN.test(text) || Number.isNaN(date.getTime())) return null;
-  const offsetMin = text.includes("T") ? tzOffset(timeZone, date) : 0;
-  return (date.getTime() + offsetMin * 60_000) / MS_PER_DAY + UNIX_EPOCH_SERIAL;
+  const timeMs = Date.parse(text);
+  if (!ISO_DATE_PATTERN.test(text) || Number.isNaN(timeMs)) return null;
+  const offsetMs = text.includes("T") ? getUtcOffsetMs(timeMs, timeZone) : 0;
+  return (timeMs + offsetMs) / MS_PER_DAY + UNIX_EPOCH_SERIAL;
 }
 
 /** Returns undefined for an empty cell. */
