@@ -11,12 +11,12 @@ import {
   EnergySourceList,
   ProcedureStepList,
 } from "@/components/loto/ProcedureItems";
-import { ProcedureNotices } from "@/components/loto/ProcedureNotices";
 import { ReviewPill } from "@/components/loto/ReviewPill";
 import { useEquipmentLockouts } from "@/components/loto/useLockout";
 import { useStartLockout } from "@/components/loto/useStartLockout";
 import { ActiveLockoutBanner } from "@/components/machines/LockoutBanner";
 import { RecordLoader } from "@/components/records/RecordLoader";
+import { RecordNotices } from "@/components/records/RecordNotices";
 import { RecordScreen } from "@/components/records/RecordScreen";
 import { RecordSections } from "@/components/records/RecordSections";
 import { StatusPill } from "@/components/records/StatusPill";
@@ -124,7 +124,7 @@ function ProcedureOverview({ tree }: { tree: ProcedureTree }) {
       {lockouts.map((lockout) => (
         <ActiveLockoutBanner key={lockout.runId} lockout={lockout} />
       ))}
-      <ProcedureNotices tree={tree} />
+      <RecordNotices tree={tree} />
       <View className="flex-row flex-wrap gap-2">
         <StatusPill
           type="loto_procedure"

@@ -18,6 +18,7 @@ import { type LockoutView, useLockout } from "@/components/loto/useLockout";
 import { RecordLoader } from "@/components/records/RecordLoader";
 import { RecordNotices } from "@/components/records/RecordNotices";
 import { RecordScreen } from "@/components/records/RecordScreen";
+import { RecordSections } from "@/components/records/RecordSections";
 import { useOpenRecord } from "@/hooks/useAppNavigation";
 import { useSite } from "@/hooks/useSite";
 import type { RunTree } from "@/services/tools/loto/getLockoutState";
@@ -103,6 +104,7 @@ function LockoutOverview({ tree }: { tree: RunTree }) {
       <EnergyPills sources={procedure.energySources} />
       {!closure && <ActiveStage view={view} />}
       {state !== "started" && <LockoutTimeline tree={tree} />}
+      <RecordSections tree={tree} />
       {openSheet === "cancel" && canCancel && (
         <CancelLockoutSheet tree={tree} onClose={closeSheet} />
       )}

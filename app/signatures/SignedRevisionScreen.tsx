@@ -1,7 +1,6 @@
 import Signature from "lucide-react-native/icons/signature";
 import { FlatList } from "react-native";
 
-
 import { SignatureRow } from "@/components/records/signatures/SignatureRow";
 import { SignedChangeList } from "@/components/records/signatures/SignedChangeList";
 import { SignedGroupCard } from "@/components/records/signatures/SignedGroupCard";
@@ -51,7 +50,11 @@ function SignedRevision({ tree, signature }: SignedRevisionProps) {
         ListHeaderComponent={
           <>
             <Card>
-              <SignatureRow signature={signature} isVoid={isVoid} />
+              <SignatureRow
+                signature={signature}
+                rootType={tree.root.type}
+                isVoid={isVoid}
+              />
               <Text variant="small" weight="regular" selectable>
                 {`Fingerprint ${signature.data.recordHash.replace(/.{8}(?!$)/g, "$& ")}`}
               </Text>

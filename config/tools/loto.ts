@@ -1,5 +1,6 @@
 import type { ToolConfig } from "./types";
 
+/** Nothing in LOTO has the success tone: green would read as permission to start work. */
 export const LOTO_PROCEDURE_TOOL: ToolConfig = {
   label: "LOTO procedure",
   listTitle: "LOTO procedures",
@@ -8,6 +9,7 @@ export const LOTO_PROCEDURE_TOOL: ToolConfig = {
     "Write down a machine's energy sources and the steps that isolate them.",
   numberPrefix: "LP",
   tone: "danger",
+  signatureTone: "info",
   listRoute: "LotoProcedureList",
   recordRoute: "LotoProcedure",
   statuses: {
@@ -29,7 +31,6 @@ export const LOTO_PROCEDURE_TOOL: ToolConfig = {
   },
 };
 
-/** No status has the success tone: green would read as permission to start work. */
 export const LOTO_RUN_TOOL: ToolConfig = {
   label: "LOTO",
   listTitle: "Lockouts",
@@ -38,6 +39,7 @@ export const LOTO_RUN_TOOL: ToolConfig = {
     "Isolate a machine step by step, with photos, personal locks and signatures.",
   numberPrefix: "LO",
   tone: "danger",
+  signatureTone: "info",
   tileIndex: 7,
   listRoute: "LotoRunList",
   recordRoute: "LotoRun",

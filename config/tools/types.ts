@@ -23,6 +23,8 @@ export interface ToolConfig {
   description: string;
   numberPrefix: string;
   tone: Tone;
+  /** The tone of a valid signature. Defaults to `success`. */
+  signatureTone?: Tone;
   /** The position of its tile on Home; omitted for a type without a tile. */
   tileIndex?: number;
   listRoute: RouteAccepting<ToolListParams>;

@@ -40,7 +40,7 @@ export interface ToolDefinition<Type extends RecordType, Detail = unknown> {
     tree: RecordTree<Type>,
     sections: string[] | null,
   ): string | null;
-  /** True when only the tool's own screens add signatures. These are never unlocked. */
+  /** True when only the tool's own screens add and show signatures. These are never unlocked. */
   hasOwnSigningFlow?: boolean;
   /** Names a part, given a descendant's id or a `fieldKey`: "D3 Contain". */
   getPartLabel?(tree: RecordTree<Type>, partId: string): string | null;

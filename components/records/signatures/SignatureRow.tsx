@@ -5,6 +5,7 @@ import { Image, View } from "react-native";
 import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { SIGNATURE_TYPE_LABELS } from "@/config/signatures";
+import { type RootType, TOOLS } from "@/config/tools";
 import { useSite } from "@/hooks/useSite";
 import type { SiteRecord } from "@/types/records";
 import { formatDateTime } from "@/utils/dates";
@@ -13,10 +14,15 @@ import { joinDetails } from "@/utils/text";
 
 interface SignatureRowProps {
   signature: SiteRecord<"signature">;
+  rootType: RootType;
   isVoid: boolean;
 }
 
-export function SignatureRow({ signature, isVoid }: SignatureRowProps) {
+export function SignatureRow({
+  signature,
+  rootType,
+  isVoid,
+}: SignatureRowProps) {
   const { site, getMemberName } = useSite();
   const { data } = signature;
   const accountName = getMemberName(data.signerId);
@@ -41,7 +47,7 @@ export function SignatureRow({ signature, isVoid }: SignatureRowProps) {
           ) : (
             <Pill
               icon={Check}
-              tone="success"
+              tone={TOOLS[rootType].signatureTone ?? "success"}
               label={SIGNATURE_TYPE_LABELS[data.signatureType]}
             />
           )}

@@ -3,7 +3,6 @@ import Signature from "lucide-react-native/icons/signature";
 import { useState } from "react";
 import { Pressable, View } from "react-native";
 
-
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
@@ -60,10 +59,8 @@ export function SignaturesCard({ tree }: { tree: RecordTree<RootType> }) {
   const { voidSignatures } = useRecordAccess(tree).signatureStatus;
   const definition = getToolDefinition(tree.root.type);
   const signatures = listDescendants(tree, "signature");
-  const canSign = canEdit && !definition.hasOwnSigningFlow;
-  const blocker = canSign ? definition.getSigningBlocker?.(tree, null) : null;
-  if (!definition.getSignedContent) return null;
-  if (definition.hasOwnSigningFlow && signatures.length === 0) return null;
+  const blocker = canEdit ? definition.getSigningBlocker?.(tree, null) : null;
+  if (!definition.getSignedContent || definition.hasOwnSigningFlow) return null;
 
   return (
     <Card title="Signatures">
@@ -82,7 +79,11 @@ export function SignaturesCard({ tree }: { tree: RecordTree<RootType> }) {
             }
             className="gap-2 active:opacity-60"
           >
-            <SignatureRow signature={signature} isVoid={isVoid} />
+            <SignatureRow
+              signature={signature}
+              rootType={tree.root.type}
+              isVoid={isVoid}
+            />
             {isVoid && (
               <Text variant="caption">
                 {"Edited after signing. "}
@@ -98,7 +99,7 @@ export function SignaturesCard({ tree }: { tree: RecordTree<RootType> }) {
         <Text variant="caption">Not signed yet. Signing locks the record.</Text>
       )}
       {!!blocker && <Text variant="caption">{blocker}</Text>}
-      {canSign && !blocker && <SigningButtons tree={tree} />}
+      {canEdit && !blocker && <SigningButtons tree={tree} />}
     </Card>
   );
 }

@@ -1,11 +1,12 @@
 import { isSectionCovered } from "@taktwell/domain";
-import Lock from "lucide-react-native/icons/lock";
+import Signature from "lucide-react-native/icons/signature";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import type { RootType } from "@/config/tools";
+import { TONE_STYLES } from "@/components/ui/toneStyles";
+import { type RootType, TOOLS } from "@/config/tools";
 import { useRecordAccess } from "@/hooks/useRecordAccess";
 import { useSite } from "@/hooks/useSite";
 import { useUnlockRecord } from "@/hooks/useUnlockRecord";
@@ -34,14 +35,18 @@ export function SignedBanner({ tree, section }: SignedBannerProps) {
   }
 
   const { name, revision, signedAt, signedSections } = signature.data;
+  const { className, text: color } =
+    TONE_STYLES[TOOLS[tree.root.type].signatureTone ?? "success"];
   return (
-    <View className="min-h-16 flex-row items-center gap-3 rounded-2xl bg-success-soft py-2 pl-4 pr-2">
-      <Icon icon={Lock} color="successText" size={22} />
+    <View
+      className={`min-h-16 flex-row items-center gap-3 rounded-2xl py-2 pl-4 pr-2 ${className}`}
+    >
+      <Icon icon={Signature} color={color} size={22} />
       <View className="flex-1">
-        <Text weight="semibold" color="successText">
+        <Text weight="semibold" color={color}>
           {`Signed by ${name}`}
         </Text>
-        <Text variant="caption" color="successText">
+        <Text variant="caption" color={color}>
           {joinDetails(
             formatSections(signedSections),
             `Revision ${revision}`,
