@@ -1,12 +1,13 @@
 import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton } from "./IconButton";
 import { Entrance } from "./overlay/Entrance";
 import { Overlay } from "./overlay/Overlay";
+import { SheetScrollView } from "./SheetScrollView";
 import { Text } from "./Text";
 
 interface SheetProps {
@@ -61,12 +62,7 @@ export function Sheet({
               <IconButton icon={X} label="Close" onPress={onClose} />
             </View>
             {isScrollable ? (
-              <ScrollView
-                keyboardShouldPersistTaps="handled"
-                contentContainerClassName="gap-4 px-4 py-2"
-              >
-                {children}
-              </ScrollView>
+              <SheetScrollView>{children}</SheetScrollView>
             ) : (
               children
             )}

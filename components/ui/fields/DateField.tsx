@@ -2,6 +2,7 @@ import { getSiteDate } from "@taktwell/domain";
 import Calendar from "lucide-react-native/icons/calendar";
 import Clock from "lucide-react-native/icons/clock";
 import { useState } from "react";
+import { Keyboard } from "react-native";
 
 import { Icon } from "../Icon";
 
@@ -43,6 +44,7 @@ export function DateField({
   }
 
   function openPicker() {
+    Keyboard.dismiss();
     if (!value) setInitialValue(new Date(clock.getTimeMs()));
     else
       setInitialValue(isDate ? getSiteNoon(value, timezone) : new Date(value));

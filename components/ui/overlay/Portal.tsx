@@ -35,12 +35,18 @@ export function PortalHost({ children }: { children: ReactNode }) {
 
   return (
     <PortalContext value={setLayer}>
-      <View aria-hidden={layers.size > 0} className="flex-1">
+      {/* Without `collapsable`, a change of `aria-hidden` reparents the native children. */}
+      <View
+        collapsable={false}
+        aria-hidden={layers.size > 0}
+        className="flex-1"
+      >
         {children}
       </View>
       {[...layers].map(([layerId, content], index) => (
         <View
           key={layerId}
+          collapsable={false}
           aria-hidden={index < layers.size - 1}
           className="absolute inset-0"
         >

@@ -1,5 +1,6 @@
 import { useContext, useEffect, useState } from "react";
 import { AccessibilityInfo, Pressable, View } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { Text } from "../Text";
@@ -22,6 +23,9 @@ export function ToastView({
   onClose(): void;
 }) {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ isVisible, height }) =>
+    isVisible ? height : 0,
+  );
   const siteId = useContext(SiteContext)?.site.id;
   const [initialSiteId] = useState(siteId);
   const { message, isError } = toast;
@@ -38,7 +42,9 @@ export function ToastView({
     <View
       pointerEvents={action ? "box-none" : "none"}
       className="absolute inset-x-4 items-center"
-      style={{ bottom: insets.bottom + BOTTOM_OFFSET }}
+      style={{
+        bottom: Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET,
+      }}
     >
       <Entrance offsetY={16} style={{ width: "100%", maxWidth: 480 }}>
         <View
