@@ -1,7 +1,7 @@
 import { A3_SECTION_KEYS, A3_STATUSES } from "@taktwell/domain";
 import Eye from "lucide-react-native/icons/eye";
 import Pencil from "lucide-react-native/icons/pencil";
-import { Fragment, useMemo, useState } from "react";
+import { useMemo, useState } from "react";
 import { View } from "react-native";
 
 import { A3SectionCard } from "@/components/a3/A3SectionCard";
@@ -17,6 +17,8 @@ import { MemberField } from "@/components/ui/fields/MemberField";
 import { SelectField } from "@/components/ui/fields/SelectField";
 import { Footer } from "@/components/ui/Footer";
 import { getRecordNumber, getStatusConfig } from "@/config/tools";
+import { ScrollSection } from "@/components/ui/ScrollContent";
+import { getPartKey } from "@/services/tools/getPartKey";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useRecordAccess } from "@/hooks/useRecordAccess";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
@@ -56,7 +58,12 @@ function StatusAndOwner({ report }: { report: SiteRecord<"report_a3"> }) {
   );
 }
 
-function A3Editor({ tree }: { tree: RecordTree<"report_a3"> }) {
+interface A3EditorProps {
+  tree: RecordTree<"report_a3">;
+  partId?: string;
+}
+
+function A3Editor({ tree, partId }: A3EditorProps) {
   const navigation = useAppNavigation();
   const { site } = useSite();
   const { isEditable, isLocked } = useRecordAccess(tree);
@@ -67,6 +74,7 @@ function A3Editor({ tree }: { tree: RecordTree<"report_a3"> }) {
     [tree, site],
   );
   const { root } = tree;
+  const partKey = getPartKey(tree, partId);
 
   return (
     <RecordScreen
@@ -96,7 +104,7 @@ function A3Editor({ tree }: { tree: RecordTree<"report_a3"> }) {
       <RecordNotices tree={tree} />
       <StatusAndOwner report={root} />
       {A3_SECTION_KEYS.map((sectionKey) => (
-        <Fragment key={sectionKey}>
+        <ScrollSection key={sectionKey} isTarget={sectionKey === partKey}>
           <A3SectionCard
             report={root}
             sectionKey={sectionKey}
@@ -117,7 +125,7 @@ function A3Editor({ tree }: { tree: RecordTree<"report_a3"> }) {
           {sectionKey === "plan" && (
             <ActionList tree={tree} fieldKey={sectionKey} isLocked={isLocked} />
           )}
-        </Fragment>
+        </ScrollSection>
       ))}
       <RecordSections tree={tree} />
       {renamedReport && (
@@ -133,7 +141,7 @@ function A3Editor({ tree }: { tree: RecordTree<"report_a3"> }) {
 export function A3Screen({ route }: ScreenProps<"A3">) {
   return (
     <RecordLoader type="report_a3" id={route.params.id}>
-      {(tree) => <A3Editor tree={tree} />}
+      {(tree) => <A3Editor tree={tree} partId={route.params.partId} />}
     </RecordLoader>
   );
 }

@@ -1,17 +1,30 @@
-import type { ReactNode } from "react";
-import type { ScrollViewProps, ViewStyle } from "react-native";
-import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
+import {
+  createContext,
+  type ReactNode,
+  type RefObject,
+  useContext,
+  useRef,
+} from "react";
+import { type ScrollViewProps, View, type ViewStyle } from "react-native";
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 /** Keeps a focused field clear of the footer, which rides on the keyboard. */
 const FOOTER_CLEARANCE = 112;
+const GAP = 12;
+
+const ScrollViewContext =
+  createContext<RefObject<KeyboardAwareScrollViewRef | null> | null>(null);
 
 /** The page gutter and the centred column, for a list's `contentContainerStyle`. */
 export function useContentStyle(maxWidth = 720): ViewStyle {
   const insets = useSafeAreaInsets();
   return {
     flexGrow: 1,
-    gap: 12,
+    gap: GAP,
     padding: 16,
     paddingBottom: insets.bottom + 24,
     width: "100%",
@@ -25,13 +38,44 @@ interface ScrollContentProps extends Pick<ScrollViewProps, "refreshControl"> {
 }
 
 export function ScrollContent(props: ScrollContentProps) {
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   return (
-    <KeyboardAwareScrollView
-      bottomOffset={FOOTER_CLEARANCE}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={useContentStyle()}
-      style={{ flex: 1 }}
-      {...props}
-    />
+    <ScrollViewContext value={scrollViewRef}>
+      <KeyboardAwareScrollView
+        ref={scrollViewRef}
+        bottomOffset={FOOTER_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={useContentStyle()}
+        style={{ flex: 1 }}
+        {...props}
+      />
+    </ScrollViewContext>
+  );
+}
+
+/** A direct child of `ScrollContent`. With `isTarget`, the screen opens scrolled to it. */
+export function ScrollSection({
+  isTarget,
+  children,
+}: {
+  isTarget: boolean;
+  children: ReactNode;
+}) {
+  const scrollViewRef = useContext(ScrollViewContext);
+  const hasScrolledRef = useRef(false);
+  return (
+    <View
+      className="gap-3"
+      onLayout={({ nativeEvent: { layout } }) => {
+        if (!isTarget || hasScrolledRef.current) return;
+        hasScrolledRef.current = true;
+        scrollViewRef?.current?.scrollTo({
+          y: layout.y - GAP,
+          animated: false,
+        });
+      }}
+    >
+      {children}
+    </View>
   );
 }
