@@ -169,7 +169,7 @@ describe("on a shared site", () => {
     await pushRecords([buildLock("editor")], "editor");
     await openSeededRun();
 
-    await pressButton("Absent? Remove the lock of Eddie Editor");
+    await pressButton("Worker absent: remove the lock of Eddie Editor");
     await pressCheckbox(/not on site/);
     await pressCheckbox(/effort to reach them/);
     await pressCheckbox(/will be told/);
@@ -206,7 +206,7 @@ describe("on a shared site", () => {
 
     expect(
       screen.queryByRole("button", {
-        name: /my lock|Photograph|Verify|Absent/,
+        name: /my lock|Photograph|Verify|Worker absent/,
       }),
     ).toBeNull();
   });

@@ -5,10 +5,10 @@ import { View } from "react-native";
 
 import { OeeAnalysisCards } from "@/components/oee/OeeAnalysisCards";
 import {
-  PeriodChips,
+  PeriodChip,
   type PeriodChoice,
   usePeriod,
-} from "@/components/oee/PeriodChips";
+} from "@/components/oee/PeriodChip";
 import { ExportSheet } from "@/components/records/ExportSheet";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -97,7 +97,7 @@ export function OeeDashboard({
     >
       {machines.length > 0 && (
         <View className="-my-1 flex-row flex-wrap gap-x-2">
-          <PeriodChips
+          <PeriodChip
             choice={filter.periodChoice}
             onChange={(periodChoice) =>
               onChangeFilter({ ...filter, periodChoice })

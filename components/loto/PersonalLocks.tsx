@@ -32,8 +32,8 @@ function LockRow({ lock, runId }: { lock: LotoEvent; runId: string }) {
       </View>
       {!isOwn && canManageSite(site.role) && (
         <Button
-          label="Absent?"
-          accessibilityLabel={`Absent? Remove the lock of ${name}`}
+          label="Worker absent"
+          accessibilityLabel={`Worker absent: remove the lock of ${name}`}
           variant="link"
           size="compact"
           onPress={() =>

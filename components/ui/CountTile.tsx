@@ -8,6 +8,7 @@ import type { Tone } from "@/config/theme";
 interface CountTileProps {
   count: number;
   label: string;
+  /** A count of zero is always neutral. */
   tone: Tone;
   onPress(): void;
   isSelected?: boolean;
@@ -21,7 +22,7 @@ export function CountTile({
   onPress,
   isSelected = false,
 }: CountTileProps) {
-  const { className, text } = TONE_STYLES[tone];
+  const { className, text } = TONE_STYLES[count > 0 ? tone : "neutral"];
   return (
     <Pressable
       role="button"

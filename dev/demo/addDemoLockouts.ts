@@ -66,8 +66,11 @@ function addVerifiedRun(
     const stamp = getStamp(author);
     const memberId = DEMO_MEMBER_IDS[author];
     const data = { ...fields, memberId, seenIds: [...seenIds] };
-    const eventId = demo.addRecord(
-      { type: "loto_event", parentId: id, data },
+    const eventId = getDemoId(
+      `${key}-${fields.kind}-${fields.stepId ?? author}`,
+    );
+    demo.addRecord(
+      { type: "loto_event", id: eventId, parentId: id, data },
       stamp,
     );
     seenIds.push(eventId);

@@ -10,7 +10,11 @@ import type { SignatureType } from "@/types/signatures";
 import { isTreeOfType } from "@/utils/recordTree";
 
 import { TEST_LOGINS } from "../testLogins";
-import type { DemoBuilder, DemoStamp } from "./createDemoBuilder";
+import {
+  type DemoBuilder,
+  type DemoStamp,
+  getDemoId,
+} from "./createDemoBuilder";
 import { DEMO_MEMBER_IDS } from "./demoPlant";
 
 const SIGNERS = {
@@ -86,8 +90,9 @@ export function addDemoSignature<Type extends RecordType>(
       .digest("hex"),
     signedContent,
   };
+  const signatureId = getDemoId(`${id}-${signatureType}-${author}`);
   return demo.addRecord(
-    { type: "signature", parentId: id, data },
+    { type: "signature", id: signatureId, parentId: id, data },
     { daysAgo, author },
   );
 }

@@ -69,6 +69,7 @@ export function AttachmentStrip({
           <AddAttachmentTile
             target={{ parentId, fieldKey }}
             isCameraOnly={isCameraOnly}
+            isCompact={attachments.length === 0}
           />
         )}
       </View>

@@ -10,7 +10,7 @@ import { Text } from "@/components/ui/Text";
 import type { PendingUpload } from "@/services/media/uploadRows";
 import type { SiteRecord } from "@/types/records";
 
-export const TILE_CLASS_NAME = "h-[72px] w-[72px] rounded-xl";
+export const TILE_CLASS_NAME = "h-20 w-[104px] rounded-xl";
 
 interface AttachmentTileProps {
   attachment: SiteRecord<"attachment">;
@@ -40,7 +40,7 @@ export function AttachmentTile({
       role="button"
       aria-label={label.filter(Boolean).join(", ")}
       onPress={() => onPress()}
-      className="w-[72px] gap-1 active:opacity-70"
+      className="w-[104px] gap-1 active:opacity-70"
     >
       {isPdf ? (
         <View
@@ -63,7 +63,7 @@ export function AttachmentTile({
         </View>
       )}
       {!!name && (
-        <Text variant="small" weight="regular" numberOfLines={1}>
+        <Text variant="small" weight="regular" numberOfLines={3}>
           {name}
         </Text>
       )}

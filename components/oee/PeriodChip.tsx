@@ -1,7 +1,7 @@
 import { getTrailingPeriod, type OeePeriod } from "@taktwell/domain";
 import { useState } from "react";
 
-import { Chip } from "@/components/ui/Chip";
+import { SelectChip } from "@/components/ui/SelectChip";
 import { useToday } from "@/hooks/useToday";
 
 import { PeriodRangeSheet } from "./PeriodRangeSheet";
@@ -9,40 +9,35 @@ import { PeriodRangeSheet } from "./PeriodRangeSheet";
 /** A count of days that ends today, or a fixed range. */
 export type PeriodChoice = number | OeePeriod;
 
-const PRESETS = [
-  { dayCount: 1, label: "Today" },
-  { dayCount: 7, label: "7 days" },
-  { dayCount: 30, label: "30 days" },
-];
+const PERIOD_OPTIONS = [
+  { value: 7, label: "Last 7 days" },
+  { value: 1, label: "Today" },
+  { value: 30, label: "Last 30 days" },
+  { value: "range", label: "Chosen dates" },
+] as const;
 
 export function usePeriod(choice: PeriodChoice): OeePeriod {
   const today = useToday();
   return typeof choice === "number" ? getTrailingPeriod(today, choice) : choice;
 }
 
-interface PeriodChipsProps {
+interface PeriodChipProps {
   choice: PeriodChoice;
   onChange(choice: PeriodChoice): void;
 }
 
-export function PeriodChips({ choice, onChange }: PeriodChipsProps) {
+export function PeriodChip({ choice, onChange }: PeriodChipProps) {
   const period = usePeriod(choice);
   const [isPickingRange, setIsPickingRange] = useState(false);
   return (
     <>
-      {PRESETS.map(({ dayCount, label }) => (
-        <Chip
-          key={dayCount}
-          label={label}
-          isSelected={choice === dayCount}
-          onPress={() => onChange(dayCount)}
-        />
-      ))}
-      <Chip
-        label="Range"
-        hasMenu
-        isSelected={typeof choice !== "number"}
-        onPress={() => setIsPickingRange(true)}
+      <SelectChip<number | "range">
+        title="Period"
+        options={PERIOD_OPTIONS}
+        value={typeof choice === "number" ? choice : "range"}
+        onChange={(value) =>
+          value === "range" ? setIsPickingRange(true) : onChange(value)
+        }
       />
       {isPickingRange && (
         <PeriodRangeSheet
