@@ -1306,6 +1306,55 @@ export interface paths {
         patch?: never;
         trace?: never;
     };
+    "/assistant": {
+        parameters: {
+            query?: never;
+            header?: never;
+            path?: never;
+            cookie?: never;
+        };
+        get?: never;
+        put?: never;
+        /** Analyse one record, or a tool's records in a date range */
+        post: {
+            parameters: {
+                query?: never;
+                header?: never;
+                path?: never;
+                cookie?: never;
+            };
+            requestBody: {
+                content: {
+                    "application/json": components["schemas"]["AssistantRequest"];
+                };
+            };
+            responses: {
+                /** @description Result */
+                200: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["AssistantResponse"];
+                    };
+                };
+                /** @description Error */
+                default: {
+                    headers: {
+                        [name: string]: unknown;
+                    };
+                    content: {
+                        "application/json": components["schemas"]["ApiError"];
+                    };
+                };
+            };
+        };
+        delete?: never;
+        options?: never;
+        head?: never;
+        patch?: never;
+        trace?: never;
+    };
 }
 export type webhooks = Record<string, never>;
 export interface components {
@@ -1342,6 +1391,37 @@ export interface components {
                 doneAt?: string | null;
                 doneNote?: string;
             };
+            ai_note: {
+                reply: string;
+                prompt: string;
+                findings: {
+                    rule: string;
+                    /** @enum {string} */
+                    severity: "high" | "medium" | "info";
+                    text: string;
+                    nextStep?: string;
+                    record: {
+                        /** @enum {string} */
+                        type: "report_8d" | "report_a3" | "rca" | "fmea" | "characteristic" | "msa_study" | "machine" | "shift_log" | "loto_procedure" | "loto_run" | "audit_5s" | "vsm" | "kaizen";
+                        /** Format: uuid */
+                        id: string;
+                        title: string;
+                    };
+                    partId?: string;
+                }[];
+                /** @enum {string} */
+                replySource: "calculated" | "model";
+                /** @enum {string} */
+                kind: "suggestions" | "trend" | "risk";
+                /** @enum {string} */
+                recordType: "report_8d" | "report_a3" | "rca" | "fmea" | "characteristic" | "msa_study" | "machine" | "shift_log" | "loto_procedure" | "loto_run" | "audit_5s" | "vsm" | "kaizen";
+                range?: {
+                    /** Format: date */
+                    from: string;
+                    /** Format: date */
+                    to: string;
+                } | null;
+            };
             attachment: {
                 fieldKey?: string | null;
                 /** @enum {string} */
@@ -1350,6 +1430,12 @@ export interface components {
                 byteCount: number;
                 fileName?: string;
                 caption?: string;
+            };
+            five_s_schedule: {
+                area: string;
+                intervalDays: number | null;
+                /** Format: uuid */
+                ownerId?: string | null;
             };
             conflict: {
                 /** @enum {string} */
@@ -1583,6 +1669,7 @@ export interface components {
                     partId?: string | null;
                     partLabel?: string;
                 };
+                previousRatings?: (number | null)[] | null;
             };
             loto_procedure: {
                 equipment: string;
@@ -1929,7 +2016,7 @@ export interface components {
         };
         ApiError: {
             /** @enum {string} */
-            code: "invalid_request" | "unauthenticated" | "invalid_code" | "invalid_credentials" | "forbidden" | "signer_mismatch" | "not_approver" | "signed_record" | "wrong_password" | "invite_email_mismatch" | "not_found" | "site_removed" | "invalid_invite" | "already_member" | "id_in_use" | "last_owner" | "cursor_reset" | "record_erased" | "payload_too_large" | "unsupported_media_type" | "invalid_record" | "limit_exceeded" | "immutable_field" | "hash_mismatch" | "record_immutable" | "account_required" | "rate_limited" | "internal_error" | "mail_unavailable" | "database_unavailable";
+            code: "invalid_request" | "unauthenticated" | "invalid_code" | "invalid_credentials" | "forbidden" | "signer_mismatch" | "not_approver" | "signed_record" | "wrong_password" | "invite_email_mismatch" | "not_found" | "site_removed" | "invalid_invite" | "already_member" | "id_in_use" | "last_owner" | "cursor_reset" | "record_erased" | "payload_too_large" | "unsupported_media_type" | "invalid_record" | "limit_exceeded" | "immutable_field" | "hash_mismatch" | "record_immutable" | "account_required" | "rate_limited" | "internal_error" | "mail_unavailable" | "assistant_unavailable" | "database_unavailable";
             message: string;
         };
         RequestCodeRequest: {
@@ -2068,6 +2155,43 @@ export interface components {
                 oldValue?: unknown;
                 newValue?: unknown;
             }[];
+        };
+        AssistantResponse: {
+            reply: string;
+            prompt: string;
+            findings: {
+                rule: string;
+                /** @enum {string} */
+                severity: "high" | "medium" | "info";
+                text: string;
+                nextStep?: string;
+                record: {
+                    /** @enum {string} */
+                    type: "report_8d" | "report_a3" | "rca" | "fmea" | "characteristic" | "msa_study" | "machine" | "shift_log" | "loto_procedure" | "loto_run" | "audit_5s" | "vsm" | "kaizen";
+                    /** Format: uuid */
+                    id: string;
+                    title: string;
+                };
+                partId?: string;
+            }[];
+            /** @enum {string} */
+            replySource: "calculated" | "model";
+        };
+        AssistantRequest: {
+            /** Format: uuid */
+            siteId: string;
+            /** @enum {string} */
+            kind: "suggestions" | "trend" | "risk";
+            /** @enum {string} */
+            recordType: "report_8d" | "report_a3" | "rca" | "fmea" | "characteristic" | "msa_study" | "machine" | "shift_log" | "loto_procedure" | "loto_run" | "audit_5s" | "vsm" | "kaizen";
+            /** Format: uuid */
+            recordId?: string;
+            range?: {
+                /** Format: date */
+                from: string;
+                /** Format: date */
+                to: string;
+            };
         };
     };
     responses: never;

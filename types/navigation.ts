@@ -10,6 +10,9 @@ export type ToolListParams = { status?: string } | undefined;
 /** `partId` is the descendant id or `fieldKey` to show first. */
 export type RecordParams = { id: string; partId?: string };
 
+/** What a QR label or a reminder points to. */
+export type RecordLinkTarget = RecordParams & { siteId: string; type: string };
+
 export type WorkParams = {
   view?: "actions" | "approvals";
   filter?: "overdue" | "due_today" | "done";
@@ -21,7 +24,8 @@ export type TabParamList = {
   Home: undefined;
   Work: WorkParams | undefined;
   Machines: undefined;
-  Assistant: undefined;
+  /** With `tool`, the subject is a period of that tool instead of a record. */
+  Assistant: { recordId?: string; tool?: string } | undefined;
   Settings: undefined;
 };
 
@@ -105,6 +109,9 @@ export type RootStackParamList = {
   LotoLockRemoval: { id: string; lockId: string };
 
   // Search and assistant
+  Search: undefined;
+  Scan: undefined;
+  RecordLink: RecordLinkTarget;
 
   // Import
   /** `targetId` is the characteristic that receives the readings. */

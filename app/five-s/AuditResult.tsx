@@ -11,6 +11,7 @@ import { LowScoreRow } from "@/components/five-s/LowScoreRow";
 import { RecordNotices } from "@/components/records/RecordNotices";
 import { RecordScreen } from "@/components/records/RecordScreen";
 import { RecordSections } from "@/components/records/RecordSections";
+import { AuditScheduleRow } from "@/components/reminders/AuditScheduleRow";
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { Footer } from "@/components/ui/Footer";
@@ -125,6 +126,7 @@ export function AuditResult({ tree }: { tree: RecordTree<"audit_5s"> }) {
       <AreaTrendCard
         audits={isComplete ? [...earlierAudits, current] : earlierAudits}
       />
+      <AuditScheduleRow area={data.area} />
       <Card title="All answers">
         <AnswerGrid answers={data.scores} onSelect={openQuestion} />
       </Card>

@@ -1,10 +1,15 @@
 import { canManageSite } from "@taktwell/domain";
 import ChartColumn from "lucide-react-native/icons/chart-column";
 import Pencil from "lucide-react-native/icons/pencil";
+import QrCode from "lucide-react-native/icons/qr-code";
 import { useState } from "react";
 
 import { LockoutBanner } from "@/components/machines/LockoutBanner";
+import { MachineLabelSheet } from "@/components/machines/MachineLabelSheet";
+import { MachineRecords } from "@/components/machines/MachineRecords";
 import { MachineSheet } from "@/components/machines/MachineSheet";
+import { MachineTimeline } from "@/components/machines/MachineTimeline";
+import { useMachineOverview } from "@/components/machines/useMachineOverview";
 import { LiveShiftCard } from "@/components/oee/LiveShiftCard";
 import { MachineShiftFooter } from "@/components/oee/MachineShiftFooter";
 import { RecentShifts } from "@/components/oee/RecentShifts";
@@ -13,6 +18,7 @@ import { RecordLoader } from "@/components/records/RecordLoader";
 import { RecordNotices } from "@/components/records/RecordNotices";
 import { RecordScreen } from "@/components/records/RecordScreen";
 import { RecordSections } from "@/components/records/RecordSections";
+import { ErrorState } from "@/components/ui/ErrorState";
 import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { useActiveLockouts } from "@/hooks/useActiveLockouts";
@@ -28,7 +34,7 @@ import { formatMachineDetails } from "@/utils/oee/formatOee";
 
 const RECENT_SHIFT_COUNT = 6;
 
-function MachineOverview({ tree }: { tree: RecordTree<"machine"> }) {
+function MachineContent({ tree }: { tree: RecordTree<"machine"> }) {
   const navigation = useAppNavigation();
   const { site, canEdit } = useSite();
   const machine = tree.root;
@@ -41,6 +47,8 @@ function MachineOverview({ tree }: { tree: RecordTree<"machine"> }) {
   const isLockedOut = useActiveLockouts().some(
     (lockout) => lockout.machineId === machineId,
   );
+  const { overview, isError, refetch } = useMachineOverview(machineId);
+  const [isLabelOpen, setIsLabelOpen] = useState(false);
   const [editedMachine, setEditedMachine] =
     useState<SiteRecord<"machine"> | null>(null);
   // Its shifts go with a machine, and only an owner may delete signed ones.
@@ -77,6 +85,10 @@ function MachineOverview({ tree }: { tree: RecordTree<"machine"> }) {
         <LiveShiftCard key={shift.id} shift={shift} />
       ))}
       <TodayOeeCard machineId={machineId} />
+      {isError && <ErrorState onRetry={refetch} />}
+      {overview && <MachineRecords overview={overview} />}
+      <MachineTimeline events={overview?.timeline ?? []} />
+      <RecentShifts shifts={recentShifts ?? []} />
       <RowGroup>
         <ListRow
           icon={ChartColumn}
@@ -85,9 +97,21 @@ function MachineOverview({ tree }: { tree: RecordTree<"machine"> }) {
           subtitle="Trend, losses and stops"
           onPress={() => navigation.push("Oee", { machineId })}
         />
+        <ListRow
+          icon={QrCode}
+          tone="neutral"
+          title="QR label"
+          subtitle="Print it and fix it to the machine"
+          onPress={() => setIsLabelOpen(true)}
+        />
       </RowGroup>
-      <RecentShifts shifts={recentShifts ?? []} />
       <RecordSections tree={tree} />
+      {isLabelOpen && (
+        <MachineLabelSheet
+          machine={machine}
+          onClose={() => setIsLabelOpen(false)}
+        />
+      )}
       {editedMachine && (
         <MachineSheet
           machine={editedMachine}
@@ -101,7 +125,7 @@ function MachineOverview({ tree }: { tree: RecordTree<"machine"> }) {
 export function MachineScreen({ route }: ScreenProps<"Machine">) {
   return (
     <RecordLoader type="machine" id={route.params.id}>
-      {(tree) => <MachineOverview tree={tree} />}
+      {(tree) => <MachineContent tree={tree} />}
     </RecordLoader>
   );
 }

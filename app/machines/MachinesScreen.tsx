@@ -2,6 +2,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 import { FlatList, View } from "react-native";
 
+import { LabelButtons } from "@/components/machines/LabelButtons";
 import {
   type MachineEntry,
   MachineRow,
@@ -99,7 +100,16 @@ export function MachinesScreen() {
         keyExtractor={({ machine }) => machine.id}
         renderItem={({ item }) => <MachineRow {...item} />}
         contentContainerStyle={contentStyle}
-        ListHeaderComponent={hasMachines ? stateTiles : null}
+        ListHeaderComponent={
+          hasMachines ? (
+            <View className="gap-2">
+              {stateTiles}
+              <LabelButtons
+                machines={allEntries.map(({ machine }) => machine)}
+              />
+            </View>
+          ) : null
+        }
         ListEmptyComponent={renderEmptyList()}
       />
       {isCreating && <MachineSheet onClose={() => setIsCreating(false)} />}

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 
+import { ReminderEffects } from "@/components/reminders/ReminderEffects";
 import { ScreenErrorBoundary } from "@/components/shell/ScreenErrorBoundary";
 import { SyncNotices } from "@/components/sync/SyncNotices";
 import { ErrorState } from "@/components/ui/ErrorState";
@@ -17,6 +18,7 @@ import { SITE_ROUTES } from "./siteRoutes";
 import { TabNavigator } from "./TabNavigator";
 import type { Route } from "./types";
 import { SignInScreen } from "../auth/SignInScreen";
+import { RecordLinkScreen } from "../scan/RecordLinkScreen";
 import { AccountScreen } from "../settings/AccountScreen";
 import { JoinScreen } from "../sites/JoinScreen";
 import { SitePickerScreen } from "../sites/SitePickerScreen";
@@ -84,7 +86,13 @@ export function RootNavigator() {
               component={JoinScreen}
               navigationKey={siteKey}
             />
+            <Stack.Screen
+              name="RecordLink"
+              component={RecordLinkScreen}
+              options={{ animation: "none" }}
+            />
           </Stack.Navigator>
+          <ReminderEffects />
           <SyncNotices />
         </OverlayProvider>
       </SiteContext>

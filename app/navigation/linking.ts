@@ -1,6 +1,7 @@
 import type { LinkingOptions } from "@react-navigation/native";
 
 import type { RootStackParamList } from "@/types/navigation";
+import { RECORD_LINK_PATH } from "@/utils/recordLinks";
 
 import { SITE_ROUTES } from "./siteRoutes";
 
@@ -23,6 +24,7 @@ export const LINKING: LinkingOptions<RootStackParamList> = {
       SitePicker: "sites",
       Join: "join",
       Account: "account",
+      RecordLink: RECORD_LINK_PATH,
       ...Object.fromEntries(SITE_ROUTES.map(({ name, path }) => [name, path])),
     },
   },

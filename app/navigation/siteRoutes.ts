@@ -10,6 +10,8 @@ import { VSM_ROUTES } from "../vsm/routes";
 import { LOTO_ROUTES } from "../loto/routes";
 import { MSA_ROUTES } from "../msa/routes";
 import { MACHINE_ROUTES } from "../machines/routes";
+import { SCAN_ROUTES } from "../scan/routes";
+import { SEARCH_ROUTES } from "../search/routes";
 import { SETTINGS_ROUTES } from "../settings/routes";
 import { SIGNATURE_ROUTES } from "../signatures/routes";
 import { SPC_ROUTES } from "../spc/routes";
@@ -32,6 +34,8 @@ export const SITE_ROUTES: Route[] = [
   ...VSM_ROUTES,
   ...KAIZEN_ROUTES,
   ...OEE_ROUTES,
+  ...SCAN_ROUTES,
+  ...SEARCH_ROUTES,
   ...SETTINGS_ROUTES,
   ...SIGNATURE_ROUTES,
   ...SYNC_ROUTES,

@@ -1,5 +1,6 @@
 import Constants from "expo-constants";
 
+import { ReminderSettings } from "@/components/reminders/ReminderSettings";
 import { AppSettings } from "@/components/settings/AppSettings";
 import { ExitSettings } from "@/components/settings/ExitSettings";
 import { ProfileSettings } from "@/components/settings/ProfileSettings";
@@ -24,6 +25,7 @@ export function SettingsScreen() {
         <SiteSettings />
         <SectionLabel>Reports</SectionLabel>
         <ReportSettings />
+        <ReminderSettings />
         <SectionLabel>Data and display</SectionLabel>
         <AppSettings />
         <SectionLabel>Access</SectionLabel>

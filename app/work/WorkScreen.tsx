@@ -4,6 +4,7 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { ExportSheet } from "@/components/records/ExportSheet";
+import { DueAudits } from "@/components/reminders/DueAudits";
 import { TabScreen } from "@/components/shell/TabScreen";
 import { Chip } from "@/components/ui/Chip";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
@@ -70,6 +71,7 @@ export function WorkScreen({
           />
         </View>
       </View>
+      <DueAudits filter={filter} />
     </View>
   );
 

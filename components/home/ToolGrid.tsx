@@ -1,11 +1,14 @@
 import { useIsFocused } from "@react-navigation/native";
+import type { LucideIcon } from "lucide-react-native";
+import ScanLine from "lucide-react-native/icons/scan-line";
 import { Pressable, View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
+import type { Tone } from "@/config/theme";
 import { TOOL_ICONS } from "@/config/toolIcons";
-import { ROOT_TYPES, type RootType, TOOLS } from "@/config/tools";
+import { ROOT_TYPES, TOOLS } from "@/config/tools";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useCountOpenRecordsQuery } from "@/store/recordsApi";
 
@@ -17,15 +20,20 @@ const TILE_TYPES = ROOT_TYPES.filter(
   (left, right) => (TOOLS[left].tileIndex ?? 0) - (TOOLS[right].tileIndex ?? 0),
 );
 
-function ToolTile({ type, openCount }: { type: RootType; openCount: number }) {
-  const navigation = useAppNavigation();
-  const { label, tone, listRoute } = TOOLS[type];
-  const icon = TOOL_ICONS[type];
+interface TileProps {
+  label: string;
+  icon: LucideIcon;
+  tone: Tone;
+  openCount?: number;
+  onPress(): void;
+}
+
+function Tile({ label, icon, tone, openCount = 0, onPress }: TileProps) {
   return (
     <Pressable
       role="button"
       aria-label={openCount > 0 ? `${label}, ${openCount} open` : label}
-      onPress={() => navigation.navigate(listRoute)}
+      onPress={() => onPress()}
       className="w-1/4 items-center gap-1.5 py-2 active:opacity-60"
     >
       <View>
@@ -57,6 +65,7 @@ function ToolTile({ type, openCount }: { type: RootType; openCount: number }) {
 }
 
 export function ToolGrid() {
+  const navigation = useAppNavigation();
   const { data: openCounts } = useCountOpenRecordsQuery(undefined, {
     skip: !useIsFocused(),
   });
@@ -64,12 +73,21 @@ export function ToolGrid() {
     <Card title="Tools">
       <View className="-mx-2 -mb-2 flex-row flex-wrap">
         {TILE_TYPES.map((type) => (
-          <ToolTile
+          <Tile
             key={type}
-            type={type}
-            openCount={openCounts?.[type] ?? 0}
+            label={TOOLS[type].label}
+            icon={TOOL_ICONS[type]}
+            tone={TOOLS[type].tone}
+            openCount={openCounts?.[type]}
+            onPress={() => navigation.navigate(TOOLS[type].listRoute)}
           />
         ))}
+        <Tile
+          label="Scan"
+          icon={ScanLine}
+          tone="neutral"
+          onPress={() => navigation.navigate("Scan")}
+        />
       </View>
     </Card>
   );

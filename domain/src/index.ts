@@ -1,6 +1,7 @@
 export * from "./a3";
 export * from "./accounts";
 export * from "./actions";
+export * from "./assistant";
 export * from "./eight-d";
 export * from "./five-s";
 export * from "./fmea";
@@ -11,6 +12,7 @@ export * from "./oee";
 export * from "./msa";
 export * from "./proof";
 export * from "./records";
+export * from "./reminders";
 export * from "./signatures";
 export * from "./spc";
 export * from "./sync";

@@ -1,6 +1,8 @@
 import { a3Schemas } from "./a3";
 import { actionSchemas } from "./actions";
+import { assistantSchemas } from "./assistant";
 import { attachmentSchemas } from "./attachments";
+import { auditScheduleSchemas } from "./auditSchedules";
 import { conflictSchemas } from "./conflicts";
 import { eightDSchemas } from "./eightD";
 import { fiveSSchemas } from "./fiveS";
@@ -24,7 +26,9 @@ import { vsmSchemas } from "./vsm";
 export const recordDataSchemas = {
   ...a3Schemas,
   ...actionSchemas,
+  ...assistantSchemas,
   ...attachmentSchemas,
+  ...auditScheduleSchemas,
   ...conflictSchemas,
   ...eightDSchemas,
   ...fiveSSchemas,
