@@ -1,7 +1,8 @@
-import { isEightDStepKey } from "@taktwell/domain";
+import { applyRecurrence, isEightDStepKey } from "@taktwell/domain";
 import Eye from "lucide-react-native/icons/eye";
 import FileCheck from "lucide-react-native/icons/file-check";
 import Pencil from "lucide-react-native/icons/pencil";
+import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { useMemo, useState } from "react";
 
 import { ClosureFooter } from "./ClosureFooter";
@@ -9,6 +10,8 @@ import { ClosurePage } from "./ClosurePage";
 import { StepFooter } from "./StepFooter";
 import { StepPage } from "./StepPage";
 
+import { useFixProof } from "@/components/eight-d/useFixProof";
+import { Banner } from "@/components/ui/Banner";
 import { EightDDetailsSheet } from "@/components/eight-d/EightDDetailsSheet";
 import { type EightDPage, StepRail } from "@/components/eight-d/StepRail";
 import { ExportSheet } from "@/components/records/ExportSheet";
@@ -44,13 +47,17 @@ function EightDEditor({ tree, partId }: EightDEditorProps) {
     useState<SiteRecord<"report_8d"> | null>(null);
   const [isExportingInterim, setIsExportingInterim] = useState(false);
   const { root } = tree;
+  const status = applyRecurrence(
+    detail.status,
+    useFixProof(root).proof?.status,
+  );
 
   return (
     <RecordScreen
       tree={tree}
       subtitle={joinDetails(
         getRecordNumber(root),
-        getStatusConfig(root.type, detail.status).label,
+        getStatusConfig(root.type, status).label,
       )}
       isScrollable={false}
       menuItems={[
@@ -83,6 +90,15 @@ function EightDEditor({ tree, partId }: EightDEditorProps) {
     >
       {/* The key resets the scroll position and the autosave fields on a page change. */}
       <ScrollContent key={page}>
+        {status === "recurred" && page !== "D6" && (
+          <Banner
+            tone="danger"
+            icon={RotateCcw}
+            title="The problem has recurred"
+            message="The chart in D6 is out of control again."
+            onPress={() => setPage("D6")}
+          />
+        )}
         {page === "closure" ? (
           <ClosurePage tree={tree} detail={detail} onSelectStep={setPage} />
         ) : (

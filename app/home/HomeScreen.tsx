@@ -30,6 +30,7 @@ export function HomeScreen() {
     >
       <ScrollContent refreshControl={<RefreshControl {...refreshProps} />}>
         <LockoutBanner />
+        <RecurredBanner />
         <SiteFigures />
         <ToolGrid />
       </ScrollContent>

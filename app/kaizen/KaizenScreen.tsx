@@ -1,5 +1,6 @@
 import type { KaizenStatus } from "@taktwell/domain";
 
+import { LossResultCard } from "@/components/kaizen/LossResultCard";
 import { KaizenResultCard } from "@/components/kaizen/KaizenResultCard";
 import { MeasureCard } from "@/components/kaizen/MeasureCard";
 import { PhotoComparison } from "@/components/kaizen/PhotoComparison";
@@ -63,6 +64,13 @@ function KaizenProject({ tree }: { tree: RecordTree<"kaizen"> }) {
       <RecordNotices tree={tree} />
       <PhotoComparison tree={tree} isEditable={isEditable} />
       <KaizenResultCard kaizen={kaizen.data} />
+      {kaizen.data.loss && (
+        <LossResultCard
+          kaizen={kaizen}
+          loss={kaizen.data.loss}
+          isEditable={isEditable}
+        />
+      )}
       <ProjectCard kaizen={kaizen} isEditable={isEditable} />
       <MeasureCard kaizen={kaizen} isEditable={isEditable} />
       {(isEditable || hasPhotos) && (

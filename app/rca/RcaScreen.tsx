@@ -1,7 +1,9 @@
-import { findRootCause, MAX_WHY_COUNT } from "@taktwell/domain";
+import { MAX_WHY_COUNT } from "@taktwell/domain";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 
+import { FmeaUpdateButton } from "@/components/fmea/FmeaUpdateButton";
+import { getRootCause } from "@/services/tools/rca/getRootCause";
 import { CauseSheet, type CauseTarget } from "@/components/rca/CauseSheet";
 import { Fishbone } from "@/components/rca/Fishbone";
 import { RcaLockBanner } from "@/components/rca/RcaLockBanner";
@@ -73,7 +75,7 @@ function RcaEditor({
   const isLocked = signedUsages.length > 0;
   const isEditable = canEdit && !isLocked;
   const isFishbone = root.data.mode === "fishbone";
-  const rootCause = findRootCause(root.data);
+  const rootCause = getRootCause(tree);
 
   const footer = isFishbone ? (
     <Footer>
@@ -125,6 +127,7 @@ function RcaEditor({
           onSave={(problem) => updateRecord(root, { problem })}
         />
         {rootCause && <RootCauseText text={rootCause.text} />}
+        {rootCause && canEdit && <FmeaUpdateButton rootCause={rootCause} />}
       </Card>
       {isFishbone ? (
         <Fishbone

@@ -3,6 +3,9 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 
+import { useAlertFollowUps } from "@/components/spc/useAlertFollowUps";
+import { TOOL_ICONS } from "@/config/toolIcons";
+import { useGetSpcDetailQuery } from "@/store/spcApi";
 import { ActionList } from "@/components/records/actions/ActionList";
 import { RecordLoader } from "@/components/records/RecordLoader";
 import { RecordNotices } from "@/components/records/RecordNotices";
@@ -42,6 +45,8 @@ function CharacteristicView({ tree, partId }: CharacteristicViewProps) {
     parentIds: [id],
     limit: 1,
   });
+  const { data: detail } = useGetSpcDetailQuery({ characteristic: tree.root });
+  const { eightD, analysis } = useAlertFollowUps(id, detail?.latestAlert);
   const hasData =
     firstSubgroups?.length !== 0 || Boolean(data.frozenLimits?.length);
 
@@ -50,6 +55,7 @@ function CharacteristicView({ tree, partId }: CharacteristicViewProps) {
       tree={tree}
       subtitle={joinDetails("SPC", getMachineName(tree), data.unit)}
       menuItems={[
+        analysis !== null && { ...analysis, icon: TOOL_ICONS.rca },
         isEditable && {
           label: "Edit characteristic",
           icon: Pencil,
@@ -69,6 +75,7 @@ function CharacteristicView({ tree, partId }: CharacteristicViewProps) {
       footer={
         canEdit && (
           <Footer>
+            {eightD && <Button {...eightD} variant="secondary" />}
             <Button
               label={`Add ${getChartConfig(data).entryNoun}`}
               icon={Plus}

@@ -4,6 +4,7 @@ import { formatCount } from "@/utils/numbers";
 import { listPartChildren } from "@/utils/recordTree";
 import { joinDetails } from "@/utils/text";
 
+import { LowScoreFollowUps } from "./LowScoreFollowUps";
 import { ScoreBadge } from "./ScoreBadge";
 
 interface LowScoreRowProps {
@@ -17,15 +18,20 @@ export function LowScoreRow({ tree, answer, onPress }: LowScoreRowProps) {
   const actionCount = listPartChildren(tree, "action", part).length;
   const photoCount = listPartChildren(tree, "attachment", part).length;
   return (
-    <ListRow
-      title={answer.question}
-      subtitle={joinDetails(
-        actionCount > 0 ? formatCount(actionCount, "action") : "No action yet",
-        photoCount > 0 && formatCount(photoCount, "photo"),
-        answer.note,
-      )}
-      leading={<ScoreBadge score={answer.score} />}
-      onPress={onPress}
-    />
+    <>
+      <ListRow
+        title={answer.question}
+        subtitle={joinDetails(
+          actionCount > 0
+            ? formatCount(actionCount, "action")
+            : "No action yet",
+          photoCount > 0 && formatCount(photoCount, "photo"),
+          answer.note,
+        )}
+        leading={<ScoreBadge score={answer.score} />}
+        onPress={onPress}
+      />
+      <LowScoreFollowUps tree={tree} answer={answer} />
+    </>
   );
 }

@@ -1,6 +1,8 @@
-import type { DowntimeLoss, OeeMachine } from "@taktwell/domain";
+import type { DowntimeLoss, OeeAnalysis } from "@taktwell/domain";
 import { FlatList } from "react-native";
 
+import { Button } from "@/components/ui/Button";
+import { TOOL_ICONS } from "@/config/toolIcons";
 import { ListRow } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
@@ -11,20 +13,23 @@ import { formatCount } from "@/utils/numbers";
 import { formatDatedTimeRange, formatMinutes } from "@/utils/oee/formatOee";
 import { joinDetails } from "@/utils/text";
 
+import { useLossFollowUp } from "./useLossFollowUp";
+
 interface LossStopsSheetProps {
   loss: DowntimeLoss;
-  machines: OeeMachine[];
+  analysis: OeeAnalysis;
   onClose(): void;
 }
 
 /** The Pareto's drill-down: every stop of one reason. */
 export function LossStopsSheet({
   loss,
-  machines,
+  analysis,
   onClose,
 }: LossStopsSheetProps) {
   const openRecord = useOpenRecord();
   const { timezone } = useSite().site;
+  const kaizen = useLossFollowUp(analysis, loss, onClose);
 
   function openShift(id: string) {
     onClose();
@@ -36,6 +41,11 @@ export function LossStopsSheet({
       title={getReasonLabel(loss.reason)}
       onClose={onClose}
       isScrollable={false}
+      footer={
+        kaizen && (
+          <Button {...kaizen} icon={TOOL_ICONS.kaizen} className="flex-1" />
+        )
+      }
     >
       <Text variant="caption" className="px-4 pb-2">
         {joinDetails(
@@ -50,8 +60,9 @@ export function LossStopsSheet({
         renderItem={({ item: { stop, shift, durationMin } }) => (
           <ListRow
             title={joinDetails(
-              machines.find(({ id }) => id === shift.machineId)?.name ??
-                "Unknown machine",
+              analysis.machines.find(
+                ({ machine }) => machine.id === shift.machineId,
+              )?.machine.name ?? "Unknown machine",
               stop.note,
             )}
             subtitle={formatDatedTimeRange(stop, timezone)}

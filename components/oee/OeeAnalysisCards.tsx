@@ -65,7 +65,7 @@ export function OeeAnalysisCards({ analysis }: { analysis: OeeAnalysis }) {
       {openLoss && (
         <LossStopsSheet
           loss={openLoss}
-          machines={machines.map(({ machine }) => machine)}
+          analysis={analysis}
           onClose={() => setOpenLoss(null)}
         />
       )}

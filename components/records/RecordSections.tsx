@@ -1,7 +1,7 @@
-
 import type { RootType } from "@/config/tools";
 import type { RecordTree } from "@/types/records";
 
+import { RelatedCard } from "./links/RelatedCard";
 import { SignaturesCard } from "./signatures/SignaturesCard";
 
 /** The cards that every tool shares. It closes the content of every record screen. */
@@ -9,6 +9,7 @@ export function RecordSections({ tree }: { tree: RecordTree<RootType> }) {
   return (
     <>
       <SignaturesCard tree={tree} />
+      <RelatedCard rootId={tree.root.id} />
     </>
   );
 }

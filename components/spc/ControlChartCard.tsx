@@ -30,6 +30,7 @@ interface ControlChartCardProps {
   /** Beside the first chart's title. */
   accessory?: ReactNode;
   selectedId?: string | null;
+  marker?: ControlChartOptions["marker"];
   onSelect?(subgroupId: string): void;
   /** Below the charts. */
   children?: ReactNode;
@@ -41,6 +42,7 @@ export function ControlChartCard({
   points,
   accessory,
   selectedId,
+  marker,
   onSelect,
   children,
 }: ControlChartCardProps) {
@@ -60,6 +62,7 @@ export function ControlChartCard({
       formatValue: formatter.formatStatistic,
       formatTime: isLastChart ? formatTime : undefined,
       selectedId,
+      marker,
     });
     return (
       <ResponsiveChart

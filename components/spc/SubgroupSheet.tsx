@@ -13,6 +13,7 @@ import type { Characteristic } from "@/services/tools/spc/types";
 import { useGetSubgroupQuery } from "@/store/spcApi";
 import { formatDateTime } from "@/utils/dates";
 
+import { AlertFollowUpButtons } from "./AlertFollowUpButtons";
 import { ExclusionSheet } from "./ExclusionSheet";
 import { SubgroupDetails } from "./SubgroupDetails";
 
@@ -79,6 +80,13 @@ export function SubgroupSheet({
         subgroup={subgroup}
         point={point}
       />
+      {!!point?.violations.length && (
+        <AlertFollowUpButtons
+          characteristicId={characteristic.id}
+          subgroup={subgroup}
+          onOpen={onClose}
+        />
+      )}
       {canEdit &&
         (subgroup.data.exclusionReason ? (
           <Button

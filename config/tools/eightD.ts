@@ -26,6 +26,7 @@ export const EIGHT_D_TOOL: ToolConfig = {
       tone: "warning",
       isOpen: true,
     },
+    recurred: { label: "Recurred", tone: "danger", isOpen: true },
     closed: { label: "Closed", tone: "success", isOpen: false },
   },
   fieldLabels: {
@@ -57,5 +58,9 @@ export const EIGHT_D_TOOL: ToolConfig = {
     location: "Location",
     checkedCount: "Checked",
     rejectedCount: "Rejected",
+    proof: "Proof",
+    characteristicId: "Characteristic",
+    fixedAt: "Time of the fix",
+    targetCount: "Clean subgroups needed",
   },
 };

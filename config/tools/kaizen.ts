@@ -33,5 +33,7 @@ export const KAIZEN_TOOL: ToolConfig = {
     afterValue: "After",
     yearlySaving: "Yearly saving",
     status: "Status",
+    loss: "Loss",
+    changedAt: "Change made",
   },
 };

@@ -27,7 +27,7 @@ function createNoise(seed: number): () => number {
     );
 }
 
-function buildReadings(
+export function buildReadings(
   seed: number,
   size: number,
   sigma: number,
@@ -42,7 +42,7 @@ function buildReadings(
   }));
 }
 
-const repeatValue = (value: number, count: number) =>
+export const repeatValue = (value: number, count: number) =>
   Array.from({ length: count }, () => value);
 
 interface DemoChart {
@@ -55,7 +55,7 @@ interface DemoChart {
   cause?: string;
 }
 
-function addChart(demo: DemoBuilder, chart: DemoChart): string {
+export function addChart(demo: DemoBuilder, chart: DemoChart): string {
   const { key, data, measurements, intervalDays, cause } = chart;
   const id = getDemoId(`characteristic-${key}`);
   const getDaysAgo = (index: number) =>

@@ -34,6 +34,8 @@ export function createFakeTokenStore() {
   return { ...store, tokens };
 }
 
+const DOCUMENTS_URI = "file:///documents/";
+
 function getFileBytes(files: Map<string, Uint8Array>, key: string): Uint8Array {
   const bytes = files.get(key);
   if (!bytes) throw new Error(`no file exists at "${key}"`);
@@ -45,14 +47,18 @@ export function createFakeFileStore(temporaryFiles: Map<string, Uint8Array>) {
   const files = new Map<string, Uint8Array>();
   const store: FileStore = {
     importFile: async (sourceUri, path) =>
-      void files.set(path, getFileBytes(temporaryFiles, sourceUri)),
+      void files.set(
+        path,
+        files.get(sourceUri.replace(DOCUMENTS_URI, "")) ??
+          getFileBytes(temporaryFiles, sourceUri),
+      ),
     writeBytes: async (path, bytes) => void files.set(path, bytes),
     readBytes: async (path) => getFileBytes(files, path),
     readBase64: async (path) =>
       Buffer.from(getFileBytes(files, path)).toString("base64"),
     hasFile: async (path) => files.has(path),
     deleteFile: async (path) => void files.delete(path),
-    getFileUri: async (path) => `file:///documents/${path}`,
+    getFileUri: async (path) => DOCUMENTS_URI + path,
   };
   return { ...store, files, temporaryFiles };
 }

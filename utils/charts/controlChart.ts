@@ -1,9 +1,15 @@
-import type { Limits, SpcChartName, SpcPoint } from "@taktwell/domain";
+import {
+  clampValue,
+  type Limits,
+  type SpcChartName,
+  type SpcPoint,
+} from "@taktwell/domain";
 
 import { buildLimitShapes } from "./controlChartLimits";
 import { buildPointMarks } from "./controlChartMarks";
 import type { Drawing, Point, Shape } from "./drawing";
-import { createLinearScale, estimateTextWidth } from "./scale";
+import { createLinearScale } from "./scale";
+import { estimateTextWidth } from "./textLayout";
 
 const FONT_SIZE = 12;
 const LABEL_GAP = 10;
@@ -21,6 +27,8 @@ export interface ControlChartOptions {
   /** Adds a time axis. */
   formatTime?(instant: string): string;
   selectedId?: string | null;
+  /** A labelled vertical line before `points[index]`. */
+  marker?: { index: number; label: string };
 }
 
 function listLevels(limits: Limits | null | undefined): number[] {
@@ -61,9 +69,7 @@ export function findNearestPoint(
 ): SpcPoint | undefined {
   const { pitch, getX } = getLayout(options);
   const index = Math.round((x - getX(0)) / pitch);
-  return options.points[
-    Math.min(options.points.length - 1, Math.max(0, index))
-  ];
+  return options.points[clampValue(index, 0, options.points.length - 1)];
 }
 
 /** A label that would overlap an earlier one is left out. */
@@ -102,6 +108,26 @@ function buildTimeLabels(
   return estimateTextWidth(firstText + lastText, FONT_SIZE) < endX
     ? [firstLabel, { kind: "text", x: endX, y, text: lastText, anchor: "end" }]
     : [firstLabel];
+}
+
+function buildMarker(
+  { marker, plotHeight }: ControlChartOptions,
+  getX: (index: number) => number,
+): Shape[] {
+  if (!marker) return [];
+  const x = getX(marker.index - 0.5);
+  return [
+    {
+      kind: "line",
+      x1: x,
+      y1: 0,
+      x2: x,
+      y2: plotHeight,
+      stroke: "success",
+      strokeWidth: 1.5,
+    },
+    { kind: "text", x: x + 4, y: FONT_SIZE - 2, text: marker.label },
+  ];
 }
 
 export function buildControlChart(options: ControlChartOptions): Drawing {
@@ -170,6 +196,7 @@ export function buildControlChart(options: ControlChartOptions): Drawing {
       })),
       ...buildLimitShapes(slots, plotHeight),
       ...selection,
+      ...buildMarker(options, getX),
       {
         kind: "polyline",
         points: positions,

@@ -1,5 +1,11 @@
+import { ProofSection } from "./ProofSection";
 import { StepFields, type StepProps } from "./StepFields";
 
 export function ValidateStep(props: StepProps) {
-  return <StepFields {...props} />;
+  return (
+    <>
+      <ProofSection report={props.tree.root} isEditable={props.isEditable} />
+      <StepFields {...props} />
+    </>
+  );
 }

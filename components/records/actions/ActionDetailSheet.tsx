@@ -1,6 +1,5 @@
 import { View } from "react-native";
 
-
 import { AutosaveTextField } from "@/components/ui/fields/AutosaveTextField";
 import { ReadOnlyField } from "@/components/ui/fields/FieldFrame";
 import { Sheet } from "@/components/ui/Sheet";
@@ -12,6 +11,7 @@ import { formatDate, formatDateTime } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
 import { AttachmentStrip } from "../attachments/AttachmentStrip";
+import { FindingPhotos } from "../links/FindingPhotos";
 
 interface ActionDetailSheetProps {
   action: SiteRecord<"action">;
@@ -29,6 +29,10 @@ export function ActionDetailSheet({ action, onClose }: ActionDetailSheetProps) {
       <Text variant="title" selectable>
         {text}
       </Text>
+      <FindingPhotos
+        parentId={action.parentId}
+        fieldKey={action.data.fieldKey}
+      />
       <View className="flex-row gap-3">
         <ReadOnlyField
           label="Owner"

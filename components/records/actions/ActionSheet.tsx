@@ -14,6 +14,7 @@ import { useSite } from "@/hooks/useSite";
 import type { SiteRecord } from "@/types/records";
 
 import { AttachmentStrip } from "../attachments/AttachmentStrip";
+import { FindingPhotos } from "../links/FindingPhotos";
 
 const actionSchema = object({
   text: string().trim().required("Say what needs doing."),
@@ -91,6 +92,7 @@ export function ActionSheet({
         label="What needs doing"
         multiline
       />
+      <FindingPhotos {...part} />
       <FormMemberField control={form.control} name="ownerId" label="Owner" />
       <FormDateField
         control={form.control}

@@ -2,15 +2,18 @@ import {
   assessCapability,
   type CapabilityStudy,
   evaluateSpcSeries,
+  getSpcChartType,
+  isAttributeChart,
   isSubgroupEstimable,
   type SpcCharacteristic,
   type SpcPoint,
   type SpcSubgroup,
+  type SpcViolation,
 } from "../spc";
 
 export const DEFAULT_PROOF_TARGET_COUNT = 25;
 export const MAX_PROOF_TARGET_COUNT = 200;
-const BEFORE_POINT_COUNT = 25;
+export const PROOF_BEFORE_POINT_COUNT = 25;
 
 export type FixProofStatus = "pending" | "proved" | "failed" | "recurred";
 
@@ -38,11 +41,23 @@ export interface FixProof<Subgroup extends SpcSubgroup = SpcSubgroup> {
   afterCapability: CapabilityStudy | null;
 }
 
+/** Less variation and fewer defects break the chart's rules too, but are what a fix is for. */
+function isImprovement(
+  characteristic: SpcCharacteristic,
+  { chart, isHigh }: SpcViolation,
+): boolean {
+  return (
+    !isHigh &&
+    (chart === "dispersion" ||
+      isAttributeChart(getSpcChartType(characteristic)))
+  );
+}
+
 /**
  * Judges a fix by the subgroups taken since it. Those are evaluated against the
  * chart's limits but as a series of their own, so that no run, trend or moving
- * range reaches back before the fix. Acknowledging or excluding a subgroup does
- * not remove its violation; an excluded subgroup never counts as clean.
+ * range reaches back before the fix. An excluded subgroup never counts as clean.
+ * Its violation still fails the proof, but is no recurrence once the fix is proved.
  */
 export function assessFixProof<Subgroup extends SpcSubgroup>(
   characteristic: SpcCharacteristic,
@@ -62,16 +77,24 @@ export function assessFixProof<Subgroup extends SpcSubgroup>(
     Date.parse(data.takenAt) >= Date.parse(fixedAt);
   const beforePoints = evaluatePoints(
     (subgroup) => !isAfterFix(subgroup),
-  ).slice(-BEFORE_POINT_COUNT);
-  const afterPoints = evaluatePoints(isAfterFix);
+  ).slice(-PROOF_BEFORE_POINT_COUNT);
+  const afterPoints = evaluatePoints(isAfterFix).map((point) => ({
+    ...point,
+    violations: point.violations.filter(
+      (violation) => !isImprovement(characteristic, violation),
+    ),
+  }));
 
-  const violationIndex = afterPoints.findIndex(
-    ({ violations }) => violations.length > 0,
-  );
-  const violatingPoint = afterPoints[violationIndex] ?? null;
-  const cleanPoints = afterPoints
-    .slice(0, violatingPoint ? violationIndex : undefined)
-    .filter(({ location, isExcluded }) => location.limits && !isExcluded);
+  const cleanPoints: SpcPoint<Subgroup>[] = [];
+  let violatingPoint: SpcPoint<Subgroup> | null = null;
+  for (const point of afterPoints) {
+    const isProved = cleanPoints.length >= targetCount;
+    if (point.violations.length > 0 && !(isProved && point.isExcluded)) {
+      violatingPoint = point;
+      break;
+    }
+    if (point.location.limits && !point.isExcluded) cleanPoints.push(point);
+  }
   const provingPoint = cleanPoints[targetCount - 1] ?? null;
 
   function deriveStatus(): FixProofStatus {

@@ -1,1 +1,3 @@
+export * from "./applyRecurrence";
 export * from "./assessFixProof";
+export * from "./measureLossPerShift";

@@ -9,6 +9,7 @@ export {
   type SpcViolation,
 } from "./evaluatePhase";
 export * from "./evaluateSeries";
+export * from "./findSuspectPoints";
 export {
   calculateAttributeLimits,
   calculateIndividualsLimits,

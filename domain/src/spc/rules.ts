@@ -16,6 +16,13 @@ const TREND_STEP_COUNT = 5;
 /** How many earlier points the rules need to judge one point. */
 export const RULE_LOOK_BACK_COUNT = RUN_POINT_COUNT - 1;
 
+/** How many points, ending with the flagged one, make up each violation. */
+export const RULE_POINT_COUNTS: Record<SpcRule, number> = {
+  beyond_limits: 1,
+  run_of_8: RUN_POINT_COUNT,
+  trend_of_6: TREND_STEP_COUNT + 1,
+};
+
 /** A streak is a signed length: 3 is three in a row upward. A sign of 0 ends it. */
 function extendStreak(streak: number, sign: number): number {
   return Math.sign(streak) === sign ? streak + sign : sign;

@@ -5,20 +5,6 @@ import {
   sumStockCounts,
 } from "@taktwell/domain";
 
-import { renderActions } from "../actionExports";
-import { type Content, html } from "../html";
-import {
-  renderKeyValueGrid,
-  renderParagraph,
-  renderPill,
-  renderSection,
-} from "../pdf/parts";
-import { renderPhotoGrid } from "../pdf/renderPhotoGrid";
-import { renderTable } from "../pdf/renderTable";
-import type { PdfDocument } from "../pdf/types";
-import { renderAnalysis } from "../rca/renderAnalysis";
-import type { ExportContext } from "../types";
-
 import {
   EIGHT_D_ANALYSES,
   EIGHT_D_STEPS,
@@ -34,14 +20,22 @@ import { formatNumber } from "@/utils/numbers";
 import { findLinkedTree, listPartChildren } from "@/utils/recordTree";
 import { joinDetails } from "@/utils/text";
 
-type EightDTree = RecordTree<"report_8d">;
+import { renderActions } from "../actionExports";
+import { type Content, html } from "../html";
+import {
+  renderKeyValueGrid,
+  renderParagraph,
+  renderPill,
+  renderSection,
+} from "../pdf/parts";
+import { renderPhotoGrid } from "../pdf/renderPhotoGrid";
+import { renderTable } from "../pdf/renderTable";
+import type { PdfDocument } from "../pdf/types";
+import { renderAnalysis } from "../rca/renderAnalysis";
+import type { ExportContext } from "../types";
+import { renderFixProof, renderFmeaUpdates } from "./renderFixProof";
 
-// Preserved white space between blocks creates anonymous boxes, which defeat break-after.
-const EXTRA_CSS = `
-section { white-space: normal; }
-section > * { white-space: pre-line; }
-h3 { font-size: 1rem; break-after: avoid; }
-h3 .muted { font-weight: 400; }`;
+type EightDTree = RecordTree<"report_8d">;
 
 function renderStock({ stock = [] }: RecordData<"report_8d">): Content {
   if (stock.length === 0) return null;
@@ -118,6 +112,10 @@ async function renderStepExtras(
       const analyses = await renderAnalyses(tree, context);
       return analyses.some(Boolean) && analyses;
     }
+    case "D6":
+      return renderFixProof(tree, context);
+    case "D7":
+      return renderFmeaUpdates(tree, context);
     default:
       return null;
   }
@@ -170,6 +168,5 @@ export async function buildEightDPdf(
     subtitle: "8D report",
     orientation: "portrait",
     body,
-    extraCss: EXTRA_CSS,
   };
 }

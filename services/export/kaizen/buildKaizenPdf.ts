@@ -1,5 +1,10 @@
 import { assessKaizen, DEFAULT_KAIZEN_DIRECTION } from "@taktwell/domain";
 
+import {
+  describeLossResult,
+  type KaizenLoss,
+  loadLossResult,
+} from "@/services/proof/loadLossResult";
 import { kaizenDefinition } from "@/services/tools/kaizen/kaizenDefinition";
 import {
   describeKaizenChange,
@@ -11,15 +16,17 @@ import {
 } from "@/services/tools/kaizen/kaizenText";
 import type { RecordData, RecordTree } from "@/types/records";
 import { buildKaizenBars } from "@/utils/charts/buildKaizenBars";
-import { formatNumber } from "@/utils/numbers";
+import { formatDateTime } from "@/utils/dates";
+import { formatCount, formatNumber } from "@/utils/numbers";
 import { listDescendants, listPartChildren } from "@/utils/recordTree";
 import { joinDetails } from "@/utils/text";
 
-import { renderActions } from "../actionExports";
+import { renderActionsSection } from "../actionExports";
 import type { Content } from "../html";
 import {
   renderCallout,
   renderColumns,
+  renderKeyValueGrid,
   renderMetricTiles,
   renderParagraph,
   renderSection,
@@ -65,6 +72,27 @@ function renderResult(data: RecordData<"kaizen">): Content {
   );
 }
 
+async function renderLossResult(
+  loss: KaizenLoss,
+  { records, site }: ExportContext,
+): Promise<Content> {
+  const entries = [
+    {
+      label: "Before value from",
+      value: formatCount(loss.beforeShiftCount, "shift"),
+    },
+    {
+      label: "Change made",
+      value: formatDateTime(loss.changedAt, site.timezone),
+    },
+    {
+      label: "Later shifts",
+      value: describeLossResult(await loadLossResult(records, loss)),
+    },
+  ];
+  return renderSection("From the shift logs", renderKeyValueGrid(entries, 3));
+}
+
 async function renderPhotos(
   tree: RecordTree<"kaizen">,
   context: ExportContext,
@@ -105,8 +133,8 @@ export async function buildKaizenPdf(
       ),
       await renderPhotos(tree, context),
       renderResult(data),
-      actions.length > 0 &&
-        renderSection("Actions", renderActions(actions, context)),
+      data.loss && (await renderLossResult(data.loss, context)),
+      renderActionsSection(actions, context),
     ],
   };
 }

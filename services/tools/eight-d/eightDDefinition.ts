@@ -1,4 +1,5 @@
 import {
+  applyRecurrence,
   assessEightD,
   EIGHT_D_PROBLEM_KEYS,
   EIGHT_D_STEP_KEYS,
@@ -14,6 +15,7 @@ import type { ToolDefinition } from "../types";
 
 import { getEightDSignedContent } from "./getEightDSignedContent";
 
+import { loadFixProof } from "@/services/proof/loadFixProof";
 import {
   EIGHT_D_SOURCE_LABELS,
   getStepLabel,
@@ -51,9 +53,12 @@ export function getEightDDetail(tree: RecordTree<"report_8d">): EightDDetail {
 export const eightDDefinition: ToolDefinition<"report_8d", EightDDetail> = {
   getTitle: ({ root }) => root.data.title.trim() || "Untitled 8D",
 
-  summarize(tree) {
+  async summarize(tree, { records }) {
     const { complaintReference, part, lots, steps, problem } = tree.root.data;
     const detail = getEightDDetail(tree);
+    // Only a closed report can recur, so no other reads the subgroups.
+    const proof =
+      detail.status === "closed" ? await loadFixProof(records, tree) : null;
     const texts = [
       detail.sourceName,
       complaintReference,
@@ -63,13 +68,17 @@ export const eightDDefinition: ToolDefinition<"report_8d", EightDDetail> = {
       ...EIGHT_D_PROBLEM_KEYS.map((key) => problem?.[key]),
     ];
     return {
-      status: detail.status,
+      status: applyRecurrence(detail.status, proof?.status),
       searchTexts: texts.flatMap((text) => text ?? []),
       detail,
     };
   },
 
-  getLinkedIds: ({ data }) => [data.linkedRcaId, data.escapeRcaId],
+  getLinkedIds: ({ data }) => [
+    data.linkedRcaId,
+    data.escapeRcaId,
+    data.proof?.characteristicId,
+  ],
 
   getSignedContent: getEightDSignedContent,
 

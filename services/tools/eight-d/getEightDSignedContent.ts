@@ -21,6 +21,7 @@ function getStepExtras(tree: EightDTree, stepKey: EightDStepKey): JsonObject {
     stock = [],
     linkedRcaId,
     escapeRcaId,
+    proof,
   } = tree.root.data;
   switch (stepKey) {
     case "D1":
@@ -53,6 +54,17 @@ function getStepExtras(tree: EightDTree, stepKey: EightDStepKey): JsonObject {
       return {
         linkedRcaId: getSignedAnalysis(tree, linkedRcaId),
         escapeRcaId: getSignedAnalysis(tree, escapeRcaId),
+      };
+    case "D6":
+      // The subgroups are not content, so a recurrence voids no signature.
+      return {
+        proof: proof
+          ? {
+              characteristicId: proof.characteristicId,
+              fixedAt: proof.fixedAt,
+              targetCount: proof.targetCount,
+            }
+          : null,
       };
     default:
       return {};

@@ -27,13 +27,17 @@ export function describeRcaMethod({
 }
 
 export const rcaDefinition: ToolDefinition<"rca", RcaDetail> = {
-  getTitle: ({ root }) => root.data.problem.trim() || "Untitled analysis",
+  getTitle: ({ root }) =>
+    root.data.problem.trim().split("\n")[0] || "Untitled analysis",
 
   summarize({ root: { data } }) {
     const rootCause = findRootCause(data);
     return {
       status: rootCause ? "root_cause_found" : "no_root_cause",
-      searchTexts: [...data.whys, ...data.causes].map(({ text }) => text),
+      searchTexts: [
+        data.problem,
+        ...[...data.whys, ...data.causes].map(({ text }) => text),
+      ],
       detail: {
         methodText: describeRcaMethod(data),
         rootCauseText: rootCause?.text ?? null,

@@ -21,7 +21,7 @@ export const kaizenSchemas = {
     yearlySaving: z.number().min(0).nullish(),
     status: z.enum(KAIZEN_STATUSES),
     ownerId: ownerIdSchema,
-    /** The downtime that `beforeValue` measures, in minutes per closed shift. */
+    /** The downtime that `beforeValue` measures, in minutes per shift. */
     loss: z
       .looseObject({
         /** Null for the whole site. */

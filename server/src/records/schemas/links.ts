@@ -18,5 +18,7 @@ export const linkSchemas = {
     kind: z.enum(["origin", "related"]),
     source: linkEndSchema,
     target: linkEndSchema,
+    /** When `target` is an FMEA row that was picked to rate again: its six ratings at that time. */
+    previousRatings: z.array(z.int().nullable()).length(6).nullish(),
   }),
 };

@@ -1,0 +1,48 @@
+import { View } from "react-native";
+
+import { Card } from "@/components/ui/Card";
+import { Text } from "@/components/ui/Text";
+import type { ReportProof } from "@/services/proof/loadFixProof";
+import {
+  compareProofSides,
+  explainProofCapability,
+} from "@/services/proof/proofText";
+
+const VALUE_CLASS_NAME = "flex-1 text-right";
+
+export function ProofComparison({ proof }: { proof: ReportProof }) {
+  const note = explainProofCapability(proof);
+  return (
+    <Card title="Before and after">
+      <View aria-hidden className="flex-row gap-2">
+        <View className="flex-[1.4]" />
+        <Text variant="overline" className={VALUE_CLASS_NAME}>
+          Before
+        </Text>
+        <Text variant="overline" className={VALUE_CLASS_NAME}>
+          After
+        </Text>
+      </View>
+      {compareProofSides(proof).map(({ label, before, after }) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: before ${before}, after ${after}`}
+          className="flex-row items-baseline gap-2"
+        >
+          <Text variant="label" className="flex-[1.4]">
+            {label}
+          </Text>
+          <Text color="textSecondary" isTabular className={VALUE_CLASS_NAME}>
+            {before}
+          </Text>
+          <Text weight="semibold" isTabular className={VALUE_CLASS_NAME}>
+            {after}
+          </Text>
+        </View>
+      ))}
+      {!!note && <Text variant="caption">{note}</Text>}
+    </Card>
+  );
+}
