@@ -1,3 +1,5 @@
+import { MS_PER_HOUR } from "@taktwell/domain";
+
 import type { NewRecord, RecordData } from "@/types/records";
 
 export const CHARACTERISTIC_ID = "00000000-0000-4000-8000-000000000501";
@@ -6,10 +8,9 @@ export const STABLE_READINGS = [9, 10, 11, 10, 10];
 export const HIGH_READINGS = [11, 12, 13, 12, 12];
 
 const START_MS = Date.parse("2024-03-01T06:00:00.000Z");
-const HOUR_MS = 3_600_000;
 
 export function getHourInstant(hour: number): string {
-  return new Date(START_MS + hour * HOUR_MS).toISOString();
+  return new Date(START_MS + hour * MS_PER_HOUR).toISOString();
 }
 
 export function buildCharacteristic(

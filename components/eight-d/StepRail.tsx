@@ -1,4 +1,5 @@
 import {
+  clampValue,
   EIGHT_D_STEP_KEYS,
   type EightDAssessment,
   type EightDStepKey,
@@ -106,8 +107,7 @@ interface StepRailProps {
 export function StepRail({ assessment, currentPage, onSelect }: StepRailProps) {
   const scrollViewRef = useRef<ScrollView>(null);
   const { width: windowWidth, fontScale } = useWindowDimensions();
-  const itemWidth =
-    ITEM_WIDTH * Math.min(MAX_FONT_SCALE, Math.max(1, fontScale));
+  const itemWidth = ITEM_WIDTH * clampValue(fontScale, 1, MAX_FONT_SCALE);
   const scrollX = Math.max(
     0,
     (EIGHT_D_PAGES.indexOf(currentPage) + 0.5) * itemWidth - windowWidth / 2,

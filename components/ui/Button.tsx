@@ -1,12 +1,12 @@
 import type { LucideIcon } from "lucide-react-native";
 import { ActivityIndicator, Pressable } from "react-native";
 
-import { Icon } from "./Icon";
-import { Text } from "./Text";
-
 import type { ColorName } from "@/config/theme";
 import { useSingleFlight } from "@/hooks/useSingleFlight";
 import { useThemeColors } from "@/hooks/useThemeColors";
+
+import { Icon } from "./Icon";
+import { MAX_LABEL_SCALE, Text } from "./Text";
 
 const VARIANTS = {
   primary: { className: "bg-primary", color: "onFill" },
@@ -55,7 +55,7 @@ export function Button({
 }: ButtonProps) {
   const colors = useThemeColors();
   const handlePress = useSingleFlight(onPress);
-  const look = isDisabled ? DISABLED : VARIANTS[variant];
+  const variantStyle = isDisabled ? DISABLED : VARIANTS[variant];
   return (
     <Pressable
       role="button"
@@ -63,15 +63,15 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={handlePress}
-      className={`flex-row items-center justify-center gap-2 rounded-xl py-2 active:opacity-70 ${HEIGHTS[size]} ${look.className} ${className}`}
+      className={`flex-row items-center justify-center gap-2 rounded-xl py-2 active:opacity-70 ${HEIGHTS[size]} ${variantStyle.className} ${className}`}
     >
       {isLoading && (
-        <ActivityIndicator aria-hidden color={colors[look.color]} />
+        <ActivityIndicator aria-hidden color={colors[variantStyle.color]} />
       )}
       {icon && !isLoading && (
         <Icon
           icon={icon}
-          color={look.color}
+          color={variantStyle.color}
           size={size === "large" ? 24 : 18}
         />
       )}
@@ -80,8 +80,9 @@ export function Button({
           size === "large" ? "heading" : size === "compact" ? "body" : "title"
         }
         weight="semibold"
-        color={look.color}
+        color={variantStyle.color}
         className="shrink text-center"
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
       >
         {label}
       </Text>

@@ -1,9 +1,10 @@
+import { clampValue } from "@taktwell/domain";
 import { View } from "react-native";
-
-import { Text } from "./Text";
 
 import type { ColorName } from "@/config/theme";
 import { useThemeColors } from "@/hooks/useThemeColors";
+
+import { Text } from "./Text";
 
 interface ProgressBarProps {
   /** From 0 to 1; values outside are clamped. */
@@ -14,7 +15,7 @@ interface ProgressBarProps {
 /** Decorative: the value must also appear as text. */
 export function ProgressBar({ ratio, color = "accent" }: ProgressBarProps) {
   const colors = useThemeColors();
-  const percent = Math.min(1, Math.max(0, ratio || 0)) * 100;
+  const percent = clampValue(ratio || 0, 0, 1) * 100;
   return (
     <View className="h-1.5 overflow-hidden rounded-full bg-border">
       <View

@@ -3,6 +3,7 @@ import {
   countMinutesBetween,
   type DowntimeReason,
   MS_PER_DAY,
+  sumValues,
 } from "@taktwell/domain";
 
 import { getSiteDayStart } from "@/utils/dates";
@@ -144,7 +145,7 @@ function addShift(
   if (elapsedMin <= 0) return;
 
   const stops = listStops(shiftKey, elapsedMin);
-  const downtimeMin = stops.reduce((sum, stop) => sum + stop.durationMin, 0);
+  const downtimeMin = sumValues(stops.map((stop) => stop.durationMin));
   const runSec = (Math.min(PLANNED_MIN, elapsedMin) - downtimeMin) * 60;
   const speed = speedRatio + 0.08 * (getRandomRatio(`${shiftKey}-speed`) - 0.5);
   const totalCount = Math.floor((runSec * speed) / idealCycleSec);

@@ -1,8 +1,7 @@
-import type { VsmStep } from "@taktwell/domain";
+import { SEC_PER_HOUR, type VsmStep } from "@taktwell/domain";
 
 import { type DemoBuilder, getDemoId } from "./createDemoBuilder";
 
-const SEC_PER_HOUR = 3600;
 const DEMAND = { dailyDemand: 200, workingSecPerDay: 15 * SEC_PER_HOUR };
 
 type StepRow = [

@@ -1,12 +1,9 @@
-import { toStorableJson } from "@taktwell/domain";
+import { hasUnstorableText, toStorableJson } from "@taktwell/domain";
 
 import type { SqlConnection, SqlValue } from "@/services/types";
 
 /** Bounds the size of one bound JSON text. */
 const ROWS_PER_STATEMENT = 2000;
-
-// JSON.stringify writes U+0000 and unpaired surrogates as these escapes.
-const UNSTORABLE_ESCAPE = /\\u(0000|d[89a-f])/;
 
 /**
  * Runs a set-based statement that reads `rows` from `json_each(?1)`.
@@ -22,7 +19,7 @@ export async function runForRows(
     const chunk = rows.slice(start, start + ROWS_PER_STATEMENT);
     const json = JSON.stringify(chunk);
     await sql.runAsync(statement, [
-      UNSTORABLE_ESCAPE.test(json) ? toStorableJson(chunk) : json,
+      hasUnstorableText(json) ? toStorableJson(chunk) : json,
       ...parameters,
     ]);
   }

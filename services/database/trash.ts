@@ -1,4 +1,4 @@
-import { TRASH_RETENTION_DAYS } from "@taktwell/domain";
+import { MS_PER_DAY, TRASH_RETENTION_DAYS } from "@taktwell/domain";
 
 import type { RootType } from "@/config/tools";
 import { getToolDefinition } from "@/services/tools";
@@ -10,7 +10,7 @@ import { HAS_NO_DELETED_ANCESTOR } from "./recordQuery";
 import { eraseRecords, selectRecords } from "./recordRows";
 import { loadRecordTrees } from "./recordTrees";
 
-const RETENTION_MS = TRASH_RETENTION_DAYS * 24 * 60 * 60 * 1000;
+const RETENTION_MS = TRASH_RETENTION_DAYS * MS_PER_DAY;
 
 export interface RootLabel {
   id: string;

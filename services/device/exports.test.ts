@@ -3,10 +3,10 @@ import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import { Platform } from "react-native";
 
+import { renderReport } from "@/services/export/pdf/renderReport";
+
 import { pdfPrinter } from "./pdfPrinter";
 import { sharing } from "./sharing";
-
-import { renderReport } from "@/services/export/pdf/renderReport";
 
 jest.mock("expo-print", () => ({
   printToFileAsync: jest.fn(async () => ({ uri: "file:///print.pdf" })),
@@ -29,7 +29,7 @@ async function printLandscapeReport() {
       orientation: "landscape",
       body: "",
     },
-    { siteName: "Riverside", paperSize: "A4" },
+    { siteName: "Riverside", paperSize: "a4" },
   );
   await pdfPrinter.printToFile(html, layout);
   return jest.mocked(printToFileAsync).mock.lastCall?.[0];

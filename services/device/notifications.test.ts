@@ -1,9 +1,10 @@
+import { MS_PER_DAY } from "@taktwell/domain";
 import * as ExpoNotifications from "expo-notifications";
 import { Platform } from "react-native";
 
-import { createNotifications } from "./notifications";
-
 import type { Reminder } from "@/services/types";
+
+import { createNotifications } from "./notifications";
 
 const mockState = {
   scheduledIds: [] as string[],
@@ -31,7 +32,7 @@ function buildReminder(dayOffset: number): Reminder {
     title: "Action due",
     body: "Replace the die",
     url: "taktwell://work",
-    triggerAt: new Date(Date.now() + dayOffset * 86_400_000).toISOString(),
+    triggerAt: new Date(Date.now() + dayOffset * MS_PER_DAY).toISOString(),
   };
 }
 

@@ -5,7 +5,8 @@ import { formatDate, getInstantDate } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
 import type { Sheet } from "./excel/types";
-import type { Markup } from "./html";
+import { type Content, type Markup } from "./html";
+import { renderSection } from "./pdf/parts";
 import {
   renderActionsTable,
   type ReportAction,
@@ -18,7 +19,7 @@ type GetSource = (action: Action) => string | null | undefined;
 
 const STATUS_LABELS = { open: "Open", overdue: "Overdue", done: "Done" };
 
-function getStatus(
+function getActionStatus(
   { data }: Action,
   { site, nowMs }: ExportContext,
 ): ReportAction["status"] {
@@ -38,12 +39,24 @@ export function renderActions(
         text,
         ownerName: context.getMemberName(ownerId),
         dueDate: due ? formatDate(due) : null,
-        status: getStatus(action, context),
+        status: getActionStatus(action, context),
         doneDate:
           doneAt && formatDate(getInstantDate(doneAt, context.site.timezone)),
         note: joinDetails(getSource?.(action), doneNote),
       };
     }),
+  );
+}
+
+/** Renders nothing when there are no actions. */
+export function renderActionsSection(
+  actions: Action[],
+  context: ExportContext,
+  getSource?: GetSource,
+): Content {
+  return (
+    actions.length > 0 &&
+    renderSection("Actions", renderActions(actions, context, getSource))
   );
 }
 
@@ -68,7 +81,7 @@ export function buildActionsSheet(
       getSource?.(action),
       context.getMemberName(action.data.ownerId),
       action.data.due,
-      STATUS_LABELS[getStatus(action, context)],
+      STATUS_LABELS[getActionStatus(action, context)],
       action.data.doneAt,
       action.data.doneNote,
     ]),

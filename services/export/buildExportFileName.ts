@@ -1,7 +1,7 @@
 import type { SharedFile } from "@/services/types";
 
 // File systems allow 255 bytes, and a character takes up to 4.
-const MAX_NAME_LENGTH = 60;
+const MAX_FILE_NAME_LENGTH = 60;
 // Path separators, URI syntax, characters that Windows refuses, control
 // characters, direction overrides and unpaired surrogates.
 const UNSAFE_CHARACTERS =
@@ -18,7 +18,7 @@ export function buildExportFileName(
     .replace(/[\s.]{2,}|\s/g, " ")
     .trim();
   const name = [...text]
-    .slice(0, MAX_NAME_LENGTH)
+    .slice(0, MAX_FILE_NAME_LENGTH)
     .join("")
     .replace(/^\.|[ .]$/g, "");
   return `${name || "Taktwell export"}.${fileType}`;

@@ -1,6 +1,5 @@
 import { getSiteDate, isJsonEqual } from "@taktwell/domain";
 
-
 import { SIGNATURE_TYPE_LABELS } from "@/config/signatures";
 import {
   getRecordNumber,
@@ -64,11 +63,11 @@ async function buildRecordContext(
   const definition = getToolDefinition(root.type);
   const { status } = await definition.summarize(tree, context);
   const { validSignatures, revision } = getSignatureStatus(tree, definition);
-  const coversReport = ({ data }: SiteRecord<"signature">) =>
+  const isReportSignature = ({ data }: SiteRecord<"signature">) =>
     isJsonEqual(data.signedSections, signedSections);
   const findSignerName = (signatureType: string) =>
     validSignatures
-      .filter(coversReport)
+      .filter(isReportSignature)
       .find(({ data }) => data.signatureType === signatureType)?.data.name;
 
   return {
@@ -82,7 +81,9 @@ async function buildRecordContext(
       approvedBy: findSignerName("approved") ?? null,
     },
     signatures: listDescendants(tree, "signature")
-      .filter((signature) => signedSections === null || coversReport(signature))
+      .filter(
+        (signature) => signedSections === null || isReportSignature(signature),
+      )
       .map((signature) =>
         toReportSignature(
           signature,
@@ -101,7 +102,7 @@ export async function buildReportContext(
   const { site } = context;
   return {
     siteName: site.name,
-    paperSize: site.paperSize === "letter" ? "Letter" : "A4",
+    paperSize: site.paperSize,
     logoDataUri: await loadLogo(context),
     ...(tree &&
       (await buildRecordContext(tree, signedSections ?? null, context))),

@@ -1,8 +1,9 @@
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from "@taktwell/domain";
 
-import type { DateOrder } from "./types";
-
+import { UNIX_EPOCH_SERIAL } from "@/services/export/excel/buildCell";
 import { getUtcOffsetMs } from "@/utils/dates";
+
+import type { DateOrder } from "./types";
 
 const MONTH_NAMES = [
   "jan",
@@ -23,7 +24,6 @@ const TIME_PATTERN =
 const WEEKDAY_PATTERN = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*[.,]*\s+/i;
 /** A spreadsheet's day count for the years 1982 to 2119. */
 const SERIAL_PATTERN = /^[3-7]\d{4}([.,]\d+)?$/;
-const UNIX_EPOCH_SERIAL = 25_569;
 
 export interface ParsedDate {
   /** The date and time as written, in milliseconds as if they were UTC. */

@@ -1,11 +1,11 @@
-import { isJsonEqual } from "@taktwell/domain";
+import { isJsonEqual, MS_PER_MINUTE } from "@taktwell/domain";
 
 import type { ApiSchemas } from "@/types/records";
 
 export type HistoryEntry = ApiSchemas["HistoryEntry"];
 
 /** Saves that are further apart are separate entries. */
-const MAX_GAP_MS = 10 * 60 * 1000;
+const MAX_GAP_MS = 10 * MS_PER_MINUTE;
 
 function mergeChanges(older: HistoryEntry, newer: HistoryEntry) {
   const changeByPath = new Map(

@@ -1,3 +1,4 @@
+import { buildGridLine } from "./buildGridLine";
 import { formatShortDate } from "../dates";
 import { formatPercent } from "../numbers";
 import type { Drawing, Shape } from "./drawing";
@@ -23,23 +24,15 @@ export function buildAuditTrend(
   const toY = createLinearScale([0, 1], [PLOT_BOTTOM, PLOT_TOP]);
   const labelStep = Math.ceil(MIN_LABEL_SPACING / Math.max(1, toX(1) - toX(0)));
 
-  const grid = GRID_RATIOS.flatMap((ratio): Shape[] => [
-    {
-      kind: "line",
-      x1: AXIS_WIDTH,
-      x2: width,
-      y1: toY(ratio),
-      y2: toY(ratio),
-      stroke: "border",
-    },
-    {
-      kind: "text",
-      x: AXIS_WIDTH - 5,
-      y: toY(ratio) + 4,
-      anchor: "end",
-      text: formatPercent(ratio, 0),
-    },
-  ]);
+  const grid = GRID_RATIOS.flatMap((ratio) =>
+    buildGridLine({
+      y: toY(ratio),
+      startX: AXIS_WIDTH,
+      endX: width,
+      label: formatPercent(ratio, 0),
+      labelX: AXIS_WIDTH - 5,
+    }),
+  );
   const marks = audits.flatMap(({ date, ratio }, index): Shape[] => {
     const [x, y] = [toX(index), toY(ratio)];
     const isLast = index === lastIndex;

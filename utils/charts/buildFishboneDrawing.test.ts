@@ -1,9 +1,9 @@
-import { buildFishboneDrawing } from "./buildFishboneDrawing";
-import type { Drawing } from "./drawing";
-import { estimateTextWidth } from "./scale";
-
 import { buildRca } from "@/services/tools/rca/buildRca";
 import { buildLongCauses } from "@/testing/problemSolvingBuilders";
+
+import { buildFishboneDrawing } from "./buildFishboneDrawing";
+import type { Drawing } from "./drawing";
+import { estimateTextWidth } from "./textLayout";
 
 const ANALYSIS = buildRca({
   mode: "fishbone",

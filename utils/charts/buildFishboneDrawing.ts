@@ -1,5 +1,9 @@
 import { FISHBONE_CATEGORIES, findRootCause } from "@taktwell/domain";
 
+import { FISHBONE_CATEGORY_LABELS } from "@/config/tools/rcaLabels";
+import type { RecordData } from "@/types/records";
+import { formatCount } from "@/utils/numbers";
+
 import type { Drawing, Point, Shape } from "./drawing";
 import {
   type Bone,
@@ -10,11 +14,7 @@ import {
   LINE_HEIGHT,
   measureBone,
 } from "./fishboneBone";
-import { wrapText } from "./scale";
-
-import { FISHBONE_CATEGORY_LABELS } from "@/config/tools/rcaLabels";
-import type { RecordData } from "@/types/records";
-import { formatCount } from "@/utils/numbers";
+import { wrapText } from "./textLayout";
 
 /** Below this width the spine is vertical, so that the text keeps its size. */
 const MIN_HORIZONTAL_WIDTH = 560;

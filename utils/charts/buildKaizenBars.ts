@@ -2,9 +2,10 @@ import { assessKaizen, type KaizenMeasure } from "@taktwell/domain";
 
 import type { ColorName } from "@/config/theme";
 
+import { estimateTextWidth } from "./textLayout";
 import { formatNumber } from "../numbers";
 import type { Drawing, Shape } from "./drawing";
-import { createLinearScale, estimateTextWidth } from "./scale";
+import { createLinearScale } from "./scale";
 
 const ROW_HEIGHT = 28;
 const BAR_HEIGHT = 16;

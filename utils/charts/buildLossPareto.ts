@@ -2,9 +2,11 @@ import type { DowntimeLoss } from "@taktwell/domain";
 
 import { getReasonLabel } from "@/config/tools/oee";
 
+import { buildGridLine } from "./buildGridLine";
 import { formatPercent } from "../numbers";
 import type { Drawing, Shape } from "./drawing";
-import { createLinearScale, estimateTextWidth } from "./scale";
+import { createLinearScale } from "./scale";
+import { estimateTextWidth } from "./textLayout";
 import { formatMinutes } from "../oee/formatOee";
 
 const HEIGHT = 176;
@@ -35,23 +37,15 @@ export function buildLossPareto(
     y: getY(cumulativeShare),
   }));
 
-  const grid = [0, 0.5, 1].flatMap((ratio): Shape[] => [
-    {
-      kind: "line",
-      x1: 0,
-      y1: getY(ratio),
-      x2: plotWidth,
-      y2: getY(ratio),
-      stroke: "border",
-    },
-    {
-      kind: "text",
-      text: formatPercent(ratio, 0),
-      x: width,
-      y: getY(ratio) + 4,
-      anchor: "end",
-    },
-  ]);
+  const grid = [0, 0.5, 1].flatMap((ratio) =>
+    buildGridLine({
+      y: getY(ratio),
+      startX: 0,
+      endX: plotWidth,
+      label: formatPercent(ratio, 0),
+      labelX: width,
+    }),
+  );
   const bars = losses.map(({ share }, index): Shape => {
     const height = Math.max(1, PLOT.bottom - getY(share));
     return {

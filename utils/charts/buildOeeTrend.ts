@@ -1,9 +1,11 @@
 import {
   calculateOee,
+  clampValue,
   type OeeAnalysis,
   type OeeResult,
 } from "@taktwell/domain";
 
+import { buildGridLine } from "./buildGridLine";
 import { formatShortDate, formatTime } from "../dates";
 import { formatPercent } from "../numbers";
 import type { Drawing, Shape } from "./drawing";
@@ -58,7 +60,7 @@ export function findTrendIndex(
   width: number,
 ): number {
   const index = Math.floor(x / getSlotWidth(pointCount, width));
-  return Math.min(pointCount - 1, Math.max(0, index));
+  return clampValue(index, 0, pointCount - 1);
 }
 
 function buildDateLabels(points: TrendPoint[], slotWidth: number): Shape[] {
@@ -91,28 +93,14 @@ export function buildOeeTrend(
   const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * 0.7);
 
   function buildLevel(ratio: number): Shape[] {
-    const y = getY(ratio);
-    const isTarget = ratio === target;
-    return [
-      {
-        kind: "line",
-        x1: 0,
-        y1: y,
-        x2: width - PLOT.rightMargin,
-        y2: y,
-        ...(isTarget
-          ? { stroke: "textPrimary", dash: [4, 3] }
-          : { stroke: "border" }),
-      },
-      {
-        kind: "text",
-        text: formatPercent(ratio, 0),
-        x: width,
-        y: y + 4,
-        anchor: "end",
-        ...(isTarget && { fill: "textPrimary", weight: "semibold" }),
-      },
-    ];
+    return buildGridLine({
+      y: getY(ratio),
+      startX: 0,
+      endX: width - PLOT.rightMargin,
+      label: formatPercent(ratio, 0),
+      labelX: width,
+      isTarget: ratio === target,
+    });
   }
 
   const gridRatios = [0, 0.5, 1].filter(

@@ -1,15 +1,10 @@
-
-import { formatNumber } from "../numbers";
-
-import type { Drawing, Point, Shape } from "./drawing";
-import {
-  createLinearScale,
-  estimateTextWidth,
-  getNiceAxis,
-  wrapText,
-} from "./scale";
-
 import type { ColorName } from "@/config/theme";
+
+import { buildGridLine } from "./buildGridLine";
+import { estimateTextWidth, wrapText } from "./textLayout";
+import { formatNumber } from "../numbers";
+import type { Drawing, Point, Shape } from "./drawing";
+import { createLinearScale, getNiceAxis } from "./scale";
 
 const HEIGHT = 208;
 const PLOT = { top: 12, bottom: 152, left: 12 };
@@ -66,17 +61,15 @@ export function buildOperatorChart(
 ): Drawing {
   const { ticks, right, getX, getY } = getLayout(cellMeans, width);
 
-  const grid = ticks.flatMap(({ value, text }): Shape[] => [
-    {
-      kind: "line",
-      x1: 0,
-      x2: right + 10,
-      y1: getY(value),
-      y2: getY(value),
-      stroke: "border",
-    },
-    { kind: "text", text, x: width, y: getY(value) + 4, anchor: "end" },
-  ]);
+  const grid = ticks.flatMap(({ value, text }) =>
+    buildGridLine({
+      y: getY(value),
+      startX: 0,
+      endX: right + 10,
+      label: text,
+      labelX: width,
+    }),
+  );
   const partLabels = cellMeans.map((_, partIndex): Shape => ({
     kind: "text",
     text: String(partIndex + 1),

@@ -1,8 +1,8 @@
 import type { AnalyzedVsmStep } from "@taktwell/domain";
 
+import { wrapText } from "./textLayout";
 import { formatCount, formatNumber } from "../numbers";
 import type { Drawing, Point, Shape } from "./drawing";
-import { wrapText } from "./scale";
 import { formatInventoryDays, formatSeconds } from "../vsm/durations";
 
 const BOX_WIDTH = 104;

@@ -109,13 +109,13 @@ export function buildCapabilityHistogram(options: HistogramOptions): Drawing {
   );
   const getAnchor = (value: number) =>
     getX(value) < width / 2 ? "start" : "end";
-  const hasRoomForValues =
+  const canShowValues =
     lsl === null || usl === null || getX(usl) - getX(lsl) > 180;
   const buildLimit = (name: string, value: number | null) =>
     value === null
       ? []
       : buildSpecificationLine(
-          hasRoomForValues ? `${name} ${formatNumberInput(value)}` : name,
+          canShowValues ? `${name} ${formatNumberInput(value)}` : name,
           getX(value),
           getAnchor(value),
         );

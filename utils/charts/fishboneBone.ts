@@ -1,5 +1,7 @@
+import { sumValues } from "@taktwell/domain";
+
 import type { Point, Shape } from "./drawing";
-import { estimateTextWidth, wrapText } from "./scale";
+import { estimateTextWidth, wrapText } from "./textLayout";
 
 export const FONT_SIZE = 12;
 export const LINE_HEIGHT = 15;
@@ -48,7 +50,7 @@ export function measureBone(
     label,
     causes: measuredCauses,
     width,
-    height: measuredCauses.reduce((total, { height }) => total + height, 0),
+    height: sumValues(measuredCauses.map(({ height }) => height)),
   };
 }
 

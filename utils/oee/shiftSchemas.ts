@@ -6,16 +6,18 @@ import {
   MAX_PART_COUNT,
   MAX_SHIFT_HOURS,
   type OeeShift,
+  SEC_PER_HOUR,
   type ShiftSchedule,
   type ShiftStop,
 } from "@taktwell/domain";
 import { type InferType, object, string, type TestContext } from "yup";
 
-import { createNumberSchema } from "../formSchemas";
+import { toTestResult, createNumberSchema } from "@/utils/formSchemas";
+
 import { formatNumber, formatNumberInput, parseDecimal } from "../numbers";
 
 const MIN_IDEAL_CYCLE_SEC = 0.001;
-const MAX_IDEAL_CYCLE_SEC = MAX_SHIFT_HOURS * 3600;
+const MAX_IDEAL_CYCLE_SEC = MAX_SHIFT_HOURS * SEC_PER_HOUR;
 
 /** Reads a number field whose text is valid; a blank is 0. */
 export function readNumber(text: string): number {
@@ -95,10 +97,6 @@ function getPlannedError(schedule: ShiftSchedule, stops: readonly ShiftStop[]) {
   return schedule.plannedMin > maxPlannedMin
     ? `The shift lasts only ${formatNumber(maxPlannedMin)} min.`
     : getExcessDowntimeError(schedule, stops);
-}
-
-export function toTestResult(message: string | undefined, test: TestContext) {
-  return message ? test.createError({ message }) : true;
 }
 
 export function createShiftSchema(stops: readonly ShiftStop[]) {

@@ -9,9 +9,10 @@ import {
 } from "@taktwell/domain";
 import { type InferType, object, string } from "yup";
 
-import { createNumberSchema } from "../formSchemas";
+import { toTestResult, createNumberSchema } from "@/utils/formSchemas";
+
 import { formatNumberInput, getNumberError, parseDecimal } from "../numbers";
-import { getExcessDowntimeError, toTestResult } from "./shiftSchemas";
+import { getExcessDowntimeError } from "./shiftSchemas";
 
 export type StopData = Omit<ShiftStop, "id">;
 

@@ -1,4 +1,4 @@
-import { SEC_PER_DAY } from "@taktwell/domain";
+import { SEC_PER_DAY, SEC_PER_HOUR, SEC_PER_MINUTE } from "@taktwell/domain";
 
 import {
   formatCount,
@@ -7,7 +7,12 @@ import {
   parseDecimal,
 } from "../numbers";
 
-export const SEC_PER_UNIT = { s: 1, min: 60, h: 3600, days: SEC_PER_DAY };
+export const SEC_PER_UNIT = {
+  s: 1,
+  min: SEC_PER_MINUTE,
+  h: SEC_PER_HOUR,
+  days: SEC_PER_DAY,
+};
 type DurationUnit = keyof typeof SEC_PER_UNIT;
 export const DURATION_UNITS = ["s", "min", "h", "days"] as const;
 

@@ -6,7 +6,8 @@ import {
 } from "@taktwell/domain";
 import { boolean, type InferType, mixed, object, string } from "yup";
 
-import { createNumberSchema } from "../formSchemas";
+import { toTestResult, createNumberSchema } from "@/utils/formSchemas";
+
 import { getNumberError, parseDecimal } from "../numbers";
 import {
   type DurationInput,
@@ -36,10 +37,9 @@ function getDurationError(
 function createDurationSchema({ isRequired }: { isRequired: boolean }) {
   return mixed<TimedDurationInput>()
     .defined()
-    .test("duration", (input, context) => {
-      const message = getDurationError(input, isRequired);
-      return message ? context.createError({ message }) : true;
-    });
+    .test("duration", (input, context) =>
+      toTestResult(getDurationError(input, isRequired), context),
+    );
 }
 
 const quantitySchema = createNumberSchema({

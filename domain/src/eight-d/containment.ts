@@ -1,10 +1,8 @@
-import { MS_PER_HOUR } from "../records";
-
+import { MS_PER_HOUR, sumValues } from "../records";
 import type { EightDAssessment } from "./assessEightD";
 
 export const DEFAULT_CONTAINMENT_HOURS = 24;
 export const MAX_CONTAINMENT_HOURS = 720;
-export const MAX_PART_COUNT = 1_000_000_000;
 
 interface ComplaintFields {
   source?: "customer" | "internal";
@@ -60,9 +58,7 @@ export function isStockRowConsistent({
 export function sumStockCounts(rows: StockCounts[]): StockCounts {
   function sumCounts(key: keyof StockCounts): number | null {
     const counts = rows.flatMap((row) => row[key] ?? []);
-    return counts.length === 0
-      ? null
-      : counts.reduce((total, count) => total + count);
+    return counts.length === 0 ? null : sumValues(counts);
   }
   return {
     checkedCount: sumCounts("checkedCount"),

@@ -1,3 +1,4 @@
+import { sumValues } from "../records";
 import { FIVE_S_CATEGORIES, type FiveSCategory } from "./checklist";
 
 export const MAX_AUDIT_SCORE = 5;
@@ -38,7 +39,7 @@ function sumAnswers(answers: readonly ScoredQuestion[]): AuditTotals {
   const scores = answers
     .map(({ score }) => score)
     .filter((score) => typeof score === "number");
-  const points = scores.reduce((sum, score) => sum + score, 0);
+  const points = sumValues(scores);
   const maxPoints = scores.length * MAX_AUDIT_SCORE;
   return {
     questionCount: answers.length,

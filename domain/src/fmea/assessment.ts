@@ -1,3 +1,4 @@
+import { sumValues } from "../records";
 import { type ActionPriority, getActionPriority } from "./actionPriority";
 import {
   calculateRevisedRpn,
@@ -54,10 +55,7 @@ function getFmeaStatus(
 
 export function assessFmea(rows: RowAssessment[]): FmeaAssessment {
   const needsActionCount = rows.filter((row) => row.needsAction).length;
-  const openActionCount = rows.reduce(
-    (sum, row) => sum + row.openActionCount,
-    0,
-  );
+  const openActionCount = sumValues(rows.map((row) => row.openActionCount));
   const highestRpn = rows.reduce((max, row) => Math.max(max, row.rpn ?? 0), 0);
   return {
     status: getFmeaStatus(needsActionCount, openActionCount),

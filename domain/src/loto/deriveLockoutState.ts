@@ -20,12 +20,12 @@ function listActiveLocks(log: EventLog): LotoEvent[] {
   const forcedRemovals = log.listSignedEvents("lock_force_removed");
   const releases = log.listSignedEvents("released");
   return log.listEvents("lock_added").filter((lock) => {
-    const namesLock = ({ data }: LotoEvent) => data.lockId === lock.id;
+    const isForLock = ({ data }: LotoEvent) => data.lockId === lock.id;
     const isByOwner = ({ data }: LotoEvent) =>
       data.memberId === lock.data.memberId;
     return !(
-      removals.some((removal) => namesLock(removal) && isByOwner(removal)) ||
-      forcedRemovals.some(namesLock) ||
+      removals.some((removal) => isForLock(removal) && isByOwner(removal)) ||
+      forcedRemovals.some(isForLock) ||
       releases.some((release) => hasSeen(release, lock) && isByOwner(release))
     );
   });
@@ -78,7 +78,7 @@ function findLockConflict(
   verifications: LotoEvent[],
   activeLocks: LotoEvent[],
 ): LockoutState["lockConflict"] {
-  const isOverlooked = (lock: LotoEvent, restoration: LotoEvent) =>
+  const isLockIgnored = (lock: LotoEvent, restoration: LotoEvent) =>
     !hasSeen(restoration, lock) ||
     (activeLocks.includes(lock) &&
       lock.data.memberId !== restoration.data.memberId);
@@ -88,7 +88,7 @@ function findLockConflict(
       restoration,
       locks: log
         .listEvents("lock_added")
-        .filter((lock) => isOverlooked(lock, restoration)),
+        .filter((lock) => isLockIgnored(lock, restoration)),
     }));
   return conflicts.filter(({ locks }) => locks.length > 0).at(-1) ?? null;
 }

@@ -1,3 +1,4 @@
+import { sumValues } from "../records";
 import {
   calculateFTestPValue,
   type VariationSource,
@@ -41,9 +42,8 @@ function partitionVariation(input: GageRrInput) {
   ): VariationSource => {
     const readingsPerDeviation =
       (parts * operators * trials) / deviations.length;
-    const sum = deviations.reduce(
-      (total, deviation) => total + snapToZero(deviation) ** 2,
-      0,
+    const sum = sumValues(
+      deviations.map((deviation) => snapToZero(deviation) ** 2),
     );
     return { sumOfSquares: readingsPerDeviation * sum, degreesOfFreedom };
   };

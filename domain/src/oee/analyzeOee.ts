@@ -6,7 +6,7 @@ import {
   sumStopMinutes,
 } from "./measureShifts";
 import { DOWNTIME_REASONS, type DowntimeReason, type OeeShift } from "./shifts";
-import { addDays, countDaysBetween, getSiteDate } from "../records/siteDates";
+import { addDays, countDaysBetween, getSiteDate } from "../records";
 
 export const MAX_OEE_PERIOD_DAYS = 366;
 

@@ -1,3 +1,4 @@
+import { SEC_PER_MINUTE, sumValues } from "../records";
 import { DomainError } from "../records/DomainError";
 
 export interface OeeInput {
@@ -30,7 +31,6 @@ export interface OeeResult {
   goodCount: number;
 }
 
-const SECONDS_PER_MINUTE = 60;
 /** Keeps a floating-point error from reading as an excess. */
 const TOLERANCE_MIN = 1e-9;
 const INPUT_FIELDS = [
@@ -66,7 +66,7 @@ function calculateShiftTimes(input: OeeInput) {
   assertValidInput(input);
   const { plannedMin, downtimeMin, totalCount, goodCount } = input;
   const runMin = Math.max(0, plannedMin - downtimeMin);
-  const idealMin = (input.idealCycleSec * totalCount) / SECONDS_PER_MINUTE;
+  const idealMin = (input.idealCycleSec * totalCount) / SEC_PER_MINUTE;
   const netRunMin = Math.min(runMin, idealMin);
   return {
     plannedMin,
@@ -84,12 +84,12 @@ function calculateShiftTimes(input: OeeInput) {
 /** Caps each shift's performance, sums the times of all shifts, then divides. */
 export function calculateOee(shifts: readonly OeeInput[]): OeeResult {
   const times = shifts.map(calculateShiftTimes);
-  const sumBy = (getValue: (time: (typeof times)[number]) => number) =>
-    times.reduce((sum, time) => sum + getValue(time), 0);
-  const plannedMin = sumBy((time) => time.plannedMin);
-  const runMin = sumBy((time) => time.runMin);
-  const netRunMin = sumBy((time) => time.netRunMin);
-  const productiveMin = sumBy((time) => time.productiveMin);
+  const sumShifts = (getValue: (time: (typeof times)[number]) => number) =>
+    sumValues(times.map(getValue));
+  const plannedMin = sumShifts((time) => time.plannedMin);
+  const runMin = sumShifts((time) => time.runMin);
+  const netRunMin = sumShifts((time) => time.netRunMin);
+  const productiveMin = sumShifts((time) => time.productiveMin);
   const highestPerformance = times.reduce(
     (highest, time) => Math.max(highest, time.uncappedPerformance ?? 0),
     0,
@@ -108,7 +108,7 @@ export function calculateOee(shifts: readonly OeeInput[]): OeeResult {
     speedLossMin: runMin - netRunMin,
     scrapLossMin: netRunMin - productiveMin,
     productiveMin,
-    totalCount: sumBy((time) => time.totalCount),
-    goodCount: sumBy((time) => time.goodCount),
+    totalCount: sumShifts((time) => time.totalCount),
+    goodCount: sumShifts((time) => time.goodCount),
   };
 }

@@ -1,3 +1,4 @@
+import { sumValues } from "../records";
 import type { OeeInput } from "./calculateOee";
 import {
   FORM_RESOLUTION_MIN,
@@ -52,7 +53,7 @@ export function measureStops(
 }
 
 export function sumStopMinutes(stops: readonly MeasuredStop[]): number {
-  return stops.reduce((sum, { durationMin }) => sum + durationMin, 0);
+  return sumValues(stops.map(({ durationMin }) => durationMin));
 }
 
 /**

@@ -11,7 +11,7 @@ import {
   sumIntervalMinutes,
   toTimeInterval,
 } from "./timeIntervals";
-import { MS_PER_HOUR } from "../records/siteDates";
+import { MS_PER_HOUR } from "../records";
 
 export function isGoodCountValid(counts: {
   totalCount: number;

@@ -1,5 +1,5 @@
 import { type TimeInterval, toTimeInterval } from "./timeIntervals";
-import { MS_PER_MINUTE } from "../records/siteDates";
+import { MS_PER_MINUTE } from "../records";
 
 export const DOWNTIME_REASONS = [
   "breakdown",
@@ -14,7 +14,6 @@ export const SHIFT_STATES = ["running", "stopped", "closed"] as const;
 export type ShiftState = (typeof SHIFT_STATES)[number];
 
 export const MAX_SHIFT_HOURS = 48;
-export const MAX_PART_COUNT = 1_000_000_000;
 /** Forms show whole minutes and live instants have seconds, so a smaller difference is no error. */
 export const FORM_RESOLUTION_MIN = 1;
 

@@ -1,4 +1,4 @@
-import { MS_PER_MINUTE } from "../records/siteDates";
+import { MS_PER_MINUTE, sumValues } from "../records";
 
 /** Includes `startMs` and excludes `endMs`. */
 export interface TimeInterval {
@@ -18,9 +18,8 @@ export function toTimeInterval(instants: {
 }
 
 export function sumIntervalMinutes(intervals: readonly TimeInterval[]): number {
-  const totalMs = intervals.reduce(
-    (sum, { startMs, endMs }) => sum + endMs - startMs,
-    0,
+  const totalMs = sumValues(
+    intervals.map(({ startMs, endMs }) => endMs - startMs),
   );
   return totalMs / MS_PER_MINUTE;
 }

@@ -1,3 +1,4 @@
+export * from "./arithmetic";
 export * from "./DomainError";
 export * from "./json";
 export * from "./limits";
@@ -5,3 +6,4 @@ export * from "./reportNumber";
 export * from "./roles";
 export * from "./siteSettings";
 export * from "./siteDates";
+export * from "./timeUnits";

@@ -31,6 +31,11 @@ export function sanitizeText(text: string): string {
   return text.replaceAll("\u0000", "").replace(UNPAIRED_SURROGATE, "\uFFFD");
 }
 
+/** `json` is the output of JSON.stringify, which escapes U+0000 and unpaired surrogates. */
+export function hasUnstorableText(json: string): boolean {
+  return /\\u(0000|d[89a-f])/.test(json);
+}
+
 /** Serializes `value` for storage, with `sanitizeText` applied to each string. */
 export function toStorableJson(value: unknown): string {
   return JSON.stringify(value, (_key, member: unknown) =>

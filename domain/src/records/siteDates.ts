@@ -1,6 +1,4 @@
-export const MS_PER_MINUTE = 60_000;
-export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
-export const MS_PER_DAY = 24 * MS_PER_HOUR;
+import { MS_PER_DAY } from "./timeUnits";
 
 const formatters = new Map<string, Intl.DateTimeFormat>();
 

@@ -82,14 +82,14 @@ function addViolations(
   chart: SpcChartName,
   hasRunRules: boolean,
 ): void {
-  const judgedPoints = points.flatMap((point) => {
+  const evaluatedPoints = points.flatMap((point) => {
     const statistic = point[chart];
     return statistic?.limits
       ? { point, value: statistic.value, limits: statistic.limits }
       : [];
   });
-  for (const { index, rule, isHigh } of findRuleViolations(judgedPoints)) {
-    const point = judgedPoints[index]?.point;
+  for (const { index, rule, isHigh } of findRuleViolations(evaluatedPoints)) {
+    const point = evaluatedPoints[index]?.point;
     if (!point || (!hasRunRules && rule !== "beyond_limits")) continue;
     const violation = { chart, rule, isHigh };
     const acknowledgedKeys = point.subgroup.data.acknowledgement?.violationKeys;

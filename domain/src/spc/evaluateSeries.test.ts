@@ -1,9 +1,9 @@
+import { MS_PER_HOUR } from "../records";
 import { assessCapability } from "./capability";
 import { evaluateSpcSeries } from "./evaluateSeries";
 import { changeLimitPhases, estimateControlLimits } from "./phases";
 import type { LimitsEstimate, SpcCharacteristic, SpcSubgroup } from "./types";
 
-const HOUR_MS = 3_600_000;
 const CHARACTERISTIC: SpcCharacteristic = { subgroupSize: 5, lsl: 7, usl: 13 };
 const STABLE = [9, 10, 11, 10, 10];
 const OUTLIER = [7.2, 11.2, 15.2, 11.2, 11.2];
@@ -16,7 +16,11 @@ function buildSubgroup(
 ): SpcSubgroup {
   return {
     id: `hour-${hour}`,
-    data: { takenAt: new Date(hour * HOUR_MS).toISOString(), values, ...data },
+    data: {
+      takenAt: new Date(hour * MS_PER_HOUR).toISOString(),
+      values,
+      ...data,
+    },
   };
 }
 
@@ -37,7 +41,7 @@ function changeLimits(
 ): SpcCharacteristic {
   const change = {
     id: `phase-${hour}`,
-    nowMs: hour * HOUR_MS,
+    nowMs: hour * MS_PER_HOUR,
     lastTakenAt: null,
     estimate,
   };
@@ -167,7 +171,7 @@ describe("phases", () => {
   it("start after a subgroup that a fast clock dated in the future", () => {
     const change = {
       id: "next",
-      nowMs: 30 * HOUR_MS,
+      nowMs: 30 * MS_PER_HOUR,
       lastTakenAt: "1970-01-03T00:00:00.000Z",
       estimate: null,
     };

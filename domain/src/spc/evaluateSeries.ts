@@ -62,7 +62,10 @@ function resolvePhase(
   return { ...phase, estimate, baselineCount: baseline.length };
 }
 
-function getStatus(phases: EvaluatedPhase[], alertCount: number): SpcStatus {
+function getSeriesStatus(
+  phases: EvaluatedPhase[],
+  alertCount: number,
+): SpcStatus {
   if (alertCount > 0) return "out_of_control";
   return phases.at(-1)?.estimate ? "in_control" : "collecting_baseline";
 }
@@ -101,6 +104,6 @@ export function evaluateSpcSeries<Subgroup extends SpcSubgroup>(
     points,
     alerts,
     incompleteSubgroups: subgroups.filter((subgroup) => !isComplete(subgroup)),
-    status: getStatus(phases, alerts.length),
+    status: getSeriesStatus(phases, alerts.length),
   };
 }

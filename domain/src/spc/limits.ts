@@ -1,6 +1,6 @@
-import { DomainError } from "../records";
+import { DomainError, sumValues } from "../records";
 import { getControlChartConstants } from "./constants";
-import { getMean, getRange, getSum } from "./statistics";
+import { getMean, getRange } from "./statistics";
 import type { AttributeChartType, Limits } from "./types";
 
 const MOVING_RANGE_SPAN = 2;
@@ -75,7 +75,7 @@ export function calculateAttributeCenterLine(
   const totalSize =
     chartType === "c"
       ? countedSamples.length
-      : getSum(countedSamples.map(({ sampleSize }) => sampleSize));
+      : sumValues(countedSamples.map(({ sampleSize }) => sampleSize));
   if (!(totalSize > 0)) {
     throw new DomainError(
       "too_few_values",
@@ -83,7 +83,7 @@ export function calculateAttributeCenterLine(
     );
   }
   return (
-    getSum(countedSamples.map(({ defectCount }) => defectCount ?? 0)) /
+    sumValues(countedSamples.map(({ defectCount }) => defectCount ?? 0)) /
     totalSize
   );
 }

@@ -1,9 +1,7 @@
-export function getSum(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
+import { sumValues } from "../records";
 
 export function getMean(values: number[]): number {
-  return getSum(values) / values.length;
+  return sumValues(values) / values.length;
 }
 
 export function getRange(values: number[]): number {
@@ -14,7 +12,7 @@ export function getRange(values: number[]): number {
 export function getStandardDeviation(values: number[]): number {
   const mean = getMean(values);
   const squares = values.map((value) => (value - mean) ** 2);
-  return Math.sqrt(getSum(squares) / (values.length - 1));
+  return Math.sqrt(sumValues(squares) / (values.length - 1));
 }
 
 const ABSOLUTE_TOLERANCE = 5e-11;

@@ -1,19 +1,20 @@
-import { toStorableJson, type JsonObject } from "../records";
-
+import {
+  hasUnstorableText,
+  type JsonObject,
+  MS_PER_DAY,
+  toStorableJson,
+} from "../records";
 import { findLimitViolation } from "./findLimitViolation";
 import type { IncomingWrite, WriteContext } from "./types";
 import { WriteRejection } from "./WriteRejection";
 
 // createdAt orders rows and decides no conflict, so ordinary clock skew is kept.
-const CREATED_AT_TOLERANCE_MS = 24 * 60 * 60 * 1000;
-
-// JSON.stringify writes U+0000 and unpaired surrogates as these escapes.
-const UNSTORABLE_ESCAPE = /\\u(0000|d[89a-f])/;
+const CREATED_AT_TOLERANCE_MS = MS_PER_DAY;
 
 function normalizeData(type: string, data: JsonObject): JsonObject {
   const violation = findLimitViolation(type, data);
   if (violation) throw new WriteRejection(422, "limit_exceeded", violation);
-  return UNSTORABLE_ESCAPE.test(JSON.stringify(data))
+  return hasUnstorableText(JSON.stringify(data))
     ? JSON.parse(toStorableJson(data))
     : data;
 }

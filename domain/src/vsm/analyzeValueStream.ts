@@ -1,4 +1,5 @@
-export const SEC_PER_DAY = 86_400;
+import { SEC_PER_DAY, sumValues } from "../records";
+
 export const MAX_VSM_STEP_COUNT = 100;
 export const MAX_VSM_DURATION_SEC = 999 * SEC_PER_DAY;
 export const MAX_VSM_QUANTITY = 1_000_000_000;
@@ -52,7 +53,7 @@ export function analyzeValueStream({
   workingSecPerDay,
 }: ValueStream): ValueStreamAnalysis {
   const sumSteps = (getValue: (step: VsmStep) => number) =>
-    steps.reduce((sum, step) => sum + getValue(step), 0);
+    sumValues(steps.map(getValue));
   const toDays = (inventory: number) =>
     dailyDemand ? inventory / dailyDemand : null;
 

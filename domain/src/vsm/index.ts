@@ -1,2 +1,3 @@
+export { SEC_PER_DAY } from "../records";
 export * from "./analyzeValueStream";
 export * from "./compareValueStreams";

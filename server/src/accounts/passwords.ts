@@ -1,15 +1,15 @@
 import { hash, verify } from "@node-rs/argon2";
+import { MS_PER_MINUTE } from "@taktwell/domain";
 import { and, eq, ne } from "drizzle-orm";
 
 import { sessions } from "../database/tables/sessions";
 import { users } from "../database/tables/users";
 import type { Dependencies } from "../dependencies";
+import type { Session } from "./sessions";
 import { ApiError } from "../http/ApiError";
 
-import type { Session } from "./sessions";
-
 /** How long after a sign-in by code a forgotten password can be replaced. */
-const RECOVERY_WINDOW_MS = 15 * 60_000;
+const RECOVERY_WINDOW_MS = 15 * MS_PER_MINUTE;
 
 /** Keyboards differ in how they compose accented letters. */
 function normalizePassword(password: string): string {

@@ -1,5 +1,6 @@
 import { createHash, randomBytes } from "node:crypto";
 
+import { MS_PER_DAY, MS_PER_HOUR } from "@taktwell/domain";
 import { and, eq, gt, lte } from "drizzle-orm";
 
 import { sessions } from "../database/tables/sessions";
@@ -8,9 +9,9 @@ import type { Dependencies } from "../dependencies";
 import { ApiError } from "../http/ApiError";
 
 const TOKEN_BYTES = 32;
-const SESSION_IDLE_TIMEOUT_MS = 90 * 24 * 60 * 60 * 1000;
+const SESSION_IDLE_TIMEOUT_MS = 90 * MS_PER_DAY;
 /** Saves a write on nearly every request. */
-const LAST_USED_PRECISION_MS = 60 * 60 * 1000;
+const LAST_USED_PRECISION_MS = MS_PER_HOUR;
 
 export interface Session {
   tokenHash: string;

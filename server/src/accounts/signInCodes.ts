@@ -1,5 +1,5 @@
 import { hash, verify } from "@node-rs/argon2";
-import { SIGN_IN_CODE_LIFETIME_MIN } from "@taktwell/domain";
+import { MS_PER_MINUTE, SIGN_IN_CODE_LIFETIME_MIN } from "@taktwell/domain";
 import { and, eq, gt, lt, lte, sql } from "drizzle-orm";
 
 import { signInCodes } from "../database/tables/signInCodes";
@@ -8,7 +8,7 @@ import { ApiError } from "../http/ApiError";
 import { buildSignInCodeMail } from "../mail/mailTemplates";
 
 const MAX_ATTEMPT_COUNT = 5;
-const CODE_LIFETIME_MS = SIGN_IN_CODE_LIFETIME_MIN * 60_000;
+const CODE_LIFETIME_MS = SIGN_IN_CODE_LIFETIME_MIN * MS_PER_MINUTE;
 
 /** Behaves the same whether or not `email` has an account. */
 export async function sendSignInCode(

@@ -4,6 +4,7 @@ import {
   buildInviteLink,
   INVITE_CODE_LENGTH,
   INVITE_LIFETIME_DAYS,
+  MS_PER_DAY,
 } from "@taktwell/domain";
 import { and, eq, gt, lte } from "drizzle-orm";
 import type { z } from "zod";
@@ -12,15 +13,14 @@ import { requireRow } from "../database/requireRow";
 import { invites, type InviteRow } from "../database/tables/invites";
 import type { MemberRow } from "../database/tables/members";
 import type { Dependencies } from "../dependencies";
+import { enqueueInviteMail } from "./inviteMailJob";
+import type { createInviteSchema, inviteSchema } from "./inviteSchemas";
 import { ApiError } from "../http/ApiError";
 import { listAccountMembers } from "../sites/memberRows";
 
-import { enqueueInviteMail } from "./inviteMailJob";
-import type { createInviteSchema, inviteSchema } from "./inviteSchemas";
-
 /** Omits 0, O, 1, I and L, which are easy to confuse when typed. */
 const CODE_ALPHABET = "23456789ABCDEFGHJKMNPQRSTUVWXYZ";
-const INVITE_LIFETIME_MS = INVITE_LIFETIME_DAYS * 24 * 60 * 60 * 1000;
+const INVITE_LIFETIME_MS = INVITE_LIFETIME_DAYS * MS_PER_DAY;
 
 type Invite = z.infer<typeof inviteSchema>;
 

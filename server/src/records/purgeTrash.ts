@@ -1,15 +1,14 @@
-import { TRASH_RETENTION_DAYS } from "@taktwell/domain";
+import { MS_PER_DAY, TRASH_RETENTION_DAYS } from "@taktwell/domain";
 import { and, eq, sql, type SQL } from "drizzle-orm";
 
 import type { Transaction } from "../database/connectDatabase";
 import { records } from "../database/tables/records";
 import type { Dependencies } from "../dependencies";
+import { bindUuids, loadSubtreeIds } from "./recordSql";
 import { deleteOrphanedMedia } from "../media/deleteOrphanedMedia";
 import { incrementSiteVersion } from "../sites/incrementSiteVersion";
 
-import { bindUuids, loadSubtreeIds } from "./recordSql";
-
-const RETENTION_MS = TRASH_RETENTION_DAYS * 24 * 60 * 60 * 1000;
+const RETENTION_MS = TRASH_RETENTION_DAYS * MS_PER_DAY;
 
 function matchExpiredRecords(now: Date): SQL {
   return sql`deleted_at <= ${new Date(now.getTime() - RETENTION_MS)} and data is not null`;

@@ -1,10 +1,10 @@
+import { MS_PER_MINUTE } from "@taktwell/domain";
 import { eq } from "drizzle-orm";
 import { afterAll, beforeAll, expect, it } from "vitest";
 
 import { users } from "../../src/database/tables/users";
 import { buildEmail, signInAsNewUser } from "../support/builders";
 import { expectError } from "../support/expectError";
-import { MINUTE_MS } from "../support/fakes";
 import { signInByMail } from "../support/signInByMail";
 import { startTestServer, type TestServer } from "../support/startTestServer";
 
@@ -25,7 +25,7 @@ function postLogin(email: string, password: string) {
 async function buildUserWithPassword(password = PASSWORD) {
   const user = await signInAsNewUser(server);
   await user.client.put("/me/password").send({ password }).expect(204);
-  server.clock.advanceTime(15 * MINUTE_MS);
+  server.clock.advanceTime(15 * MS_PER_MINUTE);
   return user;
 }
 

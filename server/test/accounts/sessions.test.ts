@@ -1,10 +1,10 @@
+import { MS_PER_DAY } from "@taktwell/domain";
 import { afterAll, beforeAll, expect, it } from "vitest";
 
 import { deleteExpiredSessions } from "../../src/accounts/sessions";
 import { sessions } from "../../src/database/tables/sessions";
 import { signInAsNewUser } from "../support/builders";
 import { expectError } from "../support/expectError";
-import { DAY_MS } from "../support/fakes";
 import { signInByMail } from "../support/signInByMail";
 import { startTestServer, type TestServer } from "../support/startTestServer";
 
@@ -44,24 +44,24 @@ it("revokes only the caller's session on logout", async () => {
 it("expires a session that was unused for 90 days", async () => {
   const { client } = await signInAsNewUser(server);
 
-  server.clock.advanceTime(90 * DAY_MS);
+  server.clock.advanceTime(90 * MS_PER_DAY);
 
   expectError(await client.get("/me"), 401, "unauthenticated");
 });
 
 it("extends a session each time it is used", async () => {
   const { client } = await signInAsNewUser(server);
-  server.clock.advanceTime(89 * DAY_MS);
+  server.clock.advanceTime(89 * MS_PER_DAY);
   await client.get("/me").expect(200);
 
-  server.clock.advanceTime(89 * DAY_MS);
+  server.clock.advanceTime(89 * MS_PER_DAY);
 
   await client.get("/me").expect(200);
 });
 
 it("deletes expired sessions and keeps the others", async () => {
   await signInAsNewUser(server);
-  server.clock.advanceTime(90 * DAY_MS);
+  server.clock.advanceTime(90 * MS_PER_DAY);
   const { userId } = await signInAsNewUser(server);
 
   await deleteExpiredSessions(server.dependencies);

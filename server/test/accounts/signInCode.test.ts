@@ -1,9 +1,9 @@
+import { MS_PER_MINUTE } from "@taktwell/domain";
 import { afterAll, beforeAll, expect, it } from "vitest";
 
 import { signInCodes } from "../../src/database/tables/signInCodes";
 import { buildEmail, signInAsNewUser } from "../support/builders";
 import { expectError } from "../support/expectError";
-import { MINUTE_MS } from "../support/fakes";
 import { requestCode, signInByMail, verifyCode } from "../support/signInByMail";
 import { startTestServer, type TestServer } from "../support/startTestServer";
 
@@ -83,8 +83,8 @@ it("accepts a code once, even when it is sent twice at the same time", async () 
 });
 
 it.each([
-  { ageMs: 10 * MINUTE_MS - 1, expectedStatus: 200 },
-  { ageMs: 10 * MINUTE_MS, expectedStatus: 401 },
+  { ageMs: 10 * MS_PER_MINUTE - 1, expectedStatus: 200 },
+  { ageMs: 10 * MS_PER_MINUTE, expectedStatus: 401 },
 ])(
   "answers $expectedStatus to a code aged $ageMs ms",
   async ({ ageMs, expectedStatus }) => {

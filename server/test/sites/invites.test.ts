@@ -1,10 +1,10 @@
+import { MS_PER_DAY } from "@taktwell/domain";
 import { afterAll, beforeAll, expect, it, vi } from "vitest";
 
 import { startInviteMailWorker } from "../../src/invites/inviteMailJob";
 import { inviteResponseSchema } from "../../src/invites/inviteSchemas";
 import { buildSite, type TestSite } from "../support/builders";
 import { expectError } from "../support/expectError";
-import { DAY_MS } from "../support/fakes";
 import { startTestServer, type TestServer } from "../support/startTestServer";
 
 const MAIL_TIMEOUT_MS = 25_000;
@@ -104,7 +104,7 @@ it("expires an invite after 14 days", async () => {
   const site = await buildSite(server);
   const { code } = await createInvite(site, site.nonMember.email);
 
-  server.clock.advanceTime(14 * DAY_MS);
+  server.clock.advanceTime(14 * MS_PER_DAY);
 
   expectError(await acceptInvite(site.nonMember, code), 404, "invalid_invite");
   await site.owner.client

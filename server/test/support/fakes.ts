@@ -1,8 +1,5 @@
 import type { Mail } from "../../src/mail/createSmtpMailer";
 
-export const MINUTE_MS = 60_000;
-export const DAY_MS = 24 * 60 * MINUTE_MS;
-
 /** Stands still until `advanceTime` is called. */
 export function createTestClock() {
   let timeMs = Date.parse("2026-03-02T08:00:00Z");

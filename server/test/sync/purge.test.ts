@@ -1,5 +1,6 @@
 import { randomUUID } from "node:crypto";
 
+import { MS_PER_DAY } from "@taktwell/domain";
 import { eq } from "drizzle-orm";
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from "vitest";
 
@@ -7,7 +8,6 @@ import { requireRow } from "../../src/database/requireRow";
 import { media } from "../../src/database/tables/media";
 import { purgeTrash } from "../../src/records/purgeTrash";
 import { buildSite, type TestSite } from "../support/builders";
-import { DAY_MS } from "../support/fakes";
 import { startTestServer, type TestServer } from "../support/startTestServer";
 import {
   buildActionWrite,
@@ -51,7 +51,7 @@ beforeEach(async () => {
 });
 
 it("keeps a record that has been in the trash for less than 30 days", async () => {
-  server.clock.advanceTime(30 * DAY_MS - 1);
+  server.clock.advanceTime(30 * MS_PER_DAY - 1);
 
   await purgeTrash(server.dependencies);
 
@@ -71,7 +71,7 @@ describe("after 30 days in the trash", () => {
         .from(media)
         .where(eq(media.siteId, siteId)),
     ));
-    server.clock.advanceTime(30 * DAY_MS);
+    server.clock.advanceTime(30 * MS_PER_DAY);
     await purgeTrash(server.dependencies);
   });
 

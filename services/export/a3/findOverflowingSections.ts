@@ -1,7 +1,14 @@
-import type { A3SectionKey } from "@taktwell/domain";
+import { type A3SectionKey, sumValues } from "@taktwell/domain";
 
-import { getPageLayout } from "../pdf/pageLayout";
-import { PDF_CHART_WIDTHS } from "../pdf/renderDrawing";
+import type { RecordData, RecordTree, SiteRecord } from "@/types/records";
+import type { Site } from "@/types/sites";
+import { buildFishboneDrawing } from "@/utils/charts/buildFishboneDrawing";
+import { wrapText } from "@/utils/charts/textLayout";
+import {
+  findLinkedTree,
+  listDescendants,
+  listPartChildren,
+} from "@/utils/recordTree";
 
 import {
   A3_COLUMNS,
@@ -11,16 +18,8 @@ import {
   SIGNATURE_HEIGHT_PT,
 } from "./a3Layout";
 import { listAnalysisLines } from "./listAnalysisLines";
-
-import type { RecordData, RecordTree, SiteRecord } from "@/types/records";
-import type { Site } from "@/types/sites";
-import { buildFishboneDrawing } from "@/utils/charts/buildFishboneDrawing";
-import { wrapText } from "@/utils/charts/scale";
-import {
-  findLinkedTree,
-  listDescendants,
-  listPartChildren,
-} from "@/utils/recordTree";
+import { getPageLayout } from "../pdf/pageLayout";
+import { PDF_CHART_WIDTHS } from "../pdf/renderDrawing";
 
 // Lengths are in points and follow the compact report CSS with A3_CSS applied.
 const FONT_SIZES = { title: 14.8, body: 8, table: 7.2, caption: 6.8 };
@@ -47,10 +46,6 @@ function estimateTextHeight(
       Math.max(1, wrapText(paragraph, { maxWidth, fontSize }).length),
     );
   return sumValues(lineCounts) * fontSize * LINE_SPACING;
-}
-
-function sumValues(values: number[]): number {
-  return values.reduce((total, value) => total + value, 0);
 }
 
 function estimateAnalysisHeight(
@@ -153,7 +148,7 @@ export function estimateColumnSize(
 ): { width: number; height: number } {
   const { widthPt, heightPt, marginPt } = getPageLayout(
     { orientation: "landscape", isCompact: true },
-    site.paperSize === "letter" ? "Letter" : "A4",
+    site.paperSize,
   );
   const pageWidth = widthPt - 2 * marginPt;
   const signatureRowCount = Math.max(

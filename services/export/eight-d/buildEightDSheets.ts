@@ -5,11 +5,6 @@ import {
   getContainmentDeadline,
 } from "@taktwell/domain";
 
-import { buildActionsSheet } from "../actionExports";
-import type { Sheet } from "../excel/types";
-import { buildAnalysisSheet } from "../rca/analysisItems";
-import type { ExportContext } from "../types";
-
 import { getRecordNumber, getStatusConfig } from "@/config/tools";
 import {
   EIGHT_D_ANALYSES,
@@ -24,41 +19,40 @@ import {
 import type { RecordData, RecordTree } from "@/types/records";
 import { findLinkedTree, listPartChildren } from "@/utils/recordTree";
 
+import { buildActionsSheet } from "../actionExports";
+import { buildFieldSheet } from "../excel/buildFieldSheet";
+import type { Sheet } from "../excel/types";
+import { buildAnalysisSheet } from "../rca/analysisItems";
+import type { ExportContext } from "../types";
+
 type EightDTree = RecordTree<"report_8d">;
 
 function buildReportSheet(tree: EightDTree, context: ExportContext): Sheet {
   const { data } = tree.root;
   const { status, sourceName } = getEightDDetail(tree);
-  return {
-    name: "Report",
-    columns: [
-      { header: "Field", width: 22, type: "text" },
-      { header: "Value", width: 60, type: "text" },
+  return buildFieldSheet("Report", [
+    ["Number", getRecordNumber(tree.root)],
+    ["Title", data.title],
+    ["Status", getStatusConfig("report_8d", status).label],
+    ["Raised by", sourceName],
+    ["Complaint reference", data.complaintReference],
+    ["Part", data.part],
+    ["Lots", data.lots],
+    ["Quantity", { type: "number", value: data.quantity }],
+    ["Received", { type: "datetime", value: data.receivedAt }],
+    [
+      "Containment due",
+      { type: "datetime", value: getContainmentDeadline(data) },
     ],
-    rows: [
-      ["Number", getRecordNumber(tree.root)],
-      ["Title", data.title],
-      ["Status", getStatusConfig("report_8d", status).label],
-      ["Raised by", sourceName],
-      ["Complaint reference", data.complaintReference],
-      ["Part", data.part],
-      ["Lots", data.lots],
-      ["Quantity", { type: "number", value: data.quantity }],
-      ["Received", { type: "datetime", value: data.receivedAt }],
-      [
-        "Containment due",
-        { type: "datetime", value: getContainmentDeadline(data) },
-      ],
-      ...(data.team ?? []).map(({ id, role }) => [
-        TEAM_ROLE_LABELS[role],
-        context.getMemberName(id),
-      ]),
-      ...EIGHT_D_PROBLEM_KEYS.map((key) => [
-        PROBLEM_PROMPTS[key].label,
-        data.problem?.[key],
-      ]),
-    ],
-  };
+    ...(data.team ?? []).map(({ id, role }) => [
+      TEAM_ROLE_LABELS[role],
+      context.getMemberName(id),
+    ]),
+    ...EIGHT_D_PROBLEM_KEYS.map((key) => [
+      PROBLEM_PROMPTS[key].label,
+      data.problem?.[key],
+    ]),
+  ]);
 }
 
 function buildStepsSheet(

@@ -1,13 +1,14 @@
+import { MS_PER_DAY } from "@taktwell/domain";
 import type { CellObject } from "xlsx";
-
-import type { CellFormat, CellValue } from "./types";
 
 import { getUtcOffsetMs } from "@/utils/dates";
 
-const MAX_TEXT_LENGTH = 32_767;
-const MS_PER_DAY = 86_400_000;
+import type { CellFormat, CellValue } from "./types";
+
+const MAX_CELL_TEXT_LENGTH = 32_767;
+
 /** Excel's serial number for 1970-01-01. */
-const UNIX_EPOCH_SERIAL = 25_569;
+export const UNIX_EPOCH_SERIAL = 25_569;
 const ISO_DATE_PATTERN = /^\d{4}-\d{2}-\d{2}(T.+)?$/;
 
 const DEFAULT_FORMATS: Record<CellFormat["type"], string> = {
@@ -28,8 +29,8 @@ export function buildTextCell(text: string): CellObject {
   // The file format reads _x0041_ as "A" unless the first underscore is escaped.
   const escaped = text.replace(/_(?=x[\da-f]{4}_)/gi, "_x005F_");
   const value =
-    escaped.length > MAX_TEXT_LENGTH
-      ? `${truncateUtf16(escaped, MAX_TEXT_LENGTH - 1)}…`
+    escaped.length > MAX_CELL_TEXT_LENGTH
+      ? `${truncateUtf16(escaped, MAX_CELL_TEXT_LENGTH - 1)}…`
       : escaped;
   // The "@" format keeps the cell text even after someone edits it.
   return { t: "s", v: value, z: "@" };

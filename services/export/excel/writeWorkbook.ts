@@ -11,7 +11,7 @@ const FILTER_BUTTON_WIDTH = 3;
 
 /** Excel compares sheet names without regard to case, and reserves "History". */
 function getUniqueSheetName(name: string, usedNames: string[]): string {
-  const takenNames = new Set(
+  const reservedNames = new Set(
     [...usedNames, "History"].map((usedName) => usedName.toLowerCase()),
   );
   const safeName =
@@ -25,7 +25,7 @@ function getUniqueSheetName(name: string, usedNames: string[]): string {
     const candidate =
       truncateUtf16(safeName, MAX_SHEET_NAME_LENGTH - suffix.length).trimEnd() +
       suffix;
-    if (!takenNames.has(candidate.toLowerCase())) return candidate;
+    if (!reservedNames.has(candidate.toLowerCase())) return candidate;
   }
 }
 

@@ -23,9 +23,8 @@ import type { RecordTree } from "@/types/records";
 import { formatDate } from "@/utils/dates";
 import { formatNumber, formatPercent } from "@/utils/numbers";
 import { listDescendants, listPartChildren } from "@/utils/recordTree";
-import { joinDetails } from "@/utils/text";
 
-import { renderActions } from "../actionExports";
+import { renderActionsSection } from "../actionExports";
 import { type Content, html } from "../html";
 import {
   renderColumns,
@@ -35,9 +34,10 @@ import {
   renderSection,
 } from "../pdf/parts";
 import { PDF_CHART_WIDTHS, renderDrawing } from "../pdf/renderDrawing";
-import { renderPhotoGrid } from "../pdf/renderPhotoGrid";
+import { renderPhotosSection } from "../pdf/renderPhotoGrid";
 import { renderTable } from "../pdf/renderTable";
 import type { PdfDocument } from "../pdf/types";
+import { prefixCaption } from "../prefixCaption";
 import type { ExportContext } from "../types";
 
 const CHART_WIDTH = PDF_CHART_WIDTHS.portrait / 2 - 10;
@@ -147,13 +147,7 @@ async function loadAnswerPhotos(
   return context.loadAttachments(
     data.scores.flatMap(({ id: fieldKey, question }) =>
       listPartChildren(tree, "attachment", { parentId, fieldKey }).map(
-        (photo) => ({
-          ...photo,
-          data: {
-            ...photo.data,
-            caption: joinDetails(question, photo.data.caption),
-          },
-        }),
+        (photo) => prefixCaption(photo, question),
       ),
     ),
   );
@@ -176,18 +170,11 @@ export async function buildAuditPdf(
     body: [
       renderTotals(current, previous),
       renderCharts(current, earlierAudits),
-      actions.length > 0 &&
-        renderSection(
-          "Actions",
-          renderActions(actions, context, ({ data }) =>
-            fiveSDefinition.getPartLabel?.(tree, data.fieldKey ?? ""),
-          ),
-        ),
+      renderActionsSection(actions, context, ({ data }) =>
+        fiveSDefinition.getPartLabel?.(tree, data.fieldKey ?? ""),
+      ),
       renderAnswers(current, previous),
-      photos.length > 0 &&
-        html`<div class="unbroken">
-          ${renderSection("Photos", renderPhotoGrid(photos))}
-        </div>`,
+      html`<div class="unbroken">${renderPhotosSection(photos)}</div>`,
     ],
   };
 }

@@ -11,9 +11,8 @@ import {
 import type { RecordTree } from "@/types/records";
 import { formatNumber } from "@/utils/numbers";
 import { listDescendants } from "@/utils/recordTree";
-import { joinDetails } from "@/utils/text";
 
-import { renderActions } from "../actionExports";
+import { renderActionsSection } from "../actionExports";
 import { type Content, html } from "../html";
 import {
   renderMetricTiles,
@@ -21,11 +20,11 @@ import {
   renderPill,
   renderSection,
 } from "../pdf/parts";
-import { renderPhotoGrid } from "../pdf/renderPhotoGrid";
+import { renderPhotosSection } from "../pdf/renderPhotoGrid";
 import { renderTable, type TableColumn } from "../pdf/renderTable";
 import type { PdfDocument } from "../pdf/types";
+import { prefixCaption } from "../prefixCaption";
 import type { ExportContext } from "../types";
-
 
 const RATING_COLUMN = { align: "center", widthPercent: 3 } as const;
 
@@ -94,14 +93,12 @@ export async function buildFmeaPdf(
     ...actions.map(({ id, data }) => [id, data.text] as const),
   ]);
   const photos = await context.loadAttachments(
-    listDescendants(tree, "attachment").map((attachment) => {
-      const { parentId, data } = attachment;
-      const caption = joinDetails(
-        sourcesByParentId.get(parentId ?? ""),
-        data.caption,
-      );
-      return { ...attachment, data: { ...data, caption } };
-    }),
+    listDescendants(tree, "attachment").map((attachment) =>
+      prefixCaption(
+        attachment,
+        sourcesByParentId.get(attachment.parentId ?? ""),
+      ),
+    ),
   );
   const flagRule = `RPN ${context.site.rpnThreshold} or more, or severity 9 or more`;
 
@@ -126,14 +123,10 @@ export async function buildFmeaPdf(
         renderTable({ columns: COLUMNS, rows: entries.map(renderCells) }),
         "Highest RPN first. AP is the AIAG-VDA Action Priority.",
       ),
-      actions.length > 0 &&
-        renderSection(
-          "Actions",
-          renderActions(actions, context, ({ parentId }) =>
-            titlesByRowId.get(parentId ?? ""),
-          ),
-        ),
-      photos.length > 0 && renderSection("Photos", renderPhotoGrid(photos, 4)),
+      renderActionsSection(actions, context, ({ parentId }) =>
+        titlesByRowId.get(parentId ?? ""),
+      ),
+      renderPhotosSection(photos, 4),
     ],
   };
 }

@@ -6,6 +6,7 @@ import {
 import type { RecordTree } from "@/types/records";
 
 import { buildActionsSheet } from "../actionExports";
+import { buildFieldSheet } from "../excel/buildFieldSheet";
 import type { Sheet, SheetColumn } from "../excel/types";
 import type { ExportContext } from "../types";
 
@@ -61,17 +62,10 @@ export function buildFmeaSheets(
       context,
       ({ parentId }) => titlesByRowId.get(parentId ?? ""),
     ),
-    {
-      name: "Summary",
-      columns: [
-        { header: "Field", width: 16, type: "text" },
-        { header: "Value", width: 60, type: "number" },
-      ],
-      rows: [
-        ["Title", tree.root.data.title],
-        ["Scope", tree.root.data.scope],
-        ["RPN threshold", context.site.rpnThreshold],
-      ],
-    },
+    buildFieldSheet("Summary", [
+      ["Title", tree.root.data.title],
+      ["Scope", tree.root.data.scope],
+      ["RPN threshold", context.site.rpnThreshold],
+    ]),
   ];
 }

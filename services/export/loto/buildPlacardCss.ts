@@ -1,3 +1,5 @@
+import { clampValue, sumValues } from "@taktwell/domain";
+
 import { THEMES } from "@/config/theme";
 import { formatStepSource } from "@/services/tools/loto/procedureText";
 import type { RecordData } from "@/types/records";
@@ -32,9 +34,10 @@ function estimateRowsHeightRem(data: RecordData<"loto_procedure">): number {
       ),
     ),
   ];
-  return lineCounts.reduce(
-    (total, lineCount) => total + lineCount * LINE_HEIGHT_REM + ROW_PADDING_REM,
-    0,
+  return sumValues(
+    lineCounts.map(
+      (lineCount) => lineCount * LINE_HEIGHT_REM + ROW_PADDING_REM,
+    ),
   );
 }
 
@@ -57,7 +60,7 @@ export function buildPlacardCss(
     (PAGE_HEIGHT_PT - pictureCount * pictureHeightPt) / textHeightRem;
   const { min, max } = FONT_SIZE_RANGE_PT;
   return `
-html.compact { font-size: ${Math.min(max, Math.max(min, fittingSizePt))}pt; }
+html.compact { font-size: ${clampValue(fittingSizePt, min, max)}pt; }
 .danger-band { display: flex; align-items: center; gap: 12pt; padding: 6pt 12pt; border-radius: 6pt; background: ${dangerFill}; color: ${onFill}; font-weight: 600; }
 .danger-band b { font-size: 1.7rem; letter-spacing: 0.08em; white-space: nowrap; }
 .reference { display: block; height: ${pictureHeightPt}pt; max-width: 100%; border-radius: 3pt; object-fit: cover; }

@@ -19,7 +19,7 @@ import { formatDateTime } from "@/utils/dates";
 import type { Sheet } from "../excel/types";
 import { html } from "../html";
 import { renderCallout, renderKeyValueGrid, renderSection } from "../pdf/parts";
-import { renderPhotoGrid } from "../pdf/renderPhotoGrid";
+import { renderPhotosSection } from "../pdf/renderPhotoGrid";
 import { renderTable } from "../pdf/renderTable";
 import type { PdfDocument } from "../pdf/types";
 import type { ExportContext, ReportDefinition } from "../types";
@@ -108,7 +108,7 @@ async function buildPdf(
       ),
       renderEnergySources(procedure.energySources),
       renderSection("Timeline", renderTable({ columns, rows }), site.timezone),
-      photos.length > 0 && renderSection("Photos", renderPhotoGrid(photos)),
+      renderPhotosSection(photos),
     ],
   };
 }

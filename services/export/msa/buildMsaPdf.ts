@@ -4,23 +4,6 @@ import {
   listIndices,
 } from "@taktwell/domain";
 
-
-import { renderActions } from "../actionExports";
-import type { Content } from "../html";
-import {
-  renderCallout,
-  renderKeyValueGrid,
-  renderMetricTiles,
-  renderSection,
-} from "../pdf/parts";
-import { PDF_CHART_WIDTHS, renderDrawing } from "../pdf/renderDrawing";
-import { renderPhotoGrid } from "../pdf/renderPhotoGrid";
-import { renderTable } from "../pdf/renderTable";
-import type { PdfDocument } from "../pdf/types";
-import type { ExportContext } from "../types";
-
-import { RESULT_SOURCES } from "./resultSources";
-
 import { getStatusConfig } from "@/config/tools";
 import { msaDefinition } from "@/services/tools/msa/msaDefinition";
 import {
@@ -43,6 +26,21 @@ import {
   joinUnit,
 } from "@/utils/numbers";
 import { listDescendants, listPartChildren } from "@/utils/recordTree";
+
+import { renderActionsSection } from "../actionExports";
+import type { Content } from "../html";
+import {
+  renderCallout,
+  renderKeyValueGrid,
+  renderMetricTiles,
+  renderSection,
+} from "../pdf/parts";
+import { PDF_CHART_WIDTHS, renderDrawing } from "../pdf/renderDrawing";
+import { renderPhotosSection } from "../pdf/renderPhotoGrid";
+import { renderTable } from "../pdf/renderTable";
+import type { PdfDocument } from "../pdf/types";
+import type { ExportContext } from "../types";
+import { RESULT_SOURCES } from "./resultSources";
 
 function renderVerdict(study: Study, result: GageStudyResult): Content {
   const { averageAndRange, anova, status } = result;
@@ -183,9 +181,8 @@ export async function buildMsaPdf(
           )
         : [renderVerdict(study, state), renderAnalysis(study, state)],
       renderSection("Readings", renderReadings(study), study.unit),
-      actions.length > 0 &&
-        renderSection("Actions", renderActions(actions, context)),
-      photos.length > 0 && renderSection("Photos", renderPhotoGrid(photos)),
+      renderActionsSection(actions, context),
+      renderPhotosSection(photos),
     ],
   };
 }

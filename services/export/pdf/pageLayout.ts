@@ -1,11 +1,10 @@
-import type { PaperSize, PdfDocument } from "./types";
-
 import type { PageLayout } from "@/services/types";
 
+import type { PaperSize, PdfDocument } from "./types";
 
 const PAPER_EDGES_PT: Record<PaperSize, { short: number; long: number }> = {
-  A4: { short: 595, long: 842 },
-  Letter: { short: 612, long: 792 },
+  a4: { short: 595, long: 842 },
+  letter: { short: 612, long: 792 },
 };
 
 export function getPageLayout(

@@ -1,4 +1,5 @@
-import { html, type Markup } from "../html";
+import { renderSection } from "./parts";
+import { type Content, html, type Markup } from "../html";
 
 /** `dataUri` is null for a photo that is not on this phone. */
 export type ReportAttachment =
@@ -42,4 +43,15 @@ export function renderPhotoGrid(
       </p>`,
   );
   return html`${photos.length > 0 && grid}${documentLines}`;
+}
+
+/** Renders nothing when there are no attachments. */
+export function renderPhotosSection(
+  attachments: ReportAttachment[],
+  columnCount?: number,
+): Content {
+  return (
+    attachments.length > 0 &&
+    renderSection("Photos", renderPhotoGrid(attachments, columnCount))
+  );
 }

@@ -17,7 +17,7 @@ const REPORT: PdfDocument = {
   orientation: "portrait",
   body: "",
 };
-const CONTEXT: ReportContext = { siteName: "Riverside", paperSize: "A4" };
+const CONTEXT: ReportContext = { siteName: "Riverside", paperSize: "a4" };
 const SIGNATURE: ReportSignature = {
   typeLabel: "Approved",
   name: "Maria Gonzalez",
@@ -37,9 +37,9 @@ function renderSignedReport(overrides: Partial<ReportSignature>): string {
 }
 
 it.each([
-  ["A4", "portrait", 595, 842],
-  ["A4", "landscape", 842, 595],
-  ["Letter", "landscape", 792, 612],
+  ["a4", "portrait", 595, 842],
+  ["a4", "landscape", 842, 595],
+  ["letter", "landscape", 792, 612],
 ] as const)(
   "gives the printer and the CSS one size for %s %s",
   (paperSize, orientation, widthPt, heightPt) => {

@@ -41,7 +41,11 @@ h1, p, td, dd, figcaption { unicode-bidi: plaintext; }
 .control > div + div { border-left: ${HAIRLINE}; }
 .control dd { font-weight: 600; }
 
-section { margin-top: calc(var(--gap) * 1.5); }
+/* Preserved white space between blocks creates anonymous boxes, which defeat break-after. */
+section { margin-top: calc(var(--gap) * 1.5); white-space: normal; }
+section > * { white-space: pre-line; }
+h3 { font-size: 1rem; break-after: avoid; }
+h3 .muted { font-weight: 400; }
 h2 { display: flex; align-items: center; justify-content: space-between; gap: 8pt; padding: calc(var(--gap) * 0.45) 8pt; break-after: avoid; break-inside: avoid;
   border-left: 2.5pt solid ${colors.primary}; background: ${colors.tint}; color: ${colors.primary}; font-size: 1.1rem; }
 .section-detail { color: ${colors.textLabel}; font-size: 0.9rem; font-weight: 400; text-align: right; }

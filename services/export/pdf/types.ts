@@ -1,9 +1,9 @@
+import type { Tone } from "@/config/theme";
+import type { Site } from "@/types/sites";
+
 import type { Content } from "../html";
 
-import type { Tone } from "@/config/theme";
-
-
-export type PaperSize = "A4" | "Letter";
+export type PaperSize = Site["paperSize"];
 export type Orientation = "portrait" | "landscape";
 
 /** A tool's part of a report. The frame adds everything in `ReportContext`. */

@@ -1,16 +1,15 @@
-import { buildActionsSheet, renderActions } from "../actionExports";
-import { renderSection } from "../pdf/parts";
-import { renderPhotoGrid } from "../pdf/renderPhotoGrid";
-import type { ReportDefinition } from "../types";
-
-import { buildAnalysisSheet } from "./analysisItems";
-import { renderAnalysis } from "./renderAnalysis";
-
 import {
   describeRcaMethod,
   rcaDefinition,
 } from "@/services/tools/rca/rcaDefinition";
 import { listDescendants, listPartChildren } from "@/utils/recordTree";
+
+import { buildActionsSheet, renderActionsSection } from "../actionExports";
+import { renderSection } from "../pdf/parts";
+import { renderPhotosSection } from "../pdf/renderPhotoGrid";
+import type { ReportDefinition } from "../types";
+import { buildAnalysisSheet } from "./analysisItems";
+import { renderAnalysis } from "./renderAnalysis";
 
 export const rcaReport: ReportDefinition<"rca"> = {
   async buildPdf(tree, context) {
@@ -29,9 +28,8 @@ export const rcaReport: ReportDefinition<"rca"> = {
           renderAnalysis(data),
           describeRcaMethod(data),
         ),
-        actions.length > 0 &&
-          renderSection("Actions", renderActions(actions, context)),
-        photos.length > 0 && renderSection("Photos", renderPhotoGrid(photos)),
+        renderActionsSection(actions, context),
+        renderPhotosSection(photos),
       ],
     };
   },

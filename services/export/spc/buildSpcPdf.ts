@@ -33,7 +33,7 @@ import { formatDateTime } from "@/utils/dates";
 import { formatCount } from "@/utils/numbers";
 import { listDescendants } from "@/utils/recordTree";
 
-import { renderActions } from "../actionExports";
+import { renderActionsSection } from "../actionExports";
 import { type Content, html } from "../html";
 import {
   renderCallout,
@@ -53,7 +53,7 @@ import {
 } from "./spcPdfTables";
 
 const POINTS_PER_CHART = 100;
-const WIDTH = PDF_CHART_WIDTHS.portrait;
+const CHART_WIDTH = PDF_CHART_WIDTHS.portrait;
 const LEGEND = "◆ breaks a rule; a boxed point is excluded from the limits";
 
 function renderVerdict({ characteristic, series }: SpcReportInput): Content {
@@ -85,7 +85,7 @@ function renderCharts(
     const drawing = buildControlChart({
       points,
       chart,
-      width: WIDTH,
+      width: CHART_WIDTH,
       plotHeight,
       formatValue: formatter.formatStatistic,
       formatTime: (instant) => formatDateTime(instant, context.site.timezone),
@@ -118,7 +118,7 @@ function renderCapability(
     ...study,
     lsl: data.lsl,
     usl: data.usl,
-    width: WIDTH,
+    width: CHART_WIDTH,
   });
   return renderSection(
     "Capability",
@@ -188,8 +188,7 @@ export async function buildSpcPdf(
         renderViolationTable(input),
         "Beyond a limit, 8 on one side, 6 rising or falling",
       ),
-      actions.length > 0 &&
-        renderSection("Actions", renderActions(actions, context)),
+      renderActionsSection(actions, context),
       earlierBlocks.length > 0 &&
         renderSection(
           "Earlier charts",

@@ -12,6 +12,7 @@ import { buildActionsSheet } from "../actionExports";
 import type { Sheet, SheetCell } from "../excel/types";
 import type { ExportContext } from "../types";
 import { buildSubgroupSheet } from "./buildSubgroupSheet";
+import { buildFieldSheet } from "../excel/buildFieldSheet";
 
 function listCapabilityRows(
   study: CapabilityStudy,
@@ -39,30 +40,23 @@ export async function buildSpcSheets(
   const study = assessCapability(data, series.points);
   return [
     buildSubgroupSheet(tree.root, series),
-    {
-      name: "Summary",
-      columns: [
-        { header: "Field", width: 26, type: "text" },
-        { header: "Value", width: 44, type: "number" },
-      ],
-      rows: [
-        ["Characteristic", data.name],
-        ["Machine", getMachineName(tree)],
-        ["Chart", getChartConfig(data).label],
-        ["Unit", data.unit],
-        ["LSL", data.lsl],
-        ["USL", data.usl],
-        ["Subgroup size", data.subgroupSize],
-        ["Status", getStatusConfig("characteristic", series.status).label],
-        ["Open alerts", series.alerts.length],
-        ...(study
-          ? listCapabilityRows(
-              study,
-              describeSpan(data, study.span, context.site.timezone),
-            )
-          : []),
-      ],
-    },
+    buildFieldSheet("Summary", [
+      ["Characteristic", data.name],
+      ["Machine", getMachineName(tree)],
+      ["Chart", getChartConfig(data).label],
+      ["Unit", data.unit],
+      ["LSL", data.lsl],
+      ["USL", data.usl],
+      ["Subgroup size", data.subgroupSize],
+      ["Status", getStatusConfig("characteristic", series.status).label],
+      ["Open alerts", series.alerts.length],
+      ...(study
+        ? listCapabilityRows(
+            study,
+            describeSpan(data, study.span, context.site.timezone),
+          )
+        : []),
+    ]),
     buildActionsSheet(listDescendants(tree, "action"), context),
   ];
 }

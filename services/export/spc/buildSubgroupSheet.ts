@@ -22,7 +22,7 @@ interface SubgroupColumn extends SheetColumn {
   getCell(data: Subgroup["data"], point: SubgroupPoint | undefined): CellValue;
 }
 
-const NUMBER = { width: 12, type: "number" } as const;
+const NUMBER_FORMAT = { width: 12, type: "number" } as const;
 
 function listInputColumns(
   { data }: Characteristic,
@@ -37,7 +37,7 @@ function listInputColumns(
     { length: readingCount },
     (_, index): SubgroupColumn => ({
       header: `Reading ${index + 1}`,
-      ...NUMBER,
+      ...NUMBER_FORMAT,
       getCell: ({ values }) => values[index],
     }),
   );
@@ -45,13 +45,13 @@ function listInputColumns(
   if (countLabel)
     columns.push({
       header: "Defects",
-      ...NUMBER,
+      ...NUMBER_FORMAT,
       getCell: ({ defectCount }) => defectCount,
     });
   if (sizeLabel)
     columns.push({
       header: "Sample size",
-      ...NUMBER,
+      ...NUMBER_FORMAT,
       getCell: ({ sampleSize }) => sampleSize,
     });
   return columns;

@@ -23,7 +23,7 @@ import { formatNumber, formatPercent } from "@/utils/numbers";
 import { findLinkedTree, listDescendants } from "@/utils/recordTree";
 import { formatInventoryDays, formatSeconds } from "@/utils/vsm/durations";
 
-import { renderActions } from "../actionExports";
+import { renderActionsSection } from "../actionExports";
 import type { Content } from "../html";
 import {
   renderMetricTiles,
@@ -32,7 +32,7 @@ import {
   renderSection,
 } from "../pdf/parts";
 import { PDF_CHART_WIDTHS, renderDrawing } from "../pdf/renderDrawing";
-import { renderPhotoGrid } from "../pdf/renderPhotoGrid";
+import { renderPhotosSection } from "../pdf/renderPhotoGrid";
 import { renderTable } from "../pdf/renderTable";
 import type { PdfDocument } from "../pdf/types";
 import type { ExportContext } from "../types";
@@ -164,9 +164,8 @@ export async function buildVsmPdf(
           "Flow of the current state",
           renderFlow(analyzeValueStream(currentState.root.data).steps),
         ),
-      actions.length > 0 &&
-        renderSection("Actions", renderActions(actions, context)),
-      photos.length > 0 && renderSection("Photos", renderPhotoGrid(photos, 4)),
+      renderActionsSection(actions, context),
+      renderPhotosSection(photos, 4),
     ],
   };
 }

@@ -9,7 +9,7 @@ interface LockoutHeadline {
   message: string;
 }
 
-type GetMemberName = (memberId: string) => string | null;
+export type GetMemberName = (memberId: string) => string | null;
 
 export function formatLockOwners(
   locks: LockoutState["activeLocks"],

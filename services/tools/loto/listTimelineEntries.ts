@@ -4,6 +4,7 @@ import { LOTO_CHECK_LABELS } from "@/config/loto";
 import type { SiteRecord } from "@/types/records";
 import { listDescendants } from "@/utils/recordTree";
 
+import type { GetMemberName } from "./describeLockout";
 import { listEvidencePhotos, type RunTree } from "./getLockoutState";
 import { formatEnergySource, getStepLabel } from "./procedureText";
 
@@ -16,8 +17,6 @@ export interface TimelineEntry {
   photo?: SiteRecord<"attachment">;
   signature?: SiteRecord<"signature">;
 }
-
-type GetMemberName = (memberId: string) => string | null;
 
 const EVENT_TITLES: Record<LotoEventKind, string> = {
   step_done: "Step done",

@@ -1,4 +1,5 @@
 import {
+  clampValue,
   type GageCell,
   type GageStudyResult,
   type GageStudySize,
@@ -53,7 +54,7 @@ export function formatGagePercent(percent: number | null): string {
 
 export function formatSigma(sigma: number): string {
   const decimalCount = sigma > 0 ? 3 - Math.floor(Math.log10(sigma)) : 0;
-  return formatNumber(sigma, Math.min(12, Math.max(0, decimalCount)));
+  return formatNumber(sigma, clampValue(decimalCount, 0, 12));
 }
 
 const ADVICE_BY_SOURCE = {
