@@ -41,7 +41,7 @@ export function OeeScreen({
     setSheet(machines.length > 0 ? "pick_machine" : "new_machine");
 
   const header = (
-    <View className="w-full max-w-[720px] self-center px-4 pb-2 pt-4">
+    <View className="w-full max-w-[720px] self-center px-4 pt-4">
       <SegmentedControl<OeeView>
         options={VIEWS}
         value={view}

@@ -6,7 +6,7 @@ import { StockRowSheet } from "./StockRowSheet";
 
 import { AddRow } from "@/components/ui/AddRow";
 import { RowGroup } from "@/components/ui/RowGroup";
-import { Text } from "@/components/ui/Text";
+import { MAX_LABEL_SCALE, Text } from "@/components/ui/Text";
 import type { SiteRecord } from "@/types/records";
 import { formatNumber } from "@/utils/numbers";
 
@@ -80,13 +80,25 @@ export function StockTable({ report, isEditable }: StockTableProps) {
       <RowGroup>
         {stock.length > 0 && (
           <View className="flex-row gap-1 px-4 py-3">
-            <Text variant="overline" className="flex-1">
+            <Text
+              variant="overline"
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              className="flex-1"
+            >
               Stock
             </Text>
-            <Text variant="overline" className={COUNT_CLASS_NAME}>
+            <Text
+              variant="overline"
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              className={COUNT_CLASS_NAME}
+            >
               Checked
             </Text>
-            <Text variant="overline" className={COUNT_CLASS_NAME}>
+            <Text
+              variant="overline"
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              className={COUNT_CLASS_NAME}
+            >
               Rejected
             </Text>
           </View>

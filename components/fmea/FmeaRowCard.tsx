@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
-import { Text } from "@/components/ui/Text";
+import { MAX_LABEL_SCALE, Text } from "@/components/ui/Text";
 import { ACTION_PRIORITIES } from "@/config/tools/fmea";
 import {
   type FmeaEntry,
@@ -57,7 +57,7 @@ export function FmeaRowCard({ entry, onOpen }: FmeaRowProps) {
           <Text variant="metric" color={flagReason ? "danger" : "textPrimary"}>
             {rpn ?? "—"}
           </Text>
-          <Text variant="small">
+          <Text variant="small" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
             {joinDetails(
               "RPN",
               actionPriority && `AP ${ACTION_PRIORITIES[actionPriority].label}`,

@@ -52,7 +52,7 @@ export function KaizenOverview({
             <Metric
               label="Achieved"
               value={formatNumber(totals.achievedSaving, 0)}
-              color="success"
+              color="successText"
             />
             <Metric
               label="Expected"

@@ -2,7 +2,7 @@ import { listDowntimeLosses, type MeasuredShift } from "@taktwell/domain";
 import { View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
-import { Text } from "@/components/ui/Text";
+import { MAX_LABEL_SCALE, Text } from "@/components/ui/Text";
 import { getReasonLabel } from "@/config/tools/oee";
 import { formatMinutes } from "@/utils/oee/formatOee";
 
@@ -32,7 +32,12 @@ export function DowntimeCard({
           aria-label={`${getReasonLabel(reason)} ${formatMinutes(durationMin)}`}
           className="flex-row items-center gap-2"
         >
-          <Text variant="label" weight="regular" className="w-[30%]">
+          <Text
+            variant="label"
+            weight="regular"
+            className="w-[30%]"
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          >
             {getReasonLabel(reason)}
           </Text>
           <View className="flex-1">
@@ -48,6 +53,7 @@ export function DowntimeCard({
             weight="semibold"
             color="textPrimary"
             className="w-[22%] text-right"
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
           >
             {formatMinutes(durationMin)}
           </Text>

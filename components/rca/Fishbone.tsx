@@ -11,7 +11,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { ListRow } from "@/components/ui/ListRow";
 import { Pill } from "@/components/ui/Pill";
 import { RowGroup } from "@/components/ui/RowGroup";
-import { Text } from "@/components/ui/Text";
+import { MAX_LABEL_SCALE, Text } from "@/components/ui/Text";
 import { FISHBONE_CATEGORY_LABELS } from "@/config/tools/rcaLabels";
 import type { SiteRecord } from "@/types/records";
 import {
@@ -51,11 +51,12 @@ export function Fishbone({ analysis, onEditCause }: FishboneProps) {
                 role="heading"
                 variant="title"
                 color="infoText"
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
                 className="flex-1"
               >
                 {label}
               </Text>
-              <Text variant="caption">
+              <Text variant="caption" maxFontSizeMultiplier={MAX_LABEL_SCALE}>
                 {formatCount(causes.length, "cause")}
               </Text>
               {onEditCause && (

@@ -6,7 +6,7 @@ import { SyncChip } from "@/components/sync/SyncChip";
 import { SyncProgressBanner } from "@/components/sync/SyncProgressBanner";
 import { Icon } from "@/components/ui/Icon";
 import { IconButton, type IconButtonProps } from "@/components/ui/IconButton";
-import { Text } from "@/components/ui/Text";
+import { MAX_LABEL_SCALE, Text } from "@/components/ui/Text";
 import { TopBarFrame } from "@/components/ui/TopBar";
 
 interface TabScreenProps {
@@ -31,6 +31,7 @@ export function TabScreen({
       variant="heading"
       color="onFill"
       numberOfLines={1}
+      maxFontSizeMultiplier={MAX_LABEL_SCALE}
       className="shrink"
     >
       {title}

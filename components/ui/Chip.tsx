@@ -3,7 +3,7 @@ import ChevronDown from "lucide-react-native/icons/chevron-down";
 import { Pressable, View } from "react-native";
 
 import { Icon } from "./Icon";
-import { Text } from "./Text";
+import { MAX_LABEL_SCALE, Text } from "./Text";
 
 interface ChipProps {
   label: string;
@@ -41,6 +41,7 @@ export function Chip({
           variant="label"
           color={color}
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
           className="shrink"
         >
           {label}

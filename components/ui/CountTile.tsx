@@ -1,6 +1,6 @@
 import { Pressable } from "react-native";
 
-import { Text } from "./Text";
+import { MAX_LABEL_SCALE, Text } from "./Text";
 import { TONE_STYLES } from "./toneStyles";
 
 import type { Tone } from "@/config/theme";
@@ -34,7 +34,11 @@ export function CountTile({
       <Text variant="heading" color={text} isTabular>
         {count}
       </Text>
-      <Text variant="caption" color={text}>
+      <Text
+        variant="caption"
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        color={text}
+      >
         {label}
       </Text>
     </Pressable>

@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Text } from "./Text";
+import { MAX_LABEL_SCALE, Text } from "./Text";
 
 interface FooterProps {
   /** Says what a disabled button is missing. */
@@ -23,7 +23,11 @@ export function Footer({ hint, children }: FooterProps) {
       >
         <View className="w-full max-w-[688px] gap-2 self-center">
           {!!hint && (
-            <Text variant="caption" className="text-center">
+            <Text
+              variant="caption"
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              className="text-center"
+            >
               {hint}
             </Text>
           )}

@@ -1,6 +1,6 @@
 import { Pressable, View } from "react-native";
 
-import { Text } from "./Text";
+import { MAX_LABEL_SCALE, Text } from "./Text";
 
 interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
@@ -34,6 +34,7 @@ export function SegmentedControl<Value extends string | number>({
                 weight={isSelected ? "semibold" : "medium"}
                 color={isSelected ? "textPrimary" : "neutralText"}
                 className="text-center"
+                maxFontSizeMultiplier={MAX_LABEL_SCALE}
               >
                 {option.label}
               </Text>

@@ -43,6 +43,14 @@ const VARIANTS = {
   }),
 };
 
+/** Large type grows less than body text, as it does in the system's own styles. */
+function getMaxFontScale({ fontSize = 0 }: TextStyle): number {
+  return fontSize >= 20 ? 1.6 : 2;
+}
+
+/** The `maxFontSizeMultiplier` of labels in controls and columns, whose width is fixed. */
+export const MAX_LABEL_SCALE = 1.4;
+
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANTS;
   color?: ColorName;
@@ -69,7 +77,7 @@ export function Text({
   };
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={getMaxFontScale(defaults.style)}
       style={[textStyle, style]}
       {...props}
     />

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { IconButton, type IconButtonProps } from "./IconButton";
-import { Text } from "./Text";
+import { MAX_LABEL_SCALE, Text } from "./Text";
 
 export function TopBarFrame({ children }: { children: ReactNode }) {
   const insets = useSafeAreaInsets();
@@ -39,7 +39,13 @@ export function TopBar({ title, subtitle, actions = [] }: TopBarProps) {
         />
       )}
       <View className={`flex-1 py-1 ${canGoBack ? "" : "pl-3"}`}>
-        <Text role="heading" variant="title" color="onFill" numberOfLines={1}>
+        <Text
+          role="heading"
+          variant="title"
+          color="onFill"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        >
           {title}
         </Text>
         {!!subtitle && (
@@ -48,6 +54,7 @@ export function TopBar({ title, subtitle, actions = [] }: TopBarProps) {
             weight="regular"
             color="onFillMuted"
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
           >
             {subtitle}
           </Text>

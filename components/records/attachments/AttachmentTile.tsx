@@ -6,7 +6,7 @@ import { Pressable, View } from "react-native";
 import { AttachmentImage } from "./AttachmentImage";
 
 import { Icon } from "@/components/ui/Icon";
-import { Text } from "@/components/ui/Text";
+import { MAX_LABEL_SCALE, Text } from "@/components/ui/Text";
 import type { PendingUpload } from "@/services/media/uploadRows";
 import type { SiteRecord } from "@/types/records";
 
@@ -49,7 +49,11 @@ export function AttachmentTile({
           <Icon icon={FileText} color="infoText" size={28} />
         </View>
       ) : (
-        <AttachmentImage attachment={attachment} className={TILE_CLASS_NAME} />
+        <AttachmentImage
+          attachment={attachment}
+          accessibilityLabel="Photo"
+          className={TILE_CLASS_NAME}
+        />
       )}
       {upload && (
         <View
@@ -63,7 +67,12 @@ export function AttachmentTile({
         </View>
       )}
       {!!name && (
-        <Text variant="small" weight="regular" numberOfLines={3}>
+        <Text
+          variant="small"
+          weight="regular"
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        >
           {name}
         </Text>
       )}

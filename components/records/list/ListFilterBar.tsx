@@ -1,5 +1,5 @@
 import ArrowDownUp from "lucide-react-native/icons/arrow-down-up";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 
 import { Avatar } from "@/components/ui/Avatar";
 import { Chip } from "@/components/ui/Chip";
@@ -44,7 +44,13 @@ export function ListFilterBar({ type, filters, onChange }: ListFilterBarProps) {
         value={filters.searchText}
         onChangeText={(searchText) => onChange({ ...filters, searchText })}
       />
-      <View className="flex-row flex-wrap gap-x-2">
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+        className="-mx-4"
+        contentContainerClassName="gap-2 px-4"
+      >
         <SelectChip
           title="Status"
           options={statusOptions}
@@ -65,7 +71,7 @@ export function ListFilterBar({ type, filters, onChange }: ListFilterBarProps) {
             onChange({ ...filters, order: isNewestFirst ? "oldest" : "newest" })
           }
         />
-      </View>
+      </ScrollView>
     </View>
   );
 }

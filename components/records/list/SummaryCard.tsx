@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { Avatar } from "@/components/ui/Avatar";
 import { Card } from "@/components/ui/Card";
-import { Text } from "@/components/ui/Text";
+import { MAX_LABEL_SCALE, Text } from "@/components/ui/Text";
 import { useOpenRecord } from "@/hooks/useAppNavigation";
 import { useSite } from "@/hooks/useSite";
 import { useToday } from "@/hooks/useToday";
@@ -40,7 +40,12 @@ export function SummaryCard({
     <Card onPress={() => openRecord(summary)}>
       <View className="gap-1">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-          <Text variant="caption" numberOfLines={1} className="min-w-28 flex-1">
+          <Text
+            variant="caption"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            className="min-w-28 flex-1"
+          >
             {joinDetails(summary.number, context)}
           </Text>
           <StatusPill type={summary.type} status={summary.status} />
