@@ -41,7 +41,7 @@ async function photographStep(phone: Page, position: number) {
   await waitForStep(phone, position);
 }
 
-async function tickCheck(phone: Page, name: RegExp) {
+async function pressCheckbox(phone: Page, name: RegExp) {
   await phone.getByRole("checkbox", { name }).click();
 }
 
@@ -51,22 +51,22 @@ async function lockAndVerify(phone: Page) {
   await photographStep(phone, 2);
   await pressButton(phone, "Lock");
   await pressButton(phone, "Verify zero energy");
-  await tickCheck(phone, /Electric 400 V/);
+  await pressCheckbox(phone, /Electric 400 V/);
   await pressButton(phone, "Continue to sign");
   await confirmSignature(phone, "Fitter");
 }
 
 async function releaseLockout(phone: Page) {
   await pressButton(phone, "Start release");
-  await tickCheck(phone, /^Tools are out/);
-  await tickCheck(phone, /^Everyone is clear/);
+  await pressCheckbox(phone, /^Tools are out/);
+  await pressCheckbox(phone, /^Everyone is clear/);
   await pressButton(phone, "Continue");
   for (const position of [2, 1]) {
     await pressButton(phone, "Mark as undone");
     await waitForStep(phone, position);
   }
   await pressButton(phone, "Finish release");
-  await tickCheck(phone, /^Everyone affected/);
+  await pressCheckbox(phone, /^Everyone affected/);
   await pressButton(phone, "Continue to sign");
   await confirmSignature(phone, "Fitter");
 }

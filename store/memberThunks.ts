@@ -11,6 +11,7 @@ import {
   updateMember,
 } from "@/services/api/siteCalls";
 import type { Member, Site } from "@/types/sites";
+import { getCurrentInstant } from "@/utils/dates";
 
 import { changeStoredSite } from "./siteThunks";
 import type { AppThunk } from "./types";
@@ -54,7 +55,7 @@ export function changeMember(
 export function removeMember(site: Site, member: Member): AppThunk {
   return async (dispatch, _getState, { services, workspaces }) => {
     await deleteMember(workspaces.getAccount().client, site.id, member.id);
-    const removedAt = new Date(services.clock.getTimeMs()).toISOString();
+    const removedAt = getCurrentInstant(services.clock);
     await dispatch(storeMember(site, { ...member, removedAt }));
   };
 }

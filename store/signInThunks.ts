@@ -16,6 +16,7 @@ import {
   saveToken,
 } from "@/services/session/accountStorage";
 import type { Services } from "@/services/types";
+import { getCurrentInstant } from "@/utils/dates";
 
 import { selectActiveSite, setAccount, setTokenUnread } from "./sessionSlice";
 import { loadSites, readToken, savePreferences } from "./sessionThunks";
@@ -58,7 +59,7 @@ export function verifyCredentials(
   return async (_dispatch, _getState, { services }) => {
     const client = createClient(services, serverUrl);
     const { token, user } = await createSession(client, credentials);
-    const signedInAt = new Date(services.clock.getTimeMs()).toISOString();
+    const signedInAt = getCurrentInstant(services.clock);
     return { token, account: { serverUrl, user, signedInAt } };
   };
 }

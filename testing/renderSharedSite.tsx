@@ -14,6 +14,7 @@ import {
 import { createWorkspaces } from "@/services/workspace/createWorkspaces";
 import { PREFERENCES_KEY } from "@/store/sessionThunks";
 import type { NewRecord } from "@/types/records";
+import { getCurrentInstant } from "@/utils/dates";
 
 import { createFakeServices, type FakeServices } from "./createFakeServices";
 import { renderApp } from "./renderApp";
@@ -103,7 +104,7 @@ export async function renderSharedSite({
       serverUrl: services.defaultServerUrl,
       getToken: () => sessions[author].token,
     });
-    const now = new Date(services.clock.getTimeMs()).toISOString();
+    const now = getCurrentInstant(services.clock);
     const writes = newRecords.map((record) => ({
       ...record,
       id: record.id ?? randomUUID(),

@@ -118,3 +118,7 @@ export function getSiteDayStart(date: string, timeZone: string): string {
 export function getSiteNoon(date: string, timeZone: string): Date {
   return getSiteHour(date, 12, timeZone);
 }
+
+export function getCurrentInstant(clock: { getTimeMs(): number }): string {
+  return new Date(clock.getTimeMs()).toISOString();
+}

@@ -1,3 +1,4 @@
+import { MAX_PART_COUNT } from "@taktwell/domain";
 import { string, type TestContext } from "yup";
 
 import { getNumberError, type NumberRules } from "./numbers";
@@ -19,3 +20,9 @@ export function createNumberSchema(rules: NumberRules = {}) {
       toTestResult(getNumberError(text, rules), context),
     );
 }
+
+export const partCountSchema = createNumberSchema({
+  min: 0,
+  max: MAX_PART_COUNT,
+  isInteger: true,
+});

@@ -28,7 +28,7 @@ import type { RecordTree } from "@/types/records";
 import { formatPercent } from "@/utils/numbers";
 
 import { AuditResult } from "./AuditResult";
-import { useAuditWalk } from "./useAuditWalk";
+import { useCurrentQuestion } from "./useCurrentQuestion";
 
 interface AuditQuestionsProps {
   tree: RecordTree<"audit_5s">;
@@ -39,7 +39,7 @@ export function AuditQuestions({ tree, initialId }: AuditQuestionsProps) {
   const { isEditable } = useRecordAccess(tree);
   const { data: earlierAudits } = useListEarlierAuditsQuery(tree.root.id);
   const { answer, index, showQuestion, showResult, saveScore, saveNote } =
-    useAuditWalk(tree.root, initialId);
+    useCurrentQuestion(tree.root, initialId);
   const [isGridOpen, setIsGridOpen] = useState(false);
   if (!answer) return <AuditResult tree={tree} />;
 

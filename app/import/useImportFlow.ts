@@ -20,7 +20,7 @@ import type { SiteRecord } from "@/types/records";
 import { getErrorMessage } from "@/utils/getErrorMessage";
 
 // Android reports a CSV file under many types, so the name decides instead.
-const ANY_FILE = ["*/*"];
+const ANY_MIME_TYPES = ["*/*"];
 
 export interface PreviewStep {
   name: "preview";
@@ -91,7 +91,8 @@ export function useImportFlow(
         "Reading the file",
         "This file could not be read. Try picking it again.",
         async () => {
-          const pickedDocument = await documentPicker.pickDocument(ANY_FILE);
+          const pickedDocument =
+            await documentPicker.pickDocument(ANY_MIME_TYPES);
           if (!pickedDocument) return { name: "pick" };
           const file = await readSourceFile(
             pickedDocument,

@@ -3,8 +3,9 @@ import { getSpcChartType, isAttributeChart } from "@taktwell/domain";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
 
+import { DefectFields } from "@/components/spc/DefectFields";
 import { EntryFeedback } from "@/components/spc/EntryFeedback";
-import { CountFields, ReadingFields } from "@/components/spc/ReadingFields";
+import { ReadingFields } from "@/components/spc/ReadingFields";
 import {
   createSubgroupSchema,
   getSubgroupValues,
@@ -26,6 +27,7 @@ import { useServices } from "@/hooks/useServices";
 import { useToast } from "@/hooks/useToast";
 import { getChartConfig } from "@/services/tools/spc/spcText";
 import type { Characteristic, Subgroup } from "@/services/tools/spc/types";
+import { getCurrentInstant } from "@/utils/dates";
 
 const MAX_LOT_LENGTH = 100;
 
@@ -68,13 +70,13 @@ export function SubgroupForm({
   }
   const { entryNoun } = getChartConfig(characteristic.data);
   const Fields = isAttributeChart(getSpcChartType(characteristic.data))
-    ? CountFields
+    ? DefectFields
     : ReadingFields;
 
   async function saveSubgroup(values: SubgroupValues): Promise<boolean> {
     const data = {
       ...toMeasurement(values),
-      takenAt: values.takenAt ?? new Date(clock.getTimeMs()).toISOString(),
+      takenAt: values.takenAt ?? getCurrentInstant(clock),
       lot: values.lot,
       note: values.note,
     };

@@ -16,6 +16,7 @@ import { useServices } from "@/hooks/useServices";
 import { useSite } from "@/hooks/useSite";
 import { buildEightD } from "@/services/tools/eight-d/buildEightD";
 import type { SiteRecord } from "@/types/records";
+import { getCurrentInstant } from "@/utils/dates";
 
 import {
   detailsSchema,
@@ -49,7 +50,7 @@ export function EightDDetailsSheet({
       report?.data ??
         buildEightD({
           source: "customer",
-          receivedAt: new Date(clock.getTimeMs()).toISOString(),
+          receivedAt: getCurrentInstant(clock),
           ownerId: site.memberId,
         }),
     ),

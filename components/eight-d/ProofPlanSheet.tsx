@@ -6,7 +6,6 @@ import {
 import { useForm } from "react-hook-form";
 import { type InferType, object, string } from "yup";
 
-import { Button } from "@/components/ui/Button";
 import {
   FormDateField,
   FormNumberField,
@@ -18,6 +17,7 @@ import { useServices } from "@/hooks/useServices";
 import { useUndoableUpdate } from "@/hooks/useUndoableUpdate";
 import { useListSummariesQuery } from "@/store/recordsApi";
 import type { SiteRecord } from "@/types/records";
+import { getCurrentInstant } from "@/utils/dates";
 import { createNumberSchema } from "@/utils/formSchemas";
 
 const planSchema = object({
@@ -55,7 +55,7 @@ export function ProofPlanSheet({
     resolver: yupResolver(planSchema),
     defaultValues: {
       characteristicId: plan?.characteristicId ?? suggestedCharacteristicId,
-      fixedAt: plan?.fixedAt ?? new Date(clock.getTimeMs()).toISOString(),
+      fixedAt: plan?.fixedAt ?? getCurrentInstant(clock),
       targetCount: String(plan?.targetCount ?? DEFAULT_PROOF_TARGET_COUNT),
     },
   });
@@ -65,10 +65,8 @@ export function ProofPlanSheet({
       proof: { ...plan, ...values, targetCount: Number(targetCount) },
     });
 
-  async function removePlan() {
-    if (await updateWithUndo(report, { proof: null }, "Proof removed"))
-      onClose();
-  }
+  const removePlan = () =>
+    updateWithUndo(report, { proof: null }, "Proof removed");
 
   return (
     <FormSheet
@@ -77,11 +75,8 @@ export function ProofPlanSheet({
       submitLabel={plan ? "Save" : "Start counting"}
       onSubmit={savePlan}
       onClose={onClose}
-      secondaryButton={
-        plan && (
-          <Button label="Remove" variant="dangerLink" onPress={removePlan} />
-        )
-      }
+      onDelete={plan ? removePlan : undefined}
+      deleteLabel="Remove"
     >
       <FormSelectField
         control={form.control}

@@ -1,10 +1,9 @@
 import { yupResolver } from "@hookform/resolvers/yup";
-import { isStockRowConsistent, MAX_PART_COUNT } from "@taktwell/domain";
+import { isStockRowConsistent } from "@taktwell/domain";
 import { useForm } from "react-hook-form";
 import { View } from "react-native";
 import { type InferType, object, string } from "yup";
 
-import { Button } from "@/components/ui/Button";
 import { Chip } from "@/components/ui/Chip";
 import {
   FormNumberField,
@@ -15,8 +14,9 @@ import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useServices } from "@/hooks/useServices";
 import { useUndoableUpdate } from "@/hooks/useUndoableUpdate";
 import type { SiteRecord } from "@/types/records";
-import { createNumberSchema } from "@/utils/formSchemas";
+import { partCountSchema } from "@/utils/formSchemas";
 import { formatNumberInput, parseDecimal } from "@/utils/numbers";
+import { upsertItem } from "@/utils/upsertItem";
 
 const COMMON_LOCATIONS = [
   "At the customer",
@@ -24,12 +24,6 @@ const COMMON_LOCATIONS = [
   "Warehouse",
   "In process",
 ];
-
-const countSchema = createNumberSchema({
-  min: 0,
-  max: MAX_PART_COUNT,
-  isInteger: true,
-});
 
 function parseCounts(values: { checkedCount: string; rejectedCount: string }) {
   return {
@@ -40,8 +34,8 @@ function parseCounts(values: { checkedCount: string; rejectedCount: string }) {
 
 const stockRowSchema = object({
   location: string().trim().required("Say where the stock is."),
-  checkedCount: countSchema,
-  rejectedCount: countSchema,
+  checkedCount: partCountSchema,
+  rejectedCount: partCountSchema,
 }).test(
   "counts",
   (values, context) =>
@@ -81,22 +75,19 @@ export function StockRowSheet({ report, rowId, onClose }: StockRowSheetProps) {
   function saveRow(values: InferType<typeof stockRowSchema>) {
     const fields = { location: values.location, ...parseCounts(values) };
     return updateRecord(report, {
-      stock: editedRow
-        ? stock.map((row) => (row === editedRow ? { ...row, ...fields } : row))
-        : [...stock, { id: hashing.createUuid(), ...fields }],
+      stock: upsertItem(stock, {
+        id: editedRow?.id ?? hashing.createUuid(),
+        ...fields,
+      }),
     });
   }
 
-  async function deleteRow() {
-    if (
-      await updateWithUndo(
-        report,
-        { stock: stock.filter((row) => row !== editedRow) },
-        "Location deleted",
-      )
-    )
-      onClose();
-  }
+  const deleteRow = () =>
+    updateWithUndo(
+      report,
+      { stock: stock.filter((row) => row !== editedRow) },
+      "Location deleted",
+    );
 
   return (
     <FormSheet
@@ -105,11 +96,7 @@ export function StockRowSheet({ report, rowId, onClose }: StockRowSheetProps) {
       submitLabel="Save location"
       onSubmit={saveRow}
       onClose={onClose}
-      secondaryButton={
-        editedRow && (
-          <Button label="Delete" variant="dangerLink" onPress={deleteRow} />
-        )
-      }
+      onDelete={editedRow && deleteRow}
     >
       <View className="gap-1">
         <FormTextField

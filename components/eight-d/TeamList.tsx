@@ -10,11 +10,13 @@ import { MenuSheet } from "@/components/ui/MenuSheet";
 import { OptionSheet } from "@/components/ui/OptionSheet";
 import { Pill } from "@/components/ui/Pill";
 import { RowGroup } from "@/components/ui/RowGroup";
+import { toMemberOption } from "@/components/ui/toMemberOption";
 import { TEAM_ROLE_LABELS } from "@/config/tools/eightDLabels";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useSite } from "@/hooks/useSite";
 import { useUndoableUpdate } from "@/hooks/useUndoableUpdate";
 import type { SiteRecord } from "@/types/records";
+import { upsertItem } from "@/utils/upsertItem";
 
 interface TeamListProps {
   report: SiteRecord<"report_8d">;
@@ -66,11 +68,7 @@ export function TeamList({ report, isEditable }: TeamListProps) {
       {isAdding && (
         <OptionSheet
           title="Add team member"
-          options={candidates.map(({ id, name }) => ({
-            value: id,
-            label: name,
-            leading: <Avatar name={name} />,
-          }))}
+          options={candidates.map(toMemberOption)}
           value={undefined}
           onSelect={addMember}
           onClose={() => setIsAdding(false)}
@@ -88,9 +86,7 @@ export function TeamList({ report, isEditable }: TeamListProps) {
               icon: User,
               onPress: () =>
                 updateRecord(report, {
-                  team: team.map((entry) =>
-                    entry === selectedEntry ? { ...entry, role } : entry,
-                  ),
+                  team: upsertItem(team, { ...selectedEntry, role }),
                 }),
             })),
             {

@@ -1,12 +1,11 @@
 import {
   DEFAULT_CONTAINMENT_HOURS,
   MAX_CONTAINMENT_HOURS,
-  MAX_PART_COUNT,
 } from "@taktwell/domain";
 import { type InferType, object, string } from "yup";
 
 import type { RecordData } from "@/types/records";
-import { createNumberSchema } from "@/utils/formSchemas";
+import { createNumberSchema, partCountSchema } from "@/utils/formSchemas";
 import { formatNumberInput, parseDecimal } from "@/utils/numbers";
 
 export const detailsSchema = object({
@@ -16,11 +15,7 @@ export const detailsSchema = object({
   complaintReference: string().trim().defined(),
   part: string().trim().defined(),
   lots: string().trim().defined(),
-  quantity: createNumberSchema({
-    min: 0,
-    max: MAX_PART_COUNT,
-    isInteger: true,
-  }),
+  quantity: partCountSchema,
   receivedAt: string().nullable().defined(),
   containmentHours: createNumberSchema({
     min: 1,

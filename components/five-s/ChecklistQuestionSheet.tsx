@@ -8,13 +8,13 @@ import {
 import { useForm } from "react-hook-form";
 import { type InferType, object, string } from "yup";
 
-import { Button } from "@/components/ui/Button";
 import { FormTextField } from "@/components/ui/fields/FormFields";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useServices } from "@/hooks/useServices";
 import { useUndoableUpdate } from "@/hooks/useUndoableUpdate";
 import type { SiteRecord } from "@/types/records";
+import { upsertItem } from "@/utils/upsertItem";
 
 const questionSchema = object({
   question: string().trim().required("Write the question."),
@@ -49,24 +49,19 @@ export function ChecklistQuestionSheet({
 
   const saveQuestion = (values: InferType<typeof questionSchema>) =>
     updateRecord(checklist, {
-      questions: question
-        ? questions.map((item) =>
-            item.id === question.id ? { ...item, ...values } : item,
-          )
-        : [...questions, { id: hashing.createUuid(), category, ...values }],
+      questions: upsertItem(questions, {
+        id: question?.id ?? hashing.createUuid(),
+        category,
+        ...values,
+      }),
     });
 
-  async function deleteQuestion(questionId: string) {
-    const remainingQuestions = questions.filter(({ id }) => id !== questionId);
-    if (
-      await updateWithUndo(
-        checklist,
-        { questions: remainingQuestions },
-        "Question deleted",
-      )
-    )
-      onClose();
-  }
+  const deleteQuestion = () =>
+    updateWithUndo(
+      checklist,
+      { questions: questions.filter(({ id }) => id !== question?.id) },
+      "Question deleted",
+    );
 
   return (
     <FormSheet
@@ -75,15 +70,7 @@ export function ChecklistQuestionSheet({
       submitLabel="Save question"
       onSubmit={saveQuestion}
       onClose={onClose}
-      secondaryButton={
-        question && (
-          <Button
-            label="Delete"
-            variant="dangerLink"
-            onPress={() => deleteQuestion(question.id)}
-          />
-        )
-      }
+      onDelete={question && deleteQuestion}
     >
       <FormTextField
         control={form.control}

@@ -88,12 +88,12 @@ export function ColumnMapping({
     const isRepeatable = kind.fields.some(
       (field) => field.name === fieldName && field.isRepeatable,
     );
-    const freedMapping = mapping.map((name) =>
+    const clearedMapping = mapping.map((name) =>
       name === fieldName && !isRepeatable ? null : name,
     );
     onChange({
       ...settings,
-      mapping: freedMapping.map((name, index) =>
+      mapping: clearedMapping.map((name, index) =>
         index === columnIndex ? fieldName : name,
       ),
     });

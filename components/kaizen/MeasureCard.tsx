@@ -2,6 +2,7 @@ import {
   DEFAULT_KAIZEN_DIRECTION,
   KAIZEN_DIRECTIONS,
   MAX_NAME_LENGTH,
+  MAX_UNIT_LENGTH,
 } from "@taktwell/domain";
 import { View } from "react-native";
 
@@ -14,7 +15,6 @@ import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { DIRECTION_LABELS } from "@/services/tools/kaizen/kaizenText";
 import type { SiteRecord } from "@/types/records";
 
-const MAX_UNIT_LENGTH = 20;
 const DIRECTION_OPTIONS = KAIZEN_DIRECTIONS.map((value) => ({
   value,
   label: DIRECTION_LABELS[value],

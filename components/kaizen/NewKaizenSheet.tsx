@@ -8,7 +8,7 @@ import { FormSheet } from "@/components/ui/FormSheet";
 import { useCreateRoot } from "@/hooks/useCreateRoot";
 import { buildKaizen } from "@/services/tools/kaizen/buildKaizen";
 
-const ideaSchema = object({
+const kaizenSchema = object({
   title: string().trim().required("Give this Kaizen a title."),
   problem: string().trim().defined(),
 });
@@ -16,11 +16,11 @@ const ideaSchema = object({
 export function NewKaizenSheet({ onClose }: { onClose(): void }) {
   const createRoot = useCreateRoot();
   const form = useForm({
-    resolver: yupResolver(ideaSchema),
+    resolver: yupResolver(kaizenSchema),
     defaultValues: { title: "", problem: "" },
   });
 
-  async function createKaizen(values: InferType<typeof ideaSchema>) {
+  async function createKaizen(values: InferType<typeof kaizenSchema>) {
     return createRoot({
       type: "kaizen",
       data: buildKaizen(values),

@@ -3,7 +3,6 @@ import { ENERGY_TYPES, MAX_NAME_LENGTH } from "@taktwell/domain";
 import { useForm } from "react-hook-form";
 import { type InferType, object, string } from "yup";
 
-import { Button } from "@/components/ui/Button";
 import {
   FormSelectField,
   FormTextField,
@@ -14,6 +13,7 @@ import { ENERGY_LABELS } from "@/config/loto";
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import type { SiteRecord } from "@/types/records";
+import { upsertItem } from "@/utils/upsertItem";
 
 import { ENERGY_ICONS } from "./EnergyPills";
 
@@ -53,10 +53,8 @@ export function EnergySourceSheet(props: ProcedureItemSheetProps) {
   });
 
   const saveSource = (fields: InferType<typeof sourceSchema>) =>
-    updateRecord(procedure, (draft) => {
-      const stored = draft.energySources.find(({ id }) => id === itemId);
-      if (stored) Object.assign(stored, fields);
-      else draft.energySources.push({ id: itemId, ...fields });
+    updateRecord(procedure, {
+      energySources: upsertItem(energySources, { id: itemId, ...fields }),
     });
 
   async function removeSource() {
@@ -69,7 +67,7 @@ export function EnergySourceSheet(props: ProcedureItemSheetProps) {
     const change = {
       energySources: energySources.filter(({ id }) => id !== itemId),
     };
-    if (shouldRemove && (await updateRecord(procedure, change))) onClose();
+    return shouldRemove && updateRecord(procedure, change);
   }
 
   return (
@@ -79,11 +77,8 @@ export function EnergySourceSheet(props: ProcedureItemSheetProps) {
       submitLabel="Save"
       onSubmit={saveSource}
       onClose={onClose}
-      secondaryButton={
-        source && (
-          <Button label="Remove" variant="dangerLink" onPress={removeSource} />
-        )
-      }
+      onDelete={source && removeSource}
+      deleteLabel="Remove"
     >
       <FormSelectField
         control={form.control}

@@ -1,5 +1,6 @@
-import { Image, View } from "react-native";
+import { View } from "react-native";
 
+import { SignatureImage } from "@/components/records/signatures/SignatureImage";
 import { Card } from "@/components/ui/Card";
 import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
@@ -21,15 +22,7 @@ interface EventSignatureProps {
 function EventSignature({ signature: { data }, isVoid }: EventSignatureProps) {
   return (
     <View className="flex-row flex-wrap items-center gap-2 pt-1">
-      <View className="h-12 w-20 rounded-lg border border-border bg-paper p-1">
-        <Image
-          accessible
-          aria-label={`Signature of ${data.name}`}
-          source={{ uri: data.imageUrl }}
-          resizeMode="contain"
-          style={{ width: "100%", height: "100%" }}
-        />
-      </View>
+      <SignatureImage signature={data} className="h-12 w-20 rounded-lg" />
       <View className="min-w-24 flex-1 items-start gap-1">
         <Pill
           tone={isVoid ? "danger" : "info"}

@@ -3,7 +3,6 @@ import { Controller, useForm } from "react-hook-form";
 import { boolean, type InferType, number, object, string } from "yup";
 
 import { AttachmentStrip } from "@/components/records/attachments/AttachmentStrip";
-import { Button } from "@/components/ui/Button";
 import { CheckRow } from "@/components/ui/CheckRow";
 import {
   FormSelectField,
@@ -69,8 +68,7 @@ export function ProcedureStepSheet(props: ProcedureItemSheetProps) {
       confirmLabel: "Remove step",
       isDestructive: true,
     });
-    if (!shouldRemove) return;
-    if (await updateRecord(procedure, { steps: otherSteps })) onClose();
+    return shouldRemove && updateRecord(procedure, { steps: otherSteps });
   }
 
   return (
@@ -80,11 +78,8 @@ export function ProcedureStepSheet(props: ProcedureItemSheetProps) {
       submitLabel="Save"
       onSubmit={saveStep}
       onClose={onClose}
-      secondaryButton={
-        step && (
-          <Button label="Remove" variant="dangerLink" onPress={removeStep} />
-        )
-      }
+      onDelete={step && removeStep}
+      deleteLabel="Remove"
     >
       <FormTextField
         control={form.control}

@@ -7,7 +7,7 @@ import { Text } from "@/components/ui/Text";
 
 type StepStatus = "done" | "current" | "upcoming";
 
-const STYLES = {
+const CLASS_NAMES_BY_STATUS = {
   done: { card: "border-border", badge: "bg-primary" },
   current: { card: "border-accent", badge: "bg-primary" },
   upcoming: { card: "border-border", badge: "bg-neutral-soft" },
@@ -17,7 +17,7 @@ export function StepBadge(props: { position: number; status: StepStatus }) {
   const { position, status } = props;
   return (
     <View
-      className={`h-8 w-8 items-center justify-center rounded-full ${STYLES[status].badge}`}
+      className={`h-8 w-8 items-center justify-center rounded-full ${CLASS_NAMES_BY_STATUS[status].badge}`}
     >
       {status === "done" ? (
         <Icon icon={Check} color="onFill" size={18} />
@@ -52,7 +52,7 @@ export function StepCard(props: StepCardProps) {
     <View
       role="group"
       aria-label={`Step ${position}, ${status}`}
-      className={`gap-3 rounded-2xl bg-surface ${isCurrent ? "border-2 p-[15px]" : "border p-4"} ${STYLES[status].card}`}
+      className={`gap-3 rounded-2xl bg-surface ${isCurrent ? "border-2 p-[15px]" : "border p-4"} ${CLASS_NAMES_BY_STATUS[status].card}`}
     >
       <View className="flex-row items-center gap-3">
         <StepBadge position={position} status={status} />

@@ -1,4 +1,4 @@
-import type { LockoutState } from "@taktwell/domain";
+import { type LockoutState, sumValues } from "@taktwell/domain";
 import { useMemo } from "react";
 
 import { useActiveLockouts } from "@/hooks/useActiveLockouts";
@@ -56,9 +56,8 @@ export function useLockout(tree: RunTree): LockoutView {
     otherLockouts,
     releaseContext: {
       memberId: site.memberId,
-      otherLockCount: otherLockouts.reduce(
-        (total, { lockCount }) => total + lockCount,
-        0,
+      otherLockCount: sumValues(
+        otherLockouts.map(({ lockCount }) => lockCount),
       ),
       getMemberName,
     },

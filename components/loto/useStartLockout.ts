@@ -8,6 +8,7 @@ import {
   getProcedureApproval,
   type ProcedureTree,
 } from "@/services/tools/loto/lotoProcedureDefinition";
+import { getCurrentInstant } from "@/utils/dates";
 
 /** Returns a function that starts a run of the procedure as shown, and opens it. */
 export function useStartLockout(tree: ProcedureTree) {
@@ -26,7 +27,7 @@ export function useStartLockout(tree: ProcedureTree) {
         confirmLabel: "Start anyway",
       }));
     if (!shouldStart) return;
-    const startedAt = new Date(clock.getTimeMs()).toISOString();
+    const startedAt = getCurrentInstant(clock);
     const id = await createRecord({
       type: "loto_run",
       parentId: tree.root.id,

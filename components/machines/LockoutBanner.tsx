@@ -11,7 +11,7 @@ import { useListLockoutsQuery } from "@/store/lotoApi";
 import { formatDateTime, formatTime, getInstantDate } from "@/utils/dates";
 import { formatCount } from "@/utils/numbers";
 
-function getMessage(lockout: LockoutDetail, sinceText: string): string {
+function getLockoutMessage(lockout: LockoutDetail, sinceText: string): string {
   const { state, lockCount, hasLockConflict } = lockout;
   if (hasLockConflict) return "Stop. Energy may be back on. Keep clear.";
   if (state === "released") return "Release not yet confirmed";
@@ -32,7 +32,7 @@ export function ActiveLockoutBanner({ lockout }: { lockout: LockoutDetail }) {
       tone="danger"
       icon={hasLockConflict ? OctagonAlert : Lock}
       title={`${equipment} is ${state === "started" ? "being " : ""}locked out`}
-      message={getMessage(lockout, sinceText)}
+      message={getLockoutMessage(lockout, sinceText)}
       onPress={() => openRecord({ type: "loto_run", id: runId })}
     />
   );

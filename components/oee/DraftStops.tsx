@@ -34,9 +34,9 @@ export function DraftStops({ stops, onChange }: DraftStopsProps) {
     return true;
   }
 
-  function deleteStop() {
+  async function deleteStop() {
     onChange(otherStops);
-    setSheet(null);
+    return true;
   }
 
   return (

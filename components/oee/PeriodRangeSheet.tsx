@@ -27,7 +27,7 @@ const rangeSchema = object({
     ),
 });
 
-const FIELDS = [
+const DATE_FIELDS = [
   { name: "fromDate", label: "First day" },
   { name: "toDate", label: "Last day" },
 ] as const;
@@ -61,7 +61,7 @@ export function PeriodRangeSheet({
       onSubmit={applyRange}
       onClose={onClose}
     >
-      {FIELDS.map(({ name, label }) => (
+      {DATE_FIELDS.map(({ name, label }) => (
         <FormDateField
           key={name}
           control={form.control}

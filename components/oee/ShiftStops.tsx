@@ -45,10 +45,6 @@ export function ShiftStops({
     );
   }
 
-  async function deleteStop(id: string) {
-    if (await deleteRecord(id, "Stop deleted")) closeSheet();
-  }
-
   return (
     <>
       <StopRows
@@ -65,7 +61,7 @@ export function ShiftStops({
           shift={shift}
           stop={toShiftStop(sheet.stop)}
           onSave={(data) => updateRecord(sheet.stop, data)}
-          onDelete={() => deleteStop(sheet.stop.id)}
+          onDelete={() => deleteRecord(sheet.stop.id, "Stop deleted")}
           onSplit={() => setSheet({ kind: "split", stop: sheet.stop })}
           onClose={closeSheet}
         />

@@ -9,6 +9,7 @@ import { getReasonLabel } from "@/config/tools/oee";
 import { buildUpdate, useRecordWriter } from "@/hooks/useRecordWriter";
 import { useServices } from "@/hooks/useServices";
 import type { SiteRecord } from "@/types/records";
+import { getCurrentInstant } from "@/utils/dates";
 import { formatMinutes } from "@/utils/oee/formatOee";
 import { readNumber } from "@/utils/oee/shiftSchemas";
 import { createSplitSchema } from "@/utils/oee/stopSchemas";
@@ -25,10 +26,7 @@ export function SplitStopSheet({ stop, onClose }: SplitStopSheetProps) {
   const { clock, hashing } = useServices();
   const { writeEdits } = useRecordWriter();
   const { start, end = null } = stop.data;
-  const stopMin = countMinutesBetween(
-    start,
-    end ?? new Date(clock.getTimeMs()).toISOString(),
-  );
+  const stopMin = countMinutesBetween(start, end ?? getCurrentInstant(clock));
   const schema = createSplitSchema(stopMin);
   const form = useForm({
     resolver: yupResolver(schema),

@@ -5,6 +5,7 @@ import { FormSheet } from "@/components/ui/FormSheet";
 import { useCreateRoot } from "@/hooks/useCreateRoot";
 import { useServices } from "@/hooks/useServices";
 import type { SiteRecord } from "@/types/records";
+import { getCurrentInstant } from "@/utils/dates";
 import { readShiftValues, type ShiftValues } from "@/utils/oee/shiftSchemas";
 
 import { ProductFields } from "./ProductFields";
@@ -28,7 +29,7 @@ export function StartShiftSheet({
     machineId: machine.id,
     stops: [],
     initialFields: {
-      ...planShiftFrom(new Date(clock.getTimeMs()).toISOString(), lastShift),
+      ...planShiftFrom(getCurrentInstant(clock), lastShift),
       ...planProduct(machine.data, lastShift),
       totalCount: 0,
       goodCount: 0,

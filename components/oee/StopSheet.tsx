@@ -36,7 +36,7 @@ interface StopSheetProps {
   /** Omit it to add a stop. */
   stop?: ShiftStop;
   onSave(data: StopData): Promise<boolean>;
-  onDelete?(): unknown;
+  onDelete?(): Promise<boolean>;
   onSplit?(): void;
   onClose(): void;
 }
@@ -77,11 +77,7 @@ export function StopSheet({
       submitLabel="Save stop"
       onSubmit={(values) => onSave(readStopValues(values, stop))}
       onClose={onClose}
-      secondaryButton={
-        onDelete && (
-          <Button label="Delete" variant="dangerLink" onPress={onDelete} />
-        )
-      }
+      onDelete={onDelete}
     >
       <Controller
         control={form.control}

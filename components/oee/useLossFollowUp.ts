@@ -4,6 +4,7 @@ import { getReasonLabel } from "@/config/tools/oee";
 import { useFollowUp } from "@/hooks/useFollowUp";
 import { useServices } from "@/hooks/useServices";
 import { buildLossKaizen } from "@/services/links/findingFollowUps";
+import { getCurrentInstant } from "@/utils/dates";
 
 /** Starts or opens the Kaizen of one Pareto bar, linked to each machine that had the loss. */
 export function useLossFollowUp(
@@ -22,12 +23,7 @@ export function useLossFollowUp(
       partId: `${scope}:${loss.reason ?? "none"}`,
       partLabel: `${getReasonLabel(loss.reason)} downtime`,
     })),
-    buildRoot: () =>
-      buildLossKaizen(
-        analysis,
-        loss,
-        new Date(clock.getTimeMs()).toISOString(),
-      ),
+    buildRoot: () => buildLossKaizen(analysis, loss, getCurrentInstant(clock)),
     isRepeatable: true,
     onOpen,
   });

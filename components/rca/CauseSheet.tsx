@@ -4,7 +4,6 @@ import { Controller, useForm } from "react-hook-form";
 import { View } from "react-native";
 import { boolean, type InferType, object, string } from "yup";
 
-import { Button } from "@/components/ui/Button";
 import { CheckRow } from "@/components/ui/CheckRow";
 import { Chip } from "@/components/ui/Chip";
 import { FormTextField } from "@/components/ui/fields/FormFields";
@@ -15,6 +14,7 @@ import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useServices } from "@/hooks/useServices";
 import { useUndoableUpdate } from "@/hooks/useUndoableUpdate";
 import type { SiteRecord } from "@/types/records";
+import { upsertItem } from "@/utils/upsertItem";
 
 const causeSchema = object({
   text: string().trim().required("Describe the cause."),
@@ -50,25 +50,17 @@ export function CauseSheet({
   function saveCause({ isRoot, ...fields }: InferType<typeof causeSchema>) {
     const id = editedCause?.id ?? hashing.createUuid();
     return updateRecord(analysis, {
-      causes: editedCause
-        ? causes.map((cause) =>
-            cause === editedCause ? { ...cause, ...fields } : cause,
-          )
-        : [...causes, { id, ...fields }],
+      causes: upsertItem(causes, { id, ...fields }),
       ...(isRoot !== wasRoot && { rootCauseId: isRoot ? id : null }),
     });
   }
 
-  async function deleteCause() {
-    if (
-      await updateWithUndo(
-        analysis,
-        { causes: causes.filter((cause) => cause !== editedCause) },
-        "Cause deleted",
-      )
-    )
-      onClose();
-  }
+  const deleteCause = () =>
+    updateWithUndo(
+      analysis,
+      { causes: causes.filter((cause) => cause !== editedCause) },
+      "Cause deleted",
+    );
 
   return (
     <FormSheet
@@ -77,11 +69,7 @@ export function CauseSheet({
       submitLabel="Save cause"
       onSubmit={saveCause}
       onClose={onClose}
-      secondaryButton={
-        editedCause && (
-          <Button label="Delete" variant="dangerLink" onPress={deleteCause} />
-        )
-      }
+      onDelete={editedCause && deleteCause}
     >
       <FormTextField
         control={form.control}

@@ -14,6 +14,7 @@ import { Text } from "@/components/ui/Text";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useUndoableUpdate } from "@/hooks/useUndoableUpdate";
 import type { RecordData, SiteRecord } from "@/types/records";
+import { upsertItem } from "@/utils/upsertItem";
 
 interface WhyChainProps {
   analysis: SiteRecord<"rca">;
@@ -34,7 +35,7 @@ function WhyCard({ analysis, why, position, isEditable }: WhyCardProps) {
 
   const saveText = (text: string) =>
     updateRecord(analysis, {
-      whys: whys.map((item) => (item === why ? { ...item, text } : item)),
+      whys: upsertItem(whys, { ...why, text }),
     });
   const deleteWhy = () =>
     updateWithUndo(

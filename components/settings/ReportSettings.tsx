@@ -37,11 +37,11 @@ function LogoRow({ isEditable }: { isEditable: boolean }) {
       fieldKey: REPORT_LOGO_FIELD_KEY,
     });
     if (result.status !== "added") return;
-    const surplusIds = [
+    const replacedIds = [
       ...(logos ?? []).map(({ id }) => id),
       ...result.ids.slice(1),
     ];
-    await writeEdits(surplusIds.map((id) => ({ kind: "delete", id })));
+    await writeEdits(replacedIds.map((id) => ({ kind: "delete", id })));
   }
 
   return (

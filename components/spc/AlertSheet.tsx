@@ -13,6 +13,7 @@ import { useServices } from "@/hooks/useServices";
 import { useSite } from "@/hooks/useSite";
 import type { Characteristic, SubgroupPoint } from "@/services/tools/spc/types";
 import { useListSpcAlertsQuery } from "@/store/spcApi";
+import { getCurrentInstant } from "@/utils/dates";
 
 import { AlertList } from "./AlertList";
 
@@ -55,7 +56,7 @@ function AcknowledgementForm({
     subgroupIds,
   }: InferType<typeof acknowledgementSchema>) {
     const selectedIds = new Set(subgroupIds);
-    const acknowledgedAt = new Date(clock.getTimeMs()).toISOString();
+    const acknowledgedAt = getCurrentInstant(clock);
     return writeEdits(
       alerts
         .filter(({ subgroup }) => selectedIds.has(subgroup.id))

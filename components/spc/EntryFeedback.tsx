@@ -53,7 +53,7 @@ export function EntryFeedback({
     readings.map(parseDecimal),
     isComplete ? point : null,
   );
-  const calmIcon = feedback.tone === "success" ? CircleCheck : Ruler;
+  const nonAlertIcon = feedback.tone === "success" ? CircleCheck : Ruler;
   return (
     <View
       aria-live="polite"
@@ -61,7 +61,7 @@ export function EntryFeedback({
     >
       <Banner
         {...feedback}
-        icon={feedback.tone === "danger" ? TriangleAlert : calmIcon}
+        icon={feedback.tone === "danger" ? TriangleAlert : nonAlertIcon}
       />
     </View>
   );

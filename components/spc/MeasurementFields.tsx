@@ -1,3 +1,4 @@
+import { MAX_UNIT_LENGTH } from "@taktwell/domain";
 import { type Control, useController } from "react-hook-form";
 import { View } from "react-native";
 
@@ -10,8 +11,6 @@ import { SPC_UNIT_PRESETS } from "@/config/tools/spc";
 import { useSite } from "@/hooks/useSite";
 
 import type { CharacteristicValues } from "./characteristicForm";
-
-const MAX_UNIT_LENGTH = 20;
 
 /** The unit and specification of a measured characteristic. */
 export function MeasurementFields({

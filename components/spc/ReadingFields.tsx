@@ -6,13 +6,12 @@ import { View } from "react-native";
 import { FormNumberField } from "@/components/ui/fields/FormFields";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { getChartConfig } from "@/services/tools/spc/spcText";
 import type { RecordData } from "@/types/records";
 import { parseDecimal } from "@/utils/numbers";
 
 import type { SubgroupValues } from "./subgroupForm";
 
-interface EntryFieldsProps {
+export interface EntryFieldsProps {
   characteristic: RecordData<"characteristic">;
   form: UseFormReturn<SubgroupValues>;
   /** Opens the keyboard on the first field. */
@@ -66,34 +65,4 @@ export function ReadingFields({
       </View>
     );
   });
-}
-
-export function CountFields({ characteristic, form, isNew }: EntryFieldsProps) {
-  const { countLabel = "", sizeLabel } = getChartConfig(characteristic);
-  return (
-    <>
-      <FormNumberField
-        control={form.control}
-        name="defectCount"
-        label={countLabel}
-        isLarge
-        isInteger
-        autoFocus={isNew}
-        returnKeyType={sizeLabel ? "next" : "done"}
-        submitBehavior={sizeLabel ? "submit" : "blurAndSubmit"}
-        onSubmitEditing={
-          sizeLabel ? () => form.setFocus("sampleSize") : undefined
-        }
-      />
-      {!!sizeLabel && (
-        <FormNumberField
-          control={form.control}
-          name="sampleSize"
-          label={sizeLabel}
-          isLarge
-          isInteger={characteristic.chartType === "p"}
-        />
-      )}
-    </>
-  );
 }

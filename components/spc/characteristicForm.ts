@@ -55,12 +55,12 @@ export function getCharacteristicValues(
 }
 
 export function toCharacteristicData(values: CharacteristicValues) {
-  const isCounted = isAttributeChart(values.chartType);
+  const isAttribute = isAttributeChart(values.chartType);
   return {
     ...values,
-    unit: isCounted ? "" : values.unit,
-    lsl: isCounted ? null : parseDecimal(values.lsl),
-    usl: isCounted ? null : parseDecimal(values.usl),
+    unit: isAttribute ? "" : values.unit,
+    lsl: isAttribute ? null : parseDecimal(values.lsl),
+    usl: isAttribute ? null : parseDecimal(values.usl),
     subgroupSize: values.chartType === "xbar_r" ? values.subgroupSize : 1,
   };
 }

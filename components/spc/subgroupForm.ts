@@ -3,6 +3,7 @@ import {
   isAttributeChart,
   isMeasurementComplete,
   MAX_SPC_MAGNITUDE,
+  MS_PER_MINUTE,
   type SpcMeasurement,
 } from "@taktwell/domain";
 import { array, object, string } from "yup";
@@ -15,7 +16,7 @@ import { formatNumberInput, parseDecimal } from "@/utils/numbers";
 type CharacteristicData = RecordData<"characteristic">;
 
 /** Tolerates a picked minute that has only just begun on another clock. */
-const FUTURE_TOLERANCE_MS = 60_000;
+const FUTURE_TOLERANCE_MS = MS_PER_MINUTE;
 const MIN_UNIT_COUNT = 0.001;
 
 export interface SubgroupValues {

@@ -1,7 +1,5 @@
 import { View } from "react-native";
 
-import { describeSyncState, type SyncState } from "./describeSyncState";
-
 import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
@@ -9,11 +7,13 @@ import { useSite } from "@/hooks/useSite";
 import { formatDateTime } from "@/utils/dates";
 import { formatNumber } from "@/utils/numbers";
 
+import { describeSyncState, type SyncState } from "./describeSyncState";
+
 export function SyncSummaryCard({ state }: { state: SyncState }) {
   const { site } = useSite();
   const { icon, tone, title, message } = describeSyncState(state);
   const lastSyncAt = state.status?.lastPullStartedAt;
-  const facts = [
+  const statusRows = [
     [
       "Last sync",
       lastSyncAt ? formatDateTime(lastSyncAt, site.timezone) : "Not yet",
@@ -36,7 +36,7 @@ export function SyncSummaryCard({ state }: { state: SyncState }) {
         </View>
       </View>
       <View className="gap-2 border-t border-border pt-3">
-        {facts.map(([label, value]) => (
+        {statusRows.map(([label, value]) => (
           <View
             key={label}
             className="flex-row flex-wrap justify-between gap-x-3"

@@ -18,8 +18,9 @@ interface FormSheetProps<Values extends FieldValues, Output> {
   /** Resolves to true when saved, which closes the sheet. */
   onSubmit(values: Output): Promise<boolean>;
   onClose(): void;
-  /** A second button before the submit button, such as Delete. */
-  secondaryButton?: ReactNode;
+  /** Adds a delete button. Resolves to true when deleted, which closes the sheet. */
+  onDelete?(): Promise<boolean>;
+  deleteLabel?: string;
   children: ReactNode;
 }
 
@@ -30,7 +31,8 @@ export function FormSheet<Values extends FieldValues, Output>({
   submitLabel,
   onSubmit,
   onClose,
-  secondaryButton,
+  onDelete,
+  deleteLabel = "Delete",
   children,
 }: FormSheetProps<Values, Output>) {
   const requestConfirmation = useConfirmation();
@@ -40,6 +42,10 @@ export function FormSheet<Values extends FieldValues, Output>({
     const canClose =
       !isDirty || (await requestConfirmation(DISCARD_CONFIRMATION));
     if (canClose) onClose();
+  }
+
+  async function deleteAndClose() {
+    if (await onDelete?.()) onClose();
   }
 
   const submitForm = form.handleSubmit(async (values) => {
@@ -52,7 +58,13 @@ export function FormSheet<Values extends FieldValues, Output>({
       onClose={closeSheet}
       footer={
         <>
-          {secondaryButton}
+          {onDelete && (
+            <Button
+              label={deleteLabel}
+              variant="dangerLink"
+              onPress={deleteAndClose}
+            />
+          )}
           <Button
             label={submitLabel}
             isLoading={isSubmitting}

@@ -3,7 +3,6 @@ import { MAX_NAME_LENGTH, type VsmStep } from "@taktwell/domain";
 import { Controller, useForm } from "react-hook-form";
 import { View } from "react-native";
 
-import { Button } from "@/components/ui/Button";
 import { CheckRow } from "@/components/ui/CheckRow";
 import {
   FormNumberField,
@@ -15,6 +14,7 @@ import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useServices } from "@/hooks/useServices";
 import { useUndoableUpdate } from "@/hooks/useUndoableUpdate";
 import type { SiteRecord } from "@/types/records";
+import { upsertItem } from "@/utils/upsertItem";
 import {
   stepSchema,
   type StepValues,
@@ -54,19 +54,19 @@ export function StepSheet({
   function saveStep(values: StepValues) {
     const fields = toStepFields(values);
     return updateRecord(map, {
-      steps: step
-        ? steps.map((item) =>
-            item.id === step.id ? { ...item, ...fields } : item,
-          )
-        : [...steps, { id: hashing.createUuid(), ...fields }],
+      steps: upsertItem(steps, {
+        id: step?.id ?? hashing.createUuid(),
+        ...fields,
+      }),
     });
   }
 
-  async function deleteStep(stepId: string) {
-    const remainingSteps = steps.filter(({ id }) => id !== stepId);
-    if (await updateWithUndo(map, { steps: remainingSteps }, "Step deleted"))
-      onClose();
-  }
+  const deleteStep = () =>
+    updateWithUndo(
+      map,
+      { steps: steps.filter(({ id }) => id !== step?.id) },
+      "Step deleted",
+    );
 
   return (
     <FormSheet
@@ -75,15 +75,7 @@ export function StepSheet({
       submitLabel="Save step"
       onSubmit={saveStep}
       onClose={onClose}
-      secondaryButton={
-        step && (
-          <Button
-            label="Delete"
-            variant="dangerLink"
-            onPress={() => deleteStep(step.id)}
-          />
-        )
-      }
+      onDelete={step && deleteStep}
     >
       <FormTextField
         control={control}

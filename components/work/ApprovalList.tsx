@@ -3,7 +3,6 @@ import Signature from "lucide-react-native/icons/signature";
 import { Fragment } from "react";
 import { ScrollView } from "react-native";
 
-
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorState } from "@/components/ui/ErrorState";
 import { RowGroup } from "@/components/ui/RowGroup";
@@ -23,7 +22,7 @@ const GROUPS = [
   "Recently signed",
 ] as const;
 
-function getGroup(
+function getApprovalGroup(
   { approval: { data } }: ApprovalEntry,
   memberId: string,
 ): (typeof GROUPS)[number] {
@@ -50,7 +49,7 @@ export function ApprovalList() {
   const groups = GROUPS.map((title) => ({
     title,
     groupEntries: entries.filter(
-      (entry) => getGroup(entry, site.memberId) === title,
+      (entry) => getApprovalGroup(entry, site.memberId) === title,
     ),
   })).filter(({ groupEntries }) => groupEntries.length > 0);
   return (

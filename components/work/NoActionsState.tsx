@@ -5,7 +5,7 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import type { ActionFilter } from "@/services/actions/actionQueries";
 
-const TEXTS = {
+const TEXT_BY_STATE = {
   open: {
     title: "No open actions",
     message:
@@ -35,7 +35,7 @@ export function NoActionsState({
   onClearFilters,
 }: NoActionsStateProps) {
   const { state, ownerId } = filter;
-  const { title, message } = TEXTS[state];
+  const { title, message } = TEXT_BY_STATE[state];
   const isOnSchedule = state === "overdue" || state === "due_today";
   return (
     <EmptyState

@@ -10,6 +10,7 @@ import { getSignatureStatus } from "@/services/tools/getSignatureStatus";
 import type { Services } from "@/services/types";
 import type { NewRecord, RecordTree } from "@/types/records";
 import type { SignatureInput, SignatureType } from "@/types/signatures";
+import { getCurrentInstant } from "@/utils/dates";
 
 interface SignatureOptions extends SignatureInput {
   /** The member whose account is in use. */
@@ -41,7 +42,7 @@ export async function buildSignature(
       ...fields,
       signedSections: sections,
       revision: getSignatureStatus(tree, definition).revision,
-      signedAt: new Date(clock.getTimeMs()).toISOString(),
+      signedAt: getCurrentInstant(clock),
       recordHash: await hashing.hashText(toCanonicalJson(signedContent)),
       signedContent,
     },

@@ -11,11 +11,11 @@ import {
 import { formatNumber, formatPercent } from "../numbers";
 import { joinDetails } from "../text";
 
-const MIN_MINUTES_SHOWN_AS_HOURS = 600;
+const HOUR_FORMAT_THRESHOLD_MIN = 600;
 
 /** "40 s", "32 min" or "12.5 h". Values in one list share `totalMin`, which decides on hours. */
 export function formatMinutes(minutes: number, totalMin = minutes): string {
-  if (totalMin >= MIN_MINUTES_SHOWN_AS_HOURS)
+  if (totalMin >= HOUR_FORMAT_THRESHOLD_MIN)
     return `${formatNumber(minutes / 60, 1)} h`;
   return minutes > 0 && minutes < 1
     ? `${formatNumber(minutes * 60, 0)} s`

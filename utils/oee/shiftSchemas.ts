@@ -3,7 +3,6 @@ import {
   getMaxPlannedMin,
   isGoodCountValid,
   isShiftLengthValid,
-  MAX_PART_COUNT,
   MAX_SHIFT_HOURS,
   type OeeShift,
   SEC_PER_HOUR,
@@ -12,7 +11,11 @@ import {
 } from "@taktwell/domain";
 import { type InferType, object, string, type TestContext } from "yup";
 
-import { toTestResult, createNumberSchema } from "@/utils/formSchemas";
+import {
+  createNumberSchema,
+  partCountSchema,
+  toTestResult,
+} from "@/utils/formSchemas";
 
 import { formatNumber, formatNumberInput, parseDecimal } from "../numbers";
 
@@ -29,15 +32,11 @@ export const idealCycleSchema = createNumberSchema({
   max: MAX_IDEAL_CYCLE_SEC,
 }).required("Enter the seconds for one part.");
 
-const countSchema = createNumberSchema({
-  min: 0,
-  max: MAX_PART_COUNT,
-  isInteger: true,
-}).required("Enter a count, or 0.");
+const requiredCountSchema = partCountSchema.required("Enter a count, or 0.");
 
 export const countsSchema = object({
-  totalCount: countSchema,
-  goodCount: countSchema.test(
+  totalCount: requiredCountSchema,
+  goodCount: requiredCountSchema.test(
     "good-within-total",
     "Good count cannot be more than the total.",
     (text, { parent }: TestContext) =>

@@ -1,6 +1,5 @@
 import { Pressable, View } from "react-native";
 
-
 import { Avatar } from "@/components/ui/Avatar";
 import { CheckMark } from "@/components/ui/CheckRow";
 import { Pill } from "@/components/ui/Pill";
@@ -10,7 +9,7 @@ import { useServices } from "@/hooks/useServices";
 import { useSite } from "@/hooks/useSite";
 import { useToast } from "@/hooks/useToast";
 import type { SiteRecord } from "@/types/records";
-import { formatDateTime } from "@/utils/dates";
+import { formatDateTime, getCurrentInstant } from "@/utils/dates";
 
 import { DuePill } from "./DuePill";
 
@@ -34,7 +33,7 @@ export function ActionRow({ action, caption, onPress }: ActionRowProps) {
       ? { status: "open" as const, doneAt: null }
       : {
           status: "done" as const,
-          doneAt: new Date(clock.getTimeMs()).toISOString(),
+          doneAt: getCurrentInstant(clock),
         };
     if (!(await updateRecord(action, completion))) return;
     const toggledAction: SiteRecord<"action"> = {

@@ -2,7 +2,6 @@ import { yupResolver } from "@hookform/resolvers/yup";
 import { useForm } from "react-hook-form";
 import { type InferType, object, string } from "yup";
 
-import { Button } from "@/components/ui/Button";
 import {
   FormDateField,
   FormMemberField,
@@ -65,10 +64,6 @@ export function ActionSheet({
     );
   }
 
-  async function deleteAction(id: string) {
-    if (await deleteRecord(id, "Action deleted")) onClose();
-  }
-
   return (
     <FormSheet
       title={action ? "Edit action" : "New action"}
@@ -76,15 +71,7 @@ export function ActionSheet({
       submitLabel="Save action"
       onSubmit={saveAction}
       onClose={onClose}
-      secondaryButton={
-        action && (
-          <Button
-            label="Delete"
-            variant="dangerLink"
-            onPress={() => deleteAction(action.id)}
-          />
-        )
-      }
+      onDelete={action && (() => deleteRecord(action.id, "Action deleted"))}
     >
       <FormTextField
         control={form.control}

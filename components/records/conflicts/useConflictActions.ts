@@ -3,8 +3,10 @@ import { DomainError, setValueAtPath } from "@taktwell/domain";
 import { buildUpdate, useRecordWriter } from "@/hooks/useRecordWriter";
 import { useServices } from "@/hooks/useServices";
 import { useToast } from "@/hooks/useToast";
+import { useUndoableUpdate } from "@/hooks/useUndoableUpdate";
 import type { RecordEdit } from "@/services/database/writeRecords";
 import type { OpenConflict } from "@/services/sync/syncOverview";
+import { getCurrentInstant } from "@/utils/dates";
 
 /** Returns null when the item or cell that held the value no longer exists. */
 function buildRestoration({
@@ -27,13 +29,11 @@ function buildRestoration({
 export function useConflictActions(openConflict: OpenConflict) {
   const { clock } = useServices();
   const { writeEdits } = useRecordWriter();
+  const updateWithUndo = useUndoableUpdate();
   const showToast = useToast();
   const { conflict } = openConflict;
 
-  const buildResolution = () =>
-    buildUpdate(conflict, {
-      resolvedAt: new Date(clock.getTimeMs()).toISOString(),
-    });
+  const getResolution = () => ({ resolvedAt: getCurrentInstant(clock) });
 
   return {
     async restoreValue(): Promise<void> {
@@ -42,24 +42,14 @@ export function useConflictActions(openConflict: OpenConflict) {
         const message =
           "The part that held this value was removed. Copy the text to keep it.";
         showToast({ message, isError: true });
-      } else if (await writeEdits([restoration, buildResolution()])) {
+      } else if (
+        await writeEdits([restoration, buildUpdate(conflict, getResolution())])
+      ) {
         showToast({ message: "Restored" });
       }
     },
 
-    async dismissConflict(): Promise<void> {
-      const resolution = buildResolution();
-      if (resolution.kind !== "update" || !(await writeEdits([resolution])))
-        return;
-      const undo = {
-        ...resolution,
-        seenData: resolution.editedData,
-        editedData: resolution.seenData,
-      };
-      showToast({
-        message: "Dismissed",
-        action: { label: "Undo", onPress: () => void writeEdits([undo]) },
-      });
-    },
+    dismissConflict: () =>
+      updateWithUndo(conflict, getResolution(), "Dismissed"),
   };
 }

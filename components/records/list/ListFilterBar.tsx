@@ -1,10 +1,10 @@
 import ArrowDownUp from "lucide-react-native/icons/arrow-down-up";
 import { ScrollView, View } from "react-native";
 
-import { Avatar } from "@/components/ui/Avatar";
 import { Chip } from "@/components/ui/Chip";
 import { SearchField } from "@/components/ui/fields/SearchField";
 import { SelectChip } from "@/components/ui/SelectChip";
+import { toMemberOption } from "@/components/ui/toMemberOption";
 import { type RootType, TOOLS } from "@/config/tools";
 import { useSite } from "@/hooks/useSite";
 
@@ -30,11 +30,7 @@ export function ListFilterBar({ type, filters, onChange }: ListFilterBarProps) {
   ];
   const ownerOptions = [
     { value: null, label: "Any owner" },
-    ...members.map(({ id, name }) => ({
-      value: id,
-      label: name,
-      leading: <Avatar name={name} />,
-    })),
+    ...members.map(toMemberOption),
   ];
 
   return (

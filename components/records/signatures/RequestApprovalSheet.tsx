@@ -2,12 +2,12 @@ import { yupResolver } from "@hookform/resolvers/yup";
 import { useForm } from "react-hook-form";
 import { type InferType, object, string } from "yup";
 
-import { Avatar } from "@/components/ui/Avatar";
 import {
   FormSelectField,
   FormTextField,
 } from "@/components/ui/fields/FormFields";
 import { FormSheet } from "@/components/ui/FormSheet";
+import { toMemberOption } from "@/components/ui/toMemberOption";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useSite } from "@/hooks/useSite";
 import {
@@ -70,11 +70,7 @@ export function RequestApprovalSheet({
         name="approverId"
         label="Approver"
 
-        options={approvers.map(({ id, name }) => ({
-          value: id,
-          label: name,
-          leading: <Avatar name={name} />,
-        }))}
+        options={approvers.map(toMemberOption)}
       />
       <FormTextField
         control={form.control}

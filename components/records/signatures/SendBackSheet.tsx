@@ -7,6 +7,7 @@ import { FormSheet } from "@/components/ui/FormSheet";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useServices } from "@/hooks/useServices";
 import type { SiteRecord } from "@/types/records";
+import { getCurrentInstant } from "@/utils/dates";
 
 const sendBackSchema = object({
   reason: string().trim().required("Say what needs to change."),
@@ -33,7 +34,7 @@ export function SendBackSheet({ approval, onClose }: SendBackSheetProps) {
         updateRecord(approval, {
           status: "sent_back",
           reason,
-          decidedAt: new Date(clock.getTimeMs()).toISOString(),
+          decidedAt: getCurrentInstant(clock),
         })
       }
       onClose={onClose}

@@ -1,6 +1,6 @@
 import Ban from "lucide-react-native/icons/ban";
 import Check from "lucide-react-native/icons/check";
-import { Image, View } from "react-native";
+import { View } from "react-native";
 
 import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
@@ -11,6 +11,8 @@ import type { SiteRecord } from "@/types/records";
 import { formatDateTime } from "@/utils/dates";
 import { formatSections } from "@/utils/formatSections";
 import { joinDetails } from "@/utils/text";
+
+import { SignatureImage } from "./SignatureImage";
 
 interface SignatureRowProps {
   signature: SiteRecord<"signature">;
@@ -28,15 +30,11 @@ export function SignatureRow({
   const accountName = getMemberName(data.signerId);
   return (
     <View className="flex-row items-start gap-3">
-      <View className="h-14 w-[92px] rounded-[10px] border border-border bg-paper p-1">
-        <Image
-          accessible
-          aria-label={`Signature of ${data.name}`}
-          source={{ uri: data.imageUrl }}
-          resizeMode="contain"
-          style={{ width: "100%", height: "100%", opacity: isVoid ? 0.7 : 1 }}
-        />
-      </View>
+      <SignatureImage
+        signature={data}
+        isFaded={isVoid}
+        className="h-14 w-[92px] rounded-[10px]"
+      />
       <View className="flex-1 gap-0.5">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text weight="semibold" className="shrink">

@@ -1,10 +1,9 @@
-import { Avatar } from "../Avatar";
-import type { Option } from "../OptionSheet";
+import { useSite } from "@/hooks/useSite";
 
+import type { Option } from "../OptionSheet";
+import { toMemberOption } from "../toMemberOption";
 import type { FieldProps } from "./FieldFrame";
 import { SelectField } from "./SelectField";
-
-import { useSite } from "@/hooks/useSite";
 
 interface MemberFieldProps extends FieldProps {
   value: string | null | undefined;
@@ -15,11 +14,7 @@ export function MemberField({ value = null, ...props }: MemberFieldProps) {
   const { members } = useSite();
   const options: Option<string | null>[] = members
     .filter((member) => member.removedAt === null || member.id === value)
-    .map(({ id, name }) => ({
-      value: id,
-      label: name,
-      leading: <Avatar name={name} />,
-    }));
+    .map(toMemberOption);
   return (
     <SelectField
       {...props}

@@ -3,15 +3,14 @@ import { AccessibilityInfo, Pressable, View } from "react-native";
 import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Text } from "../Text";
-
-import { Entrance } from "./Entrance";
-
 import { SHADOWS } from "@/config/theme";
 import { SiteContext } from "@/hooks/useSite";
 import type { Toast } from "@/hooks/useToast";
 
-const DURATION_MS = 6000;
+import { Entrance } from "./Entrance";
+import { Text } from "../Text";
+
+const TOAST_DURATION_MS = 6000;
 /** Clears a footer, the tab bar and a floating button. */
 const BOTTOM_OFFSET = 104;
 
@@ -34,7 +33,7 @@ export function ToastView({
 
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(toast.message);
-    const timeoutId = setTimeout(onClose, DURATION_MS);
+    const timeoutId = setTimeout(onClose, TOAST_DURATION_MS);
     return () => clearTimeout(timeoutId);
   }, [toast, onClose]);
 

@@ -2,6 +2,7 @@ const MEGABYTE = 1024 * 1024;
 
 export const MAX_TEXT_LENGTH = 20_000;
 export const MAX_NAME_LENGTH = 200;
+export const MAX_UNIT_LENGTH = 20;
 export const MAX_PART_COUNT = 1_000_000_000;
 export const MAX_RECORD_BYTES = MEGABYTE;
 export const MAX_SIGNATURE_BYTES = 4 * MEGABYTE;

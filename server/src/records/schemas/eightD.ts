@@ -2,7 +2,6 @@ import {
   EIGHT_D_STATUSES,
   EIGHT_D_TEAM_ROLES,
   MAX_CONTAINMENT_HOURS,
-  MAX_PART_COUNT,
   MAX_PROOF_TARGET_COUNT,
 } from "@taktwell/domain";
 import { z } from "zod";
@@ -12,10 +11,9 @@ import {
   idSchema,
   instantSchema,
   ownerIdSchema,
+  partCountSchema,
   textSchema,
 } from "./fields";
-
-const partCountSchema = z.int().min(0).max(MAX_PART_COUNT).nullable();
 
 const stepSchema = z.looseObject({
   text: textSchema,
@@ -47,7 +45,7 @@ export const eightDSchemas = {
     complaintReference: textSchema.optional(),
     part: textSchema.optional(),
     lots: textSchema.optional(),
-    quantity: partCountSchema.optional(),
+    quantity: partCountSchema.nullish(),
     receivedAt: instantSchema.nullish(),
     containmentHours: z.int().min(1).max(MAX_CONTAINMENT_HOURS).optional(),
     /** D1. Each `id` is a member id. */
@@ -71,8 +69,8 @@ export const eightDSchemas = {
         z.looseObject({
           id: idSchema,
           location: textSchema,
-          checkedCount: partCountSchema,
-          rejectedCount: partCountSchema,
+          checkedCount: partCountSchema.nullable(),
+          rejectedCount: partCountSchema.nullable(),
         }),
       )
       .optional(),

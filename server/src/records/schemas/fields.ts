@@ -1,4 +1,4 @@
-import { MAX_TEXT_LENGTH } from "@taktwell/domain";
+import { MAX_PART_COUNT, MAX_TEXT_LENGTH } from "@taktwell/domain";
 import { z } from "zod";
 
 export const idSchema = z.guid();
@@ -11,3 +11,5 @@ export const dateSchema = z.iso.date();
 export const ownerIdSchema = idSchema.nullish();
 /** The part of the parent that a child belongs to: `before`, `D3`, an item id. */
 export const fieldKeySchema = z.string().max(100).nullish();
+
+export const partCountSchema = z.int().min(0).max(MAX_PART_COUNT);

@@ -2,15 +2,12 @@ import {
   DOWNTIME_REASONS,
   isGoodCountValid,
   isShiftLengthValid,
-  MAX_PART_COUNT,
   MAX_SHIFT_HOURS,
   SHIFT_STATES,
 } from "@taktwell/domain";
 import { z } from "zod";
 
-import { instantSchema, textSchema } from "./fields";
-
-const partCountSchema = z.int().min(0).max(MAX_PART_COUNT);
+import { instantSchema, partCountSchema, textSchema } from "./fields";
 
 export const oeeSchemas = {
   /** Parent: a `machine`. */

@@ -16,7 +16,7 @@ const ADVANCE_DELAY_MS = 250;
 type Answer = RecordData<"audit_5s">["scores"][number];
 
 /** Tracks the question on screen. Without `initialId` it resumes at the first unanswered one. */
-export function useAuditWalk(
+export function useCurrentQuestion(
   audit: SiteRecord<"audit_5s">,
   initialId: string | undefined,
 ) {
@@ -43,12 +43,12 @@ export function useAuditWalk(
     else setCurrentId(questionId);
   }
 
-  const advanceWalk = useEffectEvent(() =>
+  const showNextUnanswered = useEffectEvent(() =>
     showQuestion(findNextUnanswered(answers, answer?.id)?.id),
   );
   useEffect(() => {
     if (!isAdvancing) return;
-    const timeoutId = setTimeout(() => advanceWalk(), ADVANCE_DELAY_MS);
+    const timeoutId = setTimeout(() => showNextUnanswered(), ADVANCE_DELAY_MS);
     return () => clearTimeout(timeoutId);
   }, [isAdvancing]);
 
