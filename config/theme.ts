@@ -6,6 +6,8 @@ const lightColors = {
   background: "#F8FAFC",
   surface: "#FFFFFF",
   surfaceMuted: "#F1F5F9",
+  /** The selected segment, which is lighter than its track in both themes. */
+  surfaceRaised: "#FFFFFF",
   border: "#E2E8F0",
   borderStrong: "#CBD5E1",
   textPrimary: "#0F172A",
@@ -54,6 +56,7 @@ const darkColors: ThemeColors = {
   background: "#0B1220",
   surface: "#151E2E",
   surfaceMuted: "#1E293B",
+  surfaceRaised: "#475872",
   border: "#273449",
   borderStrong: "#3B4A61",
   textPrimary: "#F1F5F9",

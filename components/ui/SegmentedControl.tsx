@@ -1,5 +1,7 @@
 import { Pressable, View } from "react-native";
 
+import { useThemeColors } from "@/hooks/useThemeColors";
+
 import { MAX_LABEL_SCALE, Text } from "./Text";
 
 interface SegmentedControlProps<Value> {
@@ -13,6 +15,7 @@ export function SegmentedControl<Value extends string | number>({
   value,
   onChange,
 }: SegmentedControlProps<Value>) {
+  const colors = useThemeColors();
   return (
     <View role="tablist" className="flex-row rounded-xl bg-border">
       {options.map((option) => {
@@ -27,7 +30,8 @@ export function SegmentedControl<Value extends string | number>({
             className="min-h-12 flex-1 p-[3px] active:opacity-70"
           >
             <View
-              className={`grow items-center justify-center rounded-[9px] px-1 ${isSelected ? "bg-surface" : "bg-transparent"}`}
+              className="grow items-center justify-center rounded-[9px] px-1"
+              style={isSelected && { backgroundColor: colors.surfaceRaised }}
             >
               <Text
                 variant="label"

@@ -1,9 +1,8 @@
 import { useState } from "react";
 
-
 import { AddRow } from "@/components/ui/AddRow";
-import { ListRow } from "@/components/ui/ListRow";
 import { RowGroup } from "@/components/ui/RowGroup";
+import { Text } from "@/components/ui/Text";
 import { useSite } from "@/hooks/useSite";
 import type { RecordTree, SiteRecord } from "@/types/records";
 import { listPartChildren } from "@/utils/recordTree";
@@ -53,7 +52,11 @@ export function ActionList({
         {isEditable && (
           <AddRow label="Add action" onPress={() => setEditedAction("new")} />
         )}
-        {!isEditable && actions.length === 0 && <ListRow title="No actions" />}
+        {!isEditable && actions.length === 0 && (
+          <Text color="textSecondary" className="p-4">
+            No actions
+          </Text>
+        )}
       </RowGroup>
       {viewedAction && (
         <ActionDetailSheet

@@ -1,4 +1,3 @@
-
 import { html, Markup } from "../html";
 
 import { getPageLayout } from "./pageLayout";
@@ -35,7 +34,10 @@ function renderStyles(
   { widthPt, marginPt }: PageLayout,
   extraCss = "",
 ): Markup {
-  const previewCss = `@media screen { body { width: ${widthPt}pt; padding: ${marginPt}pt; } }`;
+  const previewCss = `@media screen {
+    html { background: ${THEMES.light.border}; }
+    body { width: ${widthPt}pt; padding: ${marginPt}pt; background: ${THEMES.light.paper}; }
+  }`;
   return new Markup(`<style>${REPORT_CSS}\n${previewCss}\n${extraCss}</style>`);
 }
 
