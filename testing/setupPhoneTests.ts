@@ -17,3 +17,12 @@ jest.mock(
 );
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// Screen tests run the database, sync and list timers for real and wait for the
+// outcome, so updates outside act() are expected. act() enables this by itself.
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
+
+// React captures a stack for every element, which Jest's 100 frames make slow.
+Error.stackTraceLimit = 15;
