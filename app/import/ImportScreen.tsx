@@ -1,5 +1,4 @@
 import CircleCheck from "lucide-react-native/icons/circle-check";
-import Eye from "lucide-react-native/icons/eye";
 import FileSpreadsheet from "lucide-react-native/icons/file-spreadsheet";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 
@@ -14,6 +13,7 @@ import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { Footer } from "@/components/ui/Footer";
 import { Screen } from "@/components/ui/Screen";
+import { ViewOnlyState } from "@/components/ui/ViewOnlyState";
 import { TOOLS } from "@/config/tools";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useSite } from "@/hooks/useSite";
@@ -199,12 +199,7 @@ export function ImportScreen({ route }: ScreenProps<"Import">) {
   if (!useSite().canEdit) {
     return (
       <Screen title="Import">
-        <EmptyState
-          icon={Eye}
-          tone="neutral"
-          title="You can read this site"
-          message="Ask an owner for the editor role to import."
-        />
+        <ViewOnlyState />
       </Screen>
     );
   }

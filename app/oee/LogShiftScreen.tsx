@@ -1,10 +1,8 @@
-import Eye from "lucide-react-native/icons/eye";
-
 import { RecordLoader } from "@/components/records/RecordLoader";
-import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorState } from "@/components/ui/ErrorState";
 import { Screen } from "@/components/ui/Screen";
 import { Skeleton } from "@/components/ui/Skeleton";
+import { ViewOnlyState } from "@/components/ui/ViewOnlyState";
 import { useSite } from "@/hooks/useSite";
 import { useListRecentShiftsQuery } from "@/store/oeeApi";
 import type { ScreenProps } from "@/types/navigation";
@@ -23,12 +21,7 @@ export function LogShiftScreen({ route }: ScreenProps<"LogShift">) {
   if (!canEdit) {
     return (
       <Screen title="Log a shift">
-        <EmptyState
-          icon={Eye}
-          tone="neutral"
-          title="View only"
-          message="Ask the site's owner to make you an editor."
-        />
+        <ViewOnlyState />
       </Screen>
     );
   }

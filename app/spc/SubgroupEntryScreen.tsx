@@ -1,5 +1,4 @@
 import { skipToken } from "@reduxjs/toolkit/query";
-import Eye from "lucide-react-native/icons/eye";
 import FileQuestion from "lucide-react-native/icons/file-question-mark";
 import { useState } from "react";
 
@@ -8,6 +7,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorState } from "@/components/ui/ErrorState";
 import { Screen } from "@/components/ui/Screen";
 import { Skeleton } from "@/components/ui/Skeleton";
+import { ViewOnlyState } from "@/components/ui/ViewOnlyState";
 import { useSite } from "@/hooks/useSite";
 import type { Characteristic, Subgroup } from "@/services/tools/spc/types";
 import { useGetSubgroupQuery } from "@/store/spcApi";
@@ -51,14 +51,7 @@ function SubgroupEntry({ characteristic, subgroupId }: SubgroupEntryProps) {
 
   function renderState() {
     if (!canEdit) {
-      return (
-        <EmptyState
-          icon={Eye}
-          tone="neutral"
-          title="View only"
-          message="Ask the site's owner for the editor role to enter data."
-        />
-      );
+      return <ViewOnlyState />;
     }
     if (isError) return <ErrorState onRetry={refetch} />;
     if (data === undefined) return <Skeleton />;

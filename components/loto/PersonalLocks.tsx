@@ -22,7 +22,7 @@ function LockRow({ lock, runId }: { lock: LotoEvent; runId: string }) {
   const isOwn = lock.data.memberId === site.memberId;
   const name = getMemberName(lock.data.memberId);
   return (
-    <View className="flex-row flex-wrap items-center gap-x-3">
+    <View className="flex-row flex-wrap items-center justify-end gap-x-3">
       <IconTile icon={Lock} tone="danger" size="small" />
       <View className="min-w-40 flex-1">
         <Text weight="semibold">{isOwn ? `${name} (you)` : name}</Text>
@@ -42,7 +42,7 @@ function LockRow({ lock, runId }: { lock: LotoEvent; runId: string }) {
               lockId: lock.id,
             })
           }
-          className="-mr-3 ml-auto !min-h-14"
+          className="-mr-3 !min-h-14"
         />
       )}
     </View>

@@ -1,7 +1,6 @@
 import type { QrScannerProps } from "@/services/types";
 import { useEffect, useEffectEvent, useState } from "react";
 
-
 import { isCameraDenied } from "./browserSettings";
 import { CONTROL_STYLE, PANEL_STYLE, SUBMIT_STYLE } from "./controlStyles";
 
@@ -14,7 +13,10 @@ export function QrScanner({ onScan, onPermissionDenied }: QrScannerProps) {
   }, []);
 
   return (
-    <form style={PANEL_STYLE} action={() => onScan(text)}>
+    <form
+      style={{ ...PANEL_STYLE, zIndex: 1, marginBottom: 16 }}
+      action={() => onScan(text)}
+    >
       <input
         required
         aria-label="QR code text"

@@ -10,7 +10,7 @@ import { MAX_LABEL_SCALE, Text } from "@/components/ui/Text";
 import type { PendingUpload } from "@/services/media/uploadRows";
 import type { SiteRecord } from "@/types/records";
 
-export const TILE_CLASS_NAME = "h-20 w-[104px] rounded-xl";
+export const TILE_CLASS_NAME = "h-[72px] w-[104px] rounded-xl";
 
 interface AttachmentTileProps {
   attachment: SiteRecord<"attachment">;

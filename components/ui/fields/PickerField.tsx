@@ -43,7 +43,7 @@ export function PickerField({
           role="button"
           aria-label={`${label}: ${text || placeholder}`}
           onPress={() => onPress()}
-          className={`min-h-12 flex-1 flex-row items-center gap-2 py-0.5 pl-3 active:opacity-60 ${onClear && text ? "-mr-3" : "pr-3"}`}
+          className={`min-h-12 flex-1 flex-row items-center gap-2 pl-3 active:opacity-60 ${onClear && text ? "-mr-3" : "pr-3"}`}
         >
           {leading}
           <Text
