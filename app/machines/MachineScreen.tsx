@@ -95,7 +95,7 @@ function MachineContent({ tree }: { tree: RecordTree<"machine"> }) {
           tone="violet"
           title="Dashboard"
           subtitle="Trend, losses and stops"
-          onPress={() => navigation.push("Oee", { machineId })}
+          onPress={() => navigation.navigate("Oee", { machineId })}
         />
         <ListRow
           icon={QrCode}

@@ -46,7 +46,7 @@ export function CharacteristicRow({
           icon={Plus}
           variant="secondary"
           size="compact"
-          onPress={() => navigation.push("SubgroupEntry", { id })}
+          onPress={() => navigation.navigate("SubgroupEntry", { id })}
           className="mr-4"
         />
       )}
