@@ -8,6 +8,7 @@ import {
   createSharedSite,
   readInviteCode,
 } from "./support/api";
+import { createFmea } from "./support/fmea";
 import {
   getButton,
   getField,
@@ -23,14 +24,6 @@ import {
   waitUntilSynced,
 } from "./support/session";
 import { expect, test } from "./support/test";
-
-async function createFmea(phone: Page, title: string) {
-  await openTool(phone, "FMEA");
-  await pressButton(phone, "New FMEA");
-  await getField(phone, "Title").fill(title);
-  await pressButton(phone, "Create FMEA");
-  await expect(getButton(phone, "Add failure mode")).toBeVisible();
-}
 
 async function returnToTabs(phone: Page) {
   await pressButton(phone, "Go back");
@@ -90,7 +83,7 @@ test("a password set in Settings signs in", async ({ openPhone }) => {
   await getField(phone, "Your password").fill("gearbox torque 42");
   await pressButton(phone, "Sign in");
 
-  await waitUntilSynced(phone);
+  await expect(getButton(phone, /Synced/)).toBeVisible();
 });
 
 test("a local-only site is shared with its records", async ({ openPhone }) => {

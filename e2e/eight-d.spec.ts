@@ -1,6 +1,10 @@
 import type { Page } from "@playwright/test";
 
-import { addMember, createSharedSite, seedRecords } from "./support/api";
+import { buildEightD } from "@/services/tools/eight-d/buildEightD";
+import { buildDoneSteps } from "@/testing/problemSolvingBuilders";
+import type { RecordData } from "@/types/records";
+
+import { addMember, createSharedSite } from "./support/api";
 import { readExportedPdf, readExportedWorkbook } from "./support/exports";
 import {
   getButton,
@@ -11,13 +15,13 @@ import {
   pressRadio,
   pressTab,
 } from "./support/screen";
-import { signIn, startOfflineSite } from "./support/session";
+import {
+  signIn,
+  signInOwnerAndEditor,
+  startOfflineSite,
+} from "./support/session";
 import { confirmSignature } from "./support/signatures";
 import { expect, test } from "./support/test";
-
-import { buildEightD } from "@/services/tools/eight-d/buildEightD";
-import { buildDoneSteps } from "@/testing/problemSolvingBuilders";
-import type { RecordData } from "@/types/records";
 
 const D2_FIELD = "Problem statement";
 const D3_FIELD = "Containment and first good shipment";
@@ -25,14 +29,12 @@ const D3_FIELD = "Containment and first good shipment";
 async function createSiteWithReport(
   fields: Partial<RecordData<"report_8d">> = {},
 ) {
-  const site = await createSharedSite();
-  await seedRecords(site, [
+  return createSharedSite([
     {
       type: "report_8d",
       data: buildEightD({ title: "Oversize bore", ...fields }),
     },
   ]);
-  return site;
 }
 
 async function openReport(phone: Page) {
@@ -122,12 +124,7 @@ test("two phones edit D2 and D3 offline and both texts survive", async ({
   openPhone,
 }) => {
   const site = await createSiteWithReport();
-  const editor = await addMember(site, "Eddie Editor", "editor");
-  const [firstPhone, secondPhone] = [await openPhone(), await openPhone()];
-  await Promise.all([
-    signIn(firstPhone, site.owner),
-    signIn(secondPhone, editor),
-  ]);
+  const [firstPhone, secondPhone] = await signInOwnerAndEditor(openPhone, site);
   for (const phone of [firstPhone, secondPhone]) {
     await openReport(phone);
     await phone.context().setOffline(true);

@@ -12,9 +12,8 @@ import { signIn } from "./support/session";
 import { confirmSignature } from "./support/signatures";
 import { expect, test } from "./support/test";
 
-
 const ROW_COUNT = 200;
-const HOSTILE_TEXTS = [
+const LITERAL_TEXTS = [
   "=1+1",
   "<script>alert(1)</script>",
   "007",
@@ -91,7 +90,7 @@ test("formulas, markup and leading zeros stay text in both formats", async ({
   const phone = await openPhone();
   await openFmea(
     phone,
-    HOSTILE_TEXTS.map((failureMode) => ({ failureMode })),
+    LITERAL_TEXTS.map((failureMode) => ({ failureMode })),
   );
 
   await pressButton(phone, "Export");
@@ -100,10 +99,10 @@ test("formulas, markup and leading zeros stay text in both formats", async ({
   const workbook = await readExportedWorkbook(phone);
 
   expect(workbook.FMEA?.map((row) => row["Failure mode"])).toEqual(
-    HOSTILE_TEXTS,
+    LITERAL_TEXTS,
   );
   // A narrow column may break a long word across lines.
-  for (const hostileText of HOSTILE_TEXTS) {
-    expect(text.replaceAll(" ", "")).toContain(hostileText.replaceAll(" ", ""));
+  for (const literalText of LITERAL_TEXTS) {
+    expect(text.replaceAll(" ", "")).toContain(literalText.replaceAll(" ", ""));
   }
 });

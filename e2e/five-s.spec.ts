@@ -1,7 +1,6 @@
 import { buildAuditRecord } from "@/testing/auditRecords";
-import type { NewRecord } from "@/types/records";
 
-import { createSharedSite, seedRecords } from "./support/api";
+import { createSharedSite } from "./support/api";
 import { readExportedPdf, readExportedWorkbook } from "./support/exports";
 import {
   getButton,
@@ -14,16 +13,10 @@ import { signIn } from "./support/session";
 import { confirmSignature } from "./support/signatures";
 import { expect, test } from "./support/test";
 
-async function createSiteWith(records: NewRecord[]) {
-  const site = await createSharedSite();
-  await seedRecords(site, records);
-  return site;
-}
-
 test("check 8: editing a score of a signed audit shows Void and the next revision", async ({
   openPhone,
 }) => {
-  const site = await createSiteWith([
+  const site = await createSharedSite([
     buildAuditRecord("Line 1", "2020-01-15", () => 4),
   ]);
   const phone = await openPhone();
@@ -52,7 +45,7 @@ test("check 8: editing a score of a signed audit shows Void and the next revisio
 test("a clean audit takes 28 taps and is compared with the previous one", async ({
   openPhone,
 }) => {
-  const site = await createSiteWith([
+  const site = await createSharedSite([
     buildAuditRecord("Line 1", "2020-01-15", () => 2),
     buildAuditRecord("Line 1", "2020-02-15", () => 3),
   ]);

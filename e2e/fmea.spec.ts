@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
 
-import { addMember, createSharedSite } from "./support/api";
+import { createSharedSite } from "./support/api";
 import { readExportedWorkbook } from "./support/exports";
+import { createFmea } from "./support/fmea";
 import {
   getButton,
   getField,
@@ -9,15 +10,8 @@ import {
   pressButton,
   pressRadio,
 } from "./support/screen";
-import { signIn, startOfflineSite } from "./support/session";
+import { signInOwnerAndEditor, startOfflineSite } from "./support/session";
 import { expect, test } from "./support/test";
-
-async function createFmea(phone: Page) {
-  await openTool(phone, "FMEA");
-  await pressButton(phone, "New FMEA");
-  await getField(phone, "Title").fill("Gearbox assembly");
-  await pressButton(phone, "Create FMEA");
-}
 
 async function addFailureMode(
   phone: Page,
@@ -71,10 +65,7 @@ test("a row entered on one phone appears on a second", async ({
   openPhone,
 }) => {
   const site = await createSharedSite();
-  const editor = await addMember(site, "Eddie Editor", "editor");
-  const [firstPhone, secondPhone] = [await openPhone(), await openPhone()];
-  await signIn(firstPhone, site.owner);
-  await signIn(secondPhone, editor);
+  const [firstPhone, secondPhone] = await signInOwnerAndEditor(openPhone, site);
   await createFmea(firstPhone);
   await openTool(secondPhone, "FMEA");
   await pressButton(secondPhone, /Gearbox assembly/);

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 import { utils, write } from "xlsx";
 
+import { chooseFile } from "./support/files";
 import { getButton, getText, openTool, pressButton } from "./support/screen";
 import { startOfflineSite } from "./support/session";
 import { expect, test } from "./support/test";
@@ -10,11 +11,7 @@ async function previewFile(
   name: string,
   content: string | Buffer,
 ) {
-  const fileChooser = phone.waitForEvent("filechooser");
-  await pressButton(phone, "Choose a file");
-  await (
-    await fileChooser
-  ).setFiles({
+  await chooseFile(phone, "Choose a file", {
     name,
     mimeType: "application/octet-stream",
     buffer: Buffer.from(content),

@@ -2,10 +2,11 @@ import { join } from "node:path";
 
 import type { Page } from "@playwright/test";
 
-import { addMember, createSharedSite } from "./support/api";
+import { createSharedSite } from "./support/api";
 import { readExportedPdf, readExportedWorkbook } from "./support/exports";
+import { chooseFile, waitUntilImageLoaded } from "./support/files";
 import { getField, getText, openTool, pressButton } from "./support/screen";
-import { signIn, startOfflineSite } from "./support/session";
+import { signInOwnerAndEditor, startOfflineSite } from "./support/session";
 import { expect, test } from "./support/test";
 
 async function createKaizen(phone: Page) {
@@ -16,28 +17,23 @@ async function createKaizen(phone: Page) {
 }
 
 async function takePhoto(phone: Page, phase: "before" | "after") {
-  const fileChooser = phone.waitForEvent("filechooser");
-  await pressButton(phone, `Take ${phase} photo`);
-  await (
-    await fileChooser
-  ).setFiles(join(__dirname, `../dev/demo/photos/bench-${phase}.jpg`));
+  await chooseFile(
+    phone,
+    `Take ${phase} photo`,
+    join(__dirname, `../dev/demo/photos/bench-${phase}.jpg`),
+  );
 }
 
 async function waitForBeforePhoto(phone: Page) {
   const photo = phone.locator('img[alt="Before photo"]');
-  await expect
-    .poll(() => photo.evaluate((image: HTMLImageElement) => image.naturalWidth))
-    .toBeGreaterThan(0);
+  await waitUntilImageLoaded(photo);
 }
 
 test("check 9: a Kaizen with a photo created offline reaches a second phone after reconnecting", async ({
   openPhone,
 }) => {
   const site = await createSharedSite();
-  const editor = await addMember(site, "Eddie Editor", "editor");
-  const [firstPhone, secondPhone] = [await openPhone(), await openPhone()];
-  await signIn(firstPhone, site.owner);
-  await signIn(secondPhone, editor);
+  const [firstPhone, secondPhone] = await signInOwnerAndEditor(openPhone, site);
   await firstPhone.context().setOffline(true);
   await createKaizen(firstPhone);
   await takePhoto(firstPhone, "before");

@@ -5,8 +5,9 @@ import type { Page } from "@playwright/test";
 import { BROWSER_STORAGE_KEYS } from "@/dev/browser/browserSettings";
 import { LOTO_PROCEDURE, LOTO_PROCEDURE_ID } from "@/testing/lotoRecords";
 
-import { addMember, createSharedSite, seedRecords } from "./support/api";
+import { addMember, createSharedSite } from "./support/api";
 import { readExportedPdf, readExportedWorkbook } from "./support/exports";
+import { chooseFile } from "./support/files";
 import { getButton, getText, openTool, pressButton } from "./support/screen";
 import { signIn } from "./support/session";
 import { confirmSignature } from "./support/signatures";
@@ -15,8 +16,7 @@ import { expect, test } from "./support/test";
 const PHOTO_PATH = join(__dirname, "../dev/demo/photos/isolator-lock.jpg");
 
 async function signInToNewSite(phone: Page) {
-  const site = await createSharedSite();
-  await seedRecords(site, [LOTO_PROCEDURE]);
+  const site = await createSharedSite([LOTO_PROCEDURE]);
   await signIn(phone, site.owner);
   return site;
 }
@@ -35,9 +35,7 @@ async function waitForStep(phone: Page, position: number) {
 }
 
 async function photographStep(phone: Page, position: number) {
-  const fileChooser = phone.waitForEvent("filechooser");
-  await pressButton(phone, "Photograph this step");
-  await (await fileChooser).setFiles(PHOTO_PATH);
+  await chooseFile(phone, "Photograph this step", PHOTO_PATH);
   await waitForStep(phone, position);
 }
 

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import type { Page } from "@playwright/test";
 
-import { addMember, createSharedSite, seedRecords } from "./support/api";
+import { createSharedSite } from "./support/api";
 import { readExportedPdf, readExportedWorkbook } from "./support/exports";
 import {
   getButton,
@@ -12,7 +12,7 @@ import {
   pressRadio,
   pressTab,
 } from "./support/screen";
-import { signIn, startOfflineSite } from "./support/session";
+import { signInOwnerAndEditor, startOfflineSite } from "./support/session";
 import { expect, test } from "./support/test";
 
 async function createMachine(phone: Page) {
@@ -104,20 +104,14 @@ test("a live shift's stop survives a restart, and Run closes it", async ({
 test("two phones that each start a shift offline are asked which to keep, then share it live", async ({
   openPhone,
 }) => {
-  const site = await createSharedSite();
-  await seedRecords(site, [
+  const site = await createSharedSite([
     {
       type: "machine",
       id: randomUUID(),
       data: { name: "Mill 2", idealCycleSec: 30 },
     },
   ]);
-  const editor = await addMember(site, "Eddie Editor", "editor");
-  const [firstPhone, secondPhone] = [await openPhone(), await openPhone()];
-  await Promise.all([
-    signIn(firstPhone, site.owner),
-    signIn(secondPhone, editor),
-  ]);
+  const [firstPhone, secondPhone] = await signInOwnerAndEditor(openPhone, site);
   for (const phone of [firstPhone, secondPhone]) {
     await pressTab(phone, "Machines");
     await pressButton(phone, /^Mill 2/);

@@ -1,4 +1,7 @@
-import { createSharedSite, seedRecords } from "./support/api";
+import { buildRca } from "@/services/tools/rca/buildRca";
+import { buildLongCauses } from "@/testing/problemSolvingBuilders";
+
+import { createSharedSite } from "./support/api";
 import { readExportedPdf, readExportedWorkbook } from "./support/exports";
 import {
   getField,
@@ -9,9 +12,6 @@ import {
 } from "./support/screen";
 import { signIn, startOfflineSite } from "./support/session";
 import { expect, test } from "./support/test";
-
-import { buildRca } from "@/services/tools/rca/buildRca";
-import { buildLongCauses } from "@/testing/problemSolvingBuilders";
 
 test("an analysis started from D4 survives a change of mode and appears in the 8D's PDF", async ({
   openPhone,
@@ -47,8 +47,7 @@ test("a fishbone with 30 long causes is drawn on screen and exported in full", a
   openPhone,
 }) => {
   const causes = buildLongCauses(5);
-  const site = await createSharedSite();
-  await seedRecords(site, [
+  const site = await createSharedSite([
     {
       type: "rca",
       data: buildRca({

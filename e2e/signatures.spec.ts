@@ -1,8 +1,5 @@
-import { randomUUID } from "node:crypto";
-
-import { EMPTY_FMEA_ROW } from "@/services/tools/fmea/emptyFmeaRow";
-
-import { addMember, createSharedSite, seedRecords } from "./support/api";
+import { addMember, createSharedSite } from "./support/api";
+import { buildFmeaRecords } from "./support/fmea";
 import {
   getButton,
   getField,
@@ -16,21 +13,13 @@ import { signIn } from "./support/session";
 import { confirmSignature } from "./support/signatures";
 import { expect, test } from "./support/test";
 
-
 test("an FMEA is sent for approval, sent back, signed and voided", async ({
   openPhone,
 }) => {
-  const site = await createSharedSite();
+  const site = await createSharedSite(
+    buildFmeaRecords({ failureMode: "Torque too low", severity: 8 }),
+  );
   const editor = await addMember(site, "Eddie Editor", "editor");
-  const id = randomUUID();
-  await seedRecords(site, [
-    { type: "fmea", id, data: { title: "Gearbox assembly", scope: "" } },
-    {
-      type: "fmea_row",
-      parentId: id,
-      data: { ...EMPTY_FMEA_ROW, failureMode: "Torque too low", severity: 8 },
-    },
-  ]);
   const [requester, approver] = [await openPhone(), await openPhone()];
   await Promise.all([signIn(requester, editor), signIn(approver, site.owner)]);
 

@@ -1,8 +1,8 @@
-import { randomUUID } from "node:crypto";
-
 import type { Page } from "@playwright/test";
 
-import { addMember, createSharedSite, seedRecords } from "./support/api";
+import { addMember, createSharedSite } from "./support/api";
+import { chooseFile, waitUntilImageLoaded } from "./support/files";
+import { buildFmeaRecords } from "./support/fmea";
 import {
   getButton,
   getField,
@@ -12,8 +12,6 @@ import {
 } from "./support/screen";
 import { signIn, waitUntilSynced } from "./support/session";
 import { expect, test } from "./support/test";
-
-import { EMPTY_FMEA_ROW } from "@/services/tools/fmea/emptyFmeaRow";
 
 const PHOTO_PATH = "dev/demo/photos/housing-bore.jpg";
 
@@ -31,17 +29,10 @@ async function returnHome(phone: Page) {
 
 /** Opens one FMEA row on the owner's phone, and on an editor's phone that then goes offline. */
 async function openRowOnTwoPhones(openPhone: () => Promise<Page>) {
-  const site = await createSharedSite();
+  const site = await createSharedSite(
+    buildFmeaRecords({ failureMode: "Torque too low" }),
+  );
   const editor = await addMember(site, "Eddie Editor", "editor");
-  const id = randomUUID();
-  await seedRecords(site, [
-    { type: "fmea", id, data: { title: "Gearbox assembly", scope: "" } },
-    {
-      type: "fmea_row",
-      parentId: id,
-      data: { ...EMPTY_FMEA_ROW, failureMode: "Torque too low" },
-    },
-  ]);
   const [ownerPhone, editorPhone] = await Promise.all([
     openPhone(),
     openPhone(),
@@ -114,9 +105,7 @@ test("a photo taken offline arrives on the second phone", async ({
 }) => {
   const { ownerPhone, editorPhone } = await openRowOnTwoPhones(openPhone);
   await pressButton(editorPhone, "Add photo or file");
-  const fileChooser = editorPhone.waitForEvent("filechooser");
-  await pressButton(editorPhone, "Take photo");
-  await (await fileChooser).setFiles(PHOTO_PATH);
+  await chooseFile(editorPhone, "Take photo", PHOTO_PATH);
   await expect(
     getButton(editorPhone, "Open photo 1, waiting to upload"),
   ).toBeVisible();
@@ -125,9 +114,5 @@ test("a photo taken offline arrives on the second phone", async ({
 
   await expect(getButton(editorPhone, "Open photo 1")).toBeVisible();
   const image = getButton(ownerPhone, "Open photo 1").locator("img");
-  await expect
-    .poll(() =>
-      image.evaluate((element: HTMLImageElement) => element.naturalWidth),
-    )
-    .toBeGreaterThan(0);
+  await waitUntilImageLoaded(image);
 });

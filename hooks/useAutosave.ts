@@ -14,6 +14,14 @@ const SAVE_INTERVAL_MS = 400;
 /** Resolves to false when the text was not stored. */
 type SaveText = (text: string) => Promise<boolean>;
 
+interface AutosaveState {
+  onSave: SaveText;
+  /** The stored text that the user saw, then this field's later writes, which come back with a delay. */
+  knownTexts: string[];
+  unsavedText: string | null;
+  timeoutId?: ReturnType<typeof setTimeout>;
+}
+
 /**
  * Keeps typed text in the field's own state, so that a keystroke renders only
  * that field, and saves it while typing, on blur, on unmount and when the app
@@ -27,12 +35,10 @@ export function useAutosave(
 ) {
   const { connectivity } = useServices();
   const [text, setText] = useState(storedText);
-  const stateRef = useRef({
+  const stateRef = useRef<AutosaveState>({
     onSave,
-    /** The stored text that the user saw, then this field's later writes, which come back with a delay. */
     knownTexts: [storedText],
-    unsavedText: null as string | null,
-    timeoutId: undefined as ReturnType<typeof setTimeout> | undefined,
+    unsavedText: null,
   });
 
   useLayoutEffect(() => {

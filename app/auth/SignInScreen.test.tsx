@@ -3,6 +3,7 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { createInMemoryServer } from "@/dev/in-memory-server";
 import { TEST_SIGN_IN_CODE } from "@/dev/testLogins";
 import { createFakeServices } from "@/testing/createFakeServices";
+import { createFmea } from "@/testing/fmeaActions";
 import { renderApp } from "@/testing/renderApp";
 import {
   renderSharedSite,
@@ -11,7 +12,6 @@ import {
 } from "@/testing/renderSharedSite";
 import {
   fillField,
-  openTool,
   pressButton,
   pressRadio,
   pressTab,
@@ -33,14 +33,6 @@ async function signInByCode(email: string, code = TEST_SIGN_IN_CODE) {
   await fillField("Work e-mail", email);
   await pressButton("Send me a code");
   await fillField("6-digit code", code);
-}
-
-async function createFmea(title: string) {
-  await openTool("FMEA");
-  await pressButton("New FMEA");
-  await fillField("Title", title);
-  await pressButton("Create FMEA");
-  await screen.findByRole("button", { name: "Add failure mode" });
 }
 
 const findHome = () => screen.findByRole("tab", { name: "Home" });

@@ -1,6 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
 import { EMPTY_FMEA_ROW } from "@/services/tools/fmea/emptyFmeaRow";
+import { openFmea } from "@/testing/fmeaActions";
 import { renderLocalSite } from "@/testing/renderApp";
 import {
   renderSharedSite,
@@ -8,7 +9,6 @@ import {
 } from "@/testing/renderSharedSite";
 import {
   fillField,
-  openTool,
   pressButton,
   pressRadio,
   pressTab,
@@ -38,11 +38,6 @@ const RECORDS_WITH_REQUEST: NewRecord[] = [
     },
   },
 ];
-
-async function openFmea() {
-  await openTool("FMEA");
-  await pressButton(/Gearbox assembly/);
-}
 
 async function openPad() {
   const result = await renderLocalSite({ records: RECORDS });

@@ -4,12 +4,13 @@ import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { EMPTY_FMEA_ROW } from "@/services/tools/fmea/emptyFmeaRow";
 import { createFakeServices } from "@/testing/createFakeServices";
+import { openFmea } from "@/testing/fmeaActions";
 import { renderApp, renderLocalSite } from "@/testing/renderApp";
 import {
   renderSharedSite,
   SHARED_SITE_MEMBER_IDS,
 } from "@/testing/renderSharedSite";
-import { fillField, openTool, pressButton } from "@/testing/screenActions";
+import { fillField, pressButton } from "@/testing/screenActions";
 import type { NewRecord } from "@/types/records";
 
 const FMEA_ID = randomUUID();
@@ -23,11 +24,6 @@ const records: NewRecord[] = [
   { type: "fmea", id: FMEA_ID, data: { title: "Gearbox", scope: "" } },
   ROW,
 ];
-
-async function openFmea() {
-  await openTool("FMEA");
-  await pressButton(/Gearbox/);
-}
 
 async function openRow() {
   await openFmea();

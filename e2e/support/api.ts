@@ -3,12 +3,11 @@ import { randomUUID } from "node:crypto";
 import { type Role } from "@taktwell/domain";
 import axios, { type AxiosInstance } from "axios";
 
-import { API_URL } from "./settings";
-import { expect } from "./test";
-
 import { TEST_SIGN_IN_CODE } from "@/dev/testLogins";
 import type { NewRecord } from "@/types/records";
 
+import { API_URL } from "./settings";
+import { expect } from "./test";
 
 export interface TestAccount {
   email: string;
@@ -41,11 +40,16 @@ export async function createAccount(name: string): Promise<TestAccount> {
   return { email, name, client };
 }
 
-export async function createSharedSite(): Promise<TestSite> {
-  const site = { id: randomUUID(), name: "Harbour works" };
+/** `records` are written by the owner, parents first. */
+export async function createSharedSite(
+  records: NewRecord[] = [],
+): Promise<TestSite> {
   const owner = await createAccount("Olivia Owner");
-  await owner.client.post("/sites", { ...site, timezone: "Europe/London" });
-  return { ...site, owner };
+  const fields = { id: randomUUID(), name: "Harbour works" };
+  await owner.client.post("/sites", { ...fields, timezone: "Europe/London" });
+  const site = { ...fields, owner };
+  if (records.length > 0) await seedRecords(site, records);
+  return site;
 }
 
 /** Waits for the invite mail, which a background job sends. */

@@ -2,6 +2,7 @@ import type { Page } from "@playwright/test";
 
 import { TEST_SIGN_IN_CODE } from "@/dev/testLogins";
 
+import { addMember, type TestSite } from "./api";
 import { getButton, getField, pressButton } from "./screen";
 import { expect } from "./test";
 
@@ -40,4 +41,18 @@ export async function signIn(
   await enterSignInCode(phone, email);
   await waitForHome(phone);
   await waitUntilSynced(phone);
+}
+
+/** Adds the editor Eddie Editor to `site`. Returns the owner's phone and the editor's, both on Home. */
+export async function signInOwnerAndEditor(
+  openPhone: () => Promise<Page>,
+  site: TestSite,
+): Promise<[Page, Page]> {
+  const editor = await addMember(site, "Eddie Editor", "editor");
+  const [ownerPhone, editorPhone] = [await openPhone(), await openPhone()];
+  await Promise.all([
+    signIn(ownerPhone, site.owner),
+    signIn(editorPhone, editor),
+  ]);
+  return [ownerPhone, editorPhone];
 }

@@ -6,10 +6,10 @@ import { createDeviceServices } from "./createDeviceServices";
 
 const SHA_256_OF_ABC =
   "ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad";
-const mockLinkState = {
-  isConnected: null as boolean | null,
-  isInternetReachable: false,
-};
+const mockLinkState: {
+  isConnected: boolean | null;
+  isInternetReachable: boolean;
+} = { isConnected: null, isInternetReachable: false };
 
 jest.mock("@react-native-community/datetimepicker", () => ({}));
 jest.mock("@react-native-community/netinfo", () => ({

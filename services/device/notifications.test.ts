@@ -6,9 +6,9 @@ import type { Reminder } from "@/services/types";
 
 import { createNotifications } from "./notifications";
 
-const mockState = {
-  scheduledIds: [] as string[],
-  lastResponse: null as object | null,
+const mockState: { scheduledIds: string[]; lastResponse: object | null } = {
+  scheduledIds: [],
+  lastResponse: null,
 };
 
 jest.mock("expo-notifications", () => ({

@@ -40,14 +40,16 @@ export function getPushedWrites({
   return url?.endsWith("/changes") && data ? JSON.parse(data).writes : [];
 }
 
+interface NetworkFaults {
+  isOffline: boolean;
+  /** The next POST requests that reach the server but get no reply. */
+  lostReplyCount: number;
+  intercept?: Interceptor;
+}
+
 /** The network between one phone and the server, with its faults. */
 export function createTestNetwork(serverAdapter: AxiosAdapter) {
-  const faults = {
-    isOffline: false,
-    /** The next POST requests that reach the server but get no reply. */
-    lostReplyCount: 0,
-    intercept: undefined as Interceptor | undefined,
-  };
+  const faults: NetworkFaults = { isOffline: false, lostReplyCount: 0 };
 
   const httpAdapter: AxiosAdapter = async (config) => {
     const interception = faults.intercept?.(config);

@@ -1,11 +1,6 @@
 import type { JsonObject } from "@taktwell/domain";
 import type { AxiosAdapter } from "axios";
 
-import { createFakeServices } from "../createFakeServices";
-
-import { createCrashableServices } from "./createCrashableServices";
-import { createTestNetwork } from "./createTestNetwork";
-
 import { selectRecords } from "@/services/database/recordRows";
 import type { RecordEdit } from "@/services/database/writeRecords";
 import { selectRejectedWrites } from "@/services/sync/rejectedWriteRows";
@@ -13,6 +8,10 @@ import type { SiteSyncStatus, SyncNotice } from "@/services/sync/types";
 import { createWorkspaces } from "@/services/workspace/createWorkspaces";
 import type { AccountCredentials } from "@/services/workspace/types";
 import type { NewRecord, SiteRecord } from "@/types/records";
+
+import { createCrashableServices } from "./createCrashableServices";
+import { createTestNetwork } from "./createTestNetwork";
+import { createFakeServices } from "../createFakeServices";
 
 export interface TestMember extends AccountCredentials {
   token: string;
@@ -42,11 +41,11 @@ export async function startTestPhone(
 ) {
   const network = createTestNetwork(httpAdapter);
   const device = createFakeServices({ httpAdapter: network.httpAdapter });
-  const events = {
-    notices: [] as SyncNotice[],
-    statuses: [] as SiteSyncStatus[],
-    isSignInRequired: false,
-  };
+  const events: {
+    notices: SyncNotice[];
+    statuses: SiteSyncStatus[];
+    isSignInRequired: boolean;
+  } = { notices: [], statuses: [], isSignInRequired: false };
 
   async function launchApp() {
     const run = createCrashableServices(device);

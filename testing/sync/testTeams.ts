@@ -1,17 +1,16 @@
 import type { Role } from "@taktwell/domain";
 
-import { createFakeClock } from "../fakes/fakeEnvironment";
+import { createInMemoryServer } from "@/dev/in-memory-server";
+import { createApiClient } from "@/services/api/createApiClient";
+import { fetchChanges } from "@/services/api/syncCalls";
+import type { ServerRecord } from "@/services/sync/pendingWriteRows";
 
 import {
   startTestPhone,
   type TestMember,
   type TestTeam,
 } from "./startTestPhone";
-
-import { createInMemoryServer } from "@/dev/in-memory-server";
-import { createApiClient } from "@/services/api/createApiClient";
-import { fetchChanges } from "@/services/api/syncCalls";
-import type { ServerRecord } from "@/services/sync/pendingWriteRows";
+import { createFakeClock } from "../fakes/fakeEnvironment";
 
 export function createInMemoryTeam({ pageSize = 1000 } = {}) {
   const serverClock = createFakeClock();
@@ -76,7 +75,10 @@ export async function listServerRecords(
 ): Promise<ServerRecord[]> {
   const client = createOwnerClient(team);
   const records: ServerRecord[] = [];
-  let page = { cursor: null as string | null, hasMore: true };
+  let page: { cursor: string | null; hasMore: boolean } = {
+    cursor: null,
+    hasMore: true,
+  };
   while (page.hasMore) {
     const nextPage = await fetchChanges(client, team.siteId, {
       cursor: page.cursor,

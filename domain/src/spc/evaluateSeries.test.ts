@@ -1,67 +1,18 @@
 import { MS_PER_HOUR } from "../records";
-import { assessCapability } from "./capability";
 import { evaluateSpcSeries } from "./evaluateSeries";
 import { changeLimitPhases, estimateControlLimits } from "./phases";
-import type { LimitsEstimate, SpcCharacteristic, SpcSubgroup } from "./types";
-
-const CHARACTERISTIC: SpcCharacteristic = { subgroupSize: 5, lsl: 7, usl: 13 };
-const STABLE = [9, 10, 11, 10, 10];
-const OUTLIER = [7.2, 11.2, 15.2, 11.2, 11.2];
-const HIGH_MEAN = [11, 12, 13, 12, 12];
-
-function buildSubgroup(
-  hour: number,
-  values: number[],
-  data: Partial<SpcSubgroup["data"]> = {},
-): SpcSubgroup {
-  return {
-    id: `hour-${hour}`,
-    data: {
-      takenAt: new Date(hour * MS_PER_HOUR).toISOString(),
-      values,
-      ...data,
-    },
-  };
-}
-
-function buildSubgroups(
-  firstHour: number,
-  count: number,
-  values: number[],
-): SpcSubgroup[] {
-  return Array.from({ length: count }, (_, index) =>
-    buildSubgroup(firstHour + index, values),
-  );
-}
-
-function changeLimits(
-  characteristic: SpcCharacteristic,
-  hour: number,
-  estimate: LimitsEstimate | null,
-): SpcCharacteristic {
-  const change = {
-    id: `phase-${hour}`,
-    nowMs: hour * MS_PER_HOUR,
-    lastTakenAt: null,
-    estimate,
-  };
-  return {
-    ...characteristic,
-    frozenLimits: changeLimitPhases(characteristic, change),
-  };
-}
-
-const BASELINE = buildSubgroups(0, 20, STABLE);
-const BASELINE_LIMITS = {
-  lcl: expect.closeTo(8.846, 3),
-  cl: 10,
-  ucl: expect.closeTo(11.154, 3),
-};
-const FROZEN = changeLimits(
+import {
+  BASELINE,
+  BASELINE_LIMITS,
+  buildSubgroup,
+  buildSubgroups,
+  changeLimits,
   CHARACTERISTIC,
-  20,
-  estimateControlLimits(CHARACTERISTIC, BASELINE),
-);
+  FROZEN_CHARACTERISTIC,
+  HIGH_READINGS,
+  OUTLIER_READINGS,
+  STABLE_READINGS,
+} from "./testing/seriesBuilders";
 
 describe("trial limits", () => {
   it("are absent at 19 subgroups", () => {
@@ -77,7 +28,7 @@ describe("trial limits", () => {
   it("are not widened by an outlier after the baseline", () => {
     const { alerts } = evaluateSpcSeries(CHARACTERISTIC, [
       ...BASELINE,
-      buildSubgroup(20, OUTLIER),
+      buildSubgroup(20, OUTLIER_READINGS),
     ]);
 
     expect(alerts).toMatchObject([
@@ -92,7 +43,7 @@ describe("trial limits", () => {
   });
 
   it("skip an excluded subgroup, which stays on the chart", () => {
-    const excluded = buildSubgroup(-1, OUTLIER, {
+    const excluded = buildSubgroup(-1, OUTLIER_READINGS, {
       exclusionReason: "Wrong gauge",
     });
 
@@ -110,8 +61,8 @@ describe("trial limits", () => {
 
 describe("phases", () => {
   it("keep frozen limits when the baseline is corrected", () => {
-    const { points } = evaluateSpcSeries(FROZEN, [
-      buildSubgroup(0, OUTLIER),
+    const { points } = evaluateSpcSeries(FROZEN_CHARACTERISTIC, [
+      buildSubgroup(0, OUTLIER_READINGS),
       ...BASELINE.slice(1),
     ]);
 
@@ -119,10 +70,10 @@ describe("phases", () => {
   });
 
   it("collect a new baseline after unfreezing, while earlier points keep their limits", () => {
-    const series = evaluateSpcSeries(changeLimits(FROZEN, 30, null), [
-      ...BASELINE,
-      buildSubgroup(30, HIGH_MEAN),
-    ]);
+    const series = evaluateSpcSeries(
+      changeLimits(FROZEN_CHARACTERISTIC, 30, null),
+      [...BASELINE, buildSubgroup(30, HIGH_READINGS)],
+    );
 
     expect(series.status).toBe("collecting_baseline");
     expect(
@@ -131,17 +82,17 @@ describe("phases", () => {
   });
 
   it("apply refrozen limits to later points only", () => {
-    const shifted = buildSubgroups(20, 20, HIGH_MEAN);
+    const shifted = buildSubgroups(20, 20, HIGH_READINGS);
     const refrozen = changeLimits(
-      FROZEN,
+      FROZEN_CHARACTERISTIC,
       40,
-      estimateControlLimits(FROZEN, shifted),
+      estimateControlLimits(FROZEN_CHARACTERISTIC, shifted),
     );
 
     const { points } = evaluateSpcSeries(refrozen, [
       ...BASELINE,
       ...shifted,
-      buildSubgroup(40, HIGH_MEAN),
+      buildSubgroup(40, HIGH_READINGS),
     ]);
 
     expect(points.slice(-2).map(({ location }) => location.limits?.cl)).toEqual(
@@ -152,12 +103,12 @@ describe("phases", () => {
 
   it("freeze the trial phase that followed an unfreeze without adding another", () => {
     const estimate = estimateControlLimits(
-      FROZEN,
-      buildSubgroups(30, 20, HIGH_MEAN),
+      FROZEN_CHARACTERISTIC,
+      buildSubgroups(30, 20, HIGH_READINGS),
     );
 
     const { frozenLimits } = changeLimits(
-      changeLimits(FROZEN, 30, null),
+      changeLimits(FROZEN_CHARACTERISTIC, 30, null),
       50,
       estimate,
     );
@@ -176,9 +127,9 @@ describe("phases", () => {
       estimate: null,
     };
 
-    expect(changeLimitPhases(FROZEN, change).at(-1)?.startsAt).toBe(
-      "1970-01-03T00:00:00.001Z",
-    );
+    expect(
+      changeLimitPhases(FROZEN_CHARACTERISTIC, change).at(-1)?.startsAt,
+    ).toBe("1970-01-03T00:00:00.001Z");
   });
 });
 
@@ -187,16 +138,18 @@ describe("alerts", () => {
 
   it("stay open however many good subgroups follow", () => {
     const subgroups = [
-      buildSubgroup(20, HIGH_MEAN),
-      ...buildSubgroups(21, 500, STABLE),
+      buildSubgroup(20, HIGH_READINGS),
+      ...buildSubgroups(21, 500, STABLE_READINGS),
     ];
 
-    expect(evaluateSpcSeries(FROZEN, subgroups).status).toBe("out_of_control");
+    expect(evaluateSpcSeries(FROZEN_CHARACTERISTIC, subgroups).status).toBe(
+      "out_of_control",
+    );
   });
 
   it("close when acknowledged, and the point stays marked", () => {
-    const { status, points } = evaluateSpcSeries(FROZEN, [
-      buildSubgroup(20, HIGH_MEAN, { acknowledgement }),
+    const { status, points } = evaluateSpcSeries(FROZEN_CHARACTERISTIC, [
+      buildSubgroup(20, HIGH_READINGS, { acknowledgement }),
     ]);
 
     expect(status).toBe("in_control");
@@ -205,8 +158,8 @@ describe("alerts", () => {
 
   it("reopen when a correction breaks another rule", () => {
     expect(
-      evaluateSpcSeries(FROZEN, [
-        buildSubgroup(20, OUTLIER, { acknowledgement }),
+      evaluateSpcSeries(FROZEN_CHARACTERISTIC, [
+        buildSubgroup(20, OUTLIER_READINGS, { acknowledgement }),
       ]).status,
     ).toBe("out_of_control");
   });
@@ -218,7 +171,9 @@ describe("alerts", () => {
       buildSubgroup(20, aboveCenter),
     ];
 
-    expect(evaluateSpcSeries(FROZEN, subgroups).alerts).toMatchObject([
+    expect(
+      evaluateSpcSeries(FROZEN_CHARACTERISTIC, subgroups).alerts,
+    ).toMatchObject([
       {
         subgroup: { id: "hour-27" },
         violations: [{ chart: "location", rule: "run_of_8" }],
@@ -228,7 +183,7 @@ describe("alerts", () => {
 
   it("include runs on the range chart", () => {
     const { alerts } = evaluateSpcSeries(
-      FROZEN,
+      FROZEN_CHARACTERISTIC,
       buildSubgroups(20, 8, [9.5, 10, 10.5, 10, 10]),
     );
 
@@ -243,7 +198,7 @@ describe("alerts", () => {
 it("sets aside a subgroup of the wrong size", () => {
   const subgroup = buildSubgroup(20, [1, 2]);
 
-  expect(evaluateSpcSeries(FROZEN, [subgroup])).toMatchObject({
+  expect(evaluateSpcSeries(FROZEN_CHARACTERISTIC, [subgroup])).toMatchObject({
     points: [],
     incompleteSubgroups: [subgroup],
   });
@@ -263,39 +218,4 @@ it("evaluates 35 stable individual readings without a violation", () => {
   expect(points.slice(0, 2).map(({ dispersion }) => dispersion?.value)).toEqual(
     [undefined, 1],
   );
-});
-
-describe("capability", () => {
-  const assessSubgroups = (subgroups: SpcSubgroup[]) =>
-    assessCapability(FROZEN, evaluateSpcSeries(FROZEN, subgroups).points);
-
-  it("rests on the latest 100 subgroups", () => {
-    const study = assessSubgroups([
-      buildSubgroup(0, OUTLIER),
-      ...buildSubgroups(1, 100, STABLE),
-    ]);
-
-    expect(study).toMatchObject({
-      span: { subgroupCount: 100 },
-      isStable: true,
-      indices: { cpk: expect.closeTo(1.163, 3) },
-    });
-  });
-
-  it("is unstable when one of its subgroups breaks a rule", () => {
-    expect(
-      assessSubgroups([...BASELINE, buildSubgroup(20, OUTLIER)])?.isStable,
-    ).toBe(false);
-  });
-
-  it("leaves out an excluded subgroup", () => {
-    const excluded = buildSubgroup(20, OUTLIER, {
-      exclusionReason: "Wrong gauge",
-    });
-
-    expect(assessSubgroups([...BASELINE, excluded])).toMatchObject({
-      mean: 10,
-      isStable: true,
-    });
-  });
 });
