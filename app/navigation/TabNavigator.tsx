@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { ScreenErrorBoundary } from "@/components/shell/ScreenErrorBoundary";
 import type { TabParamList } from "@/types/navigation";
 
+import { AssistantScreen } from "../assistant/AssistantScreen";
 import { HomeScreen } from "../home/HomeScreen";
 import { MachinesScreen } from "../machines/MachinesScreen";
 import { SettingsScreen } from "../settings/SettingsScreen";
@@ -23,6 +24,7 @@ export function TabNavigator() {
       <Tabs.Screen name="Home" component={HomeScreen} />
       <Tabs.Screen name="Work" component={WorkScreen} />
       <Tabs.Screen name="Machines" component={MachinesScreen} />
+      <Tabs.Screen name="Assistant" component={AssistantScreen} />
       <Tabs.Screen name="Settings" component={SettingsScreen} />
     </Tabs.Navigator>
   );

@@ -1,5 +1,6 @@
 import { canManageSite } from "@taktwell/domain";
 import History from "lucide-react-native/icons/history";
+import Sparkles from "lucide-react-native/icons/sparkles";
 import Trash from "lucide-react-native/icons/trash";
 
 import { type MenuItem, MenuSheet } from "@/components/ui/MenuSheet";
@@ -41,6 +42,15 @@ export function RecordMenu({
       onClose={onClose}
       items={[
         ...toolItems,
+        canEdit && {
+          label: "Ask the assistant",
+          icon: Sparkles,
+          onPress: () =>
+            navigation.popTo("Tabs", {
+              screen: "Assistant",
+              params: { recordId: root.id },
+            }),
+        },
         {
           label: "History",
           icon: History,

@@ -1,3 +1,4 @@
+import { AssistantSection } from "@/components/assistant/AssistantSection";
 import type { RootType } from "@/config/tools";
 import type { RecordTree } from "@/types/records";
 
@@ -8,6 +9,7 @@ import { SignaturesCard } from "./signatures/SignaturesCard";
 export function RecordSections({ tree }: { tree: RecordTree<RootType> }) {
   return (
     <>
+      <AssistantSection tree={tree} />
       <SignaturesCard tree={tree} />
       <RelatedCard rootId={tree.root.id} />
     </>

@@ -1,5 +1,6 @@
 import { addDemoA3s } from "./addDemoA3s";
 import { addDemoAnalyses } from "./addDemoAnalyses";
+import { addDemoConnectedTools } from "./addDemoConnectedTools";
 import { addDemoEightDs } from "./addDemoEightDs";
 import { addDemoFmeas } from "./addDemoFmeas";
 import { addDemoAudits } from "./addDemoAudits";
@@ -8,6 +9,7 @@ import { addDemoValueStreams } from "./addDemoValueStreams";
 import { addDemoLockouts } from "./addDemoLockouts";
 import { addDemoMachines } from "./addDemoMachines";
 import { addDemoGageStudies } from "./addDemoGageStudies";
+import { addDemoNotes } from "./addDemoNotes";
 import { addDemoShifts } from "./addDemoShifts";
 import { addDemoSpc } from "./addDemoSpc";
 import { createDemoBuilder, type DemoBuilder } from "./createDemoBuilder";
@@ -27,5 +29,7 @@ export function buildDemoPlant(nowMs: number): DemoBuilder {
   addDemoAudits(demo);
   addDemoValueStreams(demo);
   addDemoKaizens(demo);
+  addDemoNotes(demo);
+  addDemoConnectedTools(demo);
   return demo;
 }

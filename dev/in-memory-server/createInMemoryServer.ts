@@ -5,6 +5,7 @@ import { formatCursor, type Role, type StoredRecord } from "@taktwell/domain";
 import { Mutex } from "async-mutex";
 
 import { accountRoutes, renameUser, toUser } from "./accountRoutes";
+import { assistantRoute } from "./assistantRoute";
 import { changesRoute } from "./changesRoute";
 import { createHttpAdapter } from "./createHttpAdapter";
 import { mediaRoutes } from "./mediaRoutes";
@@ -27,6 +28,7 @@ const ROUTES = [
   ...recordRoutes,
   changesRoute,
   ...mediaRoutes,
+  assistantRoute,
 ];
 
 export type InMemoryServer = ReturnType<typeof createInMemoryServer>;

@@ -15,6 +15,7 @@ import { createFileMediaStore } from "../src/media/createFileMediaStore";
 import { startChangeListener } from "../src/records/startChangeListener";
 import { startServer, waitForShutdownSignal } from "../src/startServer";
 
+import { cannedLanguageModel } from "./cannedLanguageModel";
 import { createInboxRouter, INBOX_PATH } from "./createInboxRouter";
 import {
   createDatabaseIfMissing,
@@ -62,6 +63,7 @@ async function main() {
     mailer: createSmtpMailer(mailSink.smtpUrl, "Taktwell <mail@taktwell.test>"),
     mediaStore: createFileMediaStore(process.env.MEDIA_DIRECTORY || "media"),
     changeListener: startChangeListener(database, logger),
+    languageModel: cannedLanguageModel,
     generateSignInCode: () => TEST_SIGN_IN_CODE,
     clock: { getTime: () => new Date() },
     logger,

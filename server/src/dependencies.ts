@@ -1,6 +1,7 @@
 import type PgBoss from "pg-boss";
 import type { Logger } from "pino";
 
+import type { LanguageModel } from "./assistant/createChatCompletionsModel";
 import type { Database } from "./database/connectDatabase";
 import type { RateLimiter } from "./http/createRateLimiter";
 import type { Mailer } from "./mail/createSmtpMailer";
@@ -19,6 +20,8 @@ export interface Dependencies {
   mailer: Mailer;
   mediaStore: MediaStore;
   changeListener: ChangeListener;
+  /** Null when none is configured; the assistant then replies with its findings. */
+  languageModel: LanguageModel | null;
   generateSignInCode: () => string;
   clock: Clock;
   logger: Logger;

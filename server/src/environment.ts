@@ -1,5 +1,6 @@
 import { existsSync } from "node:fs";
 
+import { MAX_LANGUAGE_MODEL_TIMEOUT_SEC } from "@taktwell/domain";
 import { z } from "zod";
 
 const environmentSchema = z.object({
@@ -16,6 +17,20 @@ const environmentSchema = z.object({
   HOST: z.string().default("127.0.0.1"),
   PORT: z.coerce.number().int().min(0).max(65_535).default(4000),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  ASSISTANT_URL: z
+    .url({ protocol: /^https?$/, error: "must be an http:// or https:// URL" })
+    .regex(/^[a-z]+:\/\/[^/@]+(\/|$)/i, "must not hold a user name or password")
+    .optional(),
+  ASSISTANT_MODEL: z.string().optional(),
+  ASSISTANT_API_KEY: z
+    .string()
+    .regex(/^[!-~]+$/, "must be printable ASCII without spaces")
+    .optional(),
+  ASSISTANT_TIMEOUT_SEC: z.coerce
+    .number()
+    .min(1)
+    .max(MAX_LANGUAGE_MODEL_TIMEOUT_SEC)
+    .default(45),
   LOG_LEVEL: z.enum(["debug", "info", "warn", "error"]).default("info"),
 });
 

@@ -1,4 +1,5 @@
 import { generateSignInCode } from "./accounts/generateSignInCode";
+import { configureLanguageModel } from "./assistant/configureLanguageModel";
 import { createApp } from "./createApp";
 import { createLogger } from "./createLogger";
 import { connectDatabase } from "./database/connectDatabase";
@@ -17,6 +18,7 @@ const logger = createLogger("info");
 async function main() {
   const environment = parseEnvironment(loadEnvironmentVariables());
   logger.level = environment.LOG_LEVEL;
+  const languageModel = configureLanguageModel(environment);
   const database = connectDatabase(environment.DATABASE_URL, logger);
   await migrateDatabase(database);
 
@@ -27,6 +29,7 @@ async function main() {
     mailer: createSmtpMailer(environment.SMTP_URL, environment.MAIL_FROM),
     mediaStore: createFileMediaStore(environment.MEDIA_DIRECTORY),
     changeListener: startChangeListener(database, logger),
+    languageModel,
     generateSignInCode,
     clock: { getTime: () => new Date() },
     logger,

@@ -1,5 +1,6 @@
 import { authRoutes } from "./accounts/authRoutes";
 import { userRoutes } from "./accounts/userRoutes";
+import { assistantRoutes } from "./assistant/assistantRoutes";
 import { healthRoutes } from "./health/healthRoutes";
 import type { Route } from "./http/defineRoute";
 import { inviteRoutes } from "./invites/inviteRoutes";
@@ -20,4 +21,5 @@ export const routes: Route[] = [
   ...changesRoutes,
   ...recordRoutes,
   ...mediaRoutes,
+  ...assistantRoutes,
 ];

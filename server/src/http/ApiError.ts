@@ -31,6 +31,7 @@ const STATUS_BY_CODE = {
   rate_limited: 429,
   internal_error: 500,
   mail_unavailable: 503,
+  assistant_unavailable: 503,
   database_unavailable: 503,
 } as const;
 

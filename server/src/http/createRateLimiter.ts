@@ -19,6 +19,7 @@ const RATE_LIMITS = {
   /** Loose, because a whole plant shares one IP address. */
   signInRequestsPerIpAddress: { count: 600, windowSec: QUARTER_HOUR_SEC },
   passwordChangesPerUser: { count: 10, windowSec: QUARTER_HOUR_SEC },
+  assistantRequestsPerUser: { count: 30, windowSec: QUARTER_HOUR_SEC },
   invitesPerUser: { count: 100, windowSec: QUARTER_HOUR_SEC },
   inviteAttemptsPerUser: { count: 20, windowSec: QUARTER_HOUR_SEC },
 };

@@ -38,6 +38,7 @@ export async function startTestServer(overrides: Partial<Dependencies> = {}) {
     mailer,
     mediaStore: createFileMediaStore(mediaDirectory),
     changeListener: startChangeListener(database, logger),
+    languageModel: null,
     generateSignInCode,
     clock,
     logger,

@@ -1,0 +1,84 @@
+import { getTrailingPeriod, type OeePeriod } from "@taktwell/domain";
+import { useState } from "react";
+import { View } from "react-native";
+
+import { PeriodRangeSheet } from "@/components/oee/PeriodRangeSheet";
+import { SelectField } from "@/components/ui/fields/SelectField";
+import { ROOT_TYPES, type RootType, TOOLS } from "@/config/tools";
+import { useToday } from "@/hooks/useToday";
+
+import { formatDateRange } from "./formatDateRange";
+import { RequestPanel } from "./RequestPanel";
+
+const DEFAULT_DAY_COUNT = 30;
+
+const TOOL_OPTIONS = ROOT_TYPES.flatMap((type) => {
+  const { tileIndex, label } = TOOLS[type];
+  return tileIndex === undefined ? [] : { value: type, label, tileIndex };
+}).sort((left, right) => left.tileIndex - right.tileIndex);
+
+const PRESET_OPTIONS = [7, 30, 90, 365].map((value) => ({
+  value,
+  label: `Last ${value} days`,
+}));
+
+interface ToolRequestProps {
+  tool: RootType;
+  isBlocked: boolean;
+  onChangeTool(tool: RootType): void;
+}
+
+export function ToolRequest({
+  tool,
+  isBlocked,
+  onChangeTool,
+}: ToolRequestProps) {
+  const today = useToday();
+  const [choice, setChoice] = useState<number | OeePeriod>(DEFAULT_DAY_COUNT);
+  const [isPickingRange, setIsPickingRange] = useState(false);
+  const isPreset = typeof choice === "number";
+  const period = isPreset ? getTrailingPeriod(today, choice) : choice;
+  const range = { from: period.fromDate, to: period.toDate };
+  return (
+    <>
+      <View className="flex-row flex-wrap gap-3">
+        <View className="min-w-36 flex-1">
+          <SelectField
+            label="Tool"
+            options={TOOL_OPTIONS}
+            value={tool}
+            onChange={onChangeTool}
+          />
+        </View>
+        <View className="min-w-36 flex-1">
+          <SelectField<number | "range">
+            label="Period"
+            options={[
+              ...PRESET_OPTIONS,
+              {
+                value: "range",
+                label: isPreset ? "Choose dates" : formatDateRange(range),
+              },
+            ]}
+            value={isPreset ? choice : "range"}
+            onChange={(value) =>
+              value === "range" ? setIsPickingRange(true) : setChoice(value)
+            }
+          />
+        </View>
+      </View>
+      <RequestPanel
+        key={`${tool} ${range.from} ${range.to}`}
+        target={{ recordType: tool, range }}
+        isBlocked={isBlocked}
+      />
+      {isPickingRange && (
+        <PeriodRangeSheet
+          period={period}
+          onChange={setChoice}
+          onClose={() => setIsPickingRange(false)}
+        />
+      )}
+    </>
+  );
+}

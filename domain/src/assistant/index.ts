@@ -1,0 +1,15 @@
+export * from "./a3Rules";
+export * from "./calculateFindings";
+export * from "./eightDRules";
+export { toFindingLabel, truncateText } from "./findingText";
+export * from "./fiveSRules";
+export * from "./fmeaRules";
+export * from "./kaizenRules";
+export * from "./lotoRules";
+export * from "./msaRules";
+export * from "./oeeRules";
+export { RCA_FINDING_RULES, type RcaSubject } from "./rcaRules";
+export * from "./spcRules";
+export * from "./types";
+export * from "./vsmRules";
+export * from "./writeCalculatedReply";
