@@ -80,6 +80,22 @@ export function formatNumberInput(value: number | null | undefined): string {
   return formatNumber(0.5).includes(",") ? text.replace(".", ",") : text;
 }
 
+const MAX_DECIMAL_COUNT = 8;
+
+/** Returns the fewest decimals that show every value exactly. */
+export function countDecimals(values: number[]): number {
+  let decimalCount = 0;
+  for (const value of values) {
+    while (
+      decimalCount < MAX_DECIMAL_COUNT &&
+      Number(value.toFixed(decimalCount)) !== value
+    ) {
+      decimalCount += 1;
+    }
+  }
+  return decimalCount;
+}
+
 export function formatCount(
   count: number,
   singular: string,

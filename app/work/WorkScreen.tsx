@@ -63,20 +63,24 @@ export function WorkScreen({
           isSelected={isMine}
           onPress={() => navigation.setParams({ scope: "mine" })}
         />
-        <View className="grow items-end">
-          <Chip
-            label="Export"
-            icon={Share}
-            onPress={() => setIsExporting(true)}
-          />
-        </View>
       </View>
       <DueAudits filter={filter} />
     </View>
   );
 
   return (
-    <TabScreen title="Work">
+    <TabScreen
+      title="Work"
+      action={
+        view === "actions"
+          ? {
+              icon: Share,
+              label: "Export",
+              onPress: () => setIsExporting(true),
+            }
+          : undefined
+      }
+    >
       <View className="w-full max-w-[720px] self-center px-4 pb-3 pt-4">
         <SegmentedControl<typeof view>
           options={[

@@ -1,4 +1,6 @@
+import { IconTile } from "@/components/ui/IconTile";
 import { OptionSheet } from "@/components/ui/OptionSheet";
+import { TOOL_ICONS } from "@/config/toolIcons";
 import { getStatusConfig } from "@/config/tools";
 import { useOpenRecord } from "@/hooks/useAppNavigation";
 import type { RecordSummary } from "@/types/records";
@@ -16,6 +18,9 @@ export function ProcedurePickerSheet(props: ProcedurePickerSheetProps) {
     .map(({ id, title, number, status }) => ({
       value: id,
       label: title,
+      leading: (
+        <IconTile icon={TOOL_ICONS.loto_run} tone="danger" size="small" />
+      ),
       description: joinDetails(
         number,
         getStatusConfig("loto_procedure", status).label,

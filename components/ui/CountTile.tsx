@@ -4,9 +4,11 @@ import { MAX_LABEL_SCALE, Text } from "./Text";
 import { TONE_STYLES } from "./toneStyles";
 
 import type { Tone } from "@/config/theme";
+import { formatNumber } from "@/utils/numbers";
 
 interface CountTileProps {
-  count: number;
+  /** Undefined while it loads or after a failure. */
+  count: number | undefined;
   label: string;
   /** A count of zero is always neutral. */
   tone: Tone;
@@ -22,17 +24,17 @@ export function CountTile({
   onPress,
   isSelected = false,
 }: CountTileProps) {
-  const { className, text } = TONE_STYLES[count > 0 ? tone : "neutral"];
+  const { className, text } = TONE_STYLES[count ? tone : "neutral"];
   return (
     <Pressable
       role="button"
-      aria-label={`${count} ${label}`}
+      aria-label={count === undefined ? label : `${count} ${label}`}
       accessibilityState={{ selected: isSelected }}
       onPress={() => onPress()}
       className={`flex-1 rounded-2xl border-2 px-2.5 py-2 active:opacity-70 ${className} ${isSelected ? "border-accent" : "border-transparent"}`}
     >
       <Text variant="heading" color={text} isTabular>
-        {count}
+        {formatNumber(count)}
       </Text>
       <Text
         variant="caption"

@@ -67,7 +67,9 @@ export function Sheet({
               children
             )}
             {!!footer && (
-              <View className="flex-row gap-2 px-4 pt-3">{footer}</View>
+              <View className="mt-2 flex-row gap-2 border-t border-border px-4 pt-3">
+                {footer}
+              </View>
             )}
           </View>
         </Entrance>

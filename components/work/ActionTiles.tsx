@@ -23,7 +23,7 @@ function ActionTile({
   filter,
   onChangeState,
 }: ActionTilesProps & (typeof TILES)[number]) {
-  const { data: count = 0 } = useCountActionsQuery(
+  const { data: count } = useCountActionsQuery(
     { ...filter, state },
     { skip: !useIsFocused() },
   );

@@ -5,7 +5,7 @@ import { Pressable, View } from "react-native";
 
 import { Icon } from "../Icon";
 import { IconButton } from "../IconButton";
-import { MAX_LABEL_SCALE, Text } from "../Text";
+import { Text } from "../Text";
 
 import {
   FieldFrame,
@@ -50,7 +50,7 @@ export function PickerField({
             variant="input"
             color={text ? "textPrimary" : "textSecondary"}
             numberOfLines={2}
-            maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            maxFontSizeMultiplier={1.7}
             className="flex-1"
           >
             {text || placeholder}

@@ -20,6 +20,7 @@ import {
 import type { RecordTree } from "@/types/records";
 import { buildOperatorChart } from "@/utils/charts/buildOperatorChart";
 import {
+  countDecimals,
   formatCount,
   formatNumber,
   formatNumberInput,
@@ -125,6 +126,9 @@ function renderAnalysis(
 }
 
 function renderReadings(study: Study): Content {
+  const decimalCount = countDecimals(
+    study.readings.flat(2).filter((reading) => reading !== null),
+  );
   return renderTable({
     columns: [
       { header: "Operator", widthPercent: 16 },
@@ -138,8 +142,8 @@ function renderReadings(study: Study): Content {
       listIndices(study.trials).map((trialIndex) => [
         getOperatorName(study, operatorIndex),
         trialIndex + 1,
-        ...study.readings.map(
-          (part) => formatNumberInput(part[operatorIndex]?.[trialIndex]) || "–",
+        ...study.readings.map((part) =>
+          formatNumber(part[operatorIndex]?.[trialIndex], decimalCount),
         ),
       ]),
     ),

@@ -9,6 +9,7 @@ import {
 
 import type { RecordData } from "@/types/records";
 import {
+  countDecimals,
   formatCount,
   formatNumber,
   formatPercent,
@@ -18,21 +19,7 @@ import { joinDetails } from "@/utils/text";
 
 import { getChartConfig } from "./spcText";
 
-const MAX_DECIMAL_COUNT = 8;
 const RATE_DECIMAL_COUNT = 2;
-
-function countDecimals(values: number[]): number {
-  let decimalCount = 0;
-  for (const value of values) {
-    while (
-      decimalCount < MAX_DECIMAL_COUNT &&
-      Number(value.toFixed(decimalCount)) !== value
-    ) {
-      decimalCount += 1;
-    }
-  }
-  return decimalCount;
-}
 
 export type SpcFormatter = ReturnType<typeof createSpcFormatter>;
 
