@@ -1,7 +1,9 @@
-import { listOpenStatuses, ROOT_TYPES, type RootType } from "@/config/tools";
+import { ROOT_TYPES, type RootType } from "@/config/tools";
 import type { RecordQuery } from "@/services/database/recordQuery";
 import { getLinkedIds } from "@/services/database/recordTrees";
+import { countOpenRecords } from "@/services/database/summaries/countOpenRecords";
 import type {
+  CountsByType,
   SummaryFilter,
   SummaryQuery,
 } from "@/services/database/summaries/createSummaryReader";
@@ -46,17 +48,8 @@ export const recordsApi = localApi.injectEndpoints({
       providesTags: (_count, _error, filter) => getTypeTags(filter.types),
     }),
 
-    countOpenRecords: build.query<Partial<Record<RootType, number>>, void>({
-      queryFn: createSiteQuery(async ({ summaries }) => {
-        const counts: Partial<Record<RootType, number>> = {};
-        for (const type of ROOT_TYPES) {
-          counts[type] = await summaries.countSummaries({
-            types: [type],
-            statuses: listOpenStatuses(type),
-          });
-        }
-        return counts;
-      }),
+    countOpenRecords: build.query<CountsByType, void>({
+      queryFn: createSiteQuery(countOpenRecords),
       providesTags: getTypeTags(ROOT_TYPES),
     }),
   }),

@@ -7,6 +7,7 @@ import { buildQueryFilter, type RecordQuery } from "./recordQuery";
 import { selectRecords, selectRecordsById } from "./recordRows";
 import { loadRecordTrees } from "./recordTrees";
 import { selectLinks } from "./selectLinks";
+import { selectLiveShiftLogs } from "./selectLiveShiftLogs";
 
 /** Reads the records of one site. */
 export interface RecordReader {
@@ -20,6 +21,8 @@ export interface RecordReader {
   findRoots(recordIds: string[]): Promise<RootReference[]>;
   /** The links with an end in `rootIds`, oldest first. */
   listLinks(rootIds: string[]): Promise<SiteRecord<"link">[]>;
+  /** The shifts that are not closed, earliest start first. */
+  listLiveShiftLogs(): Promise<SiteRecord<"shift_log">[]>;
 }
 
 const NO_LIMIT = -1;
@@ -63,5 +66,8 @@ export function createRecordReader(
 
     listLinks: (rootIds) =>
       database.read((sql) => selectLinks(sql, siteId, rootIds)),
+
+    listLiveShiftLogs: () =>
+      database.read((sql) => selectLiveShiftLogs(sql, siteId)),
   };
 }

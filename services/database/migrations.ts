@@ -30,6 +30,8 @@ const MIGRATIONS = [
   CREATE INDEX records_by_type ON records (site_id, type, sort_key);
   CREATE INDEX records_in_trash ON records (site_id, deleted_at)
     WHERE deleted_at IS NOT NULL;
+  CREATE INDEX live_shift_logs ON records (site_id, sort_key)
+    WHERE type = 'shift_log' AND data ->> '$.state' != 'closed';
   CREATE INDEX links_by_source ON records (data ->> '$.source.id') WHERE type = 'link';
   CREATE INDEX links_by_target ON records (data ->> '$.target.id') WHERE type = 'link';
 
@@ -46,6 +48,8 @@ const MIGRATIONS = [
     PRIMARY KEY (id, site_id)
   );
   CREATE INDEX summaries_by_update ON summaries (site_id, type, updated_at);
+  CREATE INDEX summaries_by_parent ON summaries (site_id, type, parent_id, updated_at)
+    WHERE parent_id IS NOT NULL;
   CREATE INDEX summaries_by_status ON summaries (site_id, type, status, updated_at);
 
   CREATE TABLE summary_links (

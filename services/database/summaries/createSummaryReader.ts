@@ -1,13 +1,16 @@
 import type { Mutex } from "async-mutex";
 
-import type { RootType } from "@/config/tools";
+import { listOpenStatuses, type RootType } from "@/config/tools";
 import type { SiteReader } from "@/services/tools/types";
 import type { SqlValue } from "@/services/types";
 import type { RecordSummary } from "@/types/records";
 import { toSearchText } from "@/utils/text";
 
-import { refreshSummaries } from "./refreshSummaries";
 import type { Database } from "../openDatabase";
+
+import { refreshSummaries } from "./refreshSummaries";
+
+export type CountsByType = Partial<Record<RootType, number>>;
 
 export interface SummaryFilter {
   types: RootType[];
@@ -33,13 +36,20 @@ export interface SummaryReader {
     query: SummaryQuery,
   ): Promise<RecordSummary<Detail>[]>;
   countSummaries(filter: SummaryFilter): Promise<number>;
+  /** Omits a type that has no summary with an open status. */
+  countOpenSummaries(types: RootType[]): Promise<CountsByType>;
 }
 
+const HAS_NO_DELETED_PARENT = `NOT EXISTS (
+  SELECT 1 FROM records AS parent WHERE parent.id = summaries.parent_id
+    AND parent.site_id = summaries.site_id AND parent.deleted_at IS NOT NULL
+)`;
+
 function buildSummaryFilter(siteId: string, filter: SummaryFilter) {
+  // The unary plus keeps SQLite from scanning the site's index when `ids` name the rows.
   const conditions = [
-    "site_id = ?",
-    `NOT EXISTS (SELECT 1 FROM records AS parent WHERE parent.id = summaries.parent_id
-       AND parent.site_id = summaries.site_id AND parent.deleted_at IS NOT NULL)`,
+    filter.ids ? "+site_id = ?" : "site_id = ?",
+    HAS_NO_DELETED_PARENT,
   ];
   const parameters: SqlValue[] = [siteId];
   const requireOneOf = (column: string, values: string[]) => {
@@ -63,7 +73,6 @@ function buildSummaryFilter(siteId: string, filter: SummaryFilter) {
   };
 }
 
-/** `refreshMutex` keeps concurrent queries from recalculating the same summaries. */
 export function createSummaryReader(
   database: Database,
   reader: SiteReader,
@@ -73,9 +82,7 @@ export function createSummaryReader(
     filter: SummaryFilter,
     buildStatement: (clauses: string) => string,
   ) {
-    await refreshMutex.runExclusive(() =>
-      refreshSummaries(database, reader, filter.types),
-    );
+    await refreshSummaries(database, reader, refreshMutex, filter);
     const { clauses, parameters } = buildSummaryFilter(reader.site.id, filter);
     return database.read((sql) =>
       sql.getAllAsync<Row>(buildStatement(clauses), parameters),
@@ -101,6 +108,24 @@ export function createSummaryReader(
         (clauses) => `SELECT count(*) AS summaryCount ${clauses}`,
       );
       return row?.summaryCount ?? 0;
+    },
+
+    async countOpenSummaries(types) {
+      await refreshSummaries(database, reader, refreshMutex, { types });
+      const openStatuses = types.flatMap((type) =>
+        listOpenStatuses(type).map((status) => [type, status]),
+      );
+      const rows = await database.read((sql) =>
+        sql.getAllAsync<{ type: RootType; openCount: number }>(
+          `SELECT summaries.type, count(*) AS openCount
+           FROM json_each(?) AS open
+           CROSS JOIN summaries INDEXED BY summaries_by_status ON summaries.site_id = ?
+             AND summaries.type = open.value ->> 0 AND summaries.status = open.value ->> 1
+           WHERE ${HAS_NO_DELETED_PARENT} GROUP BY summaries.type`,
+          [JSON.stringify(openStatuses), reader.site.id],
+        ),
+      );
+      return Object.fromEntries(rows.map((row) => [row.type, row.openCount]));
     },
   };
 }

@@ -5,7 +5,6 @@ import {
   type OeePeriod,
   type OeeShift,
   type OeeSource,
-  SHIFT_STATES,
 } from "@taktwell/domain";
 
 import type { RecordReader } from "@/services/database/createRecordReader";
@@ -30,7 +29,7 @@ export interface OeeScope {
 }
 
 /** Joins each log with its stops and its machine. */
-async function completeShifts(
+async function loadShiftDetails(
   records: RecordReader,
   logs: SiteRecord<"shift_log">[],
 ): Promise<OeeShift[]> {
@@ -58,16 +57,11 @@ export async function loadLiveShifts(
   records: RecordReader,
   machineId?: string,
 ): Promise<OeeShift[]> {
-  const logsByState = await Promise.all(
-    SHIFT_STATES.filter((state) => state !== "closed").map((state) =>
-      records.listRecords({
-        type: "shift_log",
-        parentIds: machineId ? [machineId] : undefined,
-        dataEquals: { state },
-      }),
-    ),
+  const logs = await records.listLiveShiftLogs();
+  return loadShiftDetails(
+    records,
+    logs.filter(({ parentId }) => !machineId || parentId === machineId),
   );
-  return completeShifts(records, logsByState.flat());
 }
 
 /** Latest start first. */
@@ -81,7 +75,7 @@ export async function loadRecentShifts(
     order: "descending",
     limit,
   });
-  return completeShifts(records, logs);
+  return loadShiftDetails(records, logs);
 }
 
 /** Returns the shifts that reach into the window. */
@@ -95,7 +89,7 @@ export async function loadShiftsInWindow(
     sortKeyFrom: addMinutesToInstant(start, -MAX_SHIFT_HOURS * 60),
     sortKeyBefore: new Date(end).toISOString(),
   });
-  return completeShifts(
+  return loadShiftDetails(
     records,
     logs.filter(({ data }) => Date.parse(data.end) >= Date.parse(start)),
   );
