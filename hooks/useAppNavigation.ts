@@ -3,7 +3,7 @@ import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
 import { useCallback } from "react";
 
 import { isRootType, TOOLS } from "@/config/tools";
-import type { RootStackParamList } from "@/types/navigation";
+import type { RecordParams, RootStackParamList } from "@/types/navigation";
 
 export function useAppNavigation() {
   return useNavigation<NativeStackNavigationProp<RootStackParamList>>();
@@ -14,11 +14,10 @@ export function useOpenRecord() {
   const navigation = useAppNavigation();
   return useCallback(
     ({ type, id }: { type: string; id: string }, partId?: string) => {
-      if (!isRootType(type)) return;
-      navigation.push(
-        TOOLS[type].recordRoute,
-        partId ? { id, partId } : { id },
-      );
+      // The second tap of a double tap finds the screen covered already.
+      if (!isRootType(type) || !navigation.isFocused()) return;
+      const params: RecordParams = partId ? { id, partId } : { id };
+      navigation.push(TOOLS[type].recordRoute, params);
     },
     [navigation],
   );

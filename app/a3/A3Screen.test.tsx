@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 
 import { buildA3 } from "@/services/tools/a3/buildA3";
 import { buildRca } from "@/services/tools/rca/buildRca";
@@ -56,6 +56,21 @@ it("keeps the signature valid when the status changes", async () => {
 
   await screen.findByRole("button", { name: "Status: Closed" });
   expect(screen.getByText("Signed by Olivia Owner")).toBeOnTheScreen();
+});
+
+it("opens a report once after a double tap on its card", async () => {
+  await renderLocalSite({
+    records: [{ type: "report_a3", data: buildA3({ title: "Die change" }) }],
+  });
+  await openTool("A3");
+  const card = await screen.findByRole("button", { name: /Die change/ });
+
+  fireEvent.press(card);
+  fireEvent.press(card);
+  await screen.findByText("1. Background");
+  await pressButton("Go back");
+
+  expect(await screen.findByText("A3 reports")).toBeOnTheScreen();
 });
 
 it("opens the page preview", async () => {

@@ -34,7 +34,7 @@ interface ResultFooterProps {
 
 function ResultFooter({ id, isComplete, revision }: ResultFooterProps) {
   const navigation = useAppNavigation();
-  const openQuestions = () => navigation.push("FiveSQuestion", { id });
+  const openQuestions = () => navigation.navigate("FiveSQuestion", { id });
   if (!isComplete) {
     return (
       <Footer>
@@ -80,7 +80,7 @@ export function AuditResult({ tree }: { tree: RecordTree<"audit_5s"> }) {
   const { isComplete } = current.assessment;
   const lowAnswers = data.scores.filter(({ score }) => isLowAuditScore(score));
   const openQuestion = (partId: string) =>
-    navigation.push("FiveSQuestion", { id, partId });
+    navigation.navigate("FiveSQuestion", { id, partId });
 
   return (
     <RecordScreen

@@ -27,7 +27,7 @@ export function ChecklistListScreen({
             tone="success"
             title={getChecklistTitle(data)}
             subtitle={formatCount(data.questions.length, "question")}
-            onPress={() => navigation.push("FiveSChecklist", { id })}
+            onPress={() => navigation.navigate("FiveSChecklist", { id })}
           />
         ))}
         <ListRow
@@ -35,7 +35,7 @@ export function ChecklistListScreen({
           tone="neutral"
           title={STANDARD_CHECKLIST.name}
           subtitle={`${formatCount(STANDARD_CHECKLIST.questions.length, "question")} · Built in`}
-          onPress={() => navigation.push("FiveSChecklist")}
+          onPress={() => navigation.navigate("FiveSChecklist")}
         />
       </RowGroup>
       <Text variant="caption">

@@ -2,14 +2,13 @@ import Pencil from "lucide-react-native/icons/pencil";
 import Plus from "lucide-react-native/icons/plus";
 import { useCallback, useState } from "react";
 
-
 import { FmeaDetailsSheet } from "@/components/fmea/FmeaDetailsSheet";
 import { FmeaRowList } from "@/components/fmea/FmeaRowList";
 import { RecordLoader } from "@/components/records/RecordLoader";
 import { RecordScreen } from "@/components/records/RecordScreen";
 import { Button } from "@/components/ui/Button";
 import { Footer } from "@/components/ui/Footer";
-import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useOpenRecord } from "@/hooks/useAppNavigation";
 import { useRecordAccess } from "@/hooks/useRecordAccess";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { EMPTY_FMEA_ROW } from "@/services/tools/fmea/emptyFmeaRow";
@@ -21,7 +20,7 @@ import { listDescendants } from "@/utils/recordTree";
 import { FmeaRowEditor } from "./FmeaRowEditor";
 
 function FmeaOverview({ tree }: { tree: RecordTree<"fmea"> }) {
-  const navigation = useAppNavigation();
+  const openRecord = useOpenRecord();
   const { isEditable } = useRecordAccess(tree);
   const { createRecord } = useRecordWriter();
   const [editedFmea, setEditedFmea] = useState<SiteRecord<"fmea"> | null>(null);
@@ -29,8 +28,8 @@ function FmeaOverview({ tree }: { tree: RecordTree<"fmea"> }) {
   const rowCount = listDescendants(tree, "fmea_row").length;
 
   const openRow = useCallback(
-    (rowId: string) => navigation.push("Fmea", { id, partId: rowId }),
-    [navigation, id],
+    (rowId: string) => openRecord({ type: "fmea", id }, rowId),
+    [openRecord, id],
   );
 
   async function addRow() {

@@ -54,6 +54,20 @@ describe("logging a shift", () => {
     expect(await siteStore.records.countRecords({ type: "shift_log" })).toBe(0);
   });
 
+  it("clears the good count's error when the total is corrected", async () => {
+    await renderMachine("14:00");
+    await pressButton("Log a shift");
+    await fillCounts("70", "665");
+    await pressButton("Save shift");
+    await screen.findByText(/^Good count cannot/);
+
+    await fillField("Total count", "700");
+
+    await waitFor(() =>
+      expect(screen.queryByText(/^Good count cannot/)).toBeNull(),
+    );
+  });
+
   it("starts from the machine's last shift", async () => {
     const lastFields = { product: "Cover", idealCycleSec: 12, plannedMin: 450 };
     const { siteStore } = await renderMachine("22:00", [
@@ -79,7 +93,9 @@ describe("logging a shift", () => {
 
     await pressButton("Go back");
 
-    expect(await screen.findByText("Discard this shift?")).toBeOnTheScreen();
+    expect(
+      await screen.findByText("Discard what you entered?"),
+    ).toBeOnTheScreen();
   });
 });
 

@@ -36,7 +36,7 @@ export function OeeScreen({
   );
   const closeSheet = () => setSheet(null);
   const logShift = (machineId: string) =>
-    navigation.push("LogShift", { machineId });
+    navigation.navigate("LogShift", { machineId });
   const chooseMachine = () =>
     setSheet(machines.length > 0 ? "pick_machine" : "new_machine");
 

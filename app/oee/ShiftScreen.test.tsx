@@ -66,6 +66,17 @@ it("records a stop from Stop to Run, with its reason in one tap", async () => {
   ]);
 });
 
+it("keeps the machine stopped after a double tap on Stop", async () => {
+  const { siteStore } = await renderLiveShift("08:00", RUNNING_SHIFT);
+  await pressButton("Stop");
+
+  await pressButton("Run");
+
+  expect(
+    await siteStore.records.listRecords({ type: "downtime" }),
+  ).toMatchObject([{ data: { end: null } }]);
+});
+
 it("times a stop from its stored start", async () => {
   await renderLiveShift("09:42", STOPPED_SHIFT);
 

@@ -36,14 +36,16 @@ export function MachineShiftFooter({
       <Button
         label="Log a shift"
         variant="secondary"
-        onPress={() => navigation.push("LogShift", { machineId: machine.id })}
+        onPress={() =>
+          navigation.navigate("LogShift", { machineId: machine.id })
+        }
         className="shrink"
       />
       {liveShift ? (
         <Button
           label="Live shift"
           icon={Timer}
-          onPress={() => navigation.push("Shift", { id: liveShift.id })}
+          onPress={() => navigation.navigate("Shift", { id: liveShift.id })}
           className="flex-1"
         />
       ) : (

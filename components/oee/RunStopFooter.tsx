@@ -1,6 +1,7 @@
 import type { DowntimeReason } from "@taktwell/domain";
 import Play from "lucide-react-native/icons/play";
 import Square from "lucide-react-native/icons/square";
+import { useRef } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
@@ -14,6 +15,9 @@ import { playHapticTick } from "@/utils/playHapticTick";
 import { ReasonPicker } from "./ReasonPicker";
 import { useLockoutWarning } from "./useLockoutWarning";
 
+/** Run replaces Stop under the finger, so a double tap would undo itself. */
+const DOUBLE_TAP_WINDOW_MS = 700;
+
 /** The one large button of a live shift, and the reasons while a stop has none. */
 export function RunStopFooter({ tree }: { tree: RecordTree<"shift_log"> }) {
   const { clock } = useServices();
@@ -22,6 +26,15 @@ export function RunStopFooter({ tree }: { tree: RecordTree<"shift_log"> }) {
   const openStops = listOpenStops(tree);
   const isStopped = openStops.length > 0;
   const unnamedStops = openStops.filter(({ data }) => data.reason === null);
+
+  const lastPressMsRef = useRef(-Infinity);
+
+  async function toggleMachine() {
+    const nowMs = clock.getTimeMs();
+    if (Math.abs(nowMs - lastPressMsRef.current) < DOUBLE_TAP_WINDOW_MS) return;
+    lastPressMsRef.current = nowMs;
+    await (isStopped ? runMachine() : stopMachine());
+  }
 
   async function stopMachine() {
     playHapticTick();
@@ -40,6 +53,7 @@ export function RunStopFooter({ tree }: { tree: RecordTree<"shift_log"> }) {
   }
 
   function saveReason(reason: DowntimeReason) {
+    lastPressMsRef.current = -Infinity;
     playHapticTick();
     void writeEdits(unnamedStops.map((stop) => buildUpdate(stop, { reason })));
   }
@@ -59,7 +73,7 @@ export function RunStopFooter({ tree }: { tree: RecordTree<"shift_log"> }) {
           label={isStopped ? "Run" : "Stop"}
           icon={isStopped ? Play : Square}
           variant={isStopped ? "success" : "danger"}
-          onPress={isStopped ? runMachine : stopMachine}
+          onPress={toggleMachine}
         />
       </View>
     </Footer>

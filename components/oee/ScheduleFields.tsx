@@ -1,16 +1,19 @@
 import { addMinutesToInstant, countMinutesBetween } from "@taktwell/domain";
-import { useController, useFormContext } from "react-hook-form";
+import { useFormContext } from "react-hook-form";
 
 import { DateField } from "@/components/ui/fields/DateField";
-import { FormNumberField } from "@/components/ui/fields/FormFields";
+import {
+  FormNumberField,
+  useFormField,
+} from "@/components/ui/fields/FormFields";
 import { formatNumberInput } from "@/utils/numbers";
 import { readNumber, type ShiftValues } from "@/utils/oee/shiftSchemas";
 
 /** Needs a `FormProvider` of `ShiftValues`. With `isNew`, the end follows the start until it is edited. */
 export function ScheduleFields({ isNew }: { isNew: boolean }) {
   const { control, getValues, setValue } = useFormContext<ShiftValues>();
-  const start = useController({ control, name: "start" });
-  const end = useController({ control, name: "end" });
+  const start = useFormField({ control, name: "start" });
+  const end = useFormField({ control, name: "end" });
 
   /** Planned minutes follow the shift's length, so that its breaks are kept. */
   function adjustPlannedMin(nextStart: string, nextEnd: string) {

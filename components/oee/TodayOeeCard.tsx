@@ -38,7 +38,7 @@ export function TodayOeeCard({ machineId }: { machineId?: string }) {
       title="Today's OEE"
       result={result}
       target={target}
-      onPress={() => navigation.push("Oee", { machineId, period: "today" })}
+      onPress={() => navigation.navigate("Oee", { machineId, period: "today" })}
       accessory={
         <View className="flex-row items-center gap-0.5">
           <Text variant="caption">

@@ -72,7 +72,7 @@ export function SignaturesCard({ tree }: { tree: RecordTree<RootType> }) {
             role="button"
             accessibilityHint="Opens the signed revision"
             onPress={() =>
-              navigation.push("SignedRevision", {
+              navigation.navigate("SignedRevision", {
                 id: tree.root.id,
                 signatureId: signature.id,
               })

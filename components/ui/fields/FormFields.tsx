@@ -4,6 +4,7 @@ import {
   type FieldPath,
   type FieldValues,
   useController,
+  useFormState,
 } from "react-hook-form";
 
 import { DateField } from "./DateField";
@@ -19,10 +20,29 @@ interface Binding<Values extends FieldValues, Output> {
 
 type BoundProps = "value" | "onChangeText" | "error" | "ref";
 
+/** A change also revalidates every field in error, since an error may concern two fields. */
+export function useFormField<
+  Values extends FieldValues,
+  Name extends FieldPath<Values>,
+  Output,
+>({
+  control,
+  name,
+}: {
+  control: Control<Values, unknown, Output>;
+  name: Name;
+}) {
+  const { errors } = useFormState({ control });
+  const deps = Object.keys(errors).filter(
+    (key): key is FieldPath<Values> => key !== "root" && key !== name,
+  );
+  return useController({ control, name, rules: { deps } });
+}
+
 function useFieldBinding<Values extends FieldValues, Output>(
   binding: Binding<Values, Output>,
 ) {
-  const { field, fieldState } = useController(binding);
+  const { field, fieldState } = useFormField(binding);
   return {
     ref: field.ref,
     value: String(field.value ?? ""),
@@ -54,7 +74,7 @@ type PickedProps = "value" | "onChange" | "error";
 function usePickerBinding<Values extends FieldValues, Output>(
   binding: Binding<Values, Output>,
 ) {
-  const { field, fieldState } = useController(binding);
+  const { field, fieldState } = useFormField(binding);
   return {
     value: field.value,
     onChange: field.onChange,
