@@ -2,17 +2,17 @@ import type { SiteStore } from "@/services/workspace/types";
 
 import type { FakeServices } from "./createFakeServices";
 
-
 /** Attaches a photo with unique content. Resolves to the attachment's id. */
 export async function addPhoto(
   services: FakeServices,
   siteStore: SiteStore,
   parentId: string,
+  fieldKey?: string,
 ): Promise<string> {
   const photo = services.photoPicker.createPhoto();
   const uris = photo.status === "picked" ? photo.uris : [];
   const [id] = await siteStore.addAttachments(
-    { parentId },
+    { parentId, fieldKey },
     uris.map((uri) => ({ uri, mimeType: "image/jpeg" })),
   );
   if (!id) throw new Error(`no photo was attached to parentId ${parentId}`);

@@ -10,7 +10,6 @@ import { useOpenRecord } from "@/hooks/useAppNavigation";
 import { describeFmeaUpdates } from "@/services/links/fmeaUpdates";
 import { useListFmeaUpdatesQuery } from "@/store/proofApi";
 import type { SiteRecord } from "@/types/records";
-import { joinDetails } from "@/utils/text";
 
 interface FmeaUpdatesCardProps {
   report: SiteRecord<"report_8d">;
@@ -35,7 +34,7 @@ export function FmeaUpdatesCard({ report, children }: FmeaUpdatesCardProps) {
               icon={TOOL_ICONS.fmea}
               tone={isRated ? "success" : "warning"}
               title={failureMode}
-              subtitle={joinDetails(fmeaTitle, description)}
+              subtitle={`${fmeaTitle}\n${description}`}
               onPress={() => openRecord({ type: "fmea", id: fmeaId }, rowId)}
             />
           </View>

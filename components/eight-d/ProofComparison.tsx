@@ -8,14 +8,14 @@ import {
   explainProofCapability,
 } from "@/services/proof/proofText";
 
-const VALUE_CLASS_NAME = "flex-1 text-right";
+const VALUE_CLASS_NAME = "w-20 text-right";
 
 export function ProofComparison({ proof }: { proof: ReportProof }) {
   const note = explainProofCapability(proof);
   return (
     <Card title="Before and after">
       <View aria-hidden className="flex-row gap-2">
-        <View className="flex-[1.4]" />
+        <View className="flex-1" />
         <Text variant="overline" className={VALUE_CLASS_NAME}>
           Before
         </Text>
@@ -31,7 +31,7 @@ export function ProofComparison({ proof }: { proof: ReportProof }) {
           aria-label={`${label}: before ${before}, after ${after}`}
           className="flex-row items-baseline gap-2"
         >
-          <Text variant="label" className="flex-[1.4]">
+          <Text variant="label" className="flex-1">
             {label}
           </Text>
           <Text color="textSecondary" isTabular className={VALUE_CLASS_NAME}>

@@ -48,13 +48,13 @@ function addJournalChart(demo: DemoBuilder): string {
       machineId: getDemoId("machine-lathe-1"),
     },
     measurements: [
-      ...buildReadings(7, 4, 0.006, 3, [
+      ...buildReadings(1001, 4, 0.006, 3, [
         ...repeatValue(30, ALERT_INDEX - 2),
         30.006,
         30.012,
         30.018,
       ]),
-      ...buildReadings(19, 4, 0.0045, 3, repeatValue(30, 27)),
+      ...buildReadings(2002, 4, 0.0045, 3, repeatValue(30, 27)),
     ],
     intervalDays: 0.5,
     isFrozen: true,
@@ -115,6 +115,7 @@ function addAnalysis(demo: DemoBuilder): string {
         kind: "origin",
         source: { id },
         target: { id: fmeaId, partId: rowId },
+        previousRatings: [7, 5, 4, null, null, null],
       },
     },
     stamp,

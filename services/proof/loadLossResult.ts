@@ -12,7 +12,7 @@ import { formatCount, formatNumber } from "@/utils/numbers";
 
 export type KaizenLoss = NonNullable<RecordData<"kaizen">["loss"]>;
 
-export const LOSS_UNIT = "min a shift";
+export const LOSS_UNIT = "min/shift";
 const AFTER_DAY_COUNT = 90;
 
 /** Measures the loss in the closed shifts that started in the 90 days from `changedAt`. */

@@ -111,23 +111,23 @@ function buildTimeLabels(
 }
 
 function buildMarker(
-  { marker, plotHeight }: ControlChartOptions,
+  { marker, chart, plotHeight }: ControlChartOptions,
   getX: (index: number) => number,
 ): Shape[] {
   if (!marker) return [];
   const x = getX(marker.index - 0.5);
-  return [
-    {
-      kind: "line",
-      x1: x,
-      y1: 0,
-      x2: x,
-      y2: plotHeight,
-      stroke: "success",
-      strokeWidth: 1.5,
-    },
-    { kind: "text", x: x + 4, y: FONT_SIZE - 2, text: marker.label },
-  ];
+  const line: Shape = {
+    kind: "line",
+    x1: x,
+    y1: 0,
+    x2: x,
+    y2: plotHeight,
+    stroke: "success",
+    strokeWidth: 1.5,
+  };
+  return chart === "location"
+    ? [line, { kind: "text", x: x + 4, y: FONT_SIZE - 2, text: marker.label }]
+    : [line];
 }
 
 export function buildControlChart(options: ControlChartOptions): Drawing {

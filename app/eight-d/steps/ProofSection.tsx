@@ -43,7 +43,7 @@ interface ProofSectionProps {
 
 export function ProofSection({ report, isEditable }: ProofSectionProps) {
   const { proof, isError, refetch } = useFixProof(report);
-  const { data: related } = useListRelatedRecordsQuery([report.id]);
+  const { data: related, isLoading } = useListRelatedRecordsQuery([report.id]);
   const [editedReport, setEditedReport] = useState<typeof report | null>(null);
   const editPlan = isEditable ? () => setEditedReport(report) : undefined;
   const hasPlan = Boolean(report.data.proof);
@@ -58,7 +58,8 @@ export function ProofSection({ report, isEditable }: ProofSectionProps) {
         </>
       );
     }
-    if (hasPlan && proof === undefined) return <Skeleton />;
+    // Without a plan, the form waits for the links, which suggest its characteristic.
+    if (hasPlan ? proof === undefined : isLoading) return <Skeleton />;
     if (!hasPlan && !editPlan) return null;
     return (
       <Card title="Proof">

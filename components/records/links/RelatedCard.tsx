@@ -22,10 +22,11 @@ export function RelatedCard({ rootId }: { rootId: string }) {
   const [isPicking, setIsPicking] = useState(false);
   const {
     currentData: related = [],
+    isLoading,
     isError,
     refetch,
   } = useListRelatedRecordsQuery([rootId]);
-  if (!canEdit && !isError && related.length === 0) return null;
+  if (isLoading || (!canEdit && !isError && related.length === 0)) return null;
 
   const linkRecord = (id: string) =>
     writeEdits([
