@@ -113,7 +113,9 @@ export interface Connectivity {
   /** Reports the link state only, at once and on each change. Returns the unsubscribe function. */
   subscribeToConnection(onChange: (isConnected: boolean) => void): () => void;
   /** Returns the unsubscribe function. */
-  subscribeToForeground(onChange: (isInFront: boolean) => void): () => void;
+  subscribeToForeground(
+    onChange: (isInForeground: boolean) => void,
+  ): () => void;
 }
 
 export interface Hashing {

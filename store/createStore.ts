@@ -56,7 +56,7 @@ export function createStore(services: Services) {
     middleware: (getDefaultMiddleware) =>
       getDefaultMiddleware({
         thunk: { extraArgument: context },
-        // Both checks walk every cached record on each action.
+        // Both checks traverse every cached record on each action.
         immutableCheck: false,
         serializableCheck: false,
       }).concat(createSiteSwitchMiddleware(context), localApi.middleware),

@@ -12,6 +12,7 @@ import {
 } from "@/services/api/siteCalls";
 import type { Member, Site } from "@/types/sites";
 import { getCurrentInstant } from "@/utils/dates";
+import { upsertItem } from "@/utils/upsertItem";
 
 import { changeStoredSite } from "./siteThunks";
 import type { AppThunk } from "./types";
@@ -22,9 +23,7 @@ export function storeMember(site: Site, member: Member): AppThunk {
       member.id === site.memberId
         ? { ...stored.site, role: member.role }
         : stored.site,
-    members: stored.members.some(({ id }) => id === member.id)
-      ? stored.members.map((other) => (other.id === member.id ? member : other))
-      : [...stored.members, member],
+    members: upsertItem(stored.members, member),
   }));
 }
 

@@ -4,7 +4,7 @@ import { republishSite } from "@/services/workspace/siteList";
 import type { AppThunk } from "./types";
 
 /** Resolves to false if the server has the site and has lost only the membership. */
-export function sendSiteBack(siteId: string): AppThunk<boolean> {
+export function resendSite(siteId: string): AppThunk<boolean> {
   return async (_dispatch, _getState, { workspaces }) => {
     try {
       await republishSite(workspaces.getAccount(), siteId);

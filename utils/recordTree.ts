@@ -43,15 +43,3 @@ export function findLinkedTree<Type extends RecordType>(
   const linkedTree = tree.linkedTrees.find(({ root }) => root.id === id);
   return linkedTree && isTreeOfType(linkedTree, type) ? linkedTree : null;
 }
-
-export function groupByParentId<Child extends { parentId: string | null }>(
-  children: Child[],
-): Map<string | null, Child[]> {
-  const groups = new Map<string | null, Child[]>();
-  for (const child of children) {
-    const group = groups.get(child.parentId) ?? [];
-    group.push(child);
-    groups.set(child.parentId, group);
-  }
-  return groups;
-}

@@ -51,7 +51,7 @@ async function openAssistantFromMenu() {
 async function pickFmea() {
   await pressTab("Assistant");
   await pressButton(/^Record: /);
-  await fillField("Search records", "gear");
+  await fillField("Search all records", "gear");
   await pressButton(/Gearbox/);
   await screen.findByRole("button", { name: "Record: FMEA · Gearbox" });
 }
@@ -113,7 +113,7 @@ it("turns a finding into an action on its FMEA row with one tap", async () => {
 it("sends pending edits before it asks", async () => {
   const { server } = await renderSharedSite({ records });
   const { httpAdapter } = server;
-  // The push is held until the question has been put.
+  // The push is blocked until the assistant has been asked.
   let releasePush = () => {};
   const pushRelease = new Promise<void>((resolve) => (releasePush = resolve));
   server.httpAdapter = async (config) => {

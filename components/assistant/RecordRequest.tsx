@@ -1,11 +1,11 @@
 import { useState } from "react";
 
+import { RecordPickerSheet } from "@/components/records/RecordPickerSheet";
 import { PickerField } from "@/components/ui/fields/PickerField";
 import { isRootType, ROOT_TYPES, TOOLS } from "@/config/tools";
 import { useListSummariesQuery } from "@/store/recordsApi";
 import { joinDetails } from "@/utils/text";
 
-import { RecordPickerSheet } from "./RecordPickerSheet";
 import { RequestPanel } from "./RequestPanel";
 
 interface RecordRequestProps {
@@ -47,6 +47,7 @@ export function RecordRequest({
       />
       {isPicking && (
         <RecordPickerSheet
+          title="Choose a record"
           onSelect={onChangeRecord}
           onClose={() => setIsPicking(false)}
         />

@@ -4,7 +4,7 @@ import { View } from "react-native";
 
 import { PeriodRangeSheet } from "@/components/oee/PeriodRangeSheet";
 import { SelectField } from "@/components/ui/fields/SelectField";
-import { ROOT_TYPES, type RootType, TOOLS } from "@/config/tools";
+import { type RootType, TILE_TYPES, TOOLS } from "@/config/tools";
 import { useToday } from "@/hooks/useToday";
 
 import { formatDateRange } from "./formatDateRange";
@@ -12,10 +12,10 @@ import { RequestPanel } from "./RequestPanel";
 
 const DEFAULT_DAY_COUNT = 30;
 
-const TOOL_OPTIONS = ROOT_TYPES.flatMap((type) => {
-  const { tileIndex, label } = TOOLS[type];
-  return tileIndex === undefined ? [] : { value: type, label, tileIndex };
-}).sort((left, right) => left.tileIndex - right.tileIndex);
+const TOOL_OPTIONS = TILE_TYPES.map((value) => ({
+  value,
+  label: TOOLS[value].label,
+}));
 
 const PRESET_OPTIONS = [7, 30, 90, 365].map((value) => ({
   value,

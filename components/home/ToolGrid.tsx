@@ -8,17 +8,11 @@ import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
 import type { Tone } from "@/config/theme";
 import { TOOL_ICONS } from "@/config/toolIcons";
-import { ROOT_TYPES, TOOLS } from "@/config/tools";
+import { TILE_TYPES, TOOLS } from "@/config/tools";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useCountOpenRecordsQuery } from "@/store/recordsApi";
 
 const MAX_BADGE_COUNT = 99;
-
-const TILE_TYPES = ROOT_TYPES.filter(
-  (type) => TOOLS[type].tileIndex !== undefined,
-).sort(
-  (left, right) => (TOOLS[left].tileIndex ?? 0) - (TOOLS[right].tileIndex ?? 0),
-);
 
 interface TileProps {
   label: string;

@@ -42,9 +42,9 @@ export function ImportOptions({
         <CheckRow
           title="Repeat the cell above"
           subtitle="For an item, failure mode, effect or cause that spans several rows"
-          isChecked={settings.isCarryingDown ?? true}
-          onChange={(isCarryingDown) =>
-            onChange({ ...settings, isCarryingDown })
+          isChecked={settings.shouldFillDown ?? true}
+          onChange={(shouldFillDown) =>
+            onChange({ ...settings, shouldFillDown })
           }
         />
       </RowGroup>

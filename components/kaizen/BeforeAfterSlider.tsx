@@ -36,7 +36,7 @@ interface BeforeAfterSliderProps {
 /** Shows `before` to the left of a divider and `after` to its right. */
 export function BeforeAfterSlider({ before, after }: BeforeAfterSliderProps) {
   const [width, setWidth] = useState(0);
-  // The divider follows the finger on the UI thread; React learns the position on release.
+  // The divider follows the finger on the UI thread; React state is updated on release.
   const dividerPercent = useSharedValue(INITIAL_PERCENT);
   const [settledPercent, setSettledPercent] = useState(INITIAL_PERCENT);
 

@@ -1,15 +1,14 @@
 import { listIndices } from "@taktwell/domain";
 import { Platform, View } from "react-native";
 
-import { ReadingField } from "./ReadingField";
-
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { getOperatorName } from "@/services/tools/msa/studyText";
 import type { SiteRecord } from "@/types/records";
 
+import { ReadingField } from "./ReadingField";
 
-// A cell has no room for a sign key, so it uses the keyboard that has a minus.
+// A cell is too narrow for a sign key, so it uses the keyboard that has a minus.
 const SIGNED_KEYBOARD =
   Platform.OS === "ios" ? "numbers-and-punctuation" : "numeric";
 

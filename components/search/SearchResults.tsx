@@ -1,7 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
-import { useState } from "react";
 import { FlatList } from "react-native";
 
 import { SummaryCard } from "@/components/records/list/SummaryCard";
@@ -10,6 +9,7 @@ import { ErrorState } from "@/components/ui/ErrorState";
 import { useContentStyle } from "@/components/ui/ScrollContent";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { isRootType, ROOT_TYPES, type RootType, TOOLS } from "@/config/tools";
+import { usePageLimit } from "@/hooks/usePageLimit";
 import { useListSummariesQuery } from "@/store/recordsApi";
 
 const PAGE_SIZE = 20;
@@ -23,9 +23,7 @@ interface SearchResultsProps {
 export function SearchResults({ searchText, type }: SearchResultsProps) {
   const contentStyle = useContentStyle();
   const isFocused = useIsFocused();
-  const filterKey = JSON.stringify([searchText, type]);
-  const [paging, setPaging] = useState({ filterKey, limit: PAGE_SIZE });
-  const limit = paging.filterKey === filterKey ? paging.limit : PAGE_SIZE;
+  const { limit, addPage } = usePageLimit(PAGE_SIZE, [searchText, type]);
   const hasText = searchText !== "";
   const { data, isError, isFetching, refetch } = useListSummariesQuery(
     { types: type ? [type] : ROOT_TYPES, searchText, limit },
@@ -72,10 +70,7 @@ export function SearchResults({ searchText, type }: SearchResultsProps) {
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={[contentStyle, { paddingTop: 4 }]}
-      onEndReached={() =>
-        summaries.length === limit &&
-        setPaging({ filterKey, limit: limit + PAGE_SIZE })
-      }
+      onEndReached={() => summaries.length === limit && addPage()}
       ListEmptyComponent={renderEmptyList()}
     />
   );

@@ -19,7 +19,7 @@ import type { Member } from "@/types/sites";
 import { NameSheet } from "./NameSheet";
 import { SheetRow } from "./SheetRow";
 
-/** Below this width, at the standard font size, the role pill leaves the e-mail no room. */
+/** Below this width, at the standard font size, the role pill and the e-mail do not fit on one line. */
 const MIN_PILL_LAYOUT_WIDTH = 360;
 
 const ROLE_ICONS = { owner: Crown, editor: Pencil, viewer: Eye };

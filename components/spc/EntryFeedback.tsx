@@ -26,7 +26,7 @@ interface EntryFeedbackProps {
   control: Control<SubgroupValues>;
 }
 
-/** Judges the entry as it is typed. */
+/** Evaluates the entry as it is typed. */
 export function EntryFeedback({
   characteristic,
   subgroup,

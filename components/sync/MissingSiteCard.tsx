@@ -8,7 +8,7 @@ import { useConfirmation } from "@/hooks/useConfirmation";
 import { useSite } from "@/hooks/useSite";
 import { useThunkRunner } from "@/hooks/useThunkRunner";
 import { useToast } from "@/hooks/useToast";
-import { removeMissingSite, sendSiteBack } from "@/store/missingSiteThunks";
+import { removeMissingSite, resendSite } from "@/store/missingSiteThunks";
 
 /** The choices for a site that the server does not know. */
 export function MissingSiteCard() {
@@ -21,7 +21,7 @@ export function MissingSiteCard() {
 
   async function sendSite() {
     setIsSending(true);
-    const isAccepted = await runThunk(sendSiteBack(site.id));
+    const isAccepted = await runThunk(resendSite(site.id));
     setIsSending(false);
     if (isAccepted === null) return;
     showToast({

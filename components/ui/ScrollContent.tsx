@@ -12,7 +12,7 @@ import {
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-/** Keeps a focused field clear of the footer, which rides on the keyboard. */
+/** Keeps a focused field clear of the footer, which moves up with the keyboard. */
 const FOOTER_CLEARANCE = 112;
 const GAP = 12;
 

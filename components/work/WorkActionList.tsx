@@ -1,14 +1,14 @@
 import { useIsFocused } from "@react-navigation/native";
 import { getDueState } from "@taktwell/domain";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { FlatList, View } from "react-native";
-
 
 import { ErrorState } from "@/components/ui/ErrorState";
 import { useContentStyle } from "@/components/ui/ScrollContent";
 import { SectionLabel } from "@/components/ui/SectionLabel";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { ACTION_STATE_LABELS } from "@/config/actions";
+import { usePageLimit } from "@/hooks/usePageLimit";
 import type {
   ActionEntry,
   ActionFilter,
@@ -32,9 +32,7 @@ export function WorkActionList({
   onClearFilters,
 }: WorkActionListProps) {
   const contentStyle = useContentStyle();
-  const filterKey = JSON.stringify(filter);
-  const [paging, setPaging] = useState({ filterKey, limit: PAGE_SIZE });
-  const limit = paging.filterKey === filterKey ? paging.limit : PAGE_SIZE;
+  const { limit, addPage } = usePageLimit(PAGE_SIZE, filter);
   // Skipped while an editor covers the list, so that typing does not reload it.
   const { data, isError, refetch } = useListActionEntriesQuery(
     { ...filter, limit },
@@ -77,10 +75,7 @@ export function WorkActionList({
       renderItem={({ item, index }) => renderEntry(item, index)}
       contentContainerStyle={[contentStyle, { gap: 0, paddingTop: 0 }]}
       windowSize={7}
-      onEndReached={() =>
-        entries.length === limit &&
-        setPaging({ filterKey, limit: limit + PAGE_SIZE })
-      }
+      onEndReached={() => entries.length === limit && addPage()}
       ListHeaderComponent={header}
       ListEmptyComponent={renderEmptyList()}
     />

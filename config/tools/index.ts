@@ -66,3 +66,10 @@ export function listOpenStatuses(type: RootType): string[] {
     .filter(([, status]) => status.isOpen)
     .map(([name]) => name);
 }
+
+/** The tools that have a tile on Home, in tile order. */
+export const TILE_TYPES = ROOT_TYPES.filter(
+  (type) => TOOLS[type].tileIndex !== undefined,
+).sort(
+  (left, right) => (TOOLS[left].tileIndex ?? 0) - (TOOLS[right].tileIndex ?? 0),
+);

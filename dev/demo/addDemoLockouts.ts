@@ -27,13 +27,13 @@ function addProcedure(demo: DemoBuilder, key: ProcedureKey, daysAgo: number) {
   const stamp = { daysAgo };
   demo.addRecord({ type: "loto_procedure", id, data }, stamp);
   const steps = data.steps.map((step) => {
-    const picture = {
+    const photo = {
       name: getPhotoName(step),
       parentId: id,
       fieldKey: step.id,
     } as const;
     const referencePhotoIds = step.requiresPhoto
-      ? [addDemoPhoto(demo, picture, stamp)]
+      ? [addDemoPhoto(demo, photo, stamp)]
       : [];
     return { ...step, referencePhotoIds };
   });

@@ -1,6 +1,6 @@
 import { randomUUID } from "node:crypto";
 
-import { MAX_BATCH_WRITE_COUNT } from "@taktwell/domain";
+import { MAX_BATCH_WRITE_COUNT, splitIntoChunks } from "@taktwell/domain";
 
 import { buildDemoPlant } from "../../dev/demo/buildDemoPlant";
 import { DEMO_MEMBER_IDS, DEMO_SITE } from "../../dev/demo/demoPlant";
@@ -25,8 +25,7 @@ export async function seedDemoRecords(
     const writes = records
       .filter(({ createdBy }) => createdBy === DEMO_MEMBER_IDS[author])
       .map((record) => ({ ...record, writeId: randomUUID(), base: null }));
-    for (let index = 0; index < writes.length; index += MAX_BATCH_WRITE_COUNT) {
-      const batch = writes.slice(index, index + MAX_BATCH_WRITE_COUNT);
+    for (const batch of splitIntoChunks(writes, MAX_BATCH_WRITE_COUNT)) {
       const results = await pushWrites(
         dependencies,
         { siteId, userId: user.id },

@@ -9,7 +9,7 @@ const SHUTDOWN_GRACE_MS = 4_000;
 const KEEP_ALIVE_TIMEOUT_MS = 125_000;
 const IDLE_CHECK_INTERVAL_MS = 50;
 
-/** Lets running requests finish, then cuts off the rest; the app retries those. */
+/** Lets running requests finish, then aborts the rest; the app retries those. */
 async function closeHttpServer(httpServer: Server): Promise<void> {
   const idleTimer = setInterval(
     () => httpServer.closeIdleConnections(),

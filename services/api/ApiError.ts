@@ -44,7 +44,7 @@ function decodeBody(body: unknown): unknown {
   }
 }
 
-/** Classifies any failure of a request as an answer of our server, or not. */
+/** Classifies any failure of a request by whether the Taktwell server answered. */
 export function classifyFailure(error: unknown): ApiError {
   if (!isAxiosError(error)) {
     return new ApiError("server_unreachable", String(error), null, false);

@@ -1,4 +1,8 @@
-import { hasUnstorableText, toStorableJson } from "@taktwell/domain";
+import {
+  hasUnstorableText,
+  splitIntoChunks,
+  toStorableJson,
+} from "@taktwell/domain";
 
 import type { SqlConnection, SqlValue } from "@/services/types";
 
@@ -15,8 +19,7 @@ export async function runForRows(
   rows: unknown[],
   parameters: SqlValue[] = [],
 ): Promise<void> {
-  for (let start = 0; start < rows.length; start += ROWS_PER_STATEMENT) {
-    const chunk = rows.slice(start, start + ROWS_PER_STATEMENT);
+  for (const chunk of splitIntoChunks(rows, ROWS_PER_STATEMENT)) {
     const json = JSON.stringify(chunk);
     await sql.runAsync(statement, [
       hasUnstorableText(json) ? toStorableJson(chunk) : json,

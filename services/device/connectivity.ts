@@ -3,7 +3,7 @@ import { AppState } from "react-native";
 
 import type { Connectivity } from "@/services/types";
 
-function subscribeToForeground(onChange: (isInFront: boolean) => void) {
+function subscribeToForeground(onChange: (isInForeground: boolean) => void) {
   const subscription = AppState.addEventListener("change", (state) =>
     onChange(state === "active"),
   );
@@ -25,9 +25,11 @@ export function createConnectivity(): Connectivity {
         onChange(state.isConnected !== false),
       );
       // iOS does not report changes that happen in the background.
-      const unsubscribeFromForeground = subscribeToForeground((isInFront) => {
-        if (isInFront) void NetInfo.refresh();
-      });
+      const unsubscribeFromForeground = subscribeToForeground(
+        (isInForeground) => {
+          if (isInForeground) void NetInfo.refresh();
+        },
+      );
       return () => {
         unsubscribeFromLink();
         unsubscribeFromForeground();

@@ -3,12 +3,13 @@ import * as SecureStore from "expo-secure-store";
 import type { TokenStore } from "@/services/types";
 
 // The token stays readable while the screen is locked, and out of backups.
-const OPTIONS = {
+const KEYCHAIN_OPTIONS = {
   keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
 };
 
 export const tokenStore: TokenStore = {
-  getToken: (key) => SecureStore.getItemAsync(key, OPTIONS),
-  setToken: (key, token) => SecureStore.setItemAsync(key, token, OPTIONS),
-  deleteToken: (key) => SecureStore.deleteItemAsync(key, OPTIONS),
+  getToken: (key) => SecureStore.getItemAsync(key, KEYCHAIN_OPTIONS),
+  setToken: (key, token) =>
+    SecureStore.setItemAsync(key, token, KEYCHAIN_OPTIONS),
+  deleteToken: (key) => SecureStore.deleteItemAsync(key, KEYCHAIN_OPTIONS),
 };

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from "@taktwell/domain";
 
 import {
   type ActionFilter,
@@ -18,10 +19,8 @@ async function loadActions({ records }: ExportContext, filter: ActionFilter) {
   const entries = await listActionEntries(records, filter);
   const rootIds = [...new Set(entries.flatMap(({ rootId }) => rootId ?? []))];
   const captionsByActionId = new Map<string, string>();
-  for (let index = 0; index < rootIds.length; index += TREE_BATCH_SIZE) {
-    const trees = await records.loadTrees(
-      rootIds.slice(index, index + TREE_BATCH_SIZE),
-    );
+  for (const batch of splitIntoChunks(rootIds, TREE_BATCH_SIZE)) {
+    const trees = await records.loadTrees(batch);
     const treesById = new Map(trees.map((tree) => [tree.root.id, tree]));
     for (const { action, rootId } of entries) {
       const tree = treesById.get(rootId ?? "");

@@ -16,7 +16,7 @@ import type {
   SourceSheet,
 } from "./types";
 
-const ROWS_PER_PAUSE = 1000;
+const ROWS_PER_YIELD = 1000;
 const MAX_QUOTED_LENGTH = 40;
 
 export interface TableRow {
@@ -68,12 +68,12 @@ export class ImportTable {
     return this.source.settings.mapping.indexOf(fieldName);
   }
 
-  /** Pauses regularly, so that the screen can draw and take taps. */
+  /** Yields to the event loop regularly, so that the screen stays responsive. */
   async visitRows(visitRow: (row: TableRow) => void): Promise<void> {
     const { rows, onProgress } = this.source;
     for (const [index, row] of rows.entries()) {
       visitRow(row);
-      if ((index + 1) % ROWS_PER_PAUSE > 0) continue;
+      if ((index + 1) % ROWS_PER_YIELD > 0) continue;
       onProgress?.(index / rows.length);
       await new Promise((resolve) => setTimeout(resolve));
     }
@@ -134,7 +134,7 @@ export class ImportTable {
     return `“${text.length > MAX_QUOTED_LENGTH ? `${text.slice(0, MAX_QUOTED_LENGTH)}…` : text}”`;
   }
 
-  /** Returns the cell to the right of a label, in the title block or on the summary sheet of our own export. */
+  /** Returns the cell to the right of a label, in the title block or on the summary sheet of a Taktwell export. */
   findLabelledCell(labelPattern: RegExp): Cell {
     const { file, sheet, settings } = this.source;
     const otherRows = file.sheets.flatMap((other) =>

@@ -88,7 +88,7 @@ function findRowFault(
     : null;
 }
 
-/** Works out what an import would write. It writes nothing. */
+/** Calculates what an import would write. It writes nothing. */
 export async function planImport(
   file: SourceFile,
   kind: ImportKind,

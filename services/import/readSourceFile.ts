@@ -11,7 +11,7 @@ import { MAX_HEADER_ROW_COUNT } from "./suggestHeader";
 import type { ImportField, SourceFile, SourceSheet } from "./types";
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
-/** Leaves room for a title block and the header. */
+/** Allows for a title block and the header. */
 const MAX_SHEET_ROW_COUNT = MAX_IMPORT_ROW_COUNT + MAX_HEADER_ROW_COUNT;
 
 export const ROW_LIMIT_MESSAGE = `This file has more than ${formatNumber(MAX_IMPORT_ROW_COUNT)} rows. Split it and import each part.`;

@@ -64,9 +64,10 @@ export function suggestMapping(
     const field =
       findField(`${group} ${text}`.trim(), fields) ?? findField(text, fields);
     if (!field) return null;
-    const isTaken = usedNames.has(field.name) && !field.isRepeatable;
-    const name = isTaken ? field.repeatsAs : field.name;
-    if (name === undefined || (isTaken && usedNames.has(name))) return null;
+    const isAlreadyMapped = usedNames.has(field.name) && !field.isRepeatable;
+    const name = isAlreadyMapped ? field.repeatsAs : field.name;
+    if (name === undefined || (isAlreadyMapped && usedNames.has(name)))
+      return null;
     usedNames.add(name);
     return name;
   });
@@ -115,7 +116,7 @@ function countMatches(
 export function suggestHeader(rows: Cell[][], fields: ImportField[]) {
   const firstRowIndex = Math.max(0, rows.findIndex(hasContent));
   const hasTextHeader = !rows[firstRowIndex]?.some(isNumericCell);
-  let best: { position: HeaderPosition; matchCount: number } = {
+  let bestMatch: { position: HeaderPosition; matchCount: number } = {
     position: { rowIndex: firstRowIndex, rowCount: hasTextHeader ? 1 : 0 },
     matchCount: 0,
   };
@@ -127,9 +128,9 @@ export function suggestHeader(rows: Cell[][], fields: ImportField[]) {
       rowIndex += 1
     ) {
       const matchCount = countMatches(rows, { rowIndex, rowCount }, fields);
-      if (matchCount > best.matchCount)
-        best = { position: { rowIndex, rowCount }, matchCount };
+      if (matchCount > bestMatch.matchCount)
+        bestMatch = { position: { rowIndex, rowCount }, matchCount };
     }
   }
-  return best;
+  return bestMatch;
 }

@@ -51,7 +51,7 @@ export interface ImportSettings {
   decimalSeparator?: DecimalSeparator;
   dateOrder?: DateOrder;
   /** FMEA: an empty leading cell repeats the one above. */
-  isCarryingDown?: boolean;
+  shouldFillDown?: boolean;
   /** SPC: the number of single readings in a subgroup. */
   subgroupSize?: number;
   /** SPC: the chart for counts with sample sizes. */

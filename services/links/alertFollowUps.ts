@@ -29,7 +29,7 @@ export interface AlertReference {
   subgroupId: string;
 }
 
-/** Leaves room for the other lines of a text that includes the lots. */
+/** Allows for the other lines of a text that includes the lots. */
 const MAX_LOTS_LENGTH = MAX_TEXT_LENGTH / 2;
 
 function formatLots(points: SubgroupPoint[]): string {
@@ -83,7 +83,7 @@ export async function buildAlertFollowUp(
   type: "report_8d" | "rca",
   alert: AlertReference,
 ): Promise<NewRecord<"report_8d" | "rca">> {
-  const { title, takenAt, rule, readings, lots, ...facts } =
+  const { title, takenAt, rule, readings, lots, ...problemFields } =
     await describeAlert(reader, alert);
   const ownerId = reader.site.memberId;
   if (type === "rca") {
@@ -98,7 +98,7 @@ export async function buildAlertFollowUp(
     ownerId,
     receivedAt: takenAt,
     problem: {
-      ...facts,
+      ...problemFields,
       what: `${title}. ${readings}`,
       how: `Control chart. ${rule}`,
     },

@@ -1,3 +1,7 @@
+import { ApiError } from "@/services/api/ApiError";
+import { hasMedia, uploadMedia } from "@/services/api/mediaCalls";
+import type { SiteContext } from "@/services/sync/types";
+
 import {
   deleteUploads,
   markUploadFailed,
@@ -5,16 +9,12 @@ import {
   selectUploads,
 } from "./uploadRows";
 
-import { ApiError } from "@/services/api/ApiError";
-import { hasMedia, uploadMedia } from "@/services/api/mediaCalls";
-import type { SiteContext } from "@/services/sync/types";
-
 const PERMANENT_STATUSES = [400, 403, 409, 410, 413, 415, 422];
 
-/** Returns the code of a failure that a retry cannot cure, or null. */
+/** Returns the code of a failure that a retry cannot fix, or null. */
 function getPermanentErrorCode(error: unknown): string | null {
   if (!(error instanceof ApiError) || error.status === null) return null;
-  // A proxy's size limit is as final as our own.
+  // A proxy's size limit is as permanent as the server's.
   if (error.status === 413) return "payload_too_large";
   return error.isFromServer && PERMANENT_STATUSES.includes(error.status)
     ? error.code

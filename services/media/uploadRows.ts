@@ -1,9 +1,9 @@
-import type { Attachment } from "./createMediaFiles";
-
 import { RECORD_JSON, selectRecords } from "@/services/database/recordRows";
 import { runForRows } from "@/services/database/runForRows";
 import type { SqlConnection } from "@/services/types";
 import type { SiteRecord } from "@/types/records";
+
+import type { Attachment } from "./createMediaFiles";
 
 /** A file that the server does not have yet. */
 export interface PendingUpload {
@@ -11,7 +11,7 @@ export interface PendingUpload {
   parentType: string | null;
   /** The server may still have the file: it was restored from a backup. */
   isResend: boolean;
-  /** Set when the upload failed for good; only Retry starts it again. */
+  /** Set when the upload failed permanently; only Retry starts it again. */
   errorCode: string | null;
 }
 

@@ -6,7 +6,7 @@ import type { SiteReader } from "@/services/tools/types";
 import type { SiteRecord } from "@/types/records";
 import { getInstantDate } from "@/utils/dates";
 
-/** Leaves room for unfinished audits, which do not restart the interval. */
+/** Allows for unfinished audits, which do not restart the interval. */
 const RECENT_AUDIT_COUNT = 10;
 
 export interface AuditScheduleEntry {

@@ -8,6 +8,7 @@ import {
 
 import { listOpenStatuses } from "@/config/tools";
 import { getStepLabel } from "@/config/tools/eightDLabels";
+import { getActionPartId } from "@/services/actions/getActionSource";
 import { NO_DUE_DATE } from "@/services/database/getSortKey";
 import type { EightDDetail } from "@/services/tools/eight-d/eightDDefinition";
 import type { ProcedureDetail } from "@/services/tools/loto/lotoProcedureDefinition";
@@ -46,8 +47,7 @@ async function loadActionDeadlines(
   return actions.flatMap(({ id, parentId, data }) => {
     const root = roots.find(({ recordId }) => recordId === id);
     if (!root || !data.due) return [];
-    const partId =
-      (parentId === root.id ? data.fieldKey : parentId) ?? undefined;
+    const partId = getActionPartId(root.id, { parentId, data });
     const target = { type: root.type, id: root.id, partId };
     return { kind: "action", key: id, due: data.due, text: data.text, target };
   });
@@ -106,8 +106,8 @@ async function loadAuditDeadlines(
   const entries = await loadAuditSchedules(siteStore);
   return entries.flatMap(({ schedule, dueDate }) => {
     const { type, id, data } = schedule;
-    const isMine = data.ownerId === siteStore.site.memberId;
-    if (!dueDate || !isMine) return [];
+    const isOwnSchedule = data.ownerId === siteStore.site.memberId;
+    if (!dueDate || !isOwnSchedule) return [];
     const target = { type, id };
     return { kind: "audit", key: id, due: dueDate, text: data.area, target };
   });

@@ -1,4 +1,4 @@
-import { addDays, MS_PER_HOUR } from "@taktwell/domain";
+import { addDays, MS_PER_HOUR, truncateText } from "@taktwell/domain";
 
 import type { Reminder } from "@/services/types";
 import type { RecordLinkTarget } from "@/types/navigation";
@@ -54,13 +54,6 @@ function getTriggerMs({ kind, due, timeZone }: Deadline, offset: number) {
   return noonMs - (12 - REMINDER_HOUR) * MS_PER_HOUR;
 }
 
-function truncateText(text: string): string {
-  const characters = [...text];
-  return characters.length > MAX_BODY_LENGTH
-    ? `${characters.slice(0, MAX_BODY_LENGTH - 1).join("")}…`
-    : text;
-}
-
 /** Returns the notifications that trigger after `nowMs`, earliest first and at most `MAX_REMINDER_COUNT`. */
 export function planReminders(
   deadlines: Deadline[],
@@ -81,7 +74,7 @@ export function planReminders(
     .map(({ id, title, deadline, triggerMs }) => ({
       id,
       title,
-      body: truncateText(deadline.text),
+      body: truncateText(deadline.text, MAX_BODY_LENGTH),
       triggerAt: new Date(triggerMs).toISOString(),
       url: buildRecordLink(deadline.target),
     }));

@@ -33,9 +33,11 @@ export function hasUnseenChange(
     listTreeRecords(seenTree).map(({ id, data }) => [id, data]),
   );
   const currentRecords = listTreeRecords(currentTree);
-  const keptRecords = currentRecords.filter(({ id }) => seenDataById.has(id));
+  const remainingRecords = currentRecords.filter(({ id }) =>
+    seenDataById.has(id),
+  );
   return (
-    keptRecords.length < seenDataById.size ||
+    remainingRecords.length < seenDataById.size ||
     currentRecords.some(
       ({ id, data, updatedBy }) =>
         updatedBy !== memberId && !isJsonEqual(data, seenDataById.get(id)),

@@ -141,11 +141,11 @@ describe("after restoring a backup that is older than the site", () => {
     await syncInOrder(editorPhone, ownerPhone);
     server.forgetSite(siteId);
     await syncInOrder(editorPhone, ownerPhone);
-    const sendSiteBack = async (phone: TestPhone) => {
+    const resendSite = async (phone: TestPhone) => {
       await republishSite(phone.getApp().workspaces.getAccount(), siteId);
       await phone.syncNow();
     };
-    return { ...team, editorRecordId, sendSiteBack };
+    return { ...team, editorRecordId, resendSite };
   }
 
   it("a phone keeps the site and reports it missing", async () => {
@@ -156,10 +156,10 @@ describe("after restoring a backup that is older than the site", () => {
   });
 
   it("an owner sends back the site with the colleagues' records and names", async () => {
-    const { ownerPhone, server, siteId, members, sendSiteBack } =
+    const { ownerPhone, server, siteId, members, resendSite } =
       await startPhonesWithoutSite();
 
-    await sendSiteBack(ownerPhone);
+    await resendSite(ownerPhone);
 
     const titles = server.listRecords(siteId).map(({ data }) => data?.title);
     expect(titles.sort()).toEqual(["Press", "Pump"]);
@@ -173,9 +173,9 @@ describe("after restoring a backup that is older than the site", () => {
   });
 
   it("an editor cannot send the site back", async () => {
-    const { editorPhone, sendSiteBack } = await startPhonesWithoutSite();
+    const { editorPhone, resendSite } = await startPhonesWithoutSite();
 
-    await expect(sendSiteBack(editorPhone)).rejects.toMatchObject({
+    await expect(resendSite(editorPhone)).rejects.toMatchObject({
       code: "forbidden",
     });
   });
@@ -187,10 +187,10 @@ describe("after restoring a backup that is older than the site", () => {
       editorRecordId,
       server,
       siteId,
-      sendSiteBack,
+      resendSite,
     } = await startPhonesWithoutSite();
     await editorPhone.updateRecord(editorRecordId, { scope: "Line 2" });
-    await sendSiteBack(ownerPhone);
+    await resendSite(ownerPhone);
 
     server.addMember(siteId, "eddie@example.test", "editor");
     await syncInOrder(editorPhone, ownerPhone);

@@ -53,11 +53,11 @@ export async function startRecovery(
   });
 }
 
-function isLostState(known: ServerRecord, pulled: ServerRecord): boolean {
+function isLostState(serverCopy: ServerRecord, pulled: ServerRecord): boolean {
   const hasSameContent =
-    (known.deletedAt === null) === (pulled.deletedAt === null) &&
-    isJsonEqual(known.data, pulled.data);
-  return known.version === 0 && !hasSameContent;
+    (serverCopy.deletedAt === null) === (pulled.deletedAt === null) &&
+    isJsonEqual(serverCopy.data, pulled.data);
+  return serverCopy.version === 0 && !hasSameContent;
 }
 
 /** Makes a pending write of each pulled record whose last edit, by this member, the server lost. */
@@ -74,9 +74,9 @@ export async function queueOutdatedRecords(
   const writes = records.flatMap((record) => {
     const pulled = pulledById.get(record.id);
     const pending = pendingById.get(record.id);
-    const known = pending ? pending.serverCopy : record;
-    if (!pulled?.data || known?.updatedBy !== memberId) return [];
-    if (!isLostState(known, pulled)) return [];
+    const serverCopy = pending ? pending.serverCopy : record;
+    if (!pulled?.data || serverCopy?.updatedBy !== memberId) return [];
+    if (!isLostState(serverCopy, pulled)) return [];
     // Once a colleague has edited the restored record, neither side has the common ancestor.
     const base =
       pulled.version > restoredVersion

@@ -1,9 +1,9 @@
+import { MS_PER_HOUR } from "@taktwell/domain";
+
 import { stopTestPhones } from "@/testing/sync/startTestPhone";
 import { createInMemoryTeam, startTwoPhones } from "@/testing/sync/testTeams";
 
 afterEach(stopTestPhones);
-
-const HOUR_MS = 60 * 60 * 1000;
 
 /** The editor changes `editorFields` offline, then the owner changes `ownerFields`, then both sync. */
 async function editConcurrently(
@@ -19,7 +19,7 @@ async function editConcurrently(
     ownerPhone.device.clock,
     editorPhone.device.clock,
   ]) {
-    clock.advanceTime(HOUR_MS);
+    clock.advanceTime(MS_PER_HOUR);
   }
   await ownerPhone.updateRecord(id, ownerFields);
   await ownerPhone.syncNow();
@@ -135,8 +135,8 @@ it("counts a colleague's deletion of an edited record as a problem", async () =>
 it("keeps the edits of a phone an hour slow and one a year fast, and lets later edits win", async () => {
   const { ownerPhone, editorPhone, id } =
     await startTwoPhones(createInMemoryTeam());
-  ownerPhone.device.clock.advanceTime(-HOUR_MS);
-  editorPhone.device.clock.advanceTime(365 * 24 * HOUR_MS);
+  ownerPhone.device.clock.advanceTime(-MS_PER_HOUR);
+  editorPhone.device.clock.advanceTime(365 * 24 * MS_PER_HOUR);
   await editorPhone.updateRecord(id, { scope: "Fast phone" });
   await ownerPhone.updateRecord(id, { title: "Slow phone" });
   for (const phone of [editorPhone, ownerPhone, editorPhone])

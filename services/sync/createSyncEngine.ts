@@ -1,9 +1,9 @@
+import { selectSites } from "@/services/database/siteRows";
+
 import { createSiteSync, type SiteSync } from "./createSiteSync";
 import { dropSite } from "./dropSite";
 import { openWriteQueue } from "./openWriteQueue";
 import type { AccountContext } from "./types";
-
-import { selectSites } from "@/services/database/siteRows";
 
 export interface SyncEngineHost {
   /** False while the server refuses the token. */
@@ -27,7 +27,7 @@ export function createSyncEngine(
   const siteSyncs = new Map<string, Promise<SiteSync>>();
   const removals = new Map<string, Promise<void>>();
   let activeSiteId: string | null = null;
-  let isInFront = true;
+  let isInForeground = true;
   let isConnected: boolean | undefined;
   let isClosed = false;
 
@@ -38,8 +38,8 @@ export function createSyncEngine(
       !isClosed && !removals.has(siteId) && host.isSignedIn();
     return createSiteSync(account, siteId, queue, {
       canSync,
-      canRetry: () => canSync() && isInFront,
-      shouldPoll: () => canSync() && isInFront && siteId === activeSiteId,
+      canRetry: () => canSync() && isInForeground,
+      shouldPoll: () => canSync() && isInForeground && siteId === activeSiteId,
       onPulled: () => host.onPulled(siteId),
       onSiteLost() {
         removeSite(siteId).catch((error: unknown) => {
@@ -83,10 +83,10 @@ export function createSyncEngine(
 
   const unsubscribeFunctions = [
     services.connectivity.subscribeToForeground((isNowInFront) => {
-      const hasReturned = isNowInFront && !isInFront;
-      isInFront = isNowInFront;
+      const hasReturned = isNowInFront && !isInForeground;
+      isInForeground = isNowInFront;
       if (hasReturned) host.onResume();
-      if (!isInFront) [...siteSyncs.keys()].forEach(pauseSite);
+      if (!isInForeground) [...siteSyncs.keys()].forEach(pauseSite);
     }),
     // A lost link also starts a sync: only its failure shows that the server is out of reach.
     services.connectivity.subscribeToConnection((isNowConnected) => {

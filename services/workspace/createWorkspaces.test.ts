@@ -1,3 +1,5 @@
+import { MS_PER_DAY } from "@taktwell/domain";
+
 import { buildFmeaEdits } from "@/testing/sync/buildFmeaEdits";
 import { startTestPhone, stopTestPhones } from "@/testing/sync/startTestPhone";
 import { createInMemoryTeam, startTwoPhones } from "@/testing/sync/testTeams";
@@ -5,8 +7,6 @@ import { createInMemoryTeam, startTwoPhones } from "@/testing/sync/testTeams";
 import { buildLocalSite } from "./buildLocalSite";
 
 afterEach(stopTestPhones);
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** A signed-in phone with a local-only site that holds an FMEA and its photo. */
 async function startWithLocalSite() {
@@ -116,7 +116,7 @@ describe("the trash of a local-only site", () => {
   async function restartAfterDeletion(dayCount: number) {
     const { phone, site, store, id } = await startWithLocalSite();
     await store.writeRecords([{ kind: "delete", id }]);
-    phone.device.clock.advanceTime(dayCount * DAY_MS);
+    phone.device.clock.advanceTime(dayCount * MS_PER_DAY);
     await phone.restartApp();
     return { phone, store: await phone.openSite(site.id) };
   }

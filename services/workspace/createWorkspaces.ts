@@ -29,7 +29,7 @@ export interface Workspaces {
   getWorkspace(site: Pick<Site, "isShared">): Promise<Workspace>;
   /** Throws `no_account` when no account is open. */
   getAccount(): AccountWorkspace;
-  /** Closes any other account first. It resolves without the network; sync starts behind it. */
+  /** Closes any other account first. It resolves without the network; sync starts in the background. */
   openAccount(credentials: AccountCredentials): Promise<void>;
   /** The account's data and unsent work stay on the phone, unless `shouldErase` is set. */
   closeAccount(options?: { shouldErase?: boolean }): Promise<void>;
@@ -37,7 +37,7 @@ export interface Workspaces {
   replaceToken(token: string): void;
   /** Reads the account's site list from the server. Rejects with an `ApiError` when it cannot. */
   refreshSites(): Promise<void>;
-  /** Resolves once the site belongs to the account; its records then sync behind it. */
+  /** Resolves once the site belongs to the account; its records then sync in the background. */
   publishSite(localSiteId: string): Promise<void>;
   /** Counts the account's records and files that the server does not have. */
   countUnsentWork(): Promise<number>;

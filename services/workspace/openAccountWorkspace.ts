@@ -45,7 +45,7 @@ export async function openAccountWorkspace(
   const { client } = session;
   let isClosed = false;
 
-  /** Background work ends with the workspace, and an unreachable server is no fault. */
+  /** Background work ends with the workspace, and an unreachable server is not an error. */
   function runInBackground(work: Promise<unknown>): void {
     work.catch((error: unknown) => {
       if (isClosed || error instanceof ApiError) return;

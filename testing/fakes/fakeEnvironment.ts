@@ -32,12 +32,12 @@ export function createFakeClock(): FakeClock {
 
 interface FakeConnectivity extends Connectivity {
   setConnected(isConnected: boolean): void;
-  setInFront(isInFront: boolean): void;
+  setInFront(isInForeground: boolean): void;
 }
 
 export function createFakeConnectivity(): FakeConnectivity {
   const connectionListeners = new Set<(isConnected: boolean) => void>();
-  const foregroundListeners = new Set<(isInFront: boolean) => void>();
+  const foregroundListeners = new Set<(isInForeground: boolean) => void>();
   let isConnected = true;
 
   return {

@@ -1,7 +1,7 @@
+import { MS_PER_HOUR } from "@taktwell/domain";
 import fc from "fast-check";
 
-const HOUR_MS = 60 * 60 * 1000;
-const YEAR_MS = 365 * 24 * HOUR_MS;
+const YEAR_MS = 365 * 24 * MS_PER_HOUR;
 
 /** Two object keys, and two items of a list. */
 const FIELDS = ["first", "second", "item-1", "item-2"] as const;
@@ -45,7 +45,7 @@ const crashStep = fc.record({
 });
 
 export const scenarioArbitrary = fc.record({
-  clockSkewsMs: fc.array(fc.constantFrom(0, -HOUR_MS, YEAR_MS), {
+  clockSkewsMs: fc.array(fc.constantFrom(0, -MS_PER_HOUR, YEAR_MS), {
     minLength: 3,
     maxLength: 3,
   }),

@@ -1,4 +1,4 @@
-import type { AnalyzedVsmStep } from "@taktwell/domain";
+import { type AnalyzedVsmStep, splitIntoChunks } from "@taktwell/domain";
 
 import { wrapText } from "./textLayout";
 import { formatCount, formatNumber } from "../numbers";
@@ -227,15 +227,9 @@ export function buildValueStreamFlow(
   allSteps: AnalyzedVsmStep[],
   stepsPerSection: number,
 ): { steps: AnalyzedVsmStep[]; drawing: Drawing }[] {
-  const sectionCount = Math.ceil(allSteps.length / stepsPerSection);
-  return Array.from({ length: sectionCount }, (_, index) => {
-    const steps = allSteps.slice(
-      index * stepsPerSection,
-      (index + 1) * stepsPerSection,
-    );
-    return {
-      steps,
-      drawing: buildSection(steps, index === 0, index === sectionCount - 1),
-    };
-  });
+  const sections = splitIntoChunks(allSteps, stepsPerSection);
+  return sections.map((steps, index) => ({
+    steps,
+    drawing: buildSection(steps, index === 0, index === sections.length - 1),
+  }));
 }

@@ -10,8 +10,8 @@ import { useSite } from "@/hooks/useSite";
 import { buildLinkEdit } from "@/services/links/buildLinkEdit";
 import { useListRelatedRecordsQuery } from "@/store/linksApi";
 
+import { RecordPickerSheet } from "../RecordPickerSheet";
 import { OriginPhotos } from "./OriginPhotos";
-import { RecordPickerSheet } from "./RecordPickerSheet";
 import { RelatedRow } from "./RelatedRow";
 
 /** The links of a record in both directions. No signature covers them, so an editor can always change them. */
@@ -64,6 +64,7 @@ export function RelatedCard({ rootId }: { rootId: string }) {
       <OriginPhotos related={related} />
       {isPicking && (
         <RecordPickerSheet
+          title="Link a record"
           omittedIds={[rootId, ...related.map(({ otherEnd }) => otherEnd.id)]}
           onSelect={linkRecord}
           onClose={() => setIsPicking(false)}

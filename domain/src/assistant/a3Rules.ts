@@ -3,15 +3,13 @@ import {
   type A3SectionKey,
   listFilledA3Sections,
 } from "../a3";
-import { findRootCause } from "../rca";
 import { MS_PER_DAY } from "../records";
-
 import {
   formatQuantity,
   quoteText,
   reportInsufficientData,
 } from "./findingText";
-import { findOperatorBlame, type RcaData } from "./rcaRules";
+import { findHumanErrorCause, getReportCause, type RcaData } from "./rcaRules";
 import type {
   AssistantSubject,
   FindingContext,
@@ -27,8 +25,7 @@ export interface A3Subject extends AssistantSubject {
 }
 
 function getCauseText({ data, causeAnalysis }: A3Subject): string {
-  const rootCause = causeAnalysis && findRootCause(causeAnalysis);
-  return rootCause?.text ?? data.sections.rootCause.trim();
+  return getReportCause(causeAnalysis, data.sections.rootCause);
 }
 
 function findEmptySections({ data }: A3Subject): RuleResult {
@@ -119,7 +116,7 @@ function findPrematureClosure({ data, actions }: A3Subject): RuleResult {
 
 export const A3_FINDING_RULES: FindingRules<A3Subject> = {
   suggestions: [
-    (subject) => findOperatorBlame(getCauseText(subject), "rootCause"),
+    (subject) => findHumanErrorCause(getCauseText(subject), "rootCause"),
     findUnmeasurableGoal,
     findEmptySections,
   ],

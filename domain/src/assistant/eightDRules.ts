@@ -7,7 +7,6 @@ import {
 } from "../eight-d";
 import { findRootCause } from "../rca";
 import { MS_PER_HOUR } from "../records";
-
 import {
   formatDecimal,
   formatQuantity,
@@ -16,7 +15,7 @@ import {
   quoteText,
   reportInsufficientData,
 } from "./findingText";
-import { findOperatorBlame, type RcaData } from "./rcaRules";
+import { findHumanErrorCause, getReportCause, type RcaData } from "./rcaRules";
 import type {
   AssistantSubject,
   FindingContext,
@@ -41,8 +40,7 @@ function assessSteps({ data }: EightDSubject) {
 }
 
 function getCauseText({ data, causeAnalysis }: EightDSubject): string {
-  const rootCause = causeAnalysis && findRootCause(causeAnalysis);
-  return rootCause?.text ?? data.steps.D4.text.trim();
+  return getReportCause(causeAnalysis, data.steps.D4.text);
 }
 
 function findMissingEscapeCause(subject: EightDSubject): RuleResult {
@@ -131,7 +129,7 @@ function findUncorrectedRejects({ data }: EightDSubject): RuleResult {
 
 export const EIGHT_D_FINDING_RULES: FindingRules<EightDSubject> = {
   suggestions: [
-    (subject) => findOperatorBlame(getCauseText(subject), "D4"),
+    (subject) => findHumanErrorCause(getCauseText(subject), "D4"),
     findMissingEscapeCause,
     findOpenStep,
   ],

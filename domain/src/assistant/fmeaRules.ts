@@ -4,7 +4,7 @@ import {
   type RevisedRatings,
   type RowAssessment,
 } from "../fmea";
-
+import { groupByParentId } from "../records";
 import {
   formatQuantity,
   quoteText,
@@ -33,20 +33,15 @@ function assessRows(
   { rows, actions }: FmeaSubject,
   context: FindingContext,
 ): AssessedRow[] {
-  const actionsByRowId = new Map<
-    string | null,
-    { status: "open" | "done" }[]
-  >();
-  for (const { parentId, data } of actions) {
-    actionsByRowId.set(parentId, [
-      ...(actionsByRowId.get(parentId) ?? []),
-      data,
-    ]);
-  }
+  const actionsByRowId = groupByParentId(actions);
   return rows
     .map(({ id, data }) => ({
       ...data,
-      ...assessFmeaRow(data, actionsByRowId.get(id) ?? [], context),
+      ...assessFmeaRow(
+        data,
+        (actionsByRowId.get(id) ?? []).map((action) => action.data),
+        context,
+      ),
       id,
       name: quoteText(data.failureMode),
     }))

@@ -1,6 +1,6 @@
 import { BASE_SUBJECT, describeRuleCases } from "@/testing/findingRuleCases";
 
-import { LOTO_FINDING_RULES, type LockoutFacts } from "./lotoRules";
+import { LOTO_FINDING_RULES, type LockoutSummary } from "./lotoRules";
 
 function buildProcedure(step = {}, createdAt = "2025-03-02T08:00:00Z") {
   const steps = [{ requiresPhoto: true, energySourceId: "electric", ...step }];
@@ -12,7 +12,7 @@ function buildProcedure(step = {}, createdAt = "2025-03-02T08:00:00Z") {
   };
 }
 
-const RUN: LockoutFacts = {
+const RUN: LockoutSummary = {
   startedAt: "2026-03-01T02:00:00Z",
   state: { state: "released", lockConflict: null },
   forcedRemovalCount: 0,

@@ -4,7 +4,6 @@ import {
   type LockoutState,
 } from "../loto";
 import { countDaysBetween, getSiteDate, MS_PER_HOUR } from "../records";
-
 import { formatQuantity, reportInsufficientData } from "./findingText";
 import type {
   AssistantSubject,
@@ -16,7 +15,7 @@ import type {
 const MIN_TREND_RUN_COUNT = 3;
 const LONG_LOCKOUT_HOURS = 24;
 
-export interface LockoutFacts {
+export interface LockoutSummary {
   startedAt: string;
   state: Pick<LockoutState, "state" | "lockConflict">;
   forcedRemovalCount: number;
@@ -36,9 +35,9 @@ export interface LotoSubject extends AssistantSubject {
     };
   };
   signatures: Parameters<typeof getProcedureReviewDate>[1];
-  runs: LockoutFacts[];
+  runs: LockoutSummary[];
   /** For a single lockout, this includes the others of its procedure. */
-  trendRuns: LockoutFacts[];
+  trendRuns: LockoutSummary[];
 }
 
 function findUnlinkedSources({ procedure: { data } }: LotoSubject): RuleResult {

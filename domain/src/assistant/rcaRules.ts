@@ -1,5 +1,4 @@
 import { findRootCause, type FishboneCategory } from "../rca";
-
 import {
   formatQuantity,
   isSameText,
@@ -10,7 +9,7 @@ import type { AssistantSubject, FindingRules, RuleResult } from "./types";
 
 const MIN_WHY_COUNT = 3;
 const MIN_RECURRING_CATEGORY_COUNT = 3;
-const OPERATOR_BLAME_PATTERN =
+const HUMAN_ERROR_PATTERN =
   /\b(operator|human|worker)(['’]s)?[\s-]+(error|mistake|fault)s?\b|\bcareless/i;
 
 export type RcaData = Parameters<typeof findRootCause>[0] & {
@@ -22,17 +21,25 @@ export interface RcaSubject extends AssistantSubject {
   earlierAnalyses: RcaData[];
 }
 
+/** Returns the root cause of a report's linked analysis, or else the report's own text. */
+export function getReportCause(
+  analysis: RcaData | undefined,
+  reportText: string,
+): string {
+  return (analysis && findRootCause(analysis))?.text ?? reportText.trim();
+}
+
 /** Also applies to the root cause of an 8D or an A3. */
-export function findOperatorBlame(
+export function findHumanErrorCause(
   causeText: string,
   partId?: string,
 ): RuleResult {
-  const blame = OPERATOR_BLAME_PATTERN.exec(causeText)?.[0];
-  if (!blame) return [];
+  const phrase = HUMAN_ERROR_PATTERN.exec(causeText)?.[0];
+  if (!phrase) return [];
   return {
     rule: "operator_blamed",
     severity: "high",
-    text: `The root cause says ${quoteText(blame)}. That names a person, and leaves the process as it was.`,
+    text: `The root cause says ${quoteText(phrase)}. That names a person, and leaves the process as it was.`,
     nextStep:
       "Ask why the process allowed the error, and error-proof that step.",
     partId,
@@ -73,32 +80,32 @@ function getRootCategory(data: RcaData): FishboneCategory | undefined {
 
 function findRecurringCause({ data, earlierAnalyses }: RcaSubject): RuleResult {
   const rootCause = findRootCause(data);
-  const concluded = [data, ...earlierAnalyses].filter(findRootCause);
-  if (!rootCause || concluded.length < 2) {
+  const concludedAnalyses = [data, ...earlierAnalyses].filter(findRootCause);
+  if (!rootCause || concludedAnalyses.length < 2) {
     return reportInsufficientData(
       "A trend needs a marked root cause here and in an earlier analysis.",
     );
   }
-  const repeatCount = concluded.filter((analysis) =>
+  const repeatCount = concludedAnalyses.filter((analysis) =>
     isSameText(findRootCause(analysis)?.text, rootCause.text),
   ).length;
   if (repeatCount > 1) {
     return {
       rule: "rca_recurring_cause",
       severity: "high",
-      text: `${quoteText(rootCause.text)} is the root cause in ${repeatCount} of ${concluded.length} analyses.`,
+      text: `${quoteText(rootCause.text)} is the root cause in ${repeatCount} of ${concludedAnalyses.length} analyses.`,
       nextStep: `Find out why the earlier fix for ${quoteText(rootCause.text)} did not hold.`,
     };
   }
   const category = getRootCategory(data);
-  const categoryCount = concluded.filter(
+  const categoryCount = concludedAnalyses.filter(
     (analysis) => getRootCategory(analysis) === category,
   ).length;
   if (!category || categoryCount < MIN_RECURRING_CATEGORY_COUNT) return [];
   return {
     rule: "rca_recurring_category",
     severity: "medium",
-    text: `The root cause is under “${category}” in ${categoryCount} of ${concluded.length} analyses.`,
+    text: `The root cause is under “${category}” in ${categoryCount} of ${concludedAnalyses.length} analyses.`,
     nextStep: `Review the analyses under “${category}” together for a common cause.`,
   };
 }
@@ -121,7 +128,7 @@ function findUntreatedCause({ data, actions }: RcaSubject): RuleResult {
 
 export const RCA_FINDING_RULES: FindingRules<RcaSubject> = {
   suggestions: [
-    ({ data }) => findOperatorBlame(findRootCause(data)?.text ?? ""),
+    ({ data }) => findHumanErrorCause(findRootCause(data)?.text ?? ""),
     findShortChain,
     findUnmarkedRootCause,
   ],

@@ -1,10 +1,9 @@
+import { SEC_PER_DAY, SEC_PER_HOUR, SEC_PER_MINUTE } from "../records";
 import {
   analyzeValueStream,
   compareValueStreams,
-  SEC_PER_DAY,
   type ValueStream,
 } from "../vsm";
-
 import {
   formatDecimal,
   formatQuantity,
@@ -14,8 +13,6 @@ import {
 } from "./findingText";
 import type { AssistantSubject, FindingRules, RuleResult } from "./types";
 
-const SEC_PER_MINUTE = 60;
-const SEC_PER_HOUR = 3600;
 const HIGH_INVENTORY_DAYS = 3;
 
 export interface VsmSubject extends AssistantSubject {

@@ -1,5 +1,4 @@
 import type { SpcCharacteristic, SpcSubgroup } from "../spc";
-
 import { applyRecurrence } from "./applyRecurrence";
 import { assessFixProof } from "./assessFixProof";
 
@@ -131,7 +130,7 @@ describe("assessFixProof", () => {
     });
   });
 
-  it("works out capability from each side's own subgroups", () => {
+  it("calculates capability from each side's own subgroups", () => {
     const proof = assessSeries(
       repeatData({ values: [9.5, 10, 10.5, 10, 10] }, 20),
       repeatData(CLEAN, 20),

@@ -1,4 +1,5 @@
 export * from "./arithmetic";
+export * from "./collections";
 export * from "./DomainError";
 export * from "./json";
 export * from "./limits";

@@ -89,8 +89,8 @@ export function createChatCompletionsModel({
           `chat completion is empty: finish_reason ${choice?.finish_reason}`,
         );
       }
-      const isCutOff = choice?.finish_reason === "length";
-      return truncateText(isCutOff ? `${reply}…` : reply, MAX_REPLY_LENGTH);
+      const isTruncated = choice?.finish_reason === "length";
+      return truncateText(isTruncated ? `${reply}…` : reply, MAX_REPLY_LENGTH);
     },
   };
 }

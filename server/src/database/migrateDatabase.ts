@@ -3,7 +3,7 @@ import { migrate } from "drizzle-orm/node-postgres/migrator";
 
 import type { Database } from "./connectDatabase";
 
-/** Reads `drizzle/` in the working directory. Processes that start together take turns. */
+/** Reads `drizzle/` in the working directory. An advisory lock serializes processes that start together. */
 export async function migrateDatabase(database: Database): Promise<void> {
   const client = await database.$client.connect();
   try {

@@ -1,20 +1,19 @@
 import { createHash } from "node:crypto";
 
+import { SEC_PER_DAY } from "@taktwell/domain";
 import { getTableName } from "drizzle-orm";
 import { RateLimiterPostgres, RateLimiterRes } from "rate-limiter-flexible";
 
+import { ApiError } from "./ApiError";
 import type { Database } from "../database/connectDatabase";
 import { rateLimits } from "../database/tables/rateLimits";
 
-import { ApiError } from "./ApiError";
-
 const QUARTER_HOUR_SEC = 15 * 60;
-const DAY_SEC = 24 * 60 * 60;
 
 const RATE_LIMITS = {
   codeRequestsPerEmail: { count: 5, windowSec: QUARTER_HOUR_SEC },
   /** Each new code allows more guesses, so this bounds a slow search for one. */
-  dailyCodeRequestsPerEmail: { count: 20, windowSec: DAY_SEC },
+  dailyCodeRequestsPerEmail: { count: 20, windowSec: SEC_PER_DAY },
   passwordAttemptsPerEmail: { count: 10, windowSec: QUARTER_HOUR_SEC },
   /** Loose, because a whole plant shares one IP address. */
   signInRequestsPerIpAddress: { count: 600, windowSec: QUARTER_HOUR_SEC },

@@ -3,14 +3,13 @@ import { MAX_BATCH_BYTES } from "@taktwell/domain";
 import type { Express, Request, Response } from "express";
 import { z } from "zod";
 
+import { describeIssues } from "./describeIssues";
 import { authenticateToken, type Session } from "../accounts/sessions";
 import type { Dependencies } from "../dependencies";
-
 import { ApiError, errorSchema } from "./ApiError";
 import { readJsonBody } from "./readJsonBody";
 
 const MAX_PUBLIC_BODY_BYTES = 8 * 1024;
-const MAX_REPORTED_ISSUE_COUNT = 5;
 
 export interface Route {
   documentation: RouteConfig;
@@ -55,10 +54,7 @@ export function parseInput<Output>(
 ): Output {
   const parsed = schema.safeParse(value);
   if (parsed.success) return parsed.data;
-  const issues = parsed.error.issues
-    .slice(0, MAX_REPORTED_ISSUE_COUNT)
-    .map((issue) => `${[name, ...issue.path].join(".")}: ${issue.message}`);
-  throw new ApiError("invalid_request", issues.join("; "));
+  throw new ApiError("invalid_request", describeIssues(parsed.error, name));
 }
 
 function describeJson(schema: z.ZodType) {

@@ -3,7 +3,7 @@ import { eq, isNull } from "drizzle-orm";
 import { media } from "../database/tables/media";
 import type { Dependencies } from "../dependencies";
 
-/** Deletes the files of erased sites and records. A row goes last, so a failed run is resumed. */
+/** Deletes the files of erased sites and records. A row is deleted last, so a failed run is resumed. */
 export async function deleteOrphanedMedia({
   database,
   mediaStore,

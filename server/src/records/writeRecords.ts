@@ -6,12 +6,11 @@ import {
 } from "@taktwell/domain";
 
 import type { Dependencies } from "../dependencies";
-import { ApiError } from "../http/ApiError";
-
-import { describeIssues } from "./findSchemaViolation";
 import { loadFeedState } from "./loadFeedState";
 import { runWriteBatch, type SiteCaller } from "./runWriteBatch";
 import { writeSchema } from "./syncSchemas";
+import { ApiError } from "../http/ApiError";
+import { describeIssues } from "../http/describeIssues";
 
 /** Returns the write, or the result that refuses it. */
 function parseWrite(

@@ -2,6 +2,11 @@ import { DEFAULT_SITE_SETTINGS } from "@taktwell/domain";
 import { and, eq, isNull } from "drizzle-orm";
 import type { z } from "zod";
 
+import type { SiteChange } from "./changeSite";
+import { listAccountMembers } from "./memberRows";
+import { insertSiteRemovals } from "./siteRemovals";
+import type { createSiteSchema, updateSiteSchema } from "./siteRequestSchemas";
+import { toSite, type Site } from "./siteResponses";
 import type { Queryable } from "../database/connectDatabase";
 import { requireRow } from "../database/requireRow";
 import { members } from "../database/tables/members";
@@ -9,12 +14,6 @@ import { sites } from "../database/tables/sites";
 import type { UserRow } from "../database/tables/users";
 import type { Dependencies } from "../dependencies";
 import { ApiError } from "../http/ApiError";
-
-import type { SiteChange } from "./changeSite";
-import { listAccountMembers } from "./memberRows";
-import { insertSiteRemovals } from "./siteRemovals";
-import type { createSiteSchema, updateSiteSchema } from "./siteRequestSchemas";
-import { toSite, type Site } from "./siteResponses";
 
 const INITIAL_VERSION = 1;
 
@@ -74,14 +73,21 @@ export function createSite(
       })
       .onConflictDoNothing();
     if (rowCount === 1) {
-      const common = { siteId: settings.id, version: INITIAL_VERSION };
+      const sharedColumns = { siteId: settings.id, version: INITIAL_VERSION };
       const { id: userId, email, name } = user;
       await transaction
         .insert(members)
         .values([
-          { ...common, id: memberId, userId, email, name, role: "owner" },
+          {
+            ...sharedColumns,
+            id: memberId,
+            userId,
+            email,
+            name,
+            role: "owner",
+          },
           ...namedMembers.map((member) => ({
-            ...common,
+            ...sharedColumns,
             ...member,
             role: "viewer" as const,
             removedAt: member.removedAt ? new Date(member.removedAt) : null,

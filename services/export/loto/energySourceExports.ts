@@ -8,7 +8,7 @@ import { renderTable } from "../pdf/renderTable";
 
 const HEADERS = ["Energy", "Magnitude", "Isolation point"];
 
-function toRow({ type, magnitude, isolationPoint }: EnergySource) {
+function toSourceCells({ type, magnitude, isolationPoint }: EnergySource) {
   return [ENERGY_LABELS[type], magnitude, isolationPoint];
 }
 
@@ -19,7 +19,7 @@ export function renderEnergySources(sources: EnergySource[]): Markup {
   }));
   return renderSection(
     "Energy sources",
-    renderTable({ columns, rows: sources.map(toRow) }),
+    renderTable({ columns, rows: sources.map(toSourceCells) }),
   );
 }
 
@@ -27,6 +27,6 @@ export function buildEnergySheet(sources: EnergySource[]): Sheet {
   return {
     name: "Energy sources",
     columns: HEADERS.map((header) => ({ header, width: 28, type: "text" })),
-    rows: sources.map(toRow),
+    rows: sources.map(toSourceCells),
   };
 }

@@ -7,13 +7,13 @@ export type ReportAttachment =
   | { kind: "pdf"; fileName: string };
 
 function renderPhoto(caption: string, dataUri: string | null): Markup {
-  const picture = dataUri
+  const image = dataUri
     ? html`<img class="photo-frame" src="${dataUri}" alt="${caption}" />`
     : html`<div class="photo-frame photo-missing muted">
         Photo missing: not on this phone yet
       </div>`;
   return html`<figure class="unbroken">
-    ${picture}
+    ${image}
     <figcaption>${caption}</figcaption>
   </figure>`;
 }

@@ -69,7 +69,7 @@ thead { display: table-header-group; }
 tr { break-inside: avoid; }
 /* The last three rows of a longer table stay on one page. */
 tbody tr:nth-child(n + 4):nth-last-child(-n + 2) { break-before: avoid; }
-/* Print engines ignore break-after before a table, so the heading reserves room for the first row. */
+/* Print engines ignore break-after before a table, so the heading reserves space for the first row. */
 .section-heading:has(+ table) { break-inside: avoid; padding-bottom: 4.5rem; margin-bottom: -4.5rem; }
 th, td { padding: 0.45em 0.55em; border-bottom: ${HAIRLINE}; text-align: start; vertical-align: baseline; }
 th { border-bottom: 1pt solid ${colors.primary}; background: ${colors.surfaceMuted}; color: ${colors.textLabel}; font-weight: 700; vertical-align: bottom; }

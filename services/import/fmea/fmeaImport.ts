@@ -58,7 +58,7 @@ function readRowData(table: ImportTable, row: TableRow): RowData {
 }
 
 /** An FMEA is a tree from item to control: a row that starts deeper continues the branch above. */
-function carryDown(data: RowData, above: RowData): RowData {
+function fillDown(data: RowData, above: RowData): RowData {
   const item = data.item || above.item;
   if (data.failureMode !== "" || item !== above.item) return { ...data, item };
   const continued = { ...data, item, failureMode: above.failureMode };
@@ -106,8 +106,8 @@ export const fmeaImport: ImportKind = {
       throw new ImportRefusal("Choose the column that holds the failure mode.");
     const rootId = context.createId();
     const isOwnExport = findExportedActions(table) !== null;
-    const isCarryingDown =
-      !isOwnExport && table.source.settings.isCarryingDown !== false;
+    const shouldFillDown =
+      !isOwnExport && table.source.settings.shouldFillDown !== false;
     const readActions = createActionReader(table, context);
     const rows: RowData[] = [];
     const children: NewRecord[] = [];
@@ -128,7 +128,7 @@ export const fmeaImport: ImportKind = {
       }
       const above = rows.at(-1);
       const data = {
-        ...(isCarryingDown && above ? carryDown(ownData, above) : ownData),
+        ...(shouldFillDown && above ? fillDown(ownData, above) : ownData),
         position: rows.length,
       };
       compareRpn(table, row, "rpn", calculateRpn(data));

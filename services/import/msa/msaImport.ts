@@ -165,7 +165,7 @@ export const msaImport: ImportKind = {
         formatCount(countGageReadings(readings), "reading"),
         describeStudySize(size),
       ),
-      // Every part is shown, because the study knows parts by number only.
+      // Every part is shown, because a study stores part numbers and no labels.
       samples: parts.map((label, partIndex) => ({
         title:
           label === String(partIndex + 1)

@@ -8,7 +8,7 @@ export interface Observation {
   part: string;
   /** Null where only the order in the file tells the trial. */
   trial: string | null;
-  /** Null for a cell that is empty or not a number; it still takes its trial's place. */
+  /** Null for a cell that is empty or not a number; it still counts as a trial. */
   value: number | null;
 }
 

@@ -13,22 +13,12 @@ export function groupByLabel(rows: SubgroupRow[]): SubgroupRow[][] {
   return groups;
 }
 
-export function groupBySize(
-  rows: SubgroupRow[],
-  groupSize: number,
-): SubgroupRow[][] {
-  return Array.from(
-    { length: Math.ceil(rows.length / groupSize) },
-    (_, index) => rows.slice(index * groupSize, (index + 1) * groupSize),
-  );
-}
-
-export function findCommonestSize(groups: SubgroupRow[][]): number {
+export function findMostFrequentSize(groups: SubgroupRow[][]): number {
   const countsBySize = new Map<number, number>();
   for (const { length } of groups)
     countsBySize.set(length, (countsBySize.get(length) ?? 0) + 1);
-  const [commonest] = [...countsBySize].sort(
+  const [mostFrequent] = [...countsBySize].sort(
     (left, right) => right[1] - left[1] || right[0] - left[0],
   );
-  return commonest?.[0] ?? 1;
+  return mostFrequent?.[0] ?? 1;
 }

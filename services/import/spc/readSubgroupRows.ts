@@ -10,7 +10,7 @@ export interface SubgroupRow {
   timeMs: number | null;
   /** The readings, or the defect count and the sample size. */
   numbers: number[];
-  /** The row is already listed as skipped; it keeps its place so that later subgroups do not shift. */
+  /** The row is already listed as skipped; it keeps its index so that later subgroups do not shift. */
   isFaulty: boolean;
 }
 
@@ -77,8 +77,8 @@ export async function readSubgroupRows(
     const timeMs = isUndated ? above.timeMs : date && resolveInstant(date);
 
     const numbers = readNumbers(table, row, numberColumns);
-    const hasBadDate = hasDates && timeMs === null;
-    if (numbers && hasBadDate)
+    const hasInvalidDate = hasDates && timeMs === null;
+    if (numbers && hasInvalidDate)
       table.skipRow(
         row,
         dateColumn,
@@ -90,7 +90,7 @@ export async function readSubgroupRows(
       label,
       timeMs,
       numbers: numbers ?? [],
-      isFaulty: !numbers || hasBadDate,
+      isFaulty: !numbers || hasInvalidDate,
     });
   });
   return subgroupRows;

@@ -5,6 +5,7 @@ import {
   isSpecificationOrdered,
   MAX_SPC_MAGNITUDE,
   MAX_SUBGROUP_SIZE,
+  splitIntoChunks,
 } from "@taktwell/domain";
 
 import { SPC_CHARTS } from "@/config/tools/spc";
@@ -16,7 +17,7 @@ import { joinDetails } from "@/utils/text";
 import { ImportRefusal } from "../ImportRefusal";
 import type { ImportTable } from "../ImportTable";
 import type { ImportContext, ImportKind } from "../types";
-import { findCommonestSize, groupByLabel, groupBySize } from "./groupRows";
+import { findMostFrequentSize, groupByLabel } from "./groupRows";
 import { readSubgroupRows, type SubgroupRow } from "./readSubgroupRows";
 import { refineSpcSettings, SPC_FIELDS } from "./spcFields";
 
@@ -32,14 +33,17 @@ function groupRows(
 ) {
   const readingCount = table.getColumns("reading").length;
   if (readingCount !== 1)
-    return { groups: groupBySize(rows, 1), size: Math.max(1, readingCount) };
+    return {
+      groups: splitIntoChunks(rows, 1),
+      size: Math.max(1, readingCount),
+    };
   if (table.getColumn("label") >= 0) {
     const groups = groupByLabel(rows);
-    return { groups, size: findCommonestSize(groups) };
+    return { groups, size: findMostFrequentSize(groups) };
   }
   const size =
     target?.data.subgroupSize ?? table.source.settings.subgroupSize ?? 1;
-  return { groups: groupBySize(rows, size), size };
+  return { groups: splitIntoChunks(rows, size), size };
 }
 
 function getChartType(

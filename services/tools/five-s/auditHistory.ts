@@ -6,7 +6,7 @@ import type { SiteRecord } from "@/types/records";
 import { getAreaSortKeyPrefix, getAuditSortKey } from "./auditSortKey";
 
 const MAX_EARLIER_AUDIT_COUNT = 11;
-/** Leaves room for unfinished audits, which are skipped. */
+/** Allows for unfinished audits, which are skipped. */
 const QUERY_LIMIT = 2 * MAX_EARLIER_AUDIT_COUNT;
 
 export interface AssessedAudit {

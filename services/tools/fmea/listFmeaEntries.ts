@@ -1,7 +1,11 @@
-import { assessFmeaRow, type RowAssessment } from "@taktwell/domain";
+import {
+  assessFmeaRow,
+  groupByParentId,
+  type RowAssessment,
+} from "@taktwell/domain";
 
 import type { RecordTree, SiteRecord } from "@/types/records";
-import { groupByParentId, listDescendants } from "@/utils/recordTree";
+import { listDescendants } from "@/utils/recordTree";
 
 export interface FmeaEntry extends RowAssessment {
   row: SiteRecord<"fmea_row">;

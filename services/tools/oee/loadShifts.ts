@@ -1,6 +1,7 @@
 import {
   addDays,
   addMinutesToInstant,
+  groupByParentId,
   MAX_SHIFT_HOURS,
   type OeePeriod,
   type OeeShift,
@@ -10,7 +11,7 @@ import {
 import type { RecordReader } from "@/services/database/createRecordReader";
 import type { SiteRecord } from "@/types/records";
 import { getSiteDayStart } from "@/utils/dates";
-import { groupByParentId, isRecordOfType } from "@/utils/recordTree";
+import { isRecordOfType } from "@/utils/recordTree";
 
 import type { SiteReader } from "../types";
 import { toOeeShift } from "./toOeeShift";

@@ -3,14 +3,13 @@ import {
   getSiteDate,
   getTrailingPeriod,
   isLockoutActive,
-  type LockoutFacts,
+  type LockoutSummary,
   type LotoSubject,
 } from "@taktwell/domain";
 import { sql } from "drizzle-orm";
 
 import { ApiError } from "../../http/ApiError";
 import type { LoadedRecord } from "../createSiteReader";
-
 import {
   type AnalysisScope,
   completeSubjects,
@@ -26,10 +25,10 @@ const MAX_RUN_COUNT = 2000;
 type Procedure = LoadedRecord<"loto_procedure">;
 type Subject = LotoSubject & LoadedSubject;
 
-async function loadLockoutFacts(
+async function loadLockoutSummaries(
   { reader }: AnalysisScope,
   runs: LoadedRecord<"loto_run">[],
-): Promise<(LockoutFacts & { parentId: string | null })[]> {
+): Promise<(LockoutSummary & { parentId: string | null })[]> {
   const listEvents = await reader.loadChildren("loto_event", runs);
   const listPhotos = await reader.loadChildren("attachment", runs);
   const listSignatures = await reader.loadChildren("signature", runs);
@@ -60,7 +59,7 @@ async function addLockouts(scope: AnalysisScope, procedures: Procedure[]) {
     scope.range ?? { from: fromDate, to: toDate },
     context.timeZone,
   );
-  const lockouts = await loadLockoutFacts(
+  const lockouts = await loadLockoutSummaries(
     scope,
     await reader.listRecords("loto_run", {
       parentIds: procedures.map(({ id }) => id),
@@ -102,7 +101,7 @@ async function loadRunSubjects(scope: AnalysisScope): Promise<Subject[]> {
   const subject = {
     ...procedure,
     id: run.id,
-    runs: await loadLockoutFacts(scope, [run]),
+    runs: await loadLockoutSummaries(scope, [run]),
   };
   return completeSubjects(
     scope,

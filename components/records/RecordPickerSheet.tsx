@@ -9,20 +9,23 @@ import { Skeleton } from "@/components/ui/Skeleton";
 import { Text } from "@/components/ui/Text";
 import { TOOL_ICONS } from "@/config/toolIcons";
 import { isRootType, ROOT_TYPES, TOOLS } from "@/config/tools";
+import { useSite } from "@/hooks/useSite";
 import { useListSummariesQuery } from "@/store/recordsApi";
+import { formatShortDate, getInstantDate } from "@/utils/dates";
 import { capitalizeText } from "@/utils/fieldText";
 import { joinDetails } from "@/utils/text";
 
 const RESULT_COUNT = 30;
-/** Shifts would crowd out every other recent record, so only a search finds them. */
+/** Shifts outnumber all other recent records, so only a search lists them. */
 const RECENT_TYPES = ROOT_TYPES.filter((type) => type !== "shift_log");
 
 interface RecordSearchProps {
-  omittedIds: string[];
+  omittedIds?: string[];
   onSelect(id: string): void;
 }
 
-function RecordSearch({ omittedIds, onSelect }: RecordSearchProps) {
+function RecordSearch({ omittedIds = [], onSelect }: RecordSearchProps) {
+  const { timezone } = useSite().site;
   const [searchText, setSearchText] = useState("");
   const isSearching = searchText.trim() !== "";
   const {
@@ -42,7 +45,7 @@ function RecordSearch({ omittedIds, onSelect }: RecordSearchProps) {
       <Text color="textSecondary" className="p-6 text-center">
         {isSearching
           ? "Nothing matches. Try a title or a report number."
-          : "There is no other record to link yet."}
+          : "There is no record to choose yet."}
       </Text>
     );
   }
@@ -61,7 +64,7 @@ function RecordSearch({ omittedIds, onSelect }: RecordSearchProps) {
         keyExtractor={({ id }) => id}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={renderEmptyState()}
-        renderItem={({ item: { id, type, title, number } }) =>
+        renderItem={({ item: { id, type, title, number, updatedAt } }) =>
           isRootType(type) ? (
             <ListRow
               icon={TOOL_ICONS[type]}
@@ -70,6 +73,7 @@ function RecordSearch({ omittedIds, onSelect }: RecordSearchProps) {
               subtitle={joinDetails(
                 capitalizeText(TOOLS[type].recordNoun),
                 number,
+                formatShortDate(getInstantDate(updatedAt, timezone)),
               )}
               onPress={() => onSelect(id)}
             />
@@ -81,12 +85,13 @@ function RecordSearch({ omittedIds, onSelect }: RecordSearchProps) {
 }
 
 export function RecordPickerSheet({
+  title,
   omittedIds,
   onSelect,
   onClose,
-}: RecordSearchProps & { onClose(): void }) {
+}: RecordSearchProps & { title: string; onClose(): void }) {
   return (
-    <Sheet title="Link a record" onClose={onClose} isScrollable={false}>
+    <Sheet title={title} onClose={onClose} isScrollable={false}>
       <RecordSearch
         omittedIds={omittedIds}
         onSelect={(id) => {
