@@ -127,9 +127,10 @@ export type ScreenProps<Name extends RouteName> = NativeStackScreenProps<
 
 /** The routes whose parameters are exactly `RecordParams`. */
 export type RecordRouteName = {
-  [Name in RouteName]: Required<
-    RootStackParamList[Name]
-  > extends Required<RecordParams>
+  [Name in RouteName]: [
+    Required<RootStackParamList[Name]>,
+    RecordParams,
+  ] extends [Required<RecordParams>, RootStackParamList[Name]]
     ? Name
     : never;
 }[RouteName];

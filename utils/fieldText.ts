@@ -1,7 +1,7 @@
 import { isJsonObject, LIST_ORDER_KEY } from "@taktwell/domain";
 
 import { formatDate, formatDateTime } from "./dates";
-import { formatNumber } from "./numbers";
+import { formatNumberInput } from "./numbers";
 
 import { isRootType, type RootType, TOOLS } from "@/config/tools";
 
@@ -13,6 +13,13 @@ const SHARED_FIELD_LABELS: Record<string, string> = {
   doneNote: "Note",
   approverId: "Approver",
   decidedAt: "Decided",
+  signedSections: "Sections",
+  machineId: "Machine",
+  memberId: "Person",
+  // An 8D and an A3 sign the content of their linked analyses.
+  mode: "Method",
+  rootWhyId: "Root cause",
+  rootCauseId: "Root cause",
   [LIST_ORDER_KEY]: "Order",
 };
 
@@ -20,6 +27,7 @@ const SHARED_RECORD_NOUNS: Record<string, string> = {
   attachment: "photo or file",
   approval: "approval request",
   signature_void: "signature withdrawal",
+  downtime: "stop",
   conflict: "decision on a conflict",
 };
 
@@ -32,8 +40,22 @@ const HIDDEN_FIELDS = new Set([
   "mimeType",
   "recordHash",
   "signedContent",
-  "image",
+  "imageUrl",
+  "seenIds",
+  "violationKeys",
+  "importId",
+  "partId",
+  "referencePhotoIds",
 ]);
+
+/** The stored codes that do not read as words. */
+const CODE_LABELS = new Map([
+  ["five_whys", "5 Whys"],
+  ["xbar_r", "Mean and range"],
+]);
+
+/** Shows every typed digit of a reading, without the noise of a calculated value. */
+const SIGNIFICANT_DIGIT_COUNT = 10;
 
 const UUID = /^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/;
 const DATE = /^\d{4}-\d\d-\d\d(T[\d:.]+Z)?$/;
@@ -44,6 +66,8 @@ export interface FieldTextContext {
   rootType: RootType | undefined;
   timeZone: string;
   members: { id: string; name: string }[];
+  /** The text of the list items that a field can refer to, by id. */
+  itemTexts?: Map<string, string>;
 }
 
 export function capitalizeText(text: string): string {
@@ -86,16 +110,27 @@ export function getFieldLabel(
 
 function formatText(
   text: string,
-  { members, timeZone }: FieldTextContext,
+  { members, itemTexts, timeZone }: FieldTextContext,
 ): string {
   if (UUID.test(text))
-    return members.find(({ id }) => id === text)?.name ?? "A linked item";
+    return (
+      members.find(({ id }) => id === text)?.name ??
+      itemTexts?.get(text) ??
+      "A linked item"
+    );
   if (DATE.test(text) && !Number.isNaN(Date.parse(text))) {
     return text.includes("T")
       ? formatDateTime(text, timeZone)
       : formatDate(text);
   }
-  return SNAKE_CASE_WORDS.test(text) ? text.replaceAll("_", " ") : text;
+  if (!SNAKE_CASE_WORDS.test(text)) return text;
+  return CODE_LABELS.get(text) ?? text.replaceAll("_", " ");
+}
+
+/** A grid of readings gets a line for each part and a bar between operators. */
+function getListSeparator([firstItem]: unknown[]): string {
+  if (!Array.isArray(firstItem)) return "; ";
+  return Array.isArray(firstItem[0]) ? "\n" : " | ";
 }
 
 /** Returns an empty text for an absent or blank value. */
@@ -104,13 +139,16 @@ export function formatFieldValue(
   context: FieldTextContext,
 ): string {
   if (typeof value === "string") return formatText(value, context);
-  if (typeof value === "number") return formatNumber(value);
+  if (typeof value === "number")
+    return formatNumberInput(
+      Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT)),
+    );
   if (typeof value === "boolean") return value ? "Yes" : "No";
   if (Array.isArray(value)) {
     return value
       .map((item) => formatFieldValue(item, context))
       .filter(Boolean)
-      .join("; ");
+      .join(getListSeparator(value));
   }
   if (!isJsonObject(value)) return "";
   return Object.entries(value)

@@ -6,7 +6,7 @@ import type { CountsValues } from "@/utils/oee/shiftSchemas";
 
 /** Needs a `FormProvider` whose schema includes `countsSchema`. */
 export function CountFields() {
-  const { control } = useFormContext<CountsValues>();
+  const { control, setFocus } = useFormContext<CountsValues>();
   const fieldProps = {
     control,
     isInteger: true,
@@ -16,7 +16,14 @@ export function CountFields() {
   };
   return (
     <View className="flex-row gap-3">
-      <FormNumberField {...fieldProps} name="totalCount" label="Total count" />
+      <FormNumberField
+        {...fieldProps}
+        name="totalCount"
+        label="Total count"
+        returnKeyType="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => setFocus("goodCount")}
+      />
       <FormNumberField {...fieldProps} name="goodCount" label="Good count" />
     </View>
   );

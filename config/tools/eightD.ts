@@ -45,7 +45,7 @@ export const EIGHT_D_TOOL: ToolConfig = {
     lots: "Lots",
     quantity: "Quantity",
     receivedAt: "Received",
-    containmentHours: "Time for containment",
+    containmentHours: "Time for containment (hours)",
     steps: "Steps",
     text: "Text",
     due: "Due date",

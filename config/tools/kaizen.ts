@@ -34,6 +34,7 @@ export const KAIZEN_TOOL: ToolConfig = {
     yearlySaving: "Yearly saving",
     status: "Status",
     loss: "Loss",
+    beforeShiftCount: "Shifts before",
     changedAt: "Change made",
   },
 };

@@ -16,7 +16,7 @@ export const MACHINE_TOOL: ToolConfig = {
   fieldLabels: {
     name: "Name",
     area: "Area",
-    idealCycleSec: "Ideal cycle",
-    oeeTarget: "OEE target",
+    idealCycleSec: "Ideal cycle (seconds)",
+    oeeTarget: "OEE target (1 is 100%)",
   },
 };

@@ -24,7 +24,7 @@ export const OEE_TOOL: ToolConfig = {
     start: "Start",
     end: "End",
     plannedMin: "Planned minutes",
-    idealCycleSec: "Ideal cycle",
+    idealCycleSec: "Ideal cycle (seconds)",
     product: "Product",
     totalCount: "Total count",
     goodCount: "Good count",

@@ -55,6 +55,7 @@ export const SPC_TOOL: ToolConfig = {
     note: "Note",
     exclusionReason: "Reason for exclusion",
     acknowledgement: "Acknowledgement",
+    acknowledgedAt: "Time",
     cause: "Cause",
   },
 };

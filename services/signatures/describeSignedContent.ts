@@ -44,6 +44,16 @@ function isSignedAttachment(value: unknown): value is { id: string } {
   );
 }
 
+/** Returns the id and text of each list item in `value`, such as a cause. */
+function listItemTexts(value: unknown): [string, string][] {
+  if (Array.isArray(value)) return value.flatMap(listItemTexts);
+  if (!isJsonObject(value)) return [];
+  const text = value.text ?? value.isolationPoint;
+  return typeof value.id === "string" && typeof text === "string"
+    ? [[value.id, text]]
+    : listItemTexts(Object.values(value));
+}
+
 /** Names `path` from its innermost part on: "Bore oversize · Severity". */
 function getPathLabel(
   tree: RecordTree<RootType>,
@@ -67,11 +77,12 @@ export function listSignedChanges(
   { data }: SiteRecord<"signature">,
   textContext: TextContext,
 ): SignedChange[] {
-  const context = { ...textContext, rootType: tree.root.type };
   const content = getToolDefinition(tree.root.type).getSignedContent?.(
     tree,
     data.signedSections,
   );
+  const itemTexts = new Map(listItemTexts([data.signedContent, content]));
+  const context = { ...textContext, itemTexts, rootType: tree.root.type };
   return listFieldChanges(data.signedContent, content ?? {}).map(
     ({ path, oldValue, newValue }) => {
       const isAttachment = [oldValue, newValue].some(isSignedAttachment);
@@ -97,7 +108,8 @@ export function listSignedGroups(
   { data }: SiteRecord<"signature">,
   textContext: TextContext,
 ): SignedGroup[] {
-  const context = { ...textContext, rootType: tree.root.type };
+  const itemTexts = new Map(listItemTexts(data.signedContent));
+  const context = { ...textContext, itemTexts, rootType: tree.root.type };
   // jsonb reorders keys, so fields follow the order of the tool's labels, unlabelled ones last.
   const labelledKeys = Object.keys(TOOLS[tree.root.type].fieldLabels);
   const getKeyIndex = (key: string) =>
