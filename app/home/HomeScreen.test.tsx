@@ -138,6 +138,7 @@ describe("scanning", () => {
   it("opens the machine's page, which shows its label", async () => {
     await scanLabel();
 
+    await findButton("Start shift");
     await pressButton(/QR label/);
 
     expect(await screen.findByLabelText("QR code of Mill 2")).toBeOnTheScreen();

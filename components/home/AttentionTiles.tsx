@@ -25,8 +25,8 @@ export function AttentionTiles({ overview }: { overview: HomeOverview }) {
   );
   const approvalQuery = useCountPendingApprovalsQuery(undefined, options);
   const { alertCount, onlyAlertId } = overview;
-  const overdueCount = overdueQuery.data ?? 0;
-  const approvalCount = approvalQuery.data ?? 0;
+  const overdueCount = overdueQuery.data;
+  const approvalCount = approvalQuery.data;
 
   const failedQueries = [overdueQuery, approvalQuery].filter(
     ({ isError }) => isError,
@@ -37,6 +37,10 @@ export function AttentionTiles({ overview }: { overview: HomeOverview }) {
         onRetry={() => failedQueries.forEach((query) => query.refetch())}
       />
     );
+  }
+  if (overdueCount === undefined || approvalCount === undefined) {
+    // Holds the row's height, so that the tool tiles do not move under a finger.
+    return <View className="h-16 rounded-2xl bg-neutral-soft" />;
   }
 
   const openWork = (params: WorkParams) =>

@@ -46,9 +46,11 @@ export function NewSiteStart() {
       <RowGroup>
         <View className="gap-0.5 px-4 py-3">
           <Text role="heading" variant="title">
-            Start with what is on your desk
+            First steps
           </Text>
-          <Text variant="caption">All of it works without a connection.</Text>
+          <Text variant="caption">
+            Start anywhere. The tools work without a connection.
+          </Text>
         </View>
         <ListRow
           icon={TOOL_ICONS.machine}

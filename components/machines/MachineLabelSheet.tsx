@@ -66,7 +66,7 @@ export function MachineLabelSheet({
           {machine.data.name}
         </Text>
         <Text color="textSecondary" className="text-center">
-          Fix it to the machine. A scan opens this page, also offline.
+          A scan opens this page, also offline.
         </Text>
       </View>
     </Sheet>

@@ -17,10 +17,12 @@ export function ReminderSettings() {
   const { canEdit } = useSite();
   const [state, setState] = useState<"off" | "on" | "denied">("off");
 
-  const loadState = useEffectEvent(async () => {
-    if (await runThunk(readReminderOptIn())) setState("on");
-  });
-  useEffect(() => void loadState(), []);
+  const readOptIn = useEffectEvent(() => runThunk(readReminderOptIn()));
+  useEffect(() => {
+    void readOptIn().then((isEnabled) => {
+      if (isEnabled) setState("on");
+    });
+  }, []);
 
   async function changeOptIn(isRequested: boolean) {
     const isEnabled = await runThunk(saveReminderOptIn(isRequested));

@@ -32,10 +32,11 @@ export async function loadHomeOverview(
   siteStore: SiteStore,
 ): Promise<HomeOverview> {
   const { summaries } = siteStore;
-  const hasMachines = await hasAnyRecord(siteStore, ["machine"]);
   const alertCount = await summaries.countSummaries(ALERT_FILTER);
   const [onlyAlert] =
     alertCount === 1 ? await summaries.listSummaries(ALERT_FILTER) : [];
+  // Read last, because the reads above can wait for summaries to be recalculated.
+  const hasMachines = await hasAnyRecord(siteStore, ["machine"]);
   return {
     hasRecords: hasMachines || (await hasAnyRecord(siteStore, ROOT_TYPES)),
     hasMachines,

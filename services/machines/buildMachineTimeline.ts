@@ -8,6 +8,8 @@ import { formatMinutes } from "@/utils/oee/formatOee";
 import { joinDetails } from "@/utils/text";
 
 export const MAX_TIMELINE_EVENT_COUNT = 10;
+/** Breakdowns are frequent, and would otherwise displace every other event. */
+const MAX_BREAKDOWN_COUNT = 4;
 
 export interface MachineEvent {
   key: string;
@@ -92,14 +94,22 @@ function toProblemEvent({
   };
 }
 
+function selectLatestEvents(events: MachineEvent[], limit: number) {
+  return [...events]
+    .sort((left, right) => Date.parse(right.time) - Date.parse(left.time))
+    .slice(0, limit);
+}
+
 /** Returns the latest `MAX_TIMELINE_EVENT_COUNT` events, newest first. */
 export function buildMachineTimeline(sources: TimelineSources): MachineEvent[] {
-  return [
-    ...sources.shifts.flatMap(listBreakdownEvents),
+  const events = [
+    ...selectLatestEvents(
+      sources.shifts.flatMap(listBreakdownEvents),
+      MAX_BREAKDOWN_COUNT,
+    ),
     ...sources.lockouts.map(toLockoutEvent),
     ...sources.characteristics.flatMap(listAlertEvents),
     ...sources.problems.map(toProblemEvent),
-  ]
-    .sort((left, right) => Date.parse(right.time) - Date.parse(left.time))
-    .slice(0, MAX_TIMELINE_EVENT_COUNT);
+  ];
+  return selectLatestEvents(events, MAX_TIMELINE_EVENT_COUNT);
 }

@@ -139,14 +139,24 @@ describe("loadMachineOverview", () => {
     ]);
   });
 
-  it("keeps the latest 10 of 11 events", async () => {
+  it("keeps the latest 4 of 11 breakdowns", async () => {
     const breakdowns = Array.from({ length: 11 }, (_, index) =>
       buildBreakdownAt(10 + index),
     );
 
     const { timeline } = await loadOverview([SHIFT, ...breakdowns]);
 
+    expect(timeline).toHaveLength(4);
+    expect(timeline.at(-1)?.time).toBe("2026-01-12T17:00:00.000Z");
+  });
+
+  it("keeps 10 of 11 events", async () => {
+    const charts = Array.from({ length: 11 }, (_, index) =>
+      buildAlertingChart(getTestId(20 + index), { machineId: MACHINE_ID }),
+    );
+
+    const { timeline } = await loadOverview(charts.flat());
+
     expect(timeline).toHaveLength(10);
-    expect(timeline.at(-1)?.time).toBe("2026-01-12T11:00:00.000Z");
   });
 });

@@ -21,9 +21,9 @@ const { ink, paper, borderStrong, primary } = THEMES.light;
 // Inline blocks, because print engines split grid and flex rows across pages.
 const LABEL_CSS = `
 main { font-size: 0; white-space: normal; }
-.machine-label { display: inline-block; width: 48%; height: 212pt; margin: 10pt 1% 0; padding: 8pt 12pt; overflow: hidden; vertical-align: top;
+.machine-label { display: inline-block; width: 48%; height: 204pt; margin: 10pt 1% 0; padding: 8pt 12pt; overflow: hidden; vertical-align: top;
   break-inside: avoid; border: 0.75pt dashed ${borderStrong}; border-radius: 8pt; font-size: 1rem; text-align: center; }
-.machine-label svg { display: block; width: 140pt; height: 140pt; margin: 0 auto; }
+.machine-label svg { display: block; width: 136pt; height: 136pt; margin: 0 auto; }
 .machine-label p { overflow: hidden; text-overflow: ellipsis; white-space: nowrap; }
 .machine-name { font-size: 1.8rem; font-weight: 700; line-height: 1.3; }
 .machine-name.long { font-size: 1.1rem; line-height: 2.1; }
