@@ -1,0 +1,110 @@
+import type { Page } from "@playwright/test";
+
+import { TEST_LOGINS } from "@/dev/testLogins";
+
+import { getButton, getText } from "../support/screen";
+import { signIn, startOfflineSite } from "../support/session";
+import { expect, test } from "../support/test";
+import { DEMO_PATHS } from "../tour/demoPaths";
+import {
+  ALTERNATE_VIEWS,
+  type DemoView,
+  ROUTE_VIEWS,
+  SHEET_VIEWS,
+  SIGNED_VIEWS,
+} from "../tour/demoViews";
+import { openPath, openView } from "../tour/openView";
+
+import {
+  captureScreen,
+  captureVariants,
+  saveScreenshot,
+} from "./captureScreen";
+
+const UUID_PATTERN = /[\da-f]{8}-[\da-f]{4}-/;
+const ACCOUNT_PATHS = [DEMO_PATHS.SignIn, DEMO_PATHS.Join, DEMO_PATHS.Account];
+const SITE_VIEWS = ROUTE_VIEWS.filter(
+  ({ path }) => !ACCOUNT_PATHS.includes(path),
+);
+
+/** The VIEWS environment variable is a regular expression that selects views by name. */
+function selectViews(...viewLists: DemoView[][]): DemoView[] {
+  const pattern = new RegExp(process.env.VIEWS ?? "");
+  return viewLists.flat().filter(({ name }) => pattern.test(name));
+}
+
+async function captureViews(phone: Page, variant: string, views: DemoView[]) {
+  for (const view of selectViews(views)) {
+    await openView(phone, view);
+    await captureScreen(phone, variant, view.name);
+  }
+}
+
+test("every route, signed record and main sheet", async ({ openPhone }) => {
+  const phone = await openPhone();
+  await signIn(phone, TEST_LOGINS.owner);
+  const views = selectViews(
+    ROUTE_VIEWS,
+    ALTERNATE_VIEWS,
+    SIGNED_VIEWS,
+    SHEET_VIEWS,
+  );
+  for (const view of views) {
+    await openView(phone, view);
+    await captureVariants(phone, view.name);
+  }
+});
+
+test("viewer and offline states", async ({ openPhone }) => {
+  const phone = await openPhone();
+  await signIn(phone, TEST_LOGINS.viewer);
+  await captureViews(phone, "viewer", SITE_VIEWS);
+
+  await phone.context().setOffline(true);
+  await captureViews(
+    phone,
+    "offline",
+    ROUTE_VIEWS.filter(({ name }) =>
+      ["Home", "Assistant", "Sync", "History", "Members", "LotoRun"].includes(
+        name,
+      ),
+    ),
+  );
+});
+
+test("empty states", async ({ openPhone }) => {
+  const phone = await openPhone();
+  await expect(getButton(phone, "Continue offline")).toBeVisible();
+  await captureScreen(phone, "empty", "SignIn");
+  await startOfflineSite(phone);
+  await captureViews(phone, "empty", [
+    ...SITE_VIEWS.filter(({ path }) => !UUID_PATTERN.test(path)),
+    { name: "Record-missing", path: DEMO_PATHS.Fmea },
+  ]);
+});
+
+// The preview's SQLite runs in a worker, so its `postMessage` controls every query.
+test("error and loading states", async ({ openPhone }) => {
+  const phone = await openPhone();
+  await startOfflineSite(phone);
+
+  await phone.evaluate(() => {
+    Worker.prototype.postMessage = () => {
+      throw new Error("simulated database failure");
+    };
+  });
+  for (const name of ["FmeaList", "Fmea", "Work"] as const) {
+    await openPath(phone, DEMO_PATHS[name]);
+    await expect(getText(phone, "This did not load")).toBeVisible();
+    await captureScreen(phone, "error", name);
+  }
+
+  await phone.evaluate(() => {
+    Worker.prototype.postMessage = () => undefined;
+  });
+  for (const name of ["SpcList", "Characteristic", "Oee"] as const) {
+    await openPath(phone, DEMO_PATHS[name]);
+    await expect(phone.getByRole("progressbar").first()).toBeVisible();
+    await saveScreenshot(phone, "loading", name);
+  }
+});
