@@ -15,6 +15,13 @@ type SqlOperation<Result> = (sql: SqlConnection) => Promise<Result>;
 export interface Database {
   read<Result>(operation: SqlOperation<Result>): Promise<Result>;
   transact<Result>(operation: SqlOperation<Result>): Promise<Result>;
+  /**
+   * Commits without fsync, for work that sync can repeat. The commit survives the end
+   * of the app; a power loss can undo it until the next `transact` or checkpoint.
+   */
+  transactWithoutFsync<Result>(
+    operation: SqlOperation<Result>,
+  ): Promise<Result>;
   close(): Promise<void>;
 }
 
@@ -34,6 +41,15 @@ export async function openDatabase(
     read: (operation) => mutex.runExclusive(() => operation(sql)),
     transact: (operation) =>
       mutex.runExclusive(() => runInTransaction(sql, () => operation(sql))),
+    transactWithoutFsync: (operation) =>
+      mutex.runExclusive(async () => {
+        await sql.execAsync("PRAGMA synchronous = NORMAL");
+        try {
+          return await runInTransaction(sql, () => operation(sql));
+        } finally {
+          await sql.execAsync("PRAGMA synchronous = FULL");
+        }
+      }),
     close: () => mutex.runExclusive(() => sql.closeAsync()),
   };
 }

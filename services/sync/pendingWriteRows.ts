@@ -44,6 +44,7 @@ export async function selectPendingWrites(
   siteId: string,
   ids: string[],
 ): Promise<Map<string, PendingWrite>> {
+  if (ids.length === 0) return new Map();
   const rows = await sql.getAllAsync<{ json: string }>(
     `SELECT json_object(
        'record', ${RECORD_JSON}, 'base', json(pending.base),

@@ -63,7 +63,7 @@ export function prepareBatch(
   excludedIds: Set<string>,
 ): Promise<RecordWrite[]> {
   const { database, siteId, queue } = context;
-  return database.transact(async (sql) => {
+  return database.transactWithoutFsync(async (sql) => {
     if ((await selectPullState(sql, siteId)).recovery) return [];
     for (;;) {
       if (queue.peekIds(1, excludedIds).length === 0) {

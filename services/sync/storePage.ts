@@ -93,7 +93,7 @@ export async function storePage(
   page: ChangesPage,
   pullStartedAt: string,
 ): Promise<boolean> {
-  const outcome = await database.transact((sql) =>
+  const outcome = await database.transactWithoutFsync((sql) =>
     storePageRows(sql, siteId, page, pullStartedAt),
   );
   if (!outcome) return false;

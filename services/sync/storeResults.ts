@@ -1,5 +1,3 @@
-import { isJsonEqual } from "@taktwell/domain";
-
 import {
   deletePendingWrites,
   type PendingWrite,
@@ -25,13 +23,14 @@ const ENVELOPE_FIELDS = [
   "deletedAt",
 ] as const;
 
+/** Another key order counts as a difference, which only stores the record again. */
 function isEqualExceptVersion(
   left: ServerRecord,
   right: ServerRecord,
 ): boolean {
   return (
     ENVELOPE_FIELDS.every((field) => left[field] === right[field]) &&
-    isJsonEqual(left.data, right.data)
+    JSON.stringify(left.data) === JSON.stringify(right.data)
   );
 }
 
@@ -91,9 +90,10 @@ export async function storeResults(
   results: WriteResult[],
 ): Promise<string[]> {
   const { database, siteId, queue, listeners } = context;
-  const { change, settledIds, rejections, failedIds } = await database.transact(
-    (sql) => settleBatch(sql, context, writes, results),
-  );
+  const { change, settledIds, rejections, failedIds } =
+    await database.transactWithoutFsync((sql) =>
+      settleBatch(sql, context, writes, results),
+    );
   // Dequeuing follows the commit, and spares a record that was edited in between.
   await database.read(async (sql) => {
     const pendingById = await selectPendingWrites(sql, siteId, settledIds);

@@ -19,6 +19,7 @@ export async function storeServerRecords(
   siteId: string,
   records: ServerRecord[],
 ): Promise<RecordsChange> {
+  if (records.length === 0) return { siteId, types: [], rootIds: [] };
   const liveRecords = records.filter(({ data }) => data !== null);
   await upsertRecords(sql, liveRecords as SiteRecord[]);
   // An erased record's root can be found only while its row exists.

@@ -10,7 +10,7 @@ import { sql, type SQL } from "drizzle-orm";
 import type { Transaction } from "../database/connectDatabase";
 
 import { bindUuids, loadRecords, loadSubtreeIds } from "./recordSql";
-import { saveLogEntries, saveRecords } from "./saveBatch";
+import { saveBatch } from "./saveBatch";
 
 export interface WriteReference {
   id: string;
@@ -125,8 +125,8 @@ export function createBatchStore(transaction: Transaction, siteId: string) {
 
   async function saveChanges(serverTime: string): Promise<void> {
     if (logEntries.length === 0) return;
-    await saveRecords(transaction, siteId, [...changedRecords.values()]);
-    await saveLogEntries(transaction, siteId, logEntries, serverTime);
+    const records = [...changedRecords.values()];
+    await saveBatch(transaction, siteId, records, logEntries, serverTime);
   }
 
   return { reader, prefetchWrites, bufferDecision, saveChanges };

@@ -1,6 +1,7 @@
 import { and, eq, isNull, sql } from "drizzle-orm";
 
-import type { Queryable } from "../database/connectDatabase";
+import type { Database } from "../database/connectDatabase";
+import { cachePerDatabase } from "../database/cachePerDatabase";
 import { cursorResets, INITIAL_EPOCH } from "../database/tables/cursorResets";
 import { members } from "../database/tables/members";
 import { sites } from "../database/tables/sites";
@@ -8,23 +9,32 @@ import { createNonMemberError } from "../sites/siteRemovals";
 
 import type { SiteCaller } from "./runWriteBatch";
 
-/** Returns the site, the caller's member and the cursor epoch, in one query. */
-export async function loadFeedState(
-  database: Queryable,
-  { siteId, userId }: SiteCaller,
-) {
-  const [row] = await database
+// Prepared, because building and planning it for every poll costs more than running it.
+const getFeedStateStatement = cachePerDatabase((database) =>
+  database
     .select({ site: sites, member: members, resetEpoch: cursorResets.epoch })
     .from(sites)
     .innerJoin(members, eq(members.siteId, sites.id))
     .leftJoin(cursorResets, sql`true`)
     .where(
       and(
-        eq(sites.id, siteId),
-        eq(members.userId, userId),
+        eq(sites.id, sql.placeholder("siteId")),
+        eq(members.userId, sql.placeholder("userId")),
         isNull(members.removedAt),
       ),
-    );
+    )
+    .prepare("feed_state"),
+);
+
+/** Returns the site, the caller's member and the cursor epoch, in one query. */
+export async function loadFeedState(
+  database: Database,
+  { siteId, userId }: SiteCaller,
+) {
+  const [row] = await getFeedStateStatement(database).execute({
+    siteId,
+    userId,
+  });
   if (!row) throw await createNonMemberError(database, siteId, userId);
   const { site, member, resetEpoch } = row;
   return { site, member, epoch: resetEpoch ?? INITIAL_EPOCH };

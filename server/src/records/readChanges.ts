@@ -1,57 +1,19 @@
 import { formatCursor, parseCursor } from "@taktwell/domain";
-import { sql } from "drizzle-orm";
 import type { z } from "zod";
 
-import type { Queryable } from "../database/connectDatabase";
-import { requireRow } from "../database/requireRow";
 import type { Dependencies } from "../dependencies";
 import { ApiError } from "../http/ApiError";
 import { listMembers, toSite } from "../sites/siteResponses";
 
 import { loadFeedState } from "./loadFeedState";
-import { envelopeSql } from "./recordSql";
 import type { SiteCaller } from "./runWriteBatch";
+import { selectPage } from "./selectPage";
 import type { changesResponseSchema } from "./syncSchemas";
-
-const MAX_PAGE_RECORD_COUNT = 5000;
-/** A page ends with the record whose data reaches this size. */
-const PAGE_DATA_BYTES = 2 * 1024 * 1024;
 
 export interface ChangesPage {
   /** The response body. */
   json: string;
   isEmpty: boolean;
-}
-
-/** PostgreSQL serializes the records, so that no row is parsed in this process. */
-async function selectPage(
-  database: Queryable,
-  siteId: string,
-  sinceVersion: number,
-  siteVersion: number,
-) {
-  const { rows } = await database.execute<{
-    recordsJson: string;
-    lastVersion: string | null;
-    remainingCount: number;
-  }>(sql`
-    with page as (
-      select coalesce(string_agg(${envelopeSql}::text, ',' order by version), '') as "recordsJson",
-        max(version) as "lastVersion"
-      from (
-        select *, sum(byte_count) over (order by version rows unbounded preceding) as total_bytes
-        from records
-        where site_id = ${siteId} and version > ${sinceVersion} and version <= ${siteVersion}
-        order by version limit ${MAX_PAGE_RECORD_COUNT}
-      ) candidates
-      where total_bytes - byte_count < ${PAGE_DATA_BYTES}
-    )
-    select *, (
-      select count(*)::integer from records
-      where site_id = ${siteId} and version > ${sinceVersion} and version <= ${siteVersion}
-        and version > "lastVersion"
-    ) as "remainingCount" from page`);
-  return requireRow(rows);
 }
 
 function getSinceVersion(

@@ -22,12 +22,12 @@ export async function incrementSiteVersion(
     .update(sites)
     .set(isSettingsChange ? { version, settingsVersion: version } : { version })
     .where(eq(sites.id, siteId))
-    .returning({ id: sites.id, version: sites.version });
+    .returning({
+      version: sites.version,
+      notification: sql`pg_notify(${SITE_CHANGES_CHANNEL}, ${sites.id}::text)`,
+    });
   if (!site) {
     throw new ApiError("not_found", `site ${siteId} was not found`);
   }
-  await transaction.execute(
-    sql`select pg_notify(${SITE_CHANGES_CHANNEL}, ${site.id})`,
-  );
   return site.version;
 }
