@@ -1,6 +1,6 @@
-import { assessFmea } from "@taktwell/domain";
+import { assessFmea, isJsonEqual } from "@taktwell/domain";
 import ArrowDownUp from "lucide-react-native/icons/arrow-down-up";
-import { useState } from "react";
+import { memo, useState } from "react";
 import { FlatList, useWindowDimensions, View } from "react-native";
 
 import { RecordNotices } from "@/components/records/RecordNotices";
@@ -21,10 +21,20 @@ import {
 import type { RecordTree } from "@/types/records";
 import { formatNumber } from "@/utils/numbers";
 
-import { FmeaRowCard } from "./FmeaRowCard";
+import { FmeaRowCard, type FmeaRowProps } from "./FmeaRowCard";
 import { FmeaTableHeader, FmeaTableRow } from "./FmeaTable";
 
 const TABLE_MAX_WIDTH = 1280;
+
+function hasSameProps(previous: FmeaRowProps, next: FmeaRowProps): boolean {
+  return (
+    previous.onOpen === next.onOpen && isJsonEqual(previous.entry, next.entry)
+  );
+}
+
+// The list stays mounted below the row editor, and each autosave reloads the tree.
+const MemoizedRowCard = memo(FmeaRowCard, hasSameProps);
+const MemoizedTableRow = memo(FmeaTableRow, hasSameProps);
 
 interface FmeaRowListProps {
   tree: RecordTree<"fmea">;
@@ -44,7 +54,7 @@ export function FmeaRowList({ tree, onOpenRow }: FmeaRowListProps) {
   const shownEntries = (isSortedByRpn ? sortByRpn(entries) : entries).filter(
     ({ needsAction }) => needsAction || !isNeedsActionOnly,
   );
-  const Row = isWide ? FmeaTableRow : FmeaRowCard;
+  const Row = isWide ? MemoizedTableRow : MemoizedRowCard;
 
   const header = (
     <View className="gap-3">
