@@ -67,8 +67,11 @@ function buildSummaryFilter(siteId: string, filter: SummaryFilter) {
     conditions.push("instr(search_text, ?) > 0");
     parameters.push(word);
   }
+  // Given several statuses, SQLite would scan the whole type to avoid sorting.
+  const indexHint =
+    filter.statuses && !filter.ids ? "INDEXED BY summaries_by_status" : "";
   return {
-    clauses: `FROM summaries WHERE ${conditions.join(" AND ")}`,
+    clauses: `FROM summaries ${indexHint} WHERE ${conditions.join(" AND ")}`,
     parameters,
   };
 }
