@@ -1,18 +1,24 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { buildEightD } from "@/services/tools/eight-d/buildEightD";
 import { EMPTY_FMEA_ROW } from "@/services/tools/fmea/emptyFmeaRow";
-import { buildRca } from "@/services/tools/rca/buildRca";
 import { addPhoto } from "@/testing/addPhoto";
 import { buildAuditRecord } from "@/testing/auditRecords";
 import { createFakeServices } from "@/testing/createFakeServices";
+import {
+  ANALYSIS,
+  buildProofRecords,
+  FMEA,
+  FMEA_ID,
+  LINK,
+  REPORT_ID,
+} from "@/testing/linkedRecords";
 import {
   buildBreakdown,
   buildShiftLog,
   getTestInstant,
   MACHINE_ID,
 } from "@/testing/oeeSite";
-import { buildDoneSteps, getTestId } from "@/testing/problemSolvingBuilders";
+import { getTestId } from "@/testing/problemSolvingBuilders";
 import { renderApp, renderLocalSite } from "@/testing/renderApp";
 import {
   fillField,
@@ -23,67 +29,17 @@ import {
 import { seedLocalSite } from "@/testing/seedLocalSite";
 import { countSignatures, signRecord } from "@/testing/signRecord";
 import {
-  buildCharacteristic,
-  buildSubgroups,
   CHARACTERISTIC_ID,
   getHourInstant,
   HIGH_READINGS,
 } from "@/testing/spcBuilders";
 import type { NewRecord } from "@/types/records";
 
-const [REPORT_ID, RCA_ID, FMEA_ID, AUDIT_ID, WHY_ID] = [
-  getTestId(11),
-  getTestId(12),
-  getTestId(13),
-  getTestId(14),
-  getTestId(15),
-];
-const FIX_HOUR = 20;
-
-const ANALYSIS: NewRecord = {
-  type: "rca",
-  id: RCA_ID,
-  data: buildRca({
-    problem: "Oversize bore",
-    whys: [{ id: WHY_ID, text: "Worn reamer" }],
-    rootWhyId: WHY_ID,
-  }),
-};
-const FMEA: NewRecord = {
-  type: "fmea",
-  id: FMEA_ID,
-  data: { title: "Gearbox", scope: "" },
-};
-const LINK: NewRecord = {
-  type: "link",
-  data: { kind: "related", source: { id: RCA_ID }, target: { id: FMEA_ID } },
-};
+const AUDIT_ID = getTestId(15);
 
 async function openAnalysis() {
   await openTool("Root cause");
   await pressButton(/Oversize bore/);
-}
-
-function buildProofRecords(cleanCount: number): NewRecord[] {
-  const proof = {
-    characteristicId: CHARACTERISTIC_ID,
-    fixedAt: getHourInstant(FIX_HOUR),
-    targetCount: 25,
-  };
-  return [
-    buildCharacteristic(),
-    ...buildSubgroups(FIX_HOUR + cleanCount),
-    {
-      type: "report_8d",
-      id: REPORT_ID,
-      data: buildEightD({
-        title: "Bore drift",
-        status: "closed",
-        steps: buildDoneSteps(),
-        proof,
-      }),
-    },
-  ];
 }
 
 describe("the Related card", () => {

@@ -27,7 +27,13 @@ interface RelatedRowProps {
 
 export function RelatedRow({ related, onUnlink }: RelatedRowProps) {
   const openRecord = useOpenRecord();
-  const { root, summary, relation, partLabel, otherEnd, isDeleted } = related;
+  const { root, summary, relation, partLabel, ownEnd, otherEnd, isDeleted } =
+    related;
+  // An origin of one part, such as an FMEA row, did not start the whole record.
+  const relationLabel =
+    relation === "origin" && ownEnd.partId
+      ? "Updated from"
+      : RELATION_LABELS[relation];
   const title = root?.title ?? "Erased, or not synced yet";
   return (
     <View className="flex-row items-center">
@@ -46,7 +52,7 @@ export function RelatedRow({ related, onUnlink }: RelatedRowProps) {
         />
         <View className="flex-1 items-start gap-1">
           <Text variant="caption">
-            {joinDetails(RELATION_LABELS[relation], root?.number)}
+            {joinDetails(relationLabel, root?.number)}
           </Text>
           <Text
             weight="semibold"
