@@ -21,7 +21,7 @@ export function CharacteristicRow({
   const { id, type, title, status, detail } = summary;
   const { capabilityIndex, chartType } = detail;
   return (
-    <View className="flex-row items-center">
+    <View className="flex-row items-center pr-4">
       <Pressable
         role="button"
         onPress={() => openRecord(summary)}
@@ -47,7 +47,6 @@ export function CharacteristicRow({
           variant="secondary"
           size="compact"
           onPress={() => navigation.navigate("SubgroupEntry", { id })}
-          className="mr-4"
         />
       )}
     </View>
