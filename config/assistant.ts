@@ -12,7 +12,7 @@ export const ASSISTANT_KIND_CONFIGS: Record<
 > = {
   suggestions: {
     label: "Suggest improvements",
-    description: "Gaps, and where the most can be gained",
+    description: "Where the most can be gained",
     icon: Lightbulb,
   },
   trend: {

@@ -190,7 +190,9 @@ it("lets a viewer only read saved notes", async () => {
 
   await pressButton(/^Trend analysis/);
 
-  expect(await screen.findByText("The risk is falling.")).toBeVisible();
+  await waitFor(() =>
+    expect(screen.getByText("The risk is falling.")).toBeVisible(),
+  );
   expect(screen.getByText("Written by a language model")).toBeVisible();
   expect(screen.queryByText(/Suggest improvements|Delete note/)).toBeNull();
 });

@@ -1,6 +1,5 @@
 import { getDueState } from "../actions";
 import { countDaysBetween, getSiteDate } from "../records";
-
 import { formatQuantity } from "./findingText";
 import {
   type AssistantKind,
@@ -27,7 +26,7 @@ function findOverdueActions(
   return {
     rule: OVERDUE_ACTIONS_RULE,
     severity: "medium",
-    text: `${formatQuantity(dueDates.length, "action")} overdue, by up to ${formatQuantity(countDaysBetween(dueDates[0], today), "day")}.`,
+    text: `${formatQuantity(dueDates.length, "action")} overdue, the oldest by ${formatQuantity(countDaysBetween(dueDates[0], today), "day")}.`,
     nextStep: "Finish each overdue action, or agree a new date with its owner.",
   };
 }

@@ -1,7 +1,7 @@
-import { buildDoneSteps } from "@/testing/problemSolvingBuilders";
-import { EIGHT_D_STEP_KEYS } from "../eight-d";
 import { BASE_SUBJECT, describeRuleCases } from "@/testing/findingRuleCases";
+import { buildDoneSteps } from "@/testing/problemSolvingBuilders";
 
+import { EIGHT_D_STEP_KEYS } from "../eight-d";
 import { EIGHT_D_FINDING_RULES, type EightDSubject } from "./eightDRules";
 
 function buildReport(

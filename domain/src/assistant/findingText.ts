@@ -17,7 +17,7 @@ export function toFindingLabel(text: string): string {
 }
 
 export function quoteText(text: string): string {
-  return `“${toFindingLabel(text)}”`;
+  return `“${toFindingLabel(text).replace(/\.$/, "")}”`;
 }
 
 /** Compares free text regardless of case and spacing. Blank text matches nothing. */

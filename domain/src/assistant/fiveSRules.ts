@@ -8,7 +8,6 @@ import {
   isLowAuditScore,
   MAX_AUDIT_SCORE,
 } from "../five-s";
-
 import {
   formatDecimal,
   formatQuantity,

@@ -94,6 +94,6 @@ describeRuleCases(FMEA_FINDING_RULES, { ...BASE_SUBJECT, ...buildRows({}) }, [
     rule: "overdue_actions",
     triggering: { actions: [buildAssistantAction({ due: "2026-02-27" })] },
     passing: { actions: [buildAssistantAction({ due: "2026-03-02" })] },
-    expectedText: "1 action overdue, by up to 3 days",
+    expectedText: "1 action overdue, the oldest by 3 days",
   },
 ]);

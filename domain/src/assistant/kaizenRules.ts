@@ -1,5 +1,4 @@
 import { assessKaizen, type KaizenMeasure, type KaizenStatus } from "../kaizen";
-
 import {
   formatDecimal,
   formatMeasurement,

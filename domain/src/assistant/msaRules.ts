@@ -3,7 +3,6 @@ import {
   GAGE_VERDICT_BOUNDS_PERCENT,
   MIN_DISTINCT_CATEGORY_COUNT,
 } from "../msa";
-
 import {
   formatDecimal,
   formatQuantity,

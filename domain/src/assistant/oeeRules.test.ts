@@ -1,6 +1,6 @@
-import { measureShift } from "../oee";
 import { BASE_SUBJECT, describeRuleCases } from "@/testing/findingRuleCases";
 
+import { measureShift } from "../oee";
 import { OEE_FINDING_RULES } from "./oeeRules";
 
 /** 400 planned minutes at one part a minute, with `breakdownCount` stops of 20 minutes. */

@@ -1,5 +1,4 @@
 import { calculateOee, listDowntimeLosses, type MeasuredShift } from "../oee";
-
 import {
   formatDecimal,
   formatQuantity,

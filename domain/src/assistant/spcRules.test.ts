@@ -1,6 +1,6 @@
-import { evaluateSpcSeries } from "../spc";
 import { BASE_SUBJECT, describeRuleCases } from "@/testing/findingRuleCases";
 
+import { evaluateSpcSeries } from "../spc";
 import { SPC_FINDING_RULES, type SpcSubject } from "./spcRules";
 
 /** Each subgroup has a range of 2, so sigma is 2 / 2.326 = 0.86. */

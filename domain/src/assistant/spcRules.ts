@@ -6,7 +6,6 @@ import {
   type SpcCharacteristic,
   type SpcPoint,
 } from "../spc";
-
 import {
   formatMeasurement,
   formatQuantity,

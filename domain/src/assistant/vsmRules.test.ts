@@ -1,6 +1,6 @@
-import type { VsmStep } from "../vsm";
 import { BASE_SUBJECT, describeRuleCases } from "@/testing/findingRuleCases";
 
+import type { VsmStep } from "../vsm";
 import { VSM_FINDING_RULES } from "./vsmRules";
 
 /** The takt is 60 seconds. */

@@ -33,7 +33,12 @@ it("says how many findings were left out", () => {
 
 it.each([
   [[], 0, "There are no records in this period."],
-  [[], 3, "No check was triggered in 3 records."],
+  [[], 3, "Nothing stands out in 3 records."],
+  [
+    [STATEMENT],
+    3,
+    "There is too little data in 1 of 3 records. Nothing stands out in the rest.\n\nGearbox: No ratings.",
+  ],
   [[STATEMENT], 1, "There is too little data to tell.\n\nGearbox: No ratings."],
 ])(
   "makes a plain statement without a finding (%#)",

@@ -5,9 +5,14 @@ import { type Finding, MAX_FINDING_COUNT } from "./types";
 function writeSummary(findings: Finding[], recordCount: number): string {
   if (recordCount === 0) return "There are no records in this period.";
   const records = formatQuantity(recordCount, "record");
-  if (findings.length === 0) return `No check was triggered in ${records}.`;
+  if (findings.length === 0) return `Nothing stands out in ${records}.`;
   const findingCount = findings.filter(hasSufficientData).length;
-  if (findingCount === 0) return "There is too little data to tell.";
+  if (findingCount === 0) {
+    const unjudgedCount = new Set(findings.map(({ record }) => record.id)).size;
+    return unjudgedCount === recordCount
+      ? "There is too little data to tell."
+      : `There is too little data in ${unjudgedCount} of ${records}. Nothing stands out in the rest.`;
+  }
   const summary = `${formatQuantity(findingCount, "finding")} in ${records}.`;
   return findingCount > MAX_FINDING_COUNT
     ? `${summary} These are the ${MAX_FINDING_COUNT} most pressing.`

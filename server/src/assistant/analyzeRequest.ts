@@ -19,7 +19,6 @@ import { eq } from "drizzle-orm";
 import { requireRow } from "../database/requireRow";
 import { sites } from "../database/tables/sites";
 import type { Dependencies } from "../dependencies";
-
 import { createSiteReader } from "./createSiteReader";
 import type { AssistantRequest } from "./requestSchemas";
 import {

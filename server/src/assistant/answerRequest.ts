@@ -7,8 +7,6 @@ import {
 import type { z } from "zod";
 
 import type { Dependencies } from "../dependencies";
-import { ApiError } from "../http/ApiError";
-
 import { analyzeRequest } from "./analyzeRequest";
 import { buildPrompt, describeTask, SYSTEM_PROMPT } from "./buildPrompt";
 import type { LanguageModel } from "./createChatCompletionsModel";
@@ -16,6 +14,7 @@ import type {
   AssistantRequest,
   assistantResponseSchema,
 } from "./requestSchemas";
+import { ApiError } from "../http/ApiError";
 
 const LOTO_TYPES: AssistantRecordType[] = ["loto_procedure", "loto_run"];
 const LOTO_WORDING_PATTERN =

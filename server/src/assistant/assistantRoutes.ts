@@ -1,11 +1,11 @@
-import { defineRoute } from "../http/defineRoute";
-import { requireEditor } from "../sites/requireMember";
-
 import { answerRequest } from "./answerRequest";
 import {
   assistantRequestSchema,
   assistantResponseSchema,
 } from "./requestSchemas";
+import { defineRoute } from "../http/defineRoute";
+import { requireEditor } from "../sites/requireMember";
+
 
 export const assistantRoutes = [
   defineRoute({

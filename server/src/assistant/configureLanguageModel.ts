@@ -1,5 +1,4 @@
 import type { parseEnvironment } from "../environment";
-
 import {
   createChatCompletionsModel,
   type LanguageModel,

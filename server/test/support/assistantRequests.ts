@@ -1,10 +1,10 @@
 import type { JsonObject } from "@taktwell/domain";
 import { expect } from "vitest";
 
-import { assistantResponseSchema } from "../../src/assistant/requestSchemas";
 
 import type { TestSite } from "./builders";
 import { buildWrite, pushWrites, type Write } from "./syncRequests";
+import { assistantResponseSchema } from "../../src/assistant/requestSchemas";
 
 /** An FMEA and its one row, whose RPN is 120. */
 export function buildFmeaWrites(

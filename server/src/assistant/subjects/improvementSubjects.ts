@@ -2,7 +2,6 @@ import { assessAudit, getAreaKey } from "@taktwell/domain";
 import { sql } from "drizzle-orm";
 
 import { type LoadedRecord, selectField } from "../createSiteReader";
-
 import {
   type AnalysisScope,
   completeSubjects,

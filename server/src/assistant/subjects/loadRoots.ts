@@ -10,7 +10,6 @@ import { records } from "../../database/tables/records";
 import { ApiError } from "../../http/ApiError";
 import type { LoadedRecord, SiteReader } from "../createSiteReader";
 import type { AssistantRequest } from "../requestSchemas";
-
 import { getRangeBounds } from "./rangeBounds";
 
 const MAX_ROOT_COUNT = 1000;

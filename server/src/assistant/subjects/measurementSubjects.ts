@@ -7,7 +7,6 @@ import {
 import { sql } from "drizzle-orm";
 
 import { type LoadedRecord, selectField } from "../createSiteReader";
-
 import {
   type AnalysisScope,
   completeSubjects,

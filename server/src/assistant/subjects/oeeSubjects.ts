@@ -14,7 +14,6 @@ import { and, sql } from "drizzle-orm";
 
 import { ApiError } from "../../http/ApiError";
 import type { LoadedRecord } from "../createSiteReader";
-
 import {
   type AnalysisScope,
   completeSubjects,
