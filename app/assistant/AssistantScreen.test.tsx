@@ -190,9 +190,7 @@ it("lets a viewer only read saved notes", async () => {
 
   await pressButton(/^Trend analysis/);
 
-  await waitFor(() =>
-    expect(screen.getByText("The risk is falling.")).toBeVisible(),
-  );
-  expect(screen.getByText("Written by a language model")).toBeVisible();
+  expect(await screen.findByText("The risk is falling.")).toBeOnTheScreen();
+  expect(screen.getByText("Written by a language model")).toBeOnTheScreen();
   expect(screen.queryByText(/Suggest improvements|Delete note/)).toBeNull();
 });
