@@ -5,18 +5,14 @@ import Pencil from "lucide-react-native/icons/pencil";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { useMemo, useState } from "react";
 
-import { ClosureFooter } from "./ClosureFooter";
-import { ClosurePage } from "./ClosurePage";
-import { StepFooter } from "./StepFooter";
-import { StepPage } from "./StepPage";
 
-import { useFixProof } from "@/components/eight-d/useFixProof";
-import { Banner } from "@/components/ui/Banner";
 import { EightDDetailsSheet } from "@/components/eight-d/EightDDetailsSheet";
 import { type EightDPage, StepRail } from "@/components/eight-d/StepRail";
+import { useFixProof } from "@/components/eight-d/useFixProof";
 import { ExportSheet } from "@/components/records/ExportSheet";
 import { RecordLoader } from "@/components/records/RecordLoader";
 import { RecordScreen } from "@/components/records/RecordScreen";
+import { Banner } from "@/components/ui/Banner";
 import { ScrollContent } from "@/components/ui/ScrollContent";
 import { getRecordNumber, getStatusConfig } from "@/config/tools";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
@@ -27,6 +23,11 @@ import { getPartKey } from "@/services/tools/getPartKey";
 import type { ScreenProps } from "@/types/navigation";
 import type { RecordTree, SiteRecord } from "@/types/records";
 import { joinDetails } from "@/utils/text";
+
+import { ClosureFooter } from "./ClosureFooter";
+import { ClosurePage } from "./ClosurePage";
+import { StepFooter } from "./StepFooter";
+import { StepPage } from "./StepPage";
 
 interface EightDEditorProps {
   tree: RecordTree<"report_8d">;

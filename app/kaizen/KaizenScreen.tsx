@@ -1,7 +1,7 @@
 import type { KaizenStatus } from "@taktwell/domain";
 
-import { LossResultCard } from "@/components/kaizen/LossResultCard";
 import { KaizenResultCard } from "@/components/kaizen/KaizenResultCard";
+import { LossResultCard } from "@/components/kaizen/LossResultCard";
 import { MeasureCard } from "@/components/kaizen/MeasureCard";
 import { PhotoComparison } from "@/components/kaizen/PhotoComparison";
 import { ProjectCard } from "@/components/kaizen/ProjectCard";

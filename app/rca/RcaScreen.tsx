@@ -3,7 +3,6 @@ import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 
 import { FmeaUpdateButton } from "@/components/fmea/FmeaUpdateButton";
-import { getRootCause } from "@/services/tools/rca/getRootCause";
 import { CauseSheet, type CauseTarget } from "@/components/rca/CauseSheet";
 import { Fishbone } from "@/components/rca/Fishbone";
 import { RcaLockBanner } from "@/components/rca/RcaLockBanner";
@@ -31,6 +30,7 @@ import { getRecordNumber, TOOLS } from "@/config/tools";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useServices } from "@/hooks/useServices";
 import { useSite } from "@/hooks/useSite";
+import { getRootCause } from "@/services/tools/rca/getRootCause";
 import type { RcaUsage } from "@/services/tools/rca/listRcaUsages";
 import { describeRcaMethod } from "@/services/tools/rca/rcaDefinition";
 import { useListRcaUsagesQuery } from "@/store/rcaApi";

@@ -1,8 +1,8 @@
 import { useState } from "react";
 
-import type { RootCause } from "@/services/tools/rca/getRootCause";
 import { Button } from "@/components/ui/Button";
 import { TOOL_ICONS } from "@/config/toolIcons";
+import type { RootCause } from "@/services/tools/rca/getRootCause";
 
 import { FmeaUpdateSheet } from "./FmeaUpdateSheet";
 

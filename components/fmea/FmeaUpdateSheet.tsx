@@ -2,17 +2,16 @@ import { skipToken } from "@reduxjs/toolkit/query";
 import Plus from "lucide-react-native/icons/plus";
 import { useState } from "react";
 
-import type { RootCause } from "@/services/tools/rca/getRootCause";
 import { Button } from "@/components/ui/Button";
 import { ErrorState } from "@/components/ui/ErrorState";
 import { Sheet } from "@/components/ui/Sheet";
-
 import { useSite } from "@/hooks/useSite";
 import { useUnlockRecord } from "@/hooks/useUnlockRecord";
 import {
   getFailureModeTitle,
   listFmeaEntries,
 } from "@/services/tools/fmea/listFmeaEntries";
+import type { RootCause } from "@/services/tools/rca/getRootCause";
 import { useGetTreeQuery, useListSummariesQuery } from "@/store/recordsApi";
 import type { RecordTree } from "@/types/records";
 import { isTreeOfType } from "@/utils/recordTree";

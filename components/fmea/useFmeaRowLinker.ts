@@ -1,4 +1,3 @@
-import type { RootCause } from "@/services/tools/rca/getRootCause";
 import { useOpenRecord } from "@/hooks/useAppNavigation";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useServices } from "@/hooks/useServices";
@@ -7,6 +6,7 @@ import type { RecordEdit } from "@/services/database/writeRecords";
 import { buildLinkEdit } from "@/services/links/buildLinkEdit";
 import { listRowRatings } from "@/services/links/fmeaUpdates";
 import { EMPTY_FMEA_ROW } from "@/services/tools/fmea/emptyFmeaRow";
+import type { RootCause } from "@/services/tools/rca/getRootCause";
 import { useListRelatedRecordsQuery } from "@/store/linksApi";
 import type { SiteRecord } from "@/types/records";
 

@@ -2,10 +2,10 @@ import type { DowntimeLoss, OeeAnalysis } from "@taktwell/domain";
 import { FlatList } from "react-native";
 
 import { Button } from "@/components/ui/Button";
-import { TOOL_ICONS } from "@/config/toolIcons";
 import { ListRow } from "@/components/ui/ListRow";
 import { Sheet } from "@/components/ui/Sheet";
 import { Text } from "@/components/ui/Text";
+import { TOOL_ICONS } from "@/config/toolIcons";
 import { getReasonLabel } from "@/config/tools/oee";
 import { useOpenRecord } from "@/hooks/useAppNavigation";
 import { useSite } from "@/hooks/useSite";

@@ -1,17 +1,17 @@
 import { addDemoA3s } from "./addDemoA3s";
 import { addDemoAnalyses } from "./addDemoAnalyses";
+import { addDemoAudits } from "./addDemoAudits";
 import { addDemoConnectedTools } from "./addDemoConnectedTools";
 import { addDemoEightDs } from "./addDemoEightDs";
 import { addDemoFmeas } from "./addDemoFmeas";
-import { addDemoAudits } from "./addDemoAudits";
+import { addDemoGageStudies } from "./addDemoGageStudies";
 import { addDemoKaizens } from "./addDemoKaizens";
-import { addDemoValueStreams } from "./addDemoValueStreams";
 import { addDemoLockouts } from "./addDemoLockouts";
 import { addDemoMachines } from "./addDemoMachines";
-import { addDemoGageStudies } from "./addDemoGageStudies";
 import { addDemoNotes } from "./addDemoNotes";
 import { addDemoShifts } from "./addDemoShifts";
 import { addDemoSpc } from "./addDemoSpc";
+import { addDemoValueStreams } from "./addDemoValueStreams";
 import { createDemoBuilder, type DemoBuilder } from "./createDemoBuilder";
 
 /** Returns the demo plant's records and files, dated relative to `nowMs`. */

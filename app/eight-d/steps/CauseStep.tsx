@@ -1,8 +1,9 @@
-import { StepFields, type StepProps } from "./StepFields";
 
 import { RcaLink } from "@/components/rca/RcaLink";
 import { Card } from "@/components/ui/Card";
 import { EIGHT_D_ANALYSES } from "@/config/tools/eightDLabels";
+
+import { StepFields, type StepProps } from "./StepFields";
 
 export function CauseStep(props: StepProps) {
   const { tree, isEditable } = props;

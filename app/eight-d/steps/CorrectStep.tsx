@@ -1,6 +1,7 @@
+import { ActionList } from "@/components/records/actions/ActionList";
+
 import { StepFields, type StepProps } from "./StepFields";
 
-import { ActionList } from "@/components/records/actions/ActionList";
 
 export function CorrectStep(props: StepProps) {
   const { tree, stepKey, isLocked } = props;

@@ -1,7 +1,8 @@
+import { HeaderCard } from "@/components/eight-d/HeaderCard";
+import { OriginCard } from "@/components/records/links/OriginCard";
+
 import { StepFields, type StepProps } from "./StepFields";
 
-import { OriginCard } from "@/components/records/links/OriginCard";
-import { HeaderCard } from "@/components/eight-d/HeaderCard";
 
 export function PrepareStep(props: StepProps) {
   return (

@@ -1,11 +1,12 @@
 import { EIGHT_D_PROBLEM_KEYS } from "@taktwell/domain";
 
-import { StepFields, type StepProps } from "./StepFields";
 
 import { Card } from "@/components/ui/Card";
 import { AutosaveTextField } from "@/components/ui/fields/AutosaveTextField";
 import { PROBLEM_PROMPTS } from "@/config/tools/eightDLabels";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
+
+import { StepFields, type StepProps } from "./StepFields";
 
 export function ProblemStep(props: StepProps) {
   const { updateRecord } = useRecordWriter();

@@ -1,6 +1,7 @@
+import { TeamList } from "@/components/eight-d/TeamList";
+
 import { StepFields, type StepProps } from "./StepFields";
 
-import { TeamList } from "@/components/eight-d/TeamList";
 
 export function TeamStep(props: StepProps) {
   return (

@@ -1,5 +1,4 @@
 import type { EightDStatus } from "../eight-d";
-
 import type { FixProofStatus } from "./assessFixProof";
 
 /** A closed 8D shows as recurred once its chart has a violation since the fix. */

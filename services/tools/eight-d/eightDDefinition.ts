@@ -9,18 +9,18 @@ import {
   listCoveredStepKeys,
 } from "@taktwell/domain";
 
-import { getPartKey } from "../getPartKey";
-import { getSignatureStatus } from "../getSignatureStatus";
-import type { ToolDefinition } from "../types";
-
-import { getEightDSignedContent } from "./getEightDSignedContent";
-
-import { loadFixProof } from "@/services/proof/loadFixProof";
 import {
   EIGHT_D_SOURCE_LABELS,
   getStepLabel,
 } from "@/config/tools/eightDLabels";
+import { loadFixProof } from "@/services/proof/loadFixProof";
 import type { RecordData, RecordTree } from "@/types/records";
+
+import { getPartKey } from "../getPartKey";
+import { getSignatureStatus } from "../getSignatureStatus";
+import type { ToolDefinition } from "../types";
+import { getEightDSignedContent } from "./getEightDSignedContent";
+
 
 export interface EightDDetail extends EightDAssessment {
   sourceName: string;

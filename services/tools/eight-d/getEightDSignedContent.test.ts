@@ -1,12 +1,12 @@
 import { INTERIM_STEP_KEYS } from "@taktwell/domain";
 
-import { buildRca } from "../rca/buildRca";
-
-import { buildEightD } from "./buildEightD";
-import { getEightDSignedContent } from "./getEightDSignedContent";
 
 import { buildDoneSteps, getTestId } from "@/testing/problemSolvingBuilders";
 import type { RecordData, RecordTree } from "@/types/records";
+
+import { buildEightD } from "./buildEightD";
+import { getEightDSignedContent } from "./getEightDSignedContent";
+import { buildRca } from "../rca/buildRca";
 
 const [REPORT_ID, RCA_ID, ACTION_ID, MEMBER_ID] = [
   getTestId(1),

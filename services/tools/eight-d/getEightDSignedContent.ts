@@ -6,11 +6,12 @@ import {
   type JsonObject,
 } from "@taktwell/domain";
 
+import type { RecordTree } from "@/types/records";
+
 import { getSignedActions } from "../getSignedActions";
 import { getSignedAnalysis } from "../rca/getSignedAnalysis";
 import { getSignedAttachments, sortById } from "../signedContent";
 
-import type { RecordTree } from "@/types/records";
 
 type EightDTree = RecordTree<"report_8d">;
 

@@ -1,10 +1,11 @@
 import { getContainmentDeadline } from "@taktwell/domain";
 
-import { getSourceName } from "./eightDDefinition";
 
 import type { RecordData } from "@/types/records";
 import { formatDateTime } from "@/utils/dates";
 import { formatNumber } from "@/utils/numbers";
+
+import { getSourceName } from "./eightDDefinition";
 
 /** Returns the header as the screen and the PDF show it. A missing value is an empty string. */
 export function listHeaderFields(

@@ -1,9 +1,10 @@
 import type { JsonObject } from "@taktwell/domain";
 
-import { getSignedAttachments, sortById } from "../signedContent";
 
 import type { RecordTree } from "@/types/records";
 import { findLinkedTree } from "@/utils/recordTree";
+
+import { getSignedAttachments, sortById } from "../signedContent";
 
 /** Returns the signed form of an analysis that `reportTree` links, or null without one. */
 export function getSignedAnalysis(

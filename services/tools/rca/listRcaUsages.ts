@@ -1,11 +1,12 @@
 import { isSectionCovered } from "@taktwell/domain";
 
-import { getToolDefinition } from "..";
-import { getSignatureStatus } from "../getSignatureStatus";
 
 import type { RootType } from "@/config/tools";
 import type { RecordReader } from "@/services/database/createRecordReader";
 import type { RecordTree, SiteRecord } from "@/types/records";
+
+import { getToolDefinition } from "..";
+import { getSignatureStatus } from "../getSignatureStatus";
 
 /** A report that links an analysis. */
 export interface RcaUsage {

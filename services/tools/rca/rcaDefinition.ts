@@ -1,11 +1,12 @@
 import { findRootCause } from "@taktwell/domain";
 
-import type { ToolDefinition } from "../types";
 
 import { RCA_MODE_LABELS } from "@/config/tools/rcaLabels";
 import type { RecordData } from "@/types/records";
 import { formatCount } from "@/utils/numbers";
 import { joinDetails } from "@/utils/text";
+
+import type { ToolDefinition } from "../types";
 
 export interface RcaDetail {
   methodText: string;
