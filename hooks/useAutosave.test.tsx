@@ -1,10 +1,9 @@
 import { act, renderHook } from "@testing-library/react-native";
 
+import { createFakeServices } from "@/testing/createFakeServices";
 
 import { useAutosave } from "./useAutosave";
 import { ServicesContext } from "./useServices";
-
-import { createFakeServices } from "@/testing/createFakeServices";
 
 function renderAutosave(initialText: string) {
   const services = createFakeServices();
@@ -62,7 +61,7 @@ it("saves when the app leaves the foreground", async () => {
   const { services, writes, typeText } = renderAutosave("");
   typeText("typed");
 
-  await act(async () => services.connectivity.setInFront(false));
+  await act(async () => services.connectivity.setInForeground(false));
 
   expect(writes).toMatchObject([{ text: "typed" }]);
 });

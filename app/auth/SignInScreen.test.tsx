@@ -168,7 +168,7 @@ describe("the stored session", () => {
     renderApp(services);
     await findHome();
 
-    await act(async () => services.connectivity.setInFront(true));
+    await act(async () => services.connectivity.setInForeground(true));
 
     expect(
       await screen.findByRole("button", { name: /Synced/ }),

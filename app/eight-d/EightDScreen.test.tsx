@@ -78,7 +78,7 @@ it("keeps text typed in D2 when the app ends with the field still focused", asyn
   await pressTab("D2 Problem");
   await fillField("Problem statement", "The bore is 0.02 mm over");
 
-  await act(async () => services.connectivity.setInFront(false));
+  await act(async () => services.connectivity.setInForeground(false));
   // Stored before the unmount, because an ended app runs no cleanup.
   await waitFor(async () =>
     expect(await siteStore.records.getRecords([REPORT_ID])).toMatchObject([
@@ -86,7 +86,7 @@ it("keeps text typed in D2 when the app ends with the field still focused", asyn
     ]),
   );
   screen.unmount();
-  services.connectivity.setInFront(true);
+  services.connectivity.setInForeground(true);
   renderApp(services);
   await openReport();
   await pressTab("D2 Problem");

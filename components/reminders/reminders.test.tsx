@@ -77,7 +77,7 @@ describe("scheduled reminders", () => {
     const { services } = await renderWithReminders();
 
     services.clock.setTime("2026-03-04T12:00:00.000Z");
-    await act(async () => services.connectivity.setInFront(true));
+    await act(async () => services.connectivity.setInForeground(true));
 
     await waitForTriggerDates(services, ["2026-03-05"]);
   });

@@ -5,10 +5,11 @@ import { join } from "node:path";
 import { toCanonicalJson } from "@taktwell/domain";
 
 import type { ToolDefinition } from "@/services/tools/types";
-import type { RecordTree, RecordType, SiteRecord } from "@/types/records";
+import type { RecordType } from "@/types/records";
 import type { SignatureType } from "@/types/signatures";
 import { isTreeOfType } from "@/utils/recordTree";
 
+import { buildRecordTree } from "./buildRecordTree";
 import { TEST_LOGINS } from "../testLogins";
 import {
   type DemoBuilder,
@@ -33,23 +34,6 @@ interface DemoSignature<Type extends RecordType> {
   role?: string;
 }
 
-function listDemoDescendants(demo: DemoBuilder, id: string): SiteRecord[] {
-  return demo.records
-    .filter(({ parentId }) => parentId === id)
-    .flatMap((child) => [child, ...listDemoDescendants(demo, child.id)]);
-}
-
-function getDemoTree(demo: DemoBuilder, id: string): RecordTree {
-  const root = demo.records.find((record) => record.id === id);
-  if (!root) throw new Error(`id ${id} matches no demo record`);
-  const descendants = listDemoDescendants(demo, id).sort(
-    (left, right) =>
-      left.createdAt.localeCompare(right.createdAt) ||
-      left.id.localeCompare(right.id),
-  );
-  return { root, descendants, linkedTrees: [] };
-}
-
 /** Signs as the stamp's author. Returns the signature's id. */
 export function addDemoSignature<Type extends RecordType>(
   demo: DemoBuilder,
@@ -63,12 +47,12 @@ export function addDemoSignature<Type extends RecordType>(
   }: DemoSignature<Type>,
   { daysAgo = 0, author = "owner" }: DemoStamp = {},
 ): string {
-  const tree = getDemoTree(demo, id);
+  const tree = buildRecordTree(demo.records, id);
   if (!isTreeOfType(tree, type) || !definition.getSignedContent) {
     throw new Error(`id ${id} must be a signable record of type ${type}`);
   }
   const linkedTrees = (definition.getLinkedIds?.(tree.root) ?? []).flatMap(
-    (linkedId) => (linkedId ? getDemoTree(demo, linkedId) : []),
+    (linkedId) => (linkedId ? buildRecordTree(demo.records, linkedId) : []),
   );
   const signedSections = sections ?? null;
   const signedContent = definition.getSignedContent(

@@ -23,7 +23,7 @@ function getQuotedDatabaseName(databaseUrl: string): string {
   return escapeIdentifier(decodeURIComponent(pathname.slice(1)));
 }
 
-async function runStatement(databaseUrl: string, statement: string) {
+export async function runStatement(databaseUrl: string, statement: string) {
   const client = new Client({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,

@@ -82,9 +82,9 @@ export function createSyncEngine(
   }
 
   const unsubscribeFunctions = [
-    services.connectivity.subscribeToForeground((isNowInFront) => {
-      const hasReturned = isNowInFront && !isInForeground;
-      isInForeground = isNowInFront;
+    services.connectivity.subscribeToForeground((isNowInForeground) => {
+      const hasReturned = isNowInForeground && !isInForeground;
+      isInForeground = isNowInForeground;
       if (hasReturned) host.onResume();
       if (!isInForeground) [...siteSyncs.keys()].forEach(pauseSite);
     }),

@@ -23,12 +23,12 @@ it("stops polling in the background and syncs on return", async () => {
   const { ownerPhone, editorPhone } =
     await startTwoPhones(createInMemoryTeam());
   const { connectivity } = editorPhone.getApp().services;
-  connectivity.setInFront(false);
+  connectivity.setInForeground(false);
   await ownerPhone.writeRecords(buildFmeaEdits(1));
   await ownerPhone.syncNow();
   expect(await editorPhone.listRecords()).toHaveLength(1);
 
-  connectivity.setInFront(true);
+  connectivity.setInForeground(true);
 
   await waitUntil(async () => (await editorPhone.listRecords()).length === 2);
 });
@@ -71,7 +71,7 @@ it("calls a record confirmed only after a complete pull has followed its acknowl
   const { editorPhone, id } = await startTwoPhones(createInMemoryTeam());
   const getState = async () =>
     (await (await editorPhone.openSite()).getSyncStates([id]))[id];
-  editorPhone.getApp().services.connectivity.setInFront(false);
+  editorPhone.getApp().services.connectivity.setInForeground(false);
   editorPhone.network.isOffline = true;
   await editorPhone.updateRecord(id, { title: "Pump" });
   await editorPhone.syncNow();
@@ -141,7 +141,7 @@ it("erases a tombstone's record and file", async () => {
     hasMore: false,
     serverTime: new Date().toISOString(),
   };
-  editorPhone.getApp().services.connectivity.setInFront(false);
+  editorPhone.getApp().services.connectivity.setInForeground(false);
   editorPhone.network.intercept = () => ({ status: 200, body });
 
   await editorPhone.syncNow();

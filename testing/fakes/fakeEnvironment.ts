@@ -32,7 +32,7 @@ export function createFakeClock(): FakeClock {
 
 interface FakeConnectivity extends Connectivity {
   setConnected(isConnected: boolean): void;
-  setInFront(isInForeground: boolean): void;
+  setInForeground(isInForeground: boolean): void;
 }
 
 export function createFakeConnectivity(): FakeConnectivity {
@@ -45,7 +45,7 @@ export function createFakeConnectivity(): FakeConnectivity {
       isConnected = value;
       connectionListeners.forEach((onChange) => onChange(value));
     },
-    setInFront(value) {
+    setInForeground(value) {
       foregroundListeners.forEach((onChange) => onChange(value));
     },
     subscribeToConnection(onChange) {

@@ -1,7 +1,7 @@
+import type { SqlConnection } from "@/services/types";
+
 import type { FakeServices } from "../createFakeServices";
 import { createFakeConnectivity } from "../fakes/fakeEnvironment";
-
-import type { SqlConnection } from "@/services/types";
 
 /**
  * The services of one run of the app. After a crash every call hangs, as if the
@@ -18,7 +18,7 @@ export function createCrashableServices(device: FakeServices) {
   async function crashNow(): Promise<void> {
     if (hasCrashed) return crash;
     hasCrashed = true;
-    connectivity.setInFront(false);
+    connectivity.setInForeground(false);
     for (const sql of openTransactions) await sql.execAsync("ROLLBACK");
     reportCrash();
   }

@@ -23,7 +23,7 @@ export function startChangeListener(
 ): ChangeListener {
   const subscribers = new EventEmitter().setMaxListeners(0);
   let client: Client | undefined;
-  let reconnectTimer: NodeJS.Timeout | undefined;
+  let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
   let isClosed = false;
 
   function notifyAllSites(): void {

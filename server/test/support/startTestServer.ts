@@ -6,7 +6,9 @@ import path from "node:path";
 import { pino } from "pino";
 import supertest from "supertest";
 
-import { dropDatabase } from "../../dev/databaseAdministration";
+import { createTestDatabase } from "./createTestDatabase";
+import { createRecordingMailer, createTestClock } from "./fakes";
+import { dropDatabase, runStatement } from "../../dev/databaseAdministration";
 import { generateSignInCode } from "../../src/accounts/generateSignInCode";
 import { createApp } from "../../src/createApp";
 import { connectDatabase } from "../../src/database/connectDatabase";
@@ -17,15 +19,19 @@ import { startJobQueue } from "../../src/jobs/startJobQueue";
 import { createFileMediaStore } from "../../src/media/createFileMediaStore";
 import { startChangeListener } from "../../src/records/startChangeListener";
 
-import { createTestDatabase } from "./createTestDatabase";
-import { createRecordingMailer, createTestClock } from "./fakes";
-
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
-/** Serves the app on its own migrated database. Call it in `beforeAll`, and `stop` in `afterAll`. */
-export async function startTestServer(overrides: Partial<Dependencies> = {}) {
+/**
+ * Serves the app on its own migrated database. Call it in `beforeAll`, and `stop` in `afterAll`.
+ * `initialSql` runs before the migrations.
+ */
+export async function startTestServer(
+  overrides: Partial<Dependencies> = {},
+  initialSql?: string,
+) {
   const logger = overrides.logger ?? pino({ level: "error" });
   const databaseUrl = await createTestDatabase();
+  if (initialSql) await runStatement(databaseUrl, initialSql);
   const database = connectDatabase(databaseUrl, logger);
   await migrateDatabase(database);
   const mailer = createRecordingMailer();
