@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
-import { buildEightD } from "@/services/tools/eight-d/buildEightD";
 import { EIGHT_D_STEPS } from "@/config/tools/eightDLabels";
+import { buildEightD } from "@/services/tools/eight-d/buildEightD";
 import { createFakeServices } from "@/testing/createFakeServices";
 import { renderLocalSite } from "@/testing/renderApp";
 import { fillField, openTool, pressButton } from "@/testing/screenActions";

@@ -1,8 +1,8 @@
 import { View } from "react-native";
 
-import { Text } from "./Text";
-
 import { getInitials } from "@/utils/text";
+
+import { Text } from "./Text";
 
 interface AvatarProps {
   name: string;

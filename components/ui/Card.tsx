@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
-import { Text } from "./Text";
-
 import { SHADOWS } from "@/config/theme";
+
+import { Text } from "./Text";
 
 export const CARD_CLASS_NAME = "rounded-2xl border border-border bg-surface";
 export const CARD_STYLE = { boxShadow: SHADOWS.card };

@@ -1,10 +1,10 @@
 import { Pressable } from "react-native";
 
-import { MAX_LABEL_SCALE, Text } from "./Text";
-import { TONE_STYLES } from "./toneStyles";
-
 import type { Tone } from "@/config/theme";
 import { formatNumber } from "@/utils/numbers";
+
+import { MAX_LABEL_SCALE, Text } from "./Text";
+import { TONE_STYLES } from "./toneStyles";
 
 interface CountTileProps {
   /** Undefined while it loads or after a failure. */

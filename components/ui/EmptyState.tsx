@@ -2,11 +2,11 @@ import type { LucideIcon } from "lucide-react-native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import type { Tone } from "@/config/theme";
+
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { TONE_STYLES } from "./toneStyles";
-
-import type { Tone } from "@/config/theme";
 
 interface EmptyStateProps {
   icon: LucideIcon;

@@ -2,9 +2,9 @@ import Plus from "lucide-react-native/icons/plus";
 import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { Button } from "./Button";
-
 import { SHADOWS } from "@/config/theme";
+
+import { Button } from "./Button";
 
 /** The bottom padding that keeps a list's last item clear of the button. */
 export const FLOATING_BUTTON_CLEARANCE = 120;

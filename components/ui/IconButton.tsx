@@ -1,9 +1,9 @@
 import type { LucideIcon } from "lucide-react-native";
 import { Pressable } from "react-native";
 
-import { Icon } from "./Icon";
-
 import type { ColorName } from "@/config/theme";
+
+import { Icon } from "./Icon";
 
 export interface IconButtonProps {
   icon: LucideIcon;

@@ -1,10 +1,10 @@
 import type { LucideIcon } from "lucide-react-native";
 import { View } from "react-native";
 
+import type { Tone } from "@/config/theme";
+
 import { Icon } from "./Icon";
 import { TONE_STYLES } from "./toneStyles";
-
-import type { Tone } from "@/config/theme";
 
 interface IconTileProps {
   icon: LucideIcon;

@@ -3,11 +3,11 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
+import type { Tone } from "@/config/theme";
+
 import { Icon } from "./Icon";
 import { IconTile } from "./IconTile";
 import { Text } from "./Text";
-
-import type { Tone } from "@/config/theme";
 
 interface ListRowProps {
   title: string;

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
-import { Text } from "./Text";
-
 import type { ColorName } from "@/config/theme";
+
+import { Text } from "./Text";
 
 interface MetricProps {
   label: string;

@@ -2,12 +2,12 @@ import Check from "lucide-react-native/icons/check";
 import { type ReactNode, useState } from "react";
 import { FlatList, Pressable, View } from "react-native";
 
+import { toSearchText } from "@/utils/text";
+
 import { SearchField } from "./fields/SearchField";
 import { Icon } from "./Icon";
 import { Sheet } from "./Sheet";
 import { Text } from "./Text";
-
-import { toSearchText } from "@/utils/text";
 
 const MIN_SEARCHABLE_OPTION_COUNT = 12;
 

@@ -1,11 +1,11 @@
 import type { LucideIcon } from "lucide-react-native";
 import { View } from "react-native";
 
+import type { Tone } from "@/config/theme";
+
 import { Icon } from "./Icon";
 import { MAX_LABEL_SCALE, Text } from "./Text";
 import { TONE_STYLES } from "./toneStyles";
-
-import type { Tone } from "@/config/theme";
 
 interface PillProps {
   label: string;

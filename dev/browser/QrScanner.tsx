@@ -1,5 +1,6 @@
-import type { QrScannerProps } from "@/services/types";
 import { useEffect, useEffectEvent, useState } from "react";
+
+import type { QrScannerProps } from "@/services/types";
 
 import { isCameraDenied } from "./browserSettings";
 import { CONTROL_STYLE, PANEL_STYLE, SUBMIT_STYLE } from "./controlStyles";

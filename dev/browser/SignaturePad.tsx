@@ -1,6 +1,7 @@
+import { type PointerEvent, useImperativeHandle, useRef } from "react";
+
 import { THEMES } from "@/config/theme";
 import type { SignaturePadProps } from "@/services/types";
-import { type PointerEvent, useImperativeHandle, useRef } from "react";
 
 type CanvasPointerEvent = PointerEvent<HTMLCanvasElement>;
 type Point = { x: number; y: number };

@@ -6,6 +6,7 @@ import type { Page } from "@playwright/test";
 
 import { TEST_LOGINS } from "@/dev/testLogins";
 
+import { OUTPUT_DIRECTORY } from "./captureScreen";
 import { readExportedPdf } from "../support/exports";
 import { pressButton, pressRadio } from "../support/screen";
 import { signIn, waitUntilSynced } from "../support/session";
@@ -13,8 +14,6 @@ import { test } from "../support/test";
 import { DEMO_PATHS } from "../tour/demoPaths";
 import { ROUTE_VIEWS, SIGNED_VIEWS } from "../tour/demoViews";
 import { openView } from "../tour/openView";
-
-import { OUTPUT_DIRECTORY } from "./captureScreen";
 
 const HAS_PDFTOPPM = spawnSync("pdftoppm", ["-v"]).error === undefined;
 const REPORT_NAMES = [

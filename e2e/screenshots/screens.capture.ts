@@ -2,6 +2,11 @@ import type { Page } from "@playwright/test";
 
 import { TEST_LOGINS } from "@/dev/testLogins";
 
+import {
+  captureScreen,
+  captureVariants,
+  saveScreenshot,
+} from "./captureScreen";
 import { getButton, getText } from "../support/screen";
 import { signIn, startOfflineSite } from "../support/session";
 import { expect, test } from "../support/test";
@@ -14,12 +19,6 @@ import {
   SIGNED_VIEWS,
 } from "../tour/demoViews";
 import { openPath, openView } from "../tour/openView";
-
-import {
-  captureScreen,
-  captureVariants,
-  saveScreenshot,
-} from "./captureScreen";
 
 const UUID_PATTERN = /[\da-f]{8}-[\da-f]{4}-/;
 const ACCOUNT_PATHS = [DEMO_PATHS.SignIn, DEMO_PATHS.Join, DEMO_PATHS.Account];

@@ -4,14 +4,14 @@ import Images from "lucide-react-native/icons/images";
 import { useState } from "react";
 import { Pressable } from "react-native";
 
-import { TILE_CLASS_NAME } from "./AttachmentTile";
-
 import { Icon } from "@/components/ui/Icon";
 import { MenuSheet } from "@/components/ui/MenuSheet";
 import { Text } from "@/components/ui/Text";
 import { useAttachmentCapture } from "@/hooks/useAttachmentCapture";
 import { useSingleFlight } from "@/hooks/useSingleFlight";
 import type { AttachmentTarget } from "@/services/media/storeAttachmentFiles";
+
+import { TILE_CLASS_NAME } from "./AttachmentTile";
 
 interface AddAttachmentTileProps {
   target: AttachmentTarget;

@@ -1,16 +1,16 @@
 import { useState } from "react";
 import { View } from "react-native";
 
-import { AddAttachmentTile } from "./AddAttachmentTile";
-import { AttachmentTile } from "./AttachmentTile";
-import { AttachmentViewer } from "./AttachmentViewer";
-import { UploadFailure } from "./UploadFailure";
-
 import { Text } from "@/components/ui/Text";
 import { useSite } from "@/hooks/useSite";
 import { useListRecordsQuery } from "@/store/recordsApi";
 import { useListUploadsQuery } from "@/store/syncApi";
 import { isRecordOfType } from "@/utils/recordTree";
+
+import { AddAttachmentTile } from "./AddAttachmentTile";
+import { AttachmentTile } from "./AttachmentTile";
+import { AttachmentViewer } from "./AttachmentViewer";
+import { UploadFailure } from "./UploadFailure";
 
 interface AttachmentStripProps {
   parentId: string;

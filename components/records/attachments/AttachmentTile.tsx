@@ -3,12 +3,12 @@ import FileText from "lucide-react-native/icons/file-text";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { Pressable, View } from "react-native";
 
-import { AttachmentImage } from "./AttachmentImage";
-
 import { Icon } from "@/components/ui/Icon";
 import { MAX_LABEL_SCALE, Text } from "@/components/ui/Text";
 import type { PendingUpload } from "@/services/media/uploadRows";
 import type { SiteRecord } from "@/types/records";
+
+import { AttachmentImage } from "./AttachmentImage";
 
 export const TILE_CLASS_NAME = "h-[72px] w-[104px] rounded-xl";
 

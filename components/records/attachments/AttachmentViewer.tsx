@@ -7,10 +7,6 @@ import { View } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
-import { AttachmentImage } from "./AttachmentImage";
-import { PdfPreview } from "./PdfPreview";
-import { ZoomableView } from "./ZoomableView";
-
 import { AutosaveTextField } from "@/components/ui/fields/AutosaveTextField";
 import { IconButton } from "@/components/ui/IconButton";
 import { Overlay } from "@/components/ui/overlay/Overlay";
@@ -20,6 +16,10 @@ import { useSite } from "@/hooks/useSite";
 import type { SiteRecord } from "@/types/records";
 import { formatDateTime } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
+
+import { AttachmentImage } from "./AttachmentImage";
+import { PdfPreview } from "./PdfPreview";
+import { ZoomableView } from "./ZoomableView";
 
 interface AttachmentViewerProps {
   attachments: SiteRecord<"attachment">[];

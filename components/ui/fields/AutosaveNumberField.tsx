@@ -1,5 +1,3 @@
-import { NumberField, type NumberFieldProps } from "./NumberField";
-
 import { useAutosave } from "@/hooks/useAutosave";
 import {
   formatNumberInput,
@@ -7,6 +5,8 @@ import {
   type NumberRules,
   parseDecimal,
 } from "@/utils/numbers";
+
+import { NumberField, type NumberFieldProps } from "./NumberField";
 
 interface AutosaveNumberFieldProps
   extends

@@ -1,6 +1,6 @@
-import { TextField, type TextFieldProps } from "./TextField";
-
 import { useAutosave } from "@/hooks/useAutosave";
+
+import { TextField, type TextFieldProps } from "./TextField";
 
 interface AutosaveTextFieldProps extends Omit<
   TextFieldProps,

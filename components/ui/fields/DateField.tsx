@@ -4,15 +4,14 @@ import Clock from "lucide-react-native/icons/clock";
 import { useState } from "react";
 import { Keyboard } from "react-native";
 
-import { Icon } from "../Icon";
-
-import type { FieldProps } from "./FieldFrame";
-import { PickerField } from "./PickerField";
-
 import { useServices } from "@/hooks/useServices";
 import { useSite } from "@/hooks/useSite";
 import { useToday } from "@/hooks/useToday";
 import { formatDateTime, formatRelativeDate, getSiteNoon } from "@/utils/dates";
+
+import type { FieldProps } from "./FieldFrame";
+import { PickerField } from "./PickerField";
+import { Icon } from "../Icon";
 
 interface DateFieldProps extends FieldProps {
   /** `date` holds YYYY-MM-DD and `datetime` a UTC instant; both show in the site's time zone. */

@@ -1,12 +1,11 @@
 import Diff from "lucide-react-native/icons/diff";
 import { View } from "react-native";
 
+import { joinUnit } from "@/utils/numbers";
+
 import { IconButton } from "../IconButton";
 import { Text } from "../Text";
-
 import { TextField, type TextFieldProps } from "./TextField";
-
-import { joinUnit } from "@/utils/numbers";
 
 const MAX_NUMBER_LENGTH = 24;
 

@@ -6,7 +6,6 @@ import { Pressable, View } from "react-native";
 import { Icon } from "../Icon";
 import { IconButton } from "../IconButton";
 import { Text } from "../Text";
-
 import {
   FieldFrame,
   type FieldProps,

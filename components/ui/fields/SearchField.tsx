@@ -2,7 +2,6 @@ import Search from "lucide-react-native/icons/search";
 import X from "lucide-react-native/icons/x";
 
 import { IconButton } from "../IconButton";
-
 import { TextField, type TextFieldProps } from "./TextField";
 
 const MAX_SEARCH_LENGTH = 200;

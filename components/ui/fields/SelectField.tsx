@@ -1,7 +1,6 @@
 import { useState } from "react";
 
 import { type Option, OptionSheet } from "../OptionSheet";
-
 import type { FieldProps } from "./FieldFrame";
 import { PickerField } from "./PickerField";
 

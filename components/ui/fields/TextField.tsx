@@ -3,7 +3,9 @@ import type { LucideIcon } from "lucide-react-native";
 import { type ReactNode, type Ref, useState } from "react";
 import { TextInput, type TextInputProps, View } from "react-native";
 
-import { Icon } from "../Icon";
+import { FONT_FAMILIES } from "@/config/theme";
+import { useThemeColors } from "@/hooks/useThemeColors";
+import { formatNumber } from "@/utils/numbers";
 
 import {
   FieldFrame,
@@ -11,10 +13,7 @@ import {
   INPUT_BOX_CLASS_NAME,
   ReadOnlyField,
 } from "./FieldFrame";
-
-import { FONT_FAMILIES } from "@/config/theme";
-import { useThemeColors } from "@/hooks/useThemeColors";
-import { formatNumber } from "@/utils/numbers";
+import { Icon } from "../Icon";
 
 export interface TextFieldProps
   extends

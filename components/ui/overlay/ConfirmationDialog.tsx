@@ -1,12 +1,11 @@
 import { View } from "react-native";
 
+import type { Confirmation } from "@/hooks/useConfirmation";
+
 import { Button } from "../Button";
 import { Text } from "../Text";
-
 import { Entrance } from "./Entrance";
 import { Overlay } from "./Overlay";
-
-import type { Confirmation } from "@/hooks/useConfirmation";
 
 interface ConfirmationDialogProps extends Confirmation {
   onAnswer(isConfirmed: boolean): void;

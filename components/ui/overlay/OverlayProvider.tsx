@@ -1,14 +1,14 @@
 import { type ReactNode, useCallback, useState } from "react";
 
-import { ConfirmationDialog } from "./ConfirmationDialog";
-import { PortalHost } from "./Portal";
-import { ToastView } from "./ToastView";
-
 import {
   type Confirmation,
   ConfirmationContext,
 } from "@/hooks/useConfirmation";
 import { type Toast, ToastContext } from "@/hooks/useToast";
+
+import { ConfirmationDialog } from "./ConfirmationDialog";
+import { PortalHost } from "./Portal";
+import { ToastView } from "./ToastView";
 
 /** Hosts sheets, the confirmation dialog and, above both, the toast. */
 export function OverlayProvider({ children }: { children: ReactNode }) {
