@@ -16,7 +16,7 @@ import {
   localApi,
 } from "./localApi";
 
-export const recordsApi = localApi.injectEndpoints({
+const recordsApi = localApi.injectEndpoints({
   endpoints: (build) => ({
     getTree: build.query<RecordTree<RootType> | null, string>({
       queryFn: createSiteQuery(async ({ records }, rootId) => {

@@ -7,7 +7,6 @@ import type { RecordSummary } from "@/types/records";
 import { toSearchText } from "@/utils/text";
 
 import type { Database } from "../openDatabase";
-
 import { refreshSummaries } from "./refreshSummaries";
 
 export type CountsByType = Partial<Record<RootType, number>>;
