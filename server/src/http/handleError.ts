@@ -5,6 +5,8 @@ import { DatabaseError } from "pg";
 import { ApiError } from "./ApiError";
 
 const DATA_EXCEPTION_CLASS = "22";
+/** pg-pool gives this error no code. */
+const POOL_TIMEOUT_MESSAGE = "timeout exceeded when trying to connect";
 
 /** Express and body-parser put the HTTP status on the errors that they raise. */
 function getHttpStatus(error: unknown): number | undefined {
@@ -27,6 +29,15 @@ function toApiError(error: unknown): ApiError {
     return new ApiError(
       "invalid_record",
       `a value cannot be stored: SQLSTATE ${cause.code}`,
+    );
+  }
+
+  // A phone answers a 500 by splitting its batch, which adds to an overload; on a 503 it waits.
+  if (cause instanceof Error && cause.message === POOL_TIMEOUT_MESSAGE) {
+    return new ApiError(
+      "database_unavailable",
+      "no database connection became free in time",
+      { cause },
     );
   }
 
