@@ -1,7 +1,7 @@
 import { View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
-import { Text } from "@/components/ui/Text";
+import { MAX_LABEL_SCALE, Text } from "@/components/ui/Text";
 import type { ReportProof } from "@/services/proof/loadFixProof";
 import {
   compareProofSides,
@@ -16,10 +16,18 @@ export function ProofComparison({ proof }: { proof: ReportProof }) {
     <Card title="Before and after">
       <View aria-hidden className="flex-row gap-2">
         <View className="flex-1" />
-        <Text variant="overline" className={VALUE_CLASS_NAME}>
+        <Text
+          variant="overline"
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          className={VALUE_CLASS_NAME}
+        >
           Before
         </Text>
-        <Text variant="overline" className={VALUE_CLASS_NAME}>
+        <Text
+          variant="overline"
+          maxFontSizeMultiplier={MAX_LABEL_SCALE}
+          className={VALUE_CLASS_NAME}
+        >
           After
         </Text>
       </View>

@@ -56,13 +56,13 @@ export function AttentionTiles({ overview }: { overview: HomeOverview }) {
       <CountTile
         count={alertCount}
         label={alertCount === 1 ? "SPC alert" : "SPC alerts"}
-        tone={alertCount > 0 ? "danger" : "neutral"}
+        tone="danger"
         onPress={openAlerts}
       />
       <CountTile
         count={overdueCount}
         label="Overdue"
-        tone={overdueCount > 0 ? "danger" : "neutral"}
+        tone="danger"
         onPress={() =>
           openWork({ view: "actions", filter: "overdue", scope: "everyone" })
         }
@@ -70,7 +70,7 @@ export function AttentionTiles({ overview }: { overview: HomeOverview }) {
       <CountTile
         count={approvalCount}
         label="To sign"
-        tone={approvalCount > 0 ? "info" : "neutral"}
+        tone="info"
         onPress={() => openWork({ view: "approvals" })}
       />
     </View>

@@ -24,7 +24,7 @@ function LockRow({ lock, runId }: { lock: LotoEvent; runId: string }) {
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-3">
       <IconTile icon={Lock} tone="danger" size="small" />
-      <View className="min-w-40 flex-1">
+      <View className="min-w-28 flex-1">
         <Text weight="semibold">{isOwn ? `${name} (you)` : name}</Text>
         <Text variant="caption">
           {`Since ${formatDateTime(lock.createdAt, site.timezone)}`}

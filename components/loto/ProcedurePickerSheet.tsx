@@ -19,7 +19,11 @@ export function ProcedurePickerSheet(props: ProcedurePickerSheetProps) {
       value: id,
       label: title,
       leading: (
-        <IconTile icon={TOOL_ICONS.loto_run} tone="danger" size="small" />
+        <IconTile
+          icon={TOOL_ICONS.loto_procedure}
+          tone="neutral"
+          size="small"
+        />
       ),
       description: joinDetails(
         number,

@@ -35,7 +35,7 @@ export function DowntimeCard({
           <Text
             variant="label"
             weight="regular"
-            className="w-[30%]"
+            className="w-1/3"
             maxFontSizeMultiplier={MAX_LABEL_SCALE}
           >
             {getReasonLabel(reason)}
