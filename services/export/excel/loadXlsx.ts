@@ -1,6 +1,6 @@
-export type Xlsx = typeof import("xlsx");
+export type Xlsx = typeof import("./xlsxModule");
 
-/** Required on first use, so that start-up does not evaluate 900 kB of library. */
+/** Required on first use, so that start-up does not evaluate the library. */
 export function loadXlsx(): Xlsx {
-  return require("xlsx");
+  return require("./xlsxModule");
 }
