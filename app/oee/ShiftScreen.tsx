@@ -33,7 +33,7 @@ import { useSite } from "@/hooks/useSite";
 import {
   findShiftMachine,
   readShiftTree,
-} from "@/services/tools/oee/toOeeShift";
+} from "@/services/tools/oee/readShiftTree";
 import type { ScreenProps } from "@/types/navigation";
 import type { RecordTree } from "@/types/records";
 import { formatDatedTimeRange } from "@/utils/oee/formatOee";

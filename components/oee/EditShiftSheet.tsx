@@ -3,7 +3,7 @@ import { FormProvider } from "react-hook-form";
 
 import { FormSheet } from "@/components/ui/FormSheet";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
-import { readShiftTree } from "@/services/tools/oee/toOeeShift";
+import { readShiftTree } from "@/services/tools/oee/readShiftTree";
 import type { RecordTree } from "@/types/records";
 import { readShiftValues, type ShiftValues } from "@/utils/oee/shiftSchemas";
 

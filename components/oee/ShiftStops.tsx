@@ -1,8 +1,7 @@
-import type { MeasuredShift } from "@taktwell/domain";
+import { type MeasuredShift, toShiftStop } from "@taktwell/domain";
 import { useState } from "react";
 
 import { useRecordWriter } from "@/hooks/useRecordWriter";
-import { toShiftStop } from "@/services/tools/oee/toOeeShift";
 import type { RecordTree, SiteRecord } from "@/types/records";
 import type { StopData } from "@/utils/oee/stopSchemas";
 import { listDescendants } from "@/utils/recordTree";

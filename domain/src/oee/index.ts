@@ -5,3 +5,4 @@ export * from "./shiftChecks";
 export * from "./shiftPlans";
 export * from "./shifts";
 export * from "./timeIntervals";
+export * from "./toOeeShift";

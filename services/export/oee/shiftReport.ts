@@ -10,7 +10,7 @@ import { shiftDefinition } from "@/services/tools/oee/shiftDefinition";
 import {
   findShiftMachine,
   readShiftTree,
-} from "@/services/tools/oee/toOeeShift";
+} from "@/services/tools/oee/readShiftTree";
 import { buildShiftTimeline } from "@/utils/charts/buildShiftTimeline";
 import { formatDateTime } from "@/utils/dates";
 import { formatNumber } from "@/utils/numbers";

@@ -6,6 +6,7 @@ import {
   type OeePeriod,
   type OeeShift,
   type OeeSource,
+  toOeeShift,
 } from "@taktwell/domain";
 
 import type { RecordReader } from "@/services/database/createRecordReader";
@@ -14,7 +15,6 @@ import { getSiteDayStart } from "@/utils/dates";
 import { isRecordOfType } from "@/utils/recordTree";
 
 import type { SiteReader } from "../types";
-import { toOeeShift } from "./toOeeShift";
 
 export interface ShiftWindow {
   start: string;

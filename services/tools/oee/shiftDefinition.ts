@@ -10,7 +10,7 @@ import { joinDetails } from "@/utils/text";
 
 import { getSignedAttachments, sortById } from "../signedContent";
 import type { ToolDefinition } from "../types";
-import { findShiftMachine, readShiftTree } from "./toOeeShift";
+import { findShiftMachine, readShiftTree } from "./readShiftTree";
 
 export interface ShiftDetail {
   start: string;

@@ -9,7 +9,7 @@ import type { RecordData, RecordTree, SiteRecord } from "@/types/records";
 import type { ShiftFields } from "@/utils/oee/shiftSchemas";
 import { listDescendants } from "@/utils/recordTree";
 
-import { readShiftTree } from "./toOeeShift";
+import { readShiftTree } from "./readShiftTree";
 
 type Counts = Pick<RecordData<"shift_log">, "totalCount" | "goodCount">;
 

@@ -7,8 +7,8 @@ import {
   measureShift,
   MS_PER_HOUR,
   type OeePeriod,
-  type OeeShift,
   type OeeSubject,
+  toOeeShift,
 } from "@taktwell/domain";
 import { and, sql } from "drizzle-orm";
 
@@ -46,19 +46,7 @@ async function loadMeasuredShifts(
     ),
   });
   const listStops = await reader.loadChildren("downtime", logs);
-  const shifts = logs.map(({ id, data }): OeeShift => ({
-    ...data,
-    id,
-    machineId: machine.id,
-    product: data.product ?? "",
-    idealCycleSec: data.idealCycleSec ?? machine.data.idealCycleSec,
-    isClosed: data.state === "closed",
-    stops: listStops(id).map((stop) => ({
-      ...stop.data,
-      id: stop.id,
-      end: stop.data.end ?? null,
-    })),
-  }));
+  const shifts = logs.map((log) => toOeeShift(log, listStops(log.id), machine));
   return analyzeOeePeriod({ machines: [], shifts }, period, context).shifts;
 }
 
