@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import type { StoredSite } from "@/services/database/siteRows";
 import type { Account } from "@/services/session/accountStorage";
 
-export type ThemePreference = "system" | "light" | "dark";
+type ThemePreference = "system" | "light" | "dark";
 
 /** The part of the session that survives a restart. */
 export interface SessionPreferences {

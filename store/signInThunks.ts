@@ -36,7 +36,7 @@ function createClient(services: Services, serverUrl: string, token?: string) {
 }
 
 /** For a request that the user's action must not depend on. */
-export function ignoreApiError(error: unknown): void {
+function ignoreApiError(error: unknown): void {
   if (!(error instanceof ApiError)) throw error;
 }
 

@@ -6,7 +6,7 @@ import {
   type FindingRules,
 } from "@taktwell/domain";
 
-export const FINDING_CONTEXT = {
+const FINDING_CONTEXT = {
   nowMs: Date.parse("2026-03-02T08:00:00Z"),
   timeZone: "UTC",
   rpnThreshold: 100,

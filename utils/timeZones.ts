@@ -1,7 +1,7 @@
 import rawTimeZones from "@vvo/tzdb/raw-time-zones.json";
 
 /** "America/Los_Angeles" gives "Los Angeles". */
-export function getTimeZoneLabel(timeZone: string): string {
+function getTimeZoneLabel(timeZone: string): string {
   return timeZone.slice(timeZone.lastIndexOf("/") + 1).replaceAll("_", " ");
 }
 

@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 
-import type { Clock } from "@/services/types";
 import { formatCursor, type Role, type StoredRecord } from "@taktwell/domain";
 import { Mutex } from "async-mutex";
+
+import type { Clock } from "@/services/types";
 
 import { accountRoutes, renameUser, toUser } from "./accountRoutes";
 import { assistantRoute } from "./assistantRoute";
@@ -30,8 +31,6 @@ const ROUTES = [
   ...mediaRoutes,
   assistantRoute,
 ];
-
-export type InMemoryServer = ReturnType<typeof createInMemoryServer>;
 
 function copySite(site: SiteState): SiteState {
   return {

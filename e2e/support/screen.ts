@@ -40,14 +40,3 @@ export async function pressTab(
 export async function openTool(phone: Page, label: string): Promise<void> {
   await pressButton(phone, new RegExp(`^${label}(, \\d+ open)?$`));
 }
-
-/** `value` is YYYY-MM-DD or YYYY-MM-DDTHH:mm, in the site's time zone. */
-export async function pickDate(
-  phone: Page,
-  label: string,
-  value: string,
-): Promise<void> {
-  await pressButton(phone, new RegExp(`^${label}: `));
-  await phone.getByLabel("Date picker").fill(value);
-  await pressButton(phone, "Set date");
-}

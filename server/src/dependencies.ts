@@ -8,7 +8,7 @@ import type { Mailer } from "./mail/createSmtpMailer";
 import type { MediaStore } from "./media/createFileMediaStore";
 import type { ChangeListener } from "./records/startChangeListener";
 
-export interface Clock {
+interface Clock {
   getTime(): Date;
 }
 

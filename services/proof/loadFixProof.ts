@@ -15,7 +15,7 @@ import type { Characteristic, Subgroup } from "@/services/tools/spc/types";
 import type { RecordData, RecordTree } from "@/types/records";
 import { findLinkedTree } from "@/utils/recordTree";
 
-export type ProofPlan = NonNullable<RecordData<"report_8d">["proof"]>;
+type ProofPlan = NonNullable<RecordData<"report_8d">["proof"]>;
 
 export interface ReportProof extends FixProof<Subgroup> {
   plan: ProofPlan;

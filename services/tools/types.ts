@@ -10,7 +10,7 @@ export interface SiteReader {
 }
 
 /** Cached until a record of the tree changes, so it must not depend on the current time. */
-export interface SummaryFields<Detail> {
+interface SummaryFields<Detail> {
   /** A key of the tool's `statuses`. */
   status: string;
   /** Searched in addition to the title and the report number. */

@@ -8,7 +8,7 @@ export * from "./kaizenRules";
 export * from "./lotoRules";
 export * from "./msaRules";
 export * from "./oeeRules";
-export { RCA_FINDING_RULES, type RcaSubject } from "./rcaRules";
+export { RCA_FINDING_RULES } from "./rcaRules";
 export * from "./spcRules";
 export * from "./types";
 export * from "./vsmRules";

@@ -9,7 +9,7 @@ import {
   type RevisedRatings,
 } from "./risk";
 
-export type FmeaStatus = "needs_action" | "actions_open" | "under_control";
+type FmeaStatus = "needs_action" | "actions_open" | "under_control";
 
 export interface RowAssessment {
   rpn: number | null;

@@ -50,10 +50,3 @@ export function getFlagReason(
   }
   return null;
 }
-
-export function isRowFlagged(
-  ratings: Ratings,
-  site: { rpnThreshold: number },
-): boolean {
-  return getFlagReason(ratings, site) !== null;
-}

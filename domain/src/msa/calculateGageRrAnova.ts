@@ -10,7 +10,7 @@ import {
 } from "./gageResult";
 import { summarizeReadings } from "./summarizeReadings";
 
-export const INTERACTION_POOLING_ALPHA = 0.05;
+const INTERACTION_POOLING_ALPHA = 0.05;
 
 export interface AnovaResult extends GageRrResult {
   interactionPValue: number;

@@ -3,7 +3,7 @@ export type GageVerdict = "acceptable" | "conditional" | "unacceptable";
 export const GAGE_VERDICT_BOUNDS_PERCENT = { acceptable: 10, conditional: 30 };
 export const MIN_DISTINCT_CATEGORY_COUNT = 5;
 /** The spread, in standard deviations, that is compared with the tolerance. */
-export const GAGE_SPREAD_SIGMA_COUNT = 6;
+const GAGE_SPREAD_SIGMA_COUNT = 6;
 const NDC_FACTOR = 1.41;
 
 export interface GageRrInput {

@@ -16,7 +16,7 @@ export interface OeePeriod {
   toDate: string;
 }
 
-export interface OeeMachine {
+interface OeeMachine {
   id: string;
   name: string;
   oeeTarget: number | null;

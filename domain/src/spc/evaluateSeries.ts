@@ -13,7 +13,7 @@ import {
 } from "./subgroups";
 import type { LimitsEstimate, SpcCharacteristic, SpcSubgroup } from "./types";
 
-export type SpcStatus = "out_of_control" | "collecting_baseline" | "in_control";
+type SpcStatus = "out_of_control" | "collecting_baseline" | "in_control";
 
 export type EvaluatedPhase = BoundedPhase & {
   /** The frozen or the trial limits. Null while the baseline is incomplete. */

@@ -10,11 +10,7 @@ export {
 } from "./evaluatePhase";
 export * from "./evaluateSeries";
 export * from "./findSuspectPoints";
-export {
-  calculateAttributeLimits,
-  calculateIndividualsLimits,
-  calculateXbarRLimits,
-} from "./limits";
+export * from "./limits";
 export {
   changeLimitPhases,
   estimateControlLimits,

@@ -68,22 +68,6 @@ export async function loadSpcPage(
   return evaluateWindow(records, characteristic, subgroups, lookBack);
 }
 
-/** The phases and the evaluated points from the instant `from` up to, but excluding, `before`. */
-export async function loadSpcRange(
-  records: RecordReader,
-  characteristic: Characteristic,
-  { from, before }: { from: string; before: string },
-) {
-  const subgroups = await listSubgroups(records, characteristic, {
-    sortKeyFrom: toSortKey(from),
-    sortKeyBefore: toSortKey(before),
-  });
-  const lookBack = await listLookBack(records, characteristic, {
-    sortKeyBefore: toSortKey(from),
-  });
-  return evaluateWindow(records, characteristic, subgroups, lookBack);
-}
-
 /** The newest points: enough for `assessCapability` and `selectCurrentPoints`. */
 export async function loadRecentSpcPoints(
   records: RecordReader,
