@@ -232,6 +232,21 @@ describe("a procedure", () => {
     await waitFor(() => expect(getButton("Start lockout")).toBeEnabled());
   });
 
+  it("offers a new revision once it is approved", async () => {
+    await renderLocalSite({ records });
+    await openTool("LOTO");
+    await pressTab("Procedures");
+    await pressButton(/Not approved/);
+    await pressButton("Sign");
+    await confirmSignature();
+
+    await pressButton("Edit");
+
+    expect(
+      await screen.findByText(/^This starts revision 2/),
+    ).toBeOnTheScreen();
+  });
+
   it("changes without changing a run that has started", async () => {
     await renderLocalSite({ records });
     await startLockout();
