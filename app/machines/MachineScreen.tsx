@@ -51,7 +51,7 @@ function MachineContent({ tree }: { tree: RecordTree<"machine"> }) {
   const [isLabelOpen, setIsLabelOpen] = useState(false);
   const [editedMachine, setEditedMachine] =
     useState<SiteRecord<"machine"> | null>(null);
-  // Its shifts go with a machine, and only an owner may delete signed ones.
+  // Deleting a machine deletes its shifts, and only an owner may delete signed ones.
   const canDeleteShifts =
     canManageSite(site.role) || recentShifts?.length === 0;
 

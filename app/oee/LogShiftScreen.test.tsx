@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
-import { read, utils } from "xlsx";
 
+import { exportSheetRows } from "@/testing/exportActions";
 import {
   buildBreakdown,
   buildShiftLog,
@@ -162,15 +162,9 @@ describe("logged shifts", () => {
     await pressButton(/Dashboard/);
     await screen.findByText("Downtime by reason");
 
-    await pressButton("Export");
-    await pressButton(/^Excel/);
+    const rows = await exportSheetRows(services, "Summary");
 
-    await waitFor(() => expect(services.sharing.sharedFiles).toHaveLength(1));
-    const { base64 } = services.sharing.sharedFiles[0]?.content as {
-      base64: string;
-    };
-    const sheet = read(base64, { type: "base64" }).Sheets.Summary ?? {};
-    expect(utils.sheet_to_json(sheet).at(-1)).toMatchObject({
+    expect(rows.at(-1)).toMatchObject({
       Machine: "Total",
       Availability: 0.875,
       "Good count": 665,

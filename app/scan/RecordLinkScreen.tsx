@@ -28,7 +28,7 @@ export function RecordLinkScreen({
   )?.site;
   const isLabel = target.type === "machine";
 
-  function leaveScreen() {
+  function closeScreen() {
     const [firstRouteName = "SignIn"] = navigation.getState().routeNames;
     if (navigation.canGoBack()) navigation.goBack();
     else navigation.reset({ routes: [{ name: firstRouteName }] });
@@ -43,12 +43,12 @@ export function RecordLinkScreen({
           title="This belongs to another site"
           message="That site is not on this phone. Sign in to it, or ask its owner for an invite."
         >
-          <Button label="OK" variant="secondary" onPress={leaveScreen} />
+          <Button label="OK" variant="secondary" onPress={closeScreen} />
         </EmptyState>
       );
     }
     if (targetSite.id === activeSiteId) {
-      return <RecordRedirect target={target} onLeave={leaveScreen} />;
+      return <RecordRedirect target={target} onLeave={closeScreen} />;
     }
     return (
       <EmptyState

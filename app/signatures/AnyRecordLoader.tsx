@@ -1,8 +1,7 @@
-import FileQuestion from "lucide-react-native/icons/file-question-mark";
 import type { ReactNode } from "react";
 
+import { MissingRecordState } from "@/components/records/MissingRecordState";
 import { RecordLoader } from "@/components/records/RecordLoader";
-import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorState } from "@/components/ui/ErrorState";
 import { Screen } from "@/components/ui/Screen";
 import { Skeleton } from "@/components/ui/Skeleton";
@@ -30,14 +29,7 @@ export function AnyRecordLoader({ id, title, children }: AnyRecordLoaderProps) {
     <Screen title={title}>
       {isError && <ErrorState onRetry={refetch} />}
       {!isError && tree === undefined && <Skeleton />}
-      {tree === null && (
-        <EmptyState
-          icon={FileQuestion}
-          tone="neutral"
-          title="Not on this phone"
-          message="It may belong to another site, or it has not synced yet."
-        />
-      )}
+      {tree === null && <MissingRecordState />}
     </Screen>
   );
 }

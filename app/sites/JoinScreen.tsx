@@ -35,7 +35,7 @@ export function JoinScreen({ navigation, route }: ScreenProps<"Join">) {
   const { account, preferences } = useAppSelector(({ session }) => session);
   const form = useForm({
     resolver: yupResolver(joinSchema),
-    // `values` follows a second link that opens while this screen is up.
+    // `values` follows a second link that opens while this screen is mounted.
     values: { code: route.params?.code ?? "" },
   });
   const sendRequest = useFormRequest(form, {

@@ -1,6 +1,6 @@
-import FileQuestion from "lucide-react-native/icons/file-question-mark";
 import Smartphone from "lucide-react-native/icons/smartphone";
 
+import { MissingRecordState } from "@/components/records/MissingRecordState";
 import { HistoryList } from "@/components/sync/HistoryList";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorState } from "@/components/ui/ErrorState";
@@ -24,14 +24,7 @@ export function HistoryScreen({ route }: ScreenProps<"History">) {
     if (isError) return <ErrorState onRetry={refetch} />;
     if (tree === undefined) return <Skeleton />;
     if (tree === null) {
-      return (
-        <EmptyState
-          icon={FileQuestion}
-          tone="neutral"
-          title="Not on this phone"
-          message="It may belong to another site, or it has not synced yet."
-        />
-      );
+      return <MissingRecordState />;
     }
     if (site.isShared) return <HistoryList tree={tree} />;
     return (

@@ -33,15 +33,15 @@ export function WorkScreen({
 
   // A link can hold any text, so unknown values fall back to the defaults.
   const view = params.view === "approvals" ? "approvals" : "actions";
-  const isMine = params.scope === "mine";
+  const isOwnScope = params.scope === "mine";
   const filter: ActionFilter = {
     today,
     state: STATE_PARAMS.find((state) => state === params.filter) ?? "open",
-    ownerId: isMine ? site.memberId : undefined,
+    ownerId: isOwnScope ? site.memberId : undefined,
   };
   const filterText = joinDetails(
     ACTION_STATE_LABELS[filter.state],
-    isMine && getMemberName(site.memberId),
+    isOwnScope && getMemberName(site.memberId),
   );
 
   const actionsHeader = (
@@ -55,12 +55,12 @@ export function WorkScreen({
       <View className="-mb-1 flex-row flex-wrap gap-x-2">
         <Chip
           label="Everyone’s"
-          isSelected={!isMine}
+          isSelected={!isOwnScope}
           onPress={() => navigation.setParams({ scope: "everyone" })}
         />
         <Chip
           label="Mine"
-          isSelected={isMine}
+          isSelected={isOwnScope}
           onPress={() => navigation.setParams({ scope: "mine" })}
         />
       </View>

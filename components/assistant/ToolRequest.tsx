@@ -34,10 +34,14 @@ export function ToolRequest({
   onChangeTool,
 }: ToolRequestProps) {
   const today = useToday();
-  const [choice, setChoice] = useState<number | OeePeriod>(DEFAULT_DAY_COUNT);
+  const [selectedPeriod, setSelectedPeriod] = useState<number | OeePeriod>(
+    DEFAULT_DAY_COUNT,
+  );
   const [isPickingRange, setIsPickingRange] = useState(false);
-  const isPreset = typeof choice === "number";
-  const period = isPreset ? getTrailingPeriod(today, choice) : choice;
+  const isPreset = typeof selectedPeriod === "number";
+  const period = isPreset
+    ? getTrailingPeriod(today, selectedPeriod)
+    : selectedPeriod;
   const range = { from: period.fromDate, to: period.toDate };
   return (
     <>
@@ -60,9 +64,11 @@ export function ToolRequest({
                 label: isPreset ? "Choose dates" : formatDateRange(range),
               },
             ]}
-            value={isPreset ? choice : "range"}
+            value={isPreset ? selectedPeriod : "range"}
             onChange={(value) =>
-              value === "range" ? setIsPickingRange(true) : setChoice(value)
+              value === "range"
+                ? setIsPickingRange(true)
+                : setSelectedPeriod(value)
             }
           />
         </View>
@@ -75,7 +81,7 @@ export function ToolRequest({
       {isPickingRange && (
         <PeriodRangeSheet
           period={period}
-          onChange={setChoice}
+          onChange={setSelectedPeriod}
           onClose={() => setIsPickingRange(false)}
         />
       )}

@@ -39,7 +39,7 @@ export function AttentionTiles({ overview }: { overview: HomeOverview }) {
     );
   }
   if (overdueCount === undefined || approvalCount === undefined) {
-    // Holds the row's height, so that the tool tiles do not move under a finger.
+    // Reserves the row's height, so that the tool tiles do not shift during a tap.
     return <View className="h-16 rounded-2xl bg-neutral-soft" />;
   }
 

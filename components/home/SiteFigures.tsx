@@ -16,7 +16,7 @@ export function SiteFigures() {
     refetch,
   } = useGetHomeOverviewQuery(undefined, { skip: !useIsFocused() });
   const { status } = useSyncState();
-  // The records of a site that was just joined may still be on their way.
+  // The records of a site that was just joined may not be pulled yet.
   const isFirstPullRunning =
     status?.lastPullStartedAt === null && status.connection !== "offline";
 

@@ -10,6 +10,7 @@ import { buildUpdate, useRecordWriter } from "@/hooks/useRecordWriter";
 import { useServices } from "@/hooks/useServices";
 import { buildRunEdits, listOpenStops } from "@/services/tools/oee/shiftEdits";
 import type { RecordTree } from "@/types/records";
+import { getCurrentInstant } from "@/utils/dates";
 import { playHapticTick } from "@/utils/playHapticTick";
 
 import { ReasonPicker } from "./ReasonPicker";
@@ -38,7 +39,7 @@ export function RunStopFooter({ tree }: { tree: RecordTree<"shift_log"> }) {
 
   async function stopMachine() {
     playHapticTick();
-    const start = new Date(clock.getTimeMs()).toISOString();
+    const start = getCurrentInstant(clock);
     await createRecord({
       type: "downtime",
       parentId: tree.root.id,

@@ -1,7 +1,5 @@
-import FileQuestion from "lucide-react-native/icons/file-question-mark";
 import type { ReactNode } from "react";
 
-import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorState } from "@/components/ui/ErrorState";
 import { Screen } from "@/components/ui/Screen";
 import { Skeleton } from "@/components/ui/Skeleton";
@@ -11,6 +9,7 @@ import type { RecordTree } from "@/types/records";
 import { isTreeOfType } from "@/utils/recordTree";
 
 import { DeletedState } from "./DeletedState";
+import { MissingRecordState } from "./MissingRecordState";
 
 interface RecordLoaderProps<Type extends RootType> {
   type: Type;
@@ -33,14 +32,7 @@ export function RecordLoader<Type extends RootType>({
     if (isError) return <ErrorState onRetry={refetch} />;
     if (tree === undefined) return <Skeleton />;
     if (tree?.root.deletedAt) return <DeletedState record={tree.root} />;
-    return (
-      <EmptyState
-        icon={FileQuestion}
-        tone="neutral"
-        title="Not on this phone"
-        message="It may belong to another site, or it has not synced yet."
-      />
-    );
+    return <MissingRecordState />;
   }
   return <Screen title={TOOLS[type].label}>{renderState()}</Screen>;
 }

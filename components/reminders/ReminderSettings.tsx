@@ -24,7 +24,7 @@ export function ReminderSettings() {
     });
   }, []);
 
-  async function changeOptIn(isRequested: boolean) {
+  async function updateOptIn(isRequested: boolean) {
     const isEnabled = await runThunk(saveReminderOptIn(isRequested));
     if (isEnabled === null) return;
     if (isEnabled) setState("on");
@@ -41,7 +41,7 @@ export function ReminderSettings() {
           title="Remind me on this phone"
           subtitle="When my actions, 8D deadlines, 5S audits and LOTO reviews are due"
           isChecked={state === "on"}
-          onChange={changeOptIn}
+          onChange={updateOptIn}
         />
       </RowGroup>
       {state === "denied" && (

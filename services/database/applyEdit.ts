@@ -48,7 +48,7 @@ function patchContent(edit: RecordEdit, stored: SiteRecord, now: string) {
     case "update": {
       const { seenData, editedData } = edit;
       const patchedData = mergeRecordData(seenData, editedData, data).data;
-      // The inverse patch puts back what the user saw, which a pull may have replaced since.
+      // The inverse patch restores what the user saw, which a pull may have replaced since.
       const baseData = mergeRecordData(editedData, seenData, patchedData).data;
       return { data: patchedData, deletedAt, baseData };
     }

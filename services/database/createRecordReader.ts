@@ -3,7 +3,7 @@ import type { RecordTree, RecordType, SiteRecord } from "@/types/records";
 
 import { findRoots, type RootReference } from "./findRoots";
 import type { Database } from "./openDatabase";
-import { buildQueryFilter, type RecordQuery } from "./recordQuery";
+import { buildQueryFilter, NO_LIMIT, type RecordQuery } from "./recordQuery";
 import { selectRecords, selectRecordsById } from "./recordRows";
 import { loadRecordTrees } from "./recordTrees";
 import { selectLinks } from "./selectLinks";
@@ -24,8 +24,6 @@ export interface RecordReader {
   /** The shifts that are not closed, earliest start first. */
   listLiveShiftLogs(): Promise<SiteRecord<"shift_log">[]>;
 }
-
-const NO_LIMIT = -1;
 
 export function createRecordReader(
   database: Database,

@@ -1,6 +1,9 @@
 import type { SqlValue } from "@/services/types";
 import type { RecordType } from "@/types/records";
 
+/** SQLite reads a negative LIMIT as no limit. */
+export const NO_LIMIT = -1;
+
 /** Matches records that are not deleted, ordered by `getSortKey`, then by id. */
 export interface RecordQuery<Type extends RecordType = RecordType> {
   type: Type;

@@ -73,7 +73,7 @@ export function upsertRecords(
   );
 }
 
-/** Erases rows for good. Moving a record to the trash is a write. */
+/** Erases rows permanently. Moving a record to the trash is a write. */
 export function eraseRecords(
   sql: SqlConnection,
   siteId: string,

@@ -1,4 +1,4 @@
-import { MS_PER_DAY, TRASH_RETENTION_DAYS } from "@taktwell/domain";
+import { TRASH_RETENTION_MS } from "@taktwell/domain";
 
 import type { RootType } from "@/config/tools";
 import { getToolDefinition } from "@/services/tools";
@@ -9,8 +9,7 @@ import { findRoots } from "./findRoots";
 import { HAS_NO_DELETED_ANCESTOR } from "./recordQuery";
 import { eraseRecords, selectRecords } from "./recordRows";
 import { loadRecordTrees } from "./recordTrees";
-
-const RETENTION_MS = TRASH_RETENTION_DAYS * MS_PER_DAY;
+import { deleteSummaries } from "./summaries/deleteSummaries";
 
 export interface RootLabel {
   id: string;
@@ -22,7 +21,7 @@ export interface TrashEntry {
   record: SiteRecord;
   /** The record itself or the root that it belongs to; null if it has neither. */
   root: RootLabel | null;
-  /** When the record is erased for good. */
+  /** When the record is erased permanently. */
   erasedAt: string;
 }
 
@@ -68,7 +67,7 @@ export async function listTrashEntries(
     record,
     root: rootById.get(record.id) ?? null,
     erasedAt: new Date(
-      Date.parse(record.deletedAt ?? record.updatedAt) + RETENTION_MS,
+      Date.parse(record.deletedAt ?? record.updatedAt) + TRASH_RETENTION_MS,
     ).toISOString(),
   }));
 }
@@ -93,13 +92,10 @@ export async function purgeTrash(
        SELECT id FROM expired
      ) AS expired
      CROSS JOIN records AS record ON record.id = expired.id AND record.site_id = ?1`,
-    [siteId, new Date(nowMs - RETENTION_MS).toISOString()],
+    [siteId, new Date(nowMs - TRASH_RETENTION_MS).toISOString()],
   );
   const ids = records.map(({ id }) => id);
   await eraseRecords(sql, siteId, ids);
-  await sql.runAsync(
-    "DELETE FROM summaries WHERE id IN (SELECT value FROM json_each(?)) AND +site_id = ?",
-    [JSON.stringify(ids), siteId],
-  );
+  await deleteSummaries(sql, siteId, ids);
   return records;
 }

@@ -2,12 +2,14 @@ import {
   canEditRecords,
   DomainError,
   findLimitViolation,
+  splitIntoChunks,
 } from "@taktwell/domain";
 
 import { trackSignedContent } from "@/services/signatures/trackSignedContent";
 import type { Clock, Hashing, SqlConnection } from "@/services/types";
 import type { SiteRecord } from "@/types/records";
 import type { Site } from "@/types/sites";
+import { getCurrentInstant } from "@/utils/dates";
 
 import {
   type AppliedEdit,
@@ -74,13 +76,9 @@ async function storeRecords(
   editedRecords: EditedRecord[],
   { trackEdits, onProgress }: WriteOptions,
 ): Promise<void> {
-  for (
-    let index = 0;
-    index < editedRecords.length;
-    index += RECORDS_PER_STATEMENT
-  ) {
-    onProgress?.(index / editedRecords.length);
-    const chunk = editedRecords.slice(index, index + RECORDS_PER_STATEMENT);
+  const chunks = splitIntoChunks(editedRecords, RECORDS_PER_STATEMENT);
+  for (const [index, chunk] of chunks.entries()) {
+    onProgress?.((index * RECORDS_PER_STATEMENT) / editedRecords.length);
     const records = chunk.map(({ record }) => record);
     for (const { type, data } of records) {
       const violation = findLimitViolation(type, data);
@@ -102,7 +100,7 @@ export async function writeRecords(
     throw new DomainError("forbidden", `role ${site.role} cannot write`);
   }
   const { clock, hashing } = options;
-  const now = new Date(clock.getTimeMs()).toISOString();
+  const now = getCurrentInstant(clock);
   return database.transact(async (sql) => {
     const ids = [...new Set(edits.map(getEditedId))];
     const storedRecords = await selectRecordsById(sql, site.id, ids);

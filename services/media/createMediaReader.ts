@@ -1,18 +1,18 @@
 import { Semaphore } from "async-mutex";
 
-import type { Attachment, MediaFiles } from "./createMediaFiles";
-
 import { ApiError } from "@/services/api/ApiError";
 import type { ApiClient } from "@/services/api/createApiClient";
 import { downloadMedia } from "@/services/api/mediaCalls";
 import type { Hashing } from "@/services/types";
+
+import type { Attachment, MediaFiles } from "./createMediaFiles";
 
 /** Leaves connections free for the long poll, a push and an upload. */
 const MAX_PARALLEL_DOWNLOADS = 2;
 
 /**
  * Both functions download and cache a file that is not on this phone. They
- * resolve to null when the server is out of reach or does not have it yet.
+ * resolve to null when the server is unreachable or does not have it yet.
  */
 export interface MediaReader {
   /** For display. The URI must not be stored. */

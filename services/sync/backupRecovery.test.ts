@@ -9,18 +9,16 @@ async function syncInOrder(...phones: TestPhone[]) {
 }
 
 describe("after a backup is restored", () => {
-  it("phones send back the records, edits and files that the server lost", async () => {
+  it("phones resend the records, edits and files that the server lost", async () => {
     const { ownerPhone, editorPhone, id, server, siteId } =
       await startTwoPhones(createInMemoryTeam({ pageSize: 1 }));
     const restoreBackup = server.createBackup(siteId);
     await editorPhone.updateRecord(id, { title: "Pump" });
     const photoId = await ownerPhone.addPhoto(id);
-    for (const phone of [editorPhone, ownerPhone, editorPhone])
-      await phone.syncNow();
+    await syncInOrder(editorPhone, ownerPhone, editorPhone);
 
     restoreBackup();
-    for (const phone of [ownerPhone, editorPhone, ownerPhone])
-      await phone.syncNow();
+    await syncInOrder(ownerPhone, editorPhone, ownerPhone);
 
     expect(server.listRecords(siteId)).toMatchObject([
       { data: { title: "Pump" } },

@@ -24,7 +24,7 @@ const UNKNOWN_BASE: RecordContent = { data: {}, deletedAt: null };
 const PERSONAL_TYPES = ["approval", "loto_event", "loto_run", "signature"];
 
 /**
- * Answers `cursor_reset`. The server reuses the versions above `restoredVersion`,
+ * Handles `cursor_reset`. The server reuses the versions above `restoredVersion`,
  * so each becomes 0, which means "not confirmed by the server".
  */
 export async function startRecovery(
@@ -88,7 +88,7 @@ export async function queueOutdatedRecords(
 }
 
 /**
- * Runs after the last page: queues the member's records that never came, and all their
+ * Runs after the last page: queues the member's records that the pull did not return, and all their
  * files. The only account of a site also queues its colleagues', whom the server has lost.
  */
 export async function queueMissingRecords(

@@ -8,7 +8,7 @@ import type { AccountContext } from "./types";
 export interface SyncEngineHost {
   /** False while the server refuses the token. */
   isSignedIn(): boolean;
-  /** The app came to the front or the network changed. */
+  /** The app entered the foreground or the network changed. */
   onResume(): void;
   onPulled(siteId: string): void;
 }
@@ -88,7 +88,7 @@ export function createSyncEngine(
       if (hasReturned) host.onResume();
       if (!isInForeground) [...siteSyncs.keys()].forEach(pauseSite);
     }),
-    // A lost link also starts a sync: only its failure shows that the server is out of reach.
+    // A disconnection also starts a sync: only its failure shows that the server is unreachable.
     services.connectivity.subscribeToConnection((isNowConnected) => {
       const hasChanged = isConnected === !isNowConnected;
       isConnected = isNowConnected;

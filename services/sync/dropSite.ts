@@ -1,3 +1,8 @@
+import { eraseSite, selectSite } from "@/services/database/siteRows";
+import { selectAttachments, selectUploads } from "@/services/media/uploadRows";
+import type { SqlConnection } from "@/services/types";
+import { getCurrentInstant } from "@/utils/dates";
+
 import {
   createPendingWrite,
   selectPendingIds,
@@ -6,12 +11,8 @@ import {
 import { insertRejections, selectRejectedWrites } from "./rejectedWriteRows";
 import type { SiteContext } from "./types";
 
-import { eraseSite, selectSite } from "@/services/database/siteRows";
-import { selectAttachments, selectUploads } from "@/services/media/uploadRows";
-import type { SqlConnection } from "@/services/types";
-
 /** Moves unsent records and files to the rejected writes, which outlive the site. */
-async function keepUnsentWork(
+async function rejectUnsentWork(
   sql: SqlConnection,
   { siteId, clock }: SiteContext,
   siteName: string,
@@ -29,7 +30,7 @@ async function keepUnsentWork(
       base,
       code: "site_removed",
       message: `the account is no longer a member of site ${siteId}`,
-      rejectedAt: new Date(clock.getTimeMs()).toISOString(),
+      rejectedAt: getCurrentInstant(clock),
     })),
   );
   await sql.runAsync(
@@ -45,7 +46,7 @@ export async function dropSite(context: SiteContext): Promise<void> {
     const stored = await selectSite(sql, siteId);
     if (!stored) return null;
     const attachments = await selectAttachments(sql, siteId);
-    await keepUnsentWork(sql, context, stored.site.name);
+    await rejectUnsentWork(sql, context, stored.site.name);
     await eraseSite(sql, siteId);
     await queue.removeIds(queue.peekIds(Infinity));
     const rejections = await selectRejectedWrites(sql, siteId);

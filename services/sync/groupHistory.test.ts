@@ -39,7 +39,7 @@ it("keeps saves apart that are more than ten minutes apart", () => {
   expect(groupHistory(entries)).toEqual(entries);
 });
 
-it("omits a change that was taken back at once", () => {
+it("omits a change that was reverted immediately", () => {
   expect(
     groupHistory([buildEdit(2, "B", "A"), buildEdit(1, "A", "B")]),
   ).toEqual([]);

@@ -1,5 +1,6 @@
 import type { RecordContent } from "@taktwell/domain";
 
+import { NO_LIMIT } from "@/services/database/recordQuery";
 import { RECORD_JSON } from "@/services/database/recordRows";
 import { runForRows } from "@/services/database/runForRows";
 import type { SqlConnection } from "@/services/types";
@@ -64,7 +65,7 @@ export async function selectPendingWrites(
 export async function selectPendingIds(
   sql: SqlConnection,
   siteId: string,
-  { minFailureCount = 0, limit = -1 } = {},
+  { minFailureCount = 0, limit = NO_LIMIT } = {},
 ): Promise<string[]> {
   const rows = await sql.getAllAsync<{ id: string }>(
     `SELECT id FROM pending_writes WHERE site_id = ? AND failure_count >= ?

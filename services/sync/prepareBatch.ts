@@ -1,5 +1,7 @@
 import { MAX_BATCH_BYTES } from "@taktwell/domain";
 
+import type { SqlConnection } from "@/services/types";
+
 import { MAX_QUEUE_LENGTH } from "./openWriteQueue";
 import {
   type PendingWrite,
@@ -10,8 +12,6 @@ import {
 } from "./pendingWriteRows";
 import { selectPullState } from "./pullStateRows";
 import type { SiteContext } from "./types";
-
-import type { SqlConnection } from "@/services/types";
 
 // A UTF-16 code unit takes at most 3 bytes in UTF-8; the rest is margin.
 const MAX_BATCH_LENGTH = MAX_BATCH_BYTES / 4;
@@ -36,13 +36,13 @@ function buildWrite(
 }
 
 /** Stores each write as `sentWrite` before it is sent, so that a resend is identical. */
-async function fixWrites(
+async function storeSentWrites(
   sql: SqlConnection,
   { siteId, services }: SiteContext,
   pendingWrites: Iterable<PendingWrite>,
 ): Promise<RecordWrite[]> {
   const writes: RecordWrite[] = [];
-  const fixedWrites: PendingWrite[] = [];
+  const newlySentWrites: PendingWrite[] = [];
   let batchLength = 0;
   for (const pending of pendingWrites) {
     const sentWrite =
@@ -50,9 +50,9 @@ async function fixWrites(
     batchLength += JSON.stringify(sentWrite).length;
     if (writes.length > 0 && batchLength > MAX_BATCH_LENGTH) break;
     writes.push(sentWrite);
-    if (!pending.sentWrite) fixedWrites.push({ ...pending, sentWrite });
+    if (!pending.sentWrite) newlySentWrites.push({ ...pending, sentWrite });
   }
-  await upsertPendingWrites(sql, siteId, fixedWrites);
+  await upsertPendingWrites(sql, siteId, newlySentWrites);
   return writes;
 }
 
@@ -74,7 +74,7 @@ export function prepareBatch(
       const pendingById = await selectPendingWrites(sql, siteId, ids);
       await queue.removeIds(ids.filter((id) => !pendingById.has(id)));
       if (pendingById.size > 0 || ids.length === 0) {
-        return fixWrites(sql, context, pendingById.values());
+        return storeSentWrites(sql, context, pendingById.values());
       }
     }
   });
@@ -87,6 +87,6 @@ export function prepareSingleWrite(
 ): Promise<RecordWrite[]> {
   return context.database.transact(async (sql) => {
     const pendingById = await selectPendingWrites(sql, context.siteId, [id]);
-    return fixWrites(sql, context, pendingById.values());
+    return storeSentWrites(sql, context, pendingById.values());
   });
 }

@@ -33,7 +33,7 @@ it("stops polling in the background and syncs on return", async () => {
   await waitUntil(async () => (await editorPhone.listRecords()).length === 2);
 });
 
-it("retries by itself when the server comes back", async () => {
+it("retries automatically when the server is reachable again", async () => {
   const { editorPhone, server, siteId } =
     await startTwoPhones(createInMemoryTeam());
   editorPhone.network.isOffline = true;
@@ -102,13 +102,14 @@ it("keeps a record type and a field of a later release", async () => {
     .getApp()
     .workspaces.getAccount()
     .client.put(`/records/control_plan/${laterId}`, {
-      ...{ siteId, parentId: id, writeId: randomUUID(), base: null },
-      ...{
-        createdAt: now,
-        updatedAt: now,
-        deletedAt: null,
-        data: { gauge: "BG-07" },
-      },
+      siteId,
+      parentId: id,
+      writeId: randomUUID(),
+      base: null,
+      createdAt: now,
+      updatedAt: now,
+      deletedAt: null,
+      data: { gauge: "BG-07" },
     });
   await ownerPhone.updateRecord(id, { laterField: 7 });
   await ownerPhone.syncNow();

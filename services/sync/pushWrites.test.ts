@@ -122,7 +122,7 @@ describe("a write on which the server keeps failing", () => {
     return setup;
   }
 
-  it("lets the others go ahead", async () => {
+  it("does not block the other writes", async () => {
     const { listServerTitles } = await failOnFourthWrite();
 
     expect(listServerTitles().join("")).toBe("012456789");

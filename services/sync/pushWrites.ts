@@ -1,14 +1,14 @@
 import { MAX_BATCH_WRITE_COUNT } from "@taktwell/domain";
 
+import { ApiError } from "@/services/api/ApiError";
+import { sendWrites } from "@/services/api/syncCalls";
+
 import { isContentFailure } from "./isContentFailure";
 import { type RecordWrite, selectPendingIds } from "./pendingWriteRows";
 import { prepareBatch, prepareSingleWrite } from "./prepareBatch";
 import type { WriteResult } from "./settleWrite";
 import { storeResults } from "./storeResults";
 import type { SiteContext } from "./types";
-
-import { ApiError } from "@/services/api/ApiError";
-import { sendWrites } from "@/services/api/syncCalls";
 
 /** Failing writes cost several requests each, so a run isolates only this many. */
 const MAX_FAILURES_PER_RUN = 3;
@@ -60,7 +60,7 @@ async function pushQueue(
   let writes: RecordWrite[] = [];
 
   /** The local work that overlaps the request for `writes`. */
-  async function storeAndPrepare(): Promise<RecordWrite[]> {
+  async function storeResultsAndPrepareBatch(): Promise<RecordWrite[]> {
     if (answered) {
       const { writes: answeredWrites, results } = answered;
       const failedIds = await storeResults(context, answeredWrites, results);
@@ -75,7 +75,7 @@ async function pushQueue(
     const [results, nextWrites]: [WriteResult[] | null, RecordWrite[]] =
       await Promise.all([
         writes.length > 0 ? sendBatch(context, state, writes) : null,
-        storeAndPrepare(),
+        storeResultsAndPrepareBatch(),
       ]);
     answered = results && { writes, results };
     const isHalved = writes.length > 0 && !results;

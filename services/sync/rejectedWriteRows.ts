@@ -1,5 +1,6 @@
 import type { RecordContent } from "@taktwell/domain";
 
+import { NO_LIMIT } from "@/services/database/recordQuery";
 import { runForRows } from "@/services/database/runForRows";
 import type { SqlConnection } from "@/services/types";
 import type { SiteRecord } from "@/types/records";
@@ -35,7 +36,7 @@ export function insertRejections(
 export async function selectRejectedWrites(
   sql: SqlConnection,
   siteId: string,
-  limit = -1,
+  limit = NO_LIMIT,
 ): Promise<RejectedWrite[]> {
   const rows = await sql.getAllAsync<{ rejectionId: number; json: string }>(
     `SELECT rejection_id AS rejectionId, rejection AS json FROM rejected_writes

@@ -1,3 +1,7 @@
+import type { RecordEdit } from "@/services/database/applyEdit";
+import { selectRecordsById } from "@/services/database/recordRows";
+import { insertUploads } from "@/services/media/uploadRows";
+
 import {
   createPendingWrite,
   selectPendingWrites,
@@ -6,10 +10,6 @@ import {
 import { deleteRejectedWrites, type RejectedWrite } from "./rejectedWriteRows";
 import { storeServerRecords } from "./storeServerRecords";
 import type { SiteContext } from "./types";
-
-import type { RecordEdit } from "@/services/database/applyEdit";
-import { selectRecordsById } from "@/services/database/recordRows";
-import { insertUploads } from "@/services/media/uploadRows";
 
 function listRepeatedEdits({ record, base }: RejectedWrite): RecordEdit[] {
   const { id, data, deletedAt } = record;
@@ -22,7 +22,7 @@ function listRepeatedEdits({ record, base }: RejectedWrite): RecordEdit[] {
   return edits;
 }
 
-/** Puts back, as new records, those that the server never had. */
+/** Stores again, as new records, those that the server never had. */
 function requeueNewRecords(
   { database, siteId }: SiteContext,
   writes: RejectedWrite[],
@@ -31,13 +31,13 @@ function requeueNewRecords(
     const ids = writes.map(({ record }) => record.id);
     const pendingById = await selectPendingWrites(sql, siteId, ids);
     const storedRecords = await selectRecordsById(sql, siteId, ids);
-    const knownIds = new Set(
+    const existingIds = new Set(
       storedRecords.flatMap(({ id, version }) =>
         version > 0 || pendingById.has(id) ? id : [],
       ),
     );
     const records = writes.flatMap(({ record }) =>
-      knownIds.has(record.id) ? [] : { ...record, version: 0 },
+      existingIds.has(record.id) ? [] : { ...record, version: 0 },
     );
     const pendingWrites = records.map((record) => createPendingWrite(record));
     await upsertPendingWrites(sql, siteId, pendingWrites);
@@ -45,21 +45,24 @@ function requeueNewRecords(
       base ? [] : record,
     );
     await insertUploads(sql, siteId, unsentFiles);
-    return { change: await storeServerRecords(sql, siteId, records), knownIds };
+    return {
+      change: await storeServerRecords(sql, siteId, records),
+      existingIds,
+    };
   });
 }
 
-/** Repeats each rejected change on the current record. The rejections go last, so a crash loses nothing. */
+/** Repeats each rejected change on the current record. The rejections are deleted last, so a crash loses nothing. */
 export async function resendRejectedWrites(
   context: SiteContext,
   writes: RejectedWrite[],
   writeRecords: (edits: RecordEdit[]) => Promise<void>,
 ): Promise<void> {
-  const { change, knownIds } = await requeueNewRecords(context, writes);
+  const { change, existingIds } = await requeueNewRecords(context, writes);
   context.listeners.onRecordsChanged(change);
   await writeRecords(
     writes
-      .filter(({ record }) => knownIds.has(record.id))
+      .filter(({ record }) => existingIds.has(record.id))
       .flatMap(listRepeatedEdits),
   );
   await context.database.transact((sql) => deleteRejectedWrites(sql, writes));

@@ -1,3 +1,6 @@
+import type { SqlConnection } from "@/services/types";
+import { getCurrentInstant } from "@/utils/dates";
+
 import {
   deletePendingWrites,
   type PendingWrite,
@@ -10,8 +13,6 @@ import { insertRejections, type Rejection } from "./rejectedWriteRows";
 import { settleWrite, type WriteResult } from "./settleWrite";
 import { storeServerRecords, storeVersions } from "./storeServerRecords";
 import type { SiteContext } from "./types";
-
-import type { SqlConnection } from "@/services/types";
 
 const CONFLICT_STATUS = 409;
 
@@ -42,7 +43,7 @@ async function settleBatch(
 ) {
   const ids = writes.map(({ id }) => id);
   const pendingById = await selectPendingWrites(sql, siteId, ids);
-  const rejectedAt = new Date(clock.getTimeMs()).toISOString();
+  const rejectedAt = getCurrentInstant(clock);
   const remainingWrites: PendingWrite[] = [];
   const unchangedRecords: ServerRecord[] = [];
   const changedRecords: ServerRecord[] = [];
@@ -94,7 +95,7 @@ export async function storeResults(
     await database.transactWithoutFsync((sql) =>
       settleBatch(sql, context, writes, results),
     );
-  // Dequeuing follows the commit, and spares a record that was edited in between.
+  // Dequeuing follows the commit, and skips a record that was edited in between.
   await database.read(async (sql) => {
     const pendingById = await selectPendingWrites(sql, siteId, settledIds);
     await queue.removeIds(settledIds.filter((id) => !pendingById.has(id)));

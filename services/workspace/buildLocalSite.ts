@@ -2,6 +2,7 @@ import { DEFAULT_SITE_SETTINGS } from "@taktwell/domain";
 
 import type { StoredSite } from "@/services/database/siteRows";
 import type { Services } from "@/services/types";
+import { getCurrentInstant } from "@/utils/dates";
 
 export interface NewSite {
   name: string;
@@ -21,7 +22,7 @@ export function buildLocalSite(
       id: hashing.createUuid(),
       name,
       timezone,
-      createdAt: new Date(clock.getTimeMs()).toISOString(),
+      createdAt: getCurrentInstant(clock),
       role: "owner",
       memberId,
       isShared: false,

@@ -1,3 +1,5 @@
+import { MS_PER_DAY } from "./timeUnits";
+
 const MEGABYTE = 1024 * 1024;
 
 export const MAX_TEXT_LENGTH = 20_000;
@@ -13,3 +15,4 @@ export const MAX_MEDIA_BYTES = 15 * MEGABYTE;
 export const MAX_IMPORT_BYTES = 10 * MEGABYTE;
 export const MAX_IMPORT_ROW_COUNT = 50_000;
 export const TRASH_RETENTION_DAYS = 30;
+export const TRASH_RETENTION_MS = TRASH_RETENTION_DAYS * MS_PER_DAY;

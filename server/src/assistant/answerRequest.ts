@@ -38,7 +38,7 @@ async function requestModelReply(
 }
 
 /**
- * A model only words the reply; findings and next steps are always calculated.
+ * A model only writes the reply text; findings and next steps are always calculated.
  * It is not asked about LOTO or without data, and a reply on isolation is discarded.
  */
 export async function answerRequest(

@@ -1,3 +1,4 @@
+import { groupByParentId, sumValues } from "@taktwell/domain";
 import { and, eq, isNull, sql, type SQL } from "drizzle-orm";
 import type { z } from "zod";
 
@@ -75,7 +76,7 @@ export function createSiteReader(database: Queryable, siteId: string) {
       .where(filter)
       .orderBy(order ?? sql`${records.createdAt} desc`, records.id)
       .limit(limit ?? MAX_ROW_COUNT + 1);
-    totalByteCount += sizes.reduce((sum, { byteCount }) => sum + byteCount, 0);
+    totalByteCount += sumValues(sizes.map(({ byteCount }) => byteCount));
     if (sizes.length > MAX_ROW_COUNT || totalByteCount > MAX_READ_BYTES) {
       throw new ApiError(
         "limit_exceeded",
@@ -114,14 +115,9 @@ export function createSiteReader(database: Queryable, siteId: string) {
       type: Type,
       parents: { id: string }[],
     ) {
-      const childrenByParentId = new Map<string | null, LoadedRecord<Type>[]>();
-      for (const child of await listRecords(type, {
-        parentIds: parents.map(({ id }) => id),
-      })) {
-        const siblings = childrenByParentId.get(child.parentId) ?? [];
-        siblings.push(child);
-        childrenByParentId.set(child.parentId, siblings);
-      }
+      const childrenByParentId = groupByParentId(
+        await listRecords(type, { parentIds: parents.map(({ id }) => id) }),
+      );
       return (parentId: string) => childrenByParentId.get(parentId) ?? [];
     },
   };

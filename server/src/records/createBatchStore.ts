@@ -7,10 +7,9 @@ import type {
 } from "@taktwell/domain";
 import { sql, type SQL } from "drizzle-orm";
 
-import type { Transaction } from "../database/connectDatabase";
-
 import { bindUuids, loadRecords, loadSubtreeIds } from "./recordSql";
 import { saveBatch } from "./saveBatch";
+import type { Transaction } from "../database/connectDatabase";
 
 export interface WriteReference {
   id: string;
@@ -36,14 +35,14 @@ export function createBatchStore(transaction: Transaction, siteId: string) {
   }
 
   /** Loads `ids` and their ancestors, with one statement per generation. */
-  async function cacheLineages(ids: string[]): Promise<void> {
+  async function cacheWithAncestors(ids: string[]): Promise<void> {
     const missingIds = [...new Set(ids)].filter((id) => !recordsById.has(id));
     if (missingIds.length === 0) return;
     await cacheRecords(sql`id = any(${bindUuids(missingIds)})`);
     for (const id of missingIds) {
       if (!recordsById.has(id)) recordsById.set(id, null);
     }
-    await cacheLineages(
+    await cacheWithAncestors(
       missingIds.flatMap((id) => recordsById.get(id)?.parentId ?? []),
     );
   }
@@ -57,7 +56,9 @@ export function createBatchStore(transaction: Transaction, siteId: string) {
     const rootIds = [id, ...changedRecords.keys()].filter((rootId) =>
       isInSubtree(rootId, id),
     );
-    await cacheLineages(await loadSubtreeIds(transaction, siteId, rootIds));
+    await cacheWithAncestors(
+      await loadSubtreeIds(transaction, siteId, rootIds),
+    );
     return listCachedRecords().filter((record) =>
       isInSubtree(record.parentId, id),
     );
@@ -73,7 +74,7 @@ export function createBatchStore(transaction: Transaction, siteId: string) {
 
   const reader: RecordReader = {
     async getRecord(id) {
-      if (!recordsById.has(id)) await cacheLineages([id]);
+      if (!recordsById.has(id)) await cacheWithAncestors([id]);
       return recordsById.get(id) ?? undefined;
     },
     async getChildren(parentId, type) {
@@ -92,7 +93,7 @@ export function createBatchStore(transaction: Transaction, siteId: string) {
     const ids = writes.flatMap(({ id, parentId }) =>
       parentId ? [id, parentId] : [id],
     );
-    await cacheLineages(ids);
+    await cacheWithAncestors(ids);
     const updates = writes.filter(({ id }) => recordsById.get(id));
     if (updates.length === 0) return;
     const { rows } = await transaction.execute<{

@@ -1,5 +1,4 @@
 import type { Dependencies } from "../dependencies";
-
 import { readChanges, type ChangesPage } from "./readChanges";
 import type { SiteCaller } from "./runWriteBatch";
 
@@ -33,7 +32,7 @@ export async function pollChanges(
   );
   try {
     for (;;) {
-      // Armed before the read, so that a commit during the read is not missed.
+      // Created before the read, so that a commit during the read is not missed.
       const notification = new Promise<void>((resolve) => {
         endWait = resolve;
       });

@@ -1,4 +1,4 @@
-import { MS_PER_DAY, TRASH_RETENTION_DAYS } from "@taktwell/domain";
+import { TRASH_RETENTION_MS } from "@taktwell/domain";
 import { and, eq, sql, type SQL } from "drizzle-orm";
 
 import type { Transaction } from "../database/connectDatabase";
@@ -8,10 +8,8 @@ import { bindUuids, loadSubtreeIds } from "./recordSql";
 import { deleteOrphanedMedia } from "../media/deleteOrphanedMedia";
 import { incrementSiteVersion } from "../sites/incrementSiteVersion";
 
-const RETENTION_MS = TRASH_RETENTION_DAYS * MS_PER_DAY;
-
 function matchExpiredRecords(now: Date): SQL {
-  return sql`deleted_at <= ${new Date(now.getTime() - RETENTION_MS)} and data is not null`;
+  return sql`deleted_at <= ${new Date(now.getTime() - TRASH_RETENTION_MS)} and data is not null`;
 }
 
 async function purgeSite(

@@ -7,6 +7,7 @@ import type { RecordSummary } from "@/types/records";
 import { toSearchText } from "@/utils/text";
 
 import type { Database } from "../openDatabase";
+import { NO_LIMIT } from "../recordQuery";
 import { refreshSummaries } from "./refreshSummaries";
 
 export type CountsByType = Partial<Record<RootType, number>>;
@@ -97,7 +98,7 @@ export function createSummaryReader(
       const rows = await selectRows<{ summary: string }>(
         query,
         (clauses) =>
-          `SELECT summary ${clauses} ORDER BY updated_at ${direction} LIMIT ${query.limit ?? -1}`,
+          `SELECT summary ${clauses} ORDER BY updated_at ${direction} LIMIT ${query.limit ?? NO_LIMIT}`,
       );
       return rows.map(
         (row) => JSON.parse(row.summary) as RecordSummary<Detail>,

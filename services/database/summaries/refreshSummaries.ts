@@ -7,6 +7,7 @@ import type { SqlConnection } from "@/services/types";
 import type { RecordSummary, RecordTree } from "@/types/records";
 import { toSearchText } from "@/utils/text";
 
+import { deleteSummaries } from "./deleteSummaries";
 import type { Database } from "../openDatabase";
 import { getLinkedIds } from "../recordTrees";
 
@@ -80,10 +81,7 @@ async function refreshBatch(
   }
 
   await database.transact(async (sql) => {
-    await sql.runAsync(
-      "DELETE FROM summaries WHERE id IN (SELECT value FROM json_each(?)) AND +site_id = ?",
-      [JSON.stringify(ids), siteId],
-    );
+    await deleteSummaries(sql, siteId, ids);
     await sql.runAsync(
       `INSERT INTO summaries (site_id, id, type, parent_id, status, owner_id, updated_at, search_text, summary)
          SELECT ?, value ->> '$.summary.id', value ->> '$.summary.type', value ->> 'parentId',

@@ -1,5 +1,6 @@
 import { ACTIVE_LOCKOUT_STATES, isLockoutActive } from "@taktwell/domain";
 
+import { NO_LIMIT } from "@/services/database/recordQuery";
 import type { SiteStore } from "@/services/workspace/types";
 import { isTreeOfType } from "@/utils/recordTree";
 
@@ -7,7 +8,6 @@ import { getLockoutDetail, type LockoutDetail } from "./lotoRunDefinition";
 
 /** An ending is confirmed within one sync, so only the latest can be unconfirmed. */
 const RECENT_ENDED_RUN_COUNT = 50;
-const NO_LIMIT = -1;
 
 /** A lock can meet a deletion on this phone before the server has restored its run. */
 async function loadActiveRunsInTrash(siteStore: SiteStore) {

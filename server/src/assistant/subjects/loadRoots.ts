@@ -27,7 +27,10 @@ export interface LoadedSubject extends AssistantSubject {
 }
 
 /** Matches a record that existed by the range's end and that, or whose child, changed since its start. */
-function isActiveInRange({ range, context }: AnalysisScope): SQL | undefined {
+function matchActiveInRange({
+  range,
+  context,
+}: AnalysisScope): SQL | undefined {
   if (!range) return undefined;
   const { startMs, endMs } = getRangeBounds(range, context.timeZone);
   const start = new Date(startMs).toISOString();
@@ -42,7 +45,7 @@ function isActiveInRange({ range, context }: AnalysisScope): SQL | undefined {
 export async function loadRoots<Type extends AssistantRecordType>(
   scope: AnalysisScope,
   type: Type,
-  rangeCondition = isActiveInRange(scope),
+  rangeCondition = matchActiveInRange(scope),
 ): Promise<LoadedRecord<Type>[]> {
   const { reader, recordId } = scope;
   const roots = await reader.listRecords(

@@ -16,7 +16,7 @@ import {
   type LoadedSubject,
   loadRoots,
 } from "./loadRoots";
-import { getRangeBounds, isFieldBefore } from "./rangeBounds";
+import { getRangeBounds, matchFieldBefore } from "./rangeBounds";
 
 /** The lockouts that a request for one record covers: a review period. */
 const HISTORY_DAY_COUNT = 365;
@@ -63,7 +63,7 @@ async function addLockouts(scope: AnalysisScope, procedures: Procedure[]) {
     scope,
     await reader.listRecords("loto_run", {
       parentIds: procedures.map(({ id }) => id),
-      condition: isFieldBefore("startedAt", endMs),
+      condition: matchFieldBefore("startedAt", endMs),
       limit: MAX_RUN_COUNT,
     }),
   );
@@ -111,7 +111,7 @@ async function loadRunSubjects(scope: AnalysisScope): Promise<Subject[]> {
   );
 }
 
-/** A range covers every procedure, because an overdue review is one that nobody has touched. */
+/** A range covers every procedure, because an overdue review is one without a recent change. */
 export async function loadLotoSubjects(
   scope: AnalysisScope,
 ): Promise<Subject[]> {

@@ -14,9 +14,13 @@ import {
   loadRoots,
   loadSubjects,
 } from "./loadRoots";
-import { getRangeBounds, isFieldBefore, isFieldFrom } from "./rangeBounds";
+import {
+  getRangeBounds,
+  matchFieldBefore,
+  matchFieldFrom,
+} from "./rangeBounds";
 
-/** Leaves room for excluded subgroups within the span that capability needs. */
+/** Allows for excluded subgroups within the span that capability needs. */
 const WINDOW_SUBGROUP_COUNT = 2 * MAX_ESTIMATE_SUBGROUP_COUNT;
 
 type Characteristic = LoadedRecord<"characteristic">;
@@ -33,7 +37,7 @@ async function loadTrialBaselines(
     const subgroups = await reader.listRecords("subgroup", {
       parentIds: [id],
       condition: startsAt
-        ? isFieldFrom("takenAt", Date.parse(startsAt))
+        ? matchFieldFrom("takenAt", Date.parse(startsAt))
         : undefined,
       order: selectField("takenAt"),
       limit: MAX_ESTIMATE_SUBGROUP_COUNT,
@@ -52,7 +56,7 @@ async function loadPoints(
     scope.range && getRangeBounds(scope.range, scope.context.timeZone);
   const subgroups = await scope.reader.listRecords("subgroup", {
     parentIds: [characteristic.id],
-    condition: bounds && isFieldBefore("takenAt", bounds.endMs),
+    condition: bounds && matchFieldBefore("takenAt", bounds.endMs),
     order: sql`${selectField("takenAt")} desc`,
     limit: WINDOW_SUBGROUP_COUNT + RULE_LOOK_BACK_COUNT,
   });

@@ -20,7 +20,11 @@ import {
   type LoadedSubject,
   loadRoots,
 } from "./loadRoots";
-import { getRangeBounds, isFieldBefore, isFieldFrom } from "./rangeBounds";
+import {
+  getRangeBounds,
+  matchFieldBefore,
+  matchFieldFrom,
+} from "./rangeBounds";
 
 /** The history that a request for one machine or one shift covers. */
 const HISTORY_DAY_COUNT = 30;
@@ -41,8 +45,8 @@ async function loadMeasuredShifts(
   const logs = await reader.listRecords("shift_log", {
     parentIds: [machine.id],
     condition: and(
-      isFieldFrom("start", startMs - OVERLAP_MARGIN_MS),
-      isFieldBefore("start", endMs + OVERLAP_MARGIN_MS),
+      matchFieldFrom("start", startMs - OVERLAP_MARGIN_MS),
+      matchFieldBefore("start", endMs + OVERLAP_MARGIN_MS),
     ),
   });
   const listStops = await reader.loadChildren("downtime", logs);

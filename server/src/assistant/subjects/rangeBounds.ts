@@ -33,10 +33,10 @@ function toMinutePrefix(timeMs: number): string {
   return new Date(timeMs).toISOString().slice(0, 16);
 }
 
-export function isFieldFrom(name: string, timeMs: number): SQL {
+export function matchFieldFrom(name: string, timeMs: number): SQL {
   return sql`${selectField(name)} >= ${toMinutePrefix(timeMs)}`;
 }
 
-export function isFieldBefore(name: string, timeMs: number): SQL {
+export function matchFieldBefore(name: string, timeMs: number): SQL {
   return sql`${selectField(name)} < ${toMinutePrefix(timeMs)}`;
 }
