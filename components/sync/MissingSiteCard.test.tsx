@@ -8,7 +8,7 @@ async function openMissingSite(role: "owner" | "editor") {
     role,
     records: [{ type: "fmea", data: { title: "Gearbox", scope: "" } }],
   });
-  await act(async () => site.server.forgetSite(site.siteId));
+  await act(async () => site.server.eraseSite(site.siteId));
   await pressButton("Sync status: Not synced");
   return site;
 }

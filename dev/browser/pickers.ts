@@ -13,12 +13,12 @@ function chooseFiles(accept: string, multiple: boolean): Promise<File[]> {
   document.body.append(input);
 
   return new Promise((resolve) => {
-    function finishChoice() {
+    function resolveSelection() {
       resolve(Array.from(input.files ?? []));
       input.remove();
     }
-    input.addEventListener("change", finishChoice);
-    input.addEventListener("cancel", finishChoice);
+    input.addEventListener("change", resolveSelection);
+    input.addEventListener("cancel", resolveSelection);
     input.click();
   });
 }

@@ -4,6 +4,7 @@ import { formatCursor, type Role, type StoredRecord } from "@taktwell/domain";
 import { Mutex } from "async-mutex";
 
 import type { Clock } from "@/services/types";
+import { getCurrentInstant } from "@/utils/dates";
 
 import { accountRoutes, renameUser, toUser } from "./accountRoutes";
 import { assistantRoute } from "./assistantRoute";
@@ -56,7 +57,7 @@ export function createInMemoryServer({
   pageSize?: number;
 }) {
   const state: ServerState = {
-    getTime: () => new Date(clock.getTimeMs()).toISOString(),
+    getTime: () => getCurrentInstant(clock),
     pageSize,
     mutex: new Mutex(),
     users: new Map(),
@@ -135,7 +136,7 @@ export function createInMemoryServer({
     },
 
     /** Has the effect of restoring a backup that is older than the site. */
-    forgetSite(siteId: string): void {
+    eraseSite(siteId: string): void {
       state.sites.delete(siteId);
       notifyListeners(state);
     },

@@ -137,7 +137,7 @@ describe("after restoring a backup that is older than the site", () => {
       data: { title: "Press", scope: "" },
     });
     await syncInOrder(editorPhone, ownerPhone);
-    server.forgetSite(siteId);
+    server.eraseSite(siteId);
     await syncInOrder(editorPhone, ownerPhone);
     const resendSite = async (phone: TestPhone) => {
       await republishSite(phone.getApp().workspaces.getAccount(), siteId);
@@ -153,7 +153,7 @@ describe("after restoring a backup that is older than the site", () => {
     expect(editorPhone.getStatus()?.connection).toBe("site_missing");
   });
 
-  it("an owner sends back the site with the colleagues' records and names", async () => {
+  it("an owner resends the site with the colleagues' records and names", async () => {
     const { ownerPhone, server, siteId, members, resendSite } =
       await startPhonesWithoutSite();
 
@@ -170,7 +170,7 @@ describe("after restoring a backup that is older than the site", () => {
     );
   });
 
-  it("an editor cannot send the site back", async () => {
+  it("an editor cannot resend the site", async () => {
     const { editorPhone, resendSite } = await startPhonesWithoutSite();
 
     await expect(resendSite(editorPhone)).rejects.toMatchObject({

@@ -42,7 +42,7 @@ it("converges and loses no value on PostgreSQL", async () => {
   );
 });
 
-it("sends back what the server lost after the documented backup and restore", async () => {
+it("resends what the server lost after the documented backup and restore", async () => {
   const { ownerPhone, editorPhone, id } = await startTwoPhones(team);
   await server.createBackup();
   await editorPhone.updateRecord(id, { title: "Pump" });
@@ -71,7 +71,7 @@ it("sends back what the server lost after the documented backup and restore", as
   ]);
 });
 
-it("keeps a site that is newer than the backup, and sends it back", async () => {
+it("keeps a site that is newer than the backup, and resends it", async () => {
   const phone = await startTestPhone(team, team.members[0]);
   const account = phone.getApp().workspaces.getAccount();
   await server.createBackup();
@@ -93,7 +93,7 @@ it("keeps a site that is newer than the backup, and sends it back", async () => 
   expect(await listServerRecords({ ...team, siteId })).toHaveLength(2);
 });
 
-it("resumes by itself after the server is killed in the middle of a push", async () => {
+it("resumes automatically after the server is killed in the middle of a push", async () => {
   const { ownerPhone, editorPhone } = await startTwoPhones(team);
   const expectedCount = (await ownerPhone.listRecords()).length + 1000;
   let batchCount = 0;
