@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 
+import { buildUpdate } from "@/hooks/useRecordWriter";
 import { buildA3 } from "@/services/tools/a3/buildA3";
 import { buildRca } from "@/services/tools/rca/buildRca";
 import { renderLocalSite } from "@/testing/renderApp";
@@ -12,7 +13,7 @@ import {
 import { confirmSignature } from "@/testing/signatureActions";
 
 async function renderReport() {
-  await renderLocalSite({
+  const site = await renderLocalSite({
     records: [
       { type: "report_a3", data: buildA3({ title: "Shorter die change" }) },
       {
@@ -23,6 +24,7 @@ async function renderReport() {
   });
   await openTool("A3");
   await pressButton(/Shorter die change/);
+  return site;
 }
 
 it("names the section that does not fit on one page", async () => {
@@ -56,6 +58,19 @@ it("keeps the signature valid when the status changes", async () => {
 
   await screen.findByRole("button", { name: "Status: Closed" });
   expect(screen.getByText("Signed by Olivia Owner")).toBeOnTheScreen();
+});
+
+it("signs an own edit that the screen has not received yet", async () => {
+  const { siteStore } = await renderReport();
+  await pressButton("Sign");
+  const reports = await siteStore.records.listRecords({ type: "report_a3" });
+  await siteStore.writeRecords(
+    reports.map((report) => buildUpdate(report, { title: "Faster change" })),
+  );
+
+  await confirmSignature();
+
+  expect(await screen.findByText("Signed by Olivia Owner")).toBeOnTheScreen();
 });
 
 it("opens a report once after a double tap on its card", async () => {

@@ -16,10 +16,12 @@ import { useRecordAccess } from "@/hooks/useRecordAccess";
 import { buildUpdate, useRecordWriter } from "@/hooks/useRecordWriter";
 import { useServices } from "@/hooks/useServices";
 import { useSite } from "@/hooks/useSite";
+import { useAppDispatch } from "@/hooks/useStore";
 import { listPendingApprovals } from "@/services/signatures/approvals";
 import { buildSignature } from "@/services/signatures/buildSignature";
 import { hasUnseenChange } from "@/services/signatures/hasUnseenChange";
 import { getToolDefinition } from "@/services/tools";
+import { openActiveSite } from "@/store/openActiveSite";
 import type { RootStackParamList, ScreenProps } from "@/types/navigation";
 import type { RecordTree } from "@/types/records";
 import type { SignatureInput, SignatureType } from "@/types/signatures";
@@ -40,6 +42,7 @@ interface SignRecordProps {
 
 function SignRecord({ tree, params }: SignRecordProps) {
   const navigation = useAppNavigation();
+  const dispatch = useAppDispatch();
   const services = useServices();
   const { memberId } = useSite().site;
   const { writeEdits } = useRecordWriter();
@@ -64,13 +67,18 @@ function SignRecord({ tree, params }: SignRecordProps) {
     : definition.getSigningBlocker?.(tree, sections);
 
   async function signRecord(input: SignatureInput) {
-    const record = await buildSignature(services, tree, {
+    // `tree` is cached, and may lack an edit that was saved a moment ago.
+    const { records } = await dispatch(openActiveSite());
+    const [storedTree = tree] = await records.loadTrees([tree.root.id]);
+    if (hasUnseenChange(seenTree, storedTree, sections, memberId)) return false;
+
+    const record = await buildSignature(services, storedTree, {
       ...input,
       signerId: memberId,
       signatureType,
       sections,
     });
-    const decisions = listPendingApprovals(tree, memberId, sections).map(
+    const decisions = listPendingApprovals(storedTree, memberId, sections).map(
       (approval) =>
         buildUpdate(approval, {
           status: "signed",
