@@ -6,7 +6,7 @@ import { expect } from "./test";
 const STROKE_POINT_COUNT = 40;
 
 /** Draws one looping stroke on the open pad. */
-export async function drawSignature(phone: Page): Promise<void> {
+async function drawSignature(phone: Page): Promise<void> {
   const pad = phone.getByRole("img", { name: "Signature pad" });
   await pad.hover();
   const box = await pad.boundingBox();
