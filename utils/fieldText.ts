@@ -1,9 +1,10 @@
 import { isJsonObject, LIST_ORDER_KEY } from "@taktwell/domain";
 
+import { isRootType, type RootType, TOOLS } from "@/config/tools";
+
 import { formatDate, formatDateTime } from "./dates";
 import { formatNumberInput } from "./numbers";
 
-import { isRootType, type RootType, TOOLS } from "@/config/tools";
 
 /** The fields of the types that every tool shares. */
 const SHARED_FIELD_LABELS: Record<string, string> = {
