@@ -1,4 +1,4 @@
-import { canManageSite } from "@taktwell/domain";
+import { canManageSite, resolveTimeZone } from "@taktwell/domain";
 import Factory from "lucide-react-native/icons/factory";
 import Globe from "lucide-react-native/icons/globe";
 import Ruler from "lucide-react-native/icons/ruler";
@@ -101,6 +101,12 @@ export function SiteSettings() {
           renderSheet={(onClose) => <RpnThresholdSheet onClose={onClose} />}
         />
       </RowGroup>
+      {site.timezone !== "UTC" && resolveTimeZone(site.timezone) === "UTC" && (
+        <Text role="alert" variant="caption" color="danger" className="px-1">
+          This phone does not know the time zone {site.timezone}, so it shows
+          times and days in UTC.
+        </Text>
+      )}
       {!isEditable && (
         <Text variant="caption" className="px-1">
           Only an owner can change the site and report settings.

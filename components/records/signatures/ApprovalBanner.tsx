@@ -4,7 +4,6 @@ import Undo from "lucide-react-native/icons/undo-2";
 import { useState } from "react";
 import { View } from "react-native";
 
-
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { useAppNavigation } from "@/hooks/useAppNavigation";

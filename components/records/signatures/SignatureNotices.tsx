@@ -1,4 +1,3 @@
-
 import type { RootType } from "@/config/tools";
 import { listOpenApprovals } from "@/services/signatures/approvals";
 import type { RecordTree } from "@/types/records";

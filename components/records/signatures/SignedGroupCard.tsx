@@ -1,6 +1,5 @@
 import { View } from "react-native";
 
-
 import { Card } from "@/components/ui/Card";
 import { ReadOnlyField } from "@/components/ui/fields/FieldFrame";
 import { Text } from "@/components/ui/Text";

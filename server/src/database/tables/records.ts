@@ -30,7 +30,7 @@ export const records = pgTable(
     updatedAt: defineInstantColumn().notNull(),
     updatedBy: uuid().notNull(),
     deletedAt: defineInstantColumn(),
-    /** Null in a tombstone. Not `jsonb`: no query looks inside, and text needs no conversion. */
+    /** Null in a tombstone. Not `jsonb`: sync, the hot path, stores and returns the text without converting it. */
     data: json().$type<JsonObject>(),
     /** The size of `data` as text, which bounds a page without reading `data`. */
     byteCount: integer()
