@@ -1,8 +1,9 @@
-import { App } from "@/app/App";
-import type { Services } from "@/services/types";
 import { registerRootComponent } from "expo";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
+
+import { App } from "@/app/App";
+import type { Services } from "@/services/types";
 
 import { createBrowserServices } from "./browser/createBrowserServices";
 import { getDevServerUrl } from "./getDevServerUrl";

@@ -1,10 +1,5 @@
 import { DomainError } from "@taktwell/domain";
 
-import { useConfirmation } from "./useConfirmation";
-import { useServices } from "./useServices";
-import { useAppDispatch } from "./useStore";
-import { useToast } from "./useToast";
-
 import type { AttachmentTarget } from "@/services/media/storeAttachmentFiles";
 import {
   attachPdf,
@@ -13,6 +8,11 @@ import {
 } from "@/store/attachmentThunks";
 import type { AppThunk } from "@/store/types";
 import { getFileErrorMessage } from "@/utils/syncMessages";
+
+import { useConfirmation } from "./useConfirmation";
+import { useServices } from "./useServices";
+import { useAppDispatch } from "./useStore";
+import { useToast } from "./useToast";
 
 const FAILURE_MESSAGE =
   "Not added. Check the phone's free space and try again.";

@@ -1,10 +1,10 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
-import { useSite } from "./useSite";
-import { useAppDispatch } from "./useStore";
-
 import type { Attachment } from "@/services/media/createMediaFiles";
 import { openActiveSite } from "@/store/openActiveSite";
+
+import { useSite } from "./useSite";
+import { useAppDispatch } from "./useStore";
 
 const FIRST_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 15_000;

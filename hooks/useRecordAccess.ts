@@ -1,13 +1,12 @@
 import { isSectionCovered } from "@taktwell/domain";
 import { useMemo } from "react";
 
-import { useSite } from "./useSite";
-
 import type { RootType } from "@/config/tools";
 import { getToolDefinition } from "@/services/tools";
 import { getSignatureStatus } from "@/services/tools/getSignatureStatus";
 import type { RecordTree } from "@/types/records";
 
+import { useSite } from "./useSite";
 
 /** Says whether the content of a record, or of one of its sections, may be edited. */
 export function useRecordAccess(tree: RecordTree<RootType>, section?: string) {

@@ -1,15 +1,14 @@
 import { createNextState, type Draft } from "@reduxjs/toolkit";
 import { useMemo } from "react";
 
-import { useServices } from "./useServices";
-import { useAppDispatch } from "./useStore";
-import { useToast } from "./useToast";
-
 import type { RecordEdit } from "@/services/database/writeRecords";
 import { openActiveSite } from "@/store/openActiveSite";
 import type { NewRecord, SiteRecord } from "@/types/records";
 import { getErrorMessage } from "@/utils/getErrorMessage";
 
+import { useServices } from "./useServices";
+import { useAppDispatch } from "./useStore";
+import { useToast } from "./useToast";
 
 /** Top-level fields to set, or a function that mutates a draft of `data`. */
 export type DataChange<Data> = Partial<Data> | ((draft: Draft<Data>) => void);

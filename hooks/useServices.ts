@@ -1,9 +1,8 @@
 import { createContext } from "react";
 
-import { useRequiredContext } from "./useRequiredContext";
-
 import type { Services } from "@/services/types";
 
+import { useRequiredContext } from "./useRequiredContext";
 
 export const ServicesContext = createContext<Services | null>(null);
 

@@ -1,10 +1,9 @@
 import { canEditRecords } from "@taktwell/domain";
 import { createContext } from "react";
 
-import { useRequiredContext } from "./useRequiredContext";
-
 import type { StoredSite } from "@/services/database/siteRows";
 
+import { useRequiredContext } from "./useRequiredContext";
 
 /** Provided around every screen that needs an active site. */
 export const SiteContext = createContext<StoredSite | null>(null);

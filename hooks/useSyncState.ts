@@ -1,7 +1,7 @@
+import { selectIsSignInRequired, selectSyncStatus } from "@/store/syncSlice";
+
 import { useSite } from "./useSite";
 import { useAppSelector } from "./useStore";
-
-import { selectIsSignInRequired, selectSyncStatus } from "@/store/syncSlice";
 
 /** The sync state of the active site. `status` is undefined for a local-only site. */
 export function useSyncState() {

@@ -1,8 +1,8 @@
-import { useAppDispatch } from "./useStore";
-import { useToast } from "./useToast";
-
 import type { AppThunk } from "@/store/types";
 import { getErrorMessage } from "@/utils/getErrorMessage";
+
+import { useAppDispatch } from "./useStore";
+import { useToast } from "./useToast";
 
 /** Returns a dispatch for button handlers: a failure is shown as a toast and resolves to null. */
 export function useThunkRunner() {

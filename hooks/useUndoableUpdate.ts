@@ -1,11 +1,11 @@
+import type { SiteRecord } from "@/types/records";
+
 import {
   buildUpdate,
   type DataChange,
   useRecordWriter,
 } from "./useRecordWriter";
 import { useToast } from "./useToast";
-
-import type { SiteRecord } from "@/types/records";
 
 /** Returns an `updateRecord` that shows `message` with Undo, for removing a list item. */
 export function useUndoableUpdate() {

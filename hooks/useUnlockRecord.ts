@@ -10,7 +10,6 @@ import { useRecordAccess } from "./useRecordAccess";
 import { useRecordWriter } from "./useRecordWriter";
 import { useServices } from "./useServices";
 
-
 /**
  * Returns `unlockRecord`, which asks and then voids the signatures that cover
  * `section` (all of them, without one). It resolves to true once editing is allowed.

@@ -1,8 +1,5 @@
 import { DomainError } from "@taktwell/domain";
 
-import { openActiveSite } from "./openActiveSite";
-import type { AppThunk } from "./types";
-
 import type { RootReference } from "@/services/database/findRoots";
 import type { Attachment } from "@/services/media/createMediaFiles";
 import {
@@ -11,6 +8,9 @@ import {
 } from "@/services/media/storeAttachmentFiles";
 import type { PhotoResult } from "@/services/types";
 import type { SiteStore } from "@/services/workspace/types";
+
+import { openActiveSite } from "./openActiveSite";
+import type { AppThunk } from "./types";
 
 const CAPTURE_TARGET_KEY = "capture.target";
 const PDF_SIGNATURE = "%PDF";

@@ -5,7 +5,6 @@ import { openActiveSite } from "./openActiveSite";
 import { selectActiveSite } from "./sessionSlice";
 import type { AppThunk } from "./types";
 
-
 /** `onProgress` receives the number of attachments read so far. */
 export function createExportContext(
   onProgress?: (attachmentCount: number) => void,

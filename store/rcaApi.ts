@@ -1,9 +1,9 @@
-import { createSiteQuery, getTypeTags, localApi } from "./localApi";
-
 import {
   listRcaUsages,
   type RcaUsage,
 } from "@/services/tools/rca/listRcaUsages";
+
+import { createSiteQuery, getTypeTags, localApi } from "./localApi";
 
 export const { useListRcaUsagesQuery } = localApi.injectEndpoints({
   endpoints: (build) => ({

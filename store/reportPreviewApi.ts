@@ -1,9 +1,9 @@
+import { createRecordExport } from "@/services/export/createRecordExport";
+import { renderExportPdf } from "@/services/export/shareExport";
+
 import { createExportContext } from "./exportThunks";
 import { getRootTags, localApi } from "./localApi";
 import type { AppDispatch } from "./types";
-
-import { createRecordExport } from "@/services/export/createRecordExport";
-import { renderExportPdf } from "@/services/export/shareExport";
 
 export const { useGetReportHtmlQuery } = localApi.injectEndpoints({
   endpoints: (build) => ({

@@ -1,4 +1,3 @@
-
 import type { SiteRecord } from "@/types/records";
 import { isRecordOfType } from "@/utils/recordTree";
 

@@ -1,13 +1,5 @@
 import type { BaseQueryApi } from "@reduxjs/toolkit/query";
 
-import {
-  createSiteQuery,
-  getRootTags,
-  getTypeTags,
-  localApi,
-} from "./localApi";
-import type { AppDispatch } from "./types";
-
 import { type PendingUpload, selectUploads } from "@/services/media/uploadRows";
 import {
   listOpenConflicts,
@@ -18,6 +10,14 @@ import {
 } from "@/services/sync/syncOverview";
 import type { RecordSyncState } from "@/services/sync/syncQueries";
 import type { SqlConnection } from "@/services/types";
+
+import {
+  createSiteQuery,
+  getRootTags,
+  getTypeTags,
+  localApi,
+} from "./localApi";
+import type { AppDispatch } from "./types";
 
 /** Adapts a read of the signed-in account's database to an endpoint's `queryFn`. */
 function createAccountQuery<Argument, Result>(

@@ -1,7 +1,3 @@
-import { openActiveSite } from "./openActiveSite";
-import { syncApi } from "./syncApi";
-import type { AppThunk } from "./types";
-
 import { fetchHistory } from "@/services/api/syncCalls";
 import type { Attachment } from "@/services/media/createMediaFiles";
 import { insertUploads } from "@/services/media/uploadRows";
@@ -16,6 +12,10 @@ import {
 import { resendRejectedWrites } from "@/services/sync/resendRejectedWrites";
 import type { AccountWorkspace } from "@/services/workspace/types";
 import type { ApiSchemas, SiteRecord } from "@/types/records";
+
+import { openActiveSite } from "./openActiveSite";
+import { syncApi } from "./syncApi";
+import type { AppThunk } from "./types";
 
 /** Without `writes`, an action applies to all rejected writes of the site. */
 export interface RejectionSelection {

@@ -1,4 +1,3 @@
-
 import { ROOT_TYPES } from "@/config/tools";
 import {
   type ActionEntry,

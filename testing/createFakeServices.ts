@@ -1,6 +1,7 @@
 import { type AxiosAdapter, AxiosError } from "axios";
 import type { Database } from "sql.js";
 
+import type { Services } from "@/services/types";
 
 import {
   FakeDatePicker,
@@ -29,8 +30,6 @@ import {
   createFakeTokenStore,
 } from "./fakes/fakeStores";
 import { openSqlJsDatabase } from "./openSqlJsDatabase";
-
-import type { Services } from "@/services/types";
 
 const rejectAsNetworkError: AxiosAdapter = (config) =>
   Promise.reject(

@@ -1,12 +1,11 @@
 import { render, screen } from "@testing-library/react-native";
 
-import { createFakeServices, type FakeServices } from "./createFakeServices";
-import { seedLocalSite } from "./seedLocalSite";
-
 import { App } from "@/app/App";
 import type { NewRecord } from "@/types/records";
 import type { Site } from "@/types/sites";
 
+import { createFakeServices, type FakeServices } from "./createFakeServices";
+import { seedLocalSite } from "./seedLocalSite";
 
 interface LocalSiteOptions {
   services?: FakeServices;

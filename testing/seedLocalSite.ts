@@ -1,11 +1,10 @@
-import type { FakeServices } from "./createFakeServices";
-
 import { buildLocalSite } from "@/services/workspace/buildLocalSite";
 import { createWorkspaces } from "@/services/workspace/createWorkspaces";
 import { PREFERENCES_KEY } from "@/store/sessionThunks";
 import type { NewRecord } from "@/types/records";
 import type { Site } from "@/types/sites";
 
+import type { FakeServices } from "./createFakeServices";
 
 /** Stores a local-only site with `records` and makes it the active one. */
 export async function seedLocalSite(

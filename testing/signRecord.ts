@@ -1,4 +1,3 @@
-
 import { buildSignature } from "@/services/signatures/buildSignature";
 import { getToolDefinition } from "@/services/tools";
 import { getSignatureStatus } from "@/services/tools/getSignatureStatus";

@@ -5,7 +5,6 @@ import { isRootType, type RootType, TOOLS } from "@/config/tools";
 import { formatDate, formatDateTime } from "./dates";
 import { formatNumberInput } from "./numbers";
 
-
 /** The fields of the types that every tool shares. */
 const SHARED_FIELD_LABELS: Record<string, string> = {
   ownerId: "Owner",

@@ -1,8 +1,7 @@
-import type { Route } from "../navigation/types";
-
 import { A3ListScreen } from "./A3ListScreen";
 import { A3PreviewScreen } from "./A3PreviewScreen";
 import { A3Screen } from "./A3Screen";
+import type { Route } from "../navigation/types";
 
 export const A3_ROUTES: Route[] = [
   { name: "A3List", component: A3ListScreen, path: "a3" },

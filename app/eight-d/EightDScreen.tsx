@@ -5,7 +5,6 @@ import Pencil from "lucide-react-native/icons/pencil";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 import { useMemo, useState } from "react";
 
-
 import { EightDDetailsSheet } from "@/components/eight-d/EightDDetailsSheet";
 import { type EightDPage, StepRail } from "@/components/eight-d/StepRail";
 import { useFixProof } from "@/components/eight-d/useFixProof";

@@ -2,6 +2,14 @@ import type { EightDStepKey } from "@taktwell/domain";
 import type { ComponentType } from "react";
 import { View } from "react-native";
 
+import { ContainmentPill } from "@/components/eight-d/ContainmentPill";
+import { RecordNotices } from "@/components/records/RecordNotices";
+import { Text } from "@/components/ui/Text";
+import { EIGHT_D_STEPS, getStepLabel } from "@/config/tools/eightDLabels";
+import { useRecordAccess } from "@/hooks/useRecordAccess";
+import type { EightDDetail } from "@/services/tools/eight-d/eightDDefinition";
+import type { RecordTree } from "@/types/records";
+
 import { CauseStep } from "./steps/CauseStep";
 import { ContainStep } from "./steps/ContainStep";
 import { CorrectStep } from "./steps/CorrectStep";
@@ -12,14 +20,6 @@ import { RecogniseStep } from "./steps/RecogniseStep";
 import type { StepProps } from "./steps/StepFields";
 import { TeamStep } from "./steps/TeamStep";
 import { ValidateStep } from "./steps/ValidateStep";
-
-import { ContainmentPill } from "@/components/eight-d/ContainmentPill";
-import { RecordNotices } from "@/components/records/RecordNotices";
-import { Text } from "@/components/ui/Text";
-import { EIGHT_D_STEPS, getStepLabel } from "@/config/tools/eightDLabels";
-import { useRecordAccess } from "@/hooks/useRecordAccess";
-import type { EightDDetail } from "@/services/tools/eight-d/eightDDefinition";
-import type { RecordTree } from "@/types/records";
 
 const STEP_COMPONENTS: Record<EightDStepKey, ComponentType<StepProps>> = {
   D0: PrepareStep,

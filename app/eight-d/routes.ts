@@ -1,8 +1,7 @@
-import type { Route } from "../navigation/types";
-
 import { EightDListScreen } from "./EightDListScreen";
 import { EightDPreviewScreen } from "./EightDPreviewScreen";
 import { EightDScreen } from "./EightDScreen";
+import type { Route } from "../navigation/types";
 
 export const EIGHT_D_ROUTES: Route[] = [
   { name: "EightDList", component: EightDListScreen, path: "8d" },

@@ -1,4 +1,3 @@
-
 import { FmeaListScreen } from "./FmeaListScreen";
 import { FmeaScreen } from "./FmeaScreen";
 import type { Route } from "../navigation/types";

@@ -3,12 +3,12 @@ import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import { ScreenErrorBoundary } from "@/components/shell/ScreenErrorBoundary";
 import type { TabParamList } from "@/types/navigation";
 
+import { TabBar } from "./TabBar";
 import { AssistantScreen } from "../assistant/AssistantScreen";
 import { HomeScreen } from "../home/HomeScreen";
 import { MachinesScreen } from "../machines/MachinesScreen";
 import { SettingsScreen } from "../settings/SettingsScreen";
 import { WorkScreen } from "../work/WorkScreen";
-import { TabBar } from "./TabBar";
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 

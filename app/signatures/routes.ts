@@ -1,4 +1,3 @@
-
 import { SignedRevisionScreen } from "./SignedRevisionScreen";
 import { SignScreen } from "./SignScreen";
 import type { Route } from "../navigation/types";

@@ -1,9 +1,8 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
 
-import { ResponsiveChart } from "./ResponsiveChart";
-
 import type { Drawing } from "@/utils/charts/drawing";
 
+import { ResponsiveChart } from "./ResponsiveChart";
 
 function buildDrawing(width: number): Drawing {
   return {

@@ -6,10 +6,9 @@ import {
   View,
 } from "react-native";
 
-import { DrawingView } from "./DrawingView";
-
 import type { Drawing, Point } from "@/utils/charts/drawing";
 
+import { DrawingView } from "./DrawingView";
 
 /** The content width of a card on a common phone, used until the first layout. */
 const INITIAL_WIDTH = 324;

@@ -1,12 +1,12 @@
 import { EIGHT_D_STEP_KEYS } from "@taktwell/domain";
 
-import { ContainmentPill } from "./ContainmentPill";
-
 import { SummaryCard } from "@/components/records/list/SummaryCard";
 import { SegmentedProgress } from "@/components/ui/ProgressBar";
 import { getStepLabel } from "@/config/tools/eightDLabels";
 import type { EightDDetail } from "@/services/tools/eight-d/eightDDefinition";
 import type { RecordSummary } from "@/types/records";
+
+import { ContainmentPill } from "./ContainmentPill";
 
 function describeProgress({
   status,

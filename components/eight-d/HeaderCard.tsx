@@ -1,8 +1,6 @@
 import { useState } from "react";
 import { View } from "react-native";
 
-import { EightDDetailsSheet } from "./EightDDetailsSheet";
-
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { ReadOnlyField } from "@/components/ui/fields/FieldFrame";
@@ -10,6 +8,8 @@ import { getRecordNumber } from "@/config/tools";
 import { useSite } from "@/hooks/useSite";
 import { listHeaderFields } from "@/services/tools/eight-d/listHeaderFields";
 import type { SiteRecord } from "@/types/records";
+
+import { EightDDetailsSheet } from "./EightDDetailsSheet";
 
 interface HeaderCardProps {
   report: SiteRecord<"report_8d">;

@@ -2,13 +2,13 @@ import { sumStockCounts } from "@taktwell/domain";
 import { useState } from "react";
 import { Pressable, View } from "react-native";
 
-import { StockRowSheet } from "./StockRowSheet";
-
 import { AddRow } from "@/components/ui/AddRow";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { MAX_LABEL_SCALE, Text } from "@/components/ui/Text";
 import type { SiteRecord } from "@/types/records";
 import { formatNumber } from "@/utils/numbers";
+
+import { StockRowSheet } from "./StockRowSheet";
 
 const COUNT_CLASS_NAME = "min-w-[76px] text-right";
 

@@ -1,11 +1,11 @@
 import { getRevisedRatings } from "@taktwell/domain";
 import TrendingDown from "lucide-react-native/icons/trending-down";
+import { useState } from "react";
 
 import { Button } from "@/components/ui/Button";
 import { Card } from "@/components/ui/Card";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import type { FmeaEntry } from "@/services/tools/fmea/listFmeaEntries";
-import { useState } from "react";
 
 import { RatingField } from "./RatingField";
 import { RATING_SCALES } from "./ratingScales";

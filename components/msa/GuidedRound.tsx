@@ -2,14 +2,13 @@ import { listIndices } from "@taktwell/domain";
 import { useRef } from "react";
 import { type TextInput, View } from "react-native";
 
-import { ReadingField } from "./ReadingField";
-
 import { Card } from "@/components/ui/Card";
 import { SegmentedProgress } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
 import { getOperatorName } from "@/services/tools/msa/studyText";
 import type { SiteRecord } from "@/types/records";
 
+import { ReadingField } from "./ReadingField";
 
 interface GuidedRoundProps {
   record: SiteRecord<"msa_study">;

@@ -1,9 +1,6 @@
 import type { GageStudyResult } from "@taktwell/domain";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 
-import { OperatorChartCard } from "./OperatorChartCard";
-import { VerdictCard } from "./VerdictCard";
-
 import { StatusPill } from "@/components/records/StatusPill";
 import { Banner } from "@/components/ui/Banner";
 import { Card } from "@/components/ui/Card";
@@ -18,6 +15,8 @@ import {
 } from "@/services/tools/msa/studyText";
 import { formatNumber } from "@/utils/numbers";
 
+import { OperatorChartCard } from "./OperatorChartCard";
+import { VerdictCard } from "./VerdictCard";
 
 function ShareBar({
   label,

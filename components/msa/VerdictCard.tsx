@@ -1,8 +1,6 @@
 import type { GageStudyResult } from "@taktwell/domain";
 import { View } from "react-native";
 
-import { VerdictScale } from "./VerdictScale";
-
 import { StatusPill } from "@/components/records/StatusPill";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
@@ -14,6 +12,7 @@ import {
   type Study,
 } from "@/services/tools/msa/studyText";
 
+import { VerdictScale } from "./VerdictScale";
 
 export function VerdictCard({
   study,

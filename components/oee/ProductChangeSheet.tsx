@@ -7,8 +7,8 @@ import { SectionLabel } from "@/components/ui/SectionLabel";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useServices } from "@/hooks/useServices";
-import { buildProductChangeEdits } from "@/services/tools/oee/shiftEdits";
 import { readShiftTree } from "@/services/tools/oee/readShiftTree";
+import { buildProductChangeEdits } from "@/services/tools/oee/shiftEdits";
 import type { RecordTree } from "@/types/records";
 import { formatNumberInput } from "@/utils/numbers";
 import {

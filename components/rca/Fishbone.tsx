@@ -3,8 +3,6 @@ import Plus from "lucide-react-native/icons/plus";
 import Target from "lucide-react-native/icons/target";
 import { View } from "react-native";
 
-import type { CauseTarget } from "./CauseSheet";
-
 import { ResponsiveChart } from "@/components/charts/ResponsiveChart";
 import { Card } from "@/components/ui/Card";
 import { IconButton } from "@/components/ui/IconButton";
@@ -19,6 +17,8 @@ import {
   describeFishbone,
 } from "@/utils/charts/buildFishboneDrawing";
 import { formatCount } from "@/utils/numbers";
+
+import type { CauseTarget } from "./CauseSheet";
 
 interface FishboneProps {
   analysis: SiteRecord<"rca">;

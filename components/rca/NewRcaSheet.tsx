@@ -3,8 +3,6 @@ import { RCA_MODES } from "@taktwell/domain";
 import { Controller, useForm } from "react-hook-form";
 import { type InferType, object, string } from "yup";
 
-import { RcaModeControl } from "./RcaModeControl";
-
 import { FormTextField } from "@/components/ui/fields/FormFields";
 import { FormSheet } from "@/components/ui/FormSheet";
 import { useOpenRecord } from "@/hooks/useAppNavigation";
@@ -13,6 +11,8 @@ import { useServices } from "@/hooks/useServices";
 import { useSite } from "@/hooks/useSite";
 import type { RecordEdit } from "@/services/database/applyEdit";
 import { buildRca } from "@/services/tools/rca/buildRca";
+
+import { RcaModeControl } from "./RcaModeControl";
 
 const analysisSchema = object({
   problem: string().trim().required("Describe the problem."),

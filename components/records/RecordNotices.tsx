@@ -4,7 +4,6 @@ import type { RecordTree } from "@/types/records";
 import { ConflictNotice } from "./conflicts/ConflictNotice";
 import { SignatureNotices } from "./signatures/SignatureNotices";
 
-
 interface RecordNoticesProps {
   tree: RecordTree<RootType>;
   /** The section on screen, where signatures cover sections separately. */

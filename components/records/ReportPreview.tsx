@@ -2,8 +2,6 @@ import Share from "lucide-react-native/icons/share";
 import { useState } from "react";
 import { View } from "react-native";
 
-import { ExportSheet } from "./ExportSheet";
-
 import { Button } from "@/components/ui/Button";
 import { ErrorState } from "@/components/ui/ErrorState";
 import { Footer } from "@/components/ui/Footer";
@@ -14,6 +12,8 @@ import { useServices } from "@/hooks/useServices";
 import { createRecordExport } from "@/services/export/createRecordExport";
 import { useGetReportHtmlQuery } from "@/store/reportPreviewApi";
 import type { RecordTree } from "@/types/records";
+
+import { ExportSheet } from "./ExportSheet";
 
 interface ReportPreviewProps {
   tree: RecordTree<RootType>;

@@ -1,7 +1,5 @@
 import { View } from "react-native";
 
-import { FieldChanges } from "./FieldChanges";
-
 import { Avatar } from "@/components/ui/Avatar";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
@@ -13,6 +11,8 @@ import type { RecordTree } from "@/types/records";
 import { formatDateTime } from "@/utils/dates";
 import { getRecordNoun } from "@/utils/fieldText";
 import { joinDetails } from "@/utils/text";
+
+import { FieldChanges } from "./FieldChanges";
 
 interface HistoryCardProps {
   entry: HistoryEntry;

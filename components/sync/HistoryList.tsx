@@ -2,9 +2,6 @@ import CloudOff from "lucide-react-native/icons/cloud-off";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import { FlatList } from "react-native";
 
-import { HistoryCard } from "./HistoryCard";
-import { useHistory } from "./useHistory";
-
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -14,6 +11,9 @@ import type { RootType } from "@/config/tools";
 import { useSyncState } from "@/hooks/useSyncState";
 import { groupHistory } from "@/services/sync/groupHistory";
 import type { RecordTree } from "@/types/records";
+
+import { HistoryCard } from "./HistoryCard";
+import { useHistory } from "./useHistory";
 
 const UNAVAILABLE_STATES = {
   unsent: {

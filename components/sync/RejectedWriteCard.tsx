@@ -1,10 +1,6 @@
 import { listFieldChanges } from "@taktwell/domain";
 import { View } from "react-native";
 
-import { FieldChanges } from "./FieldChanges";
-import { getRecordLabel } from "./getRecordLabel";
-import { RejectionButtons } from "./RejectionButtons";
-
 import { AttachmentImage } from "@/components/records/attachments/AttachmentImage";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
@@ -15,6 +11,10 @@ import { formatDateTime } from "@/utils/dates";
 import { isRecordOfType } from "@/utils/recordTree";
 import { getRejectionMessage } from "@/utils/syncMessages";
 import { joinDetails } from "@/utils/text";
+
+import { FieldChanges } from "./FieldChanges";
+import { getRecordLabel } from "./getRecordLabel";
+import { RejectionButtons } from "./RejectionButtons";
 
 function describeWrite({ record, base }: RejectedWrite): string {
   if (!base) return "Added";

@@ -1,9 +1,9 @@
-import { RejectionButtons } from "./RejectionButtons";
-
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
 import { useListRemovedSitesQuery } from "@/store/syncApi";
 import { formatCount } from "@/utils/numbers";
+
+import { RejectionButtons } from "./RejectionButtons";
 
 /** The unsent work of sites that the account has lost. It needs no active site. */
 export function RemovedSiteWork() {

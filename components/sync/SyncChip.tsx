@@ -1,11 +1,11 @@
 import { Pressable, View } from "react-native";
 
-import { describeSyncState } from "./describeSyncState";
-
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useSyncState } from "@/hooks/useSyncState";
+
+import { describeSyncState } from "./describeSyncState";
 
 export function SyncChip() {
   const navigation = useAppNavigation();

@@ -1,8 +1,3 @@
-import { getRecordLabel } from "./getRecordLabel";
-import { MissingSiteCard } from "./MissingSiteCard";
-import { RejectedWriteCard } from "./RejectedWriteCard";
-import { RejectionButtons } from "./RejectionButtons";
-
 import { UploadFailure } from "@/components/records/attachments/UploadFailure";
 import { ConflictCard } from "@/components/records/conflicts/ConflictCard";
 import { SectionLabel } from "@/components/ui/SectionLabel";
@@ -11,6 +6,11 @@ import { useSyncState } from "@/hooks/useSyncState";
 import type { SyncOverview } from "@/services/sync/syncOverview";
 import { useListOpenConflictsQuery } from "@/store/syncApi";
 import { formatNumber } from "@/utils/numbers";
+
+import { getRecordLabel } from "./getRecordLabel";
+import { MissingSiteCard } from "./MissingSiteCard";
+import { RejectedWriteCard } from "./RejectedWriteCard";
+import { RejectionButtons } from "./RejectionButtons";
 
 const MAX_CONFLICT_COUNT = 20;
 

@@ -1,10 +1,10 @@
-import type { DatePickerProps } from "@/services/types";
 import { tz } from "@date-fns/tz";
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 import { useState } from "react";
 import { Modal } from "react-native";
 
+import type { DatePickerProps } from "@/services/types";
 
 import { CONTROL_STYLE, PANEL_STYLE, SUBMIT_STYLE } from "./controlStyles";
 

@@ -1,6 +1,6 @@
-import { FONT_FAMILIES, THEMES } from "@/config/theme";
 import type { CSSProperties } from "react";
 
+import { FONT_FAMILIES, THEMES } from "@/config/theme";
 
 const colors = THEMES.light;
 

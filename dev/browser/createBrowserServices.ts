@@ -1,12 +1,11 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { openDatabaseAsync } from "expo-sqlite";
 
 import { createConnectivity } from "@/services/device/connectivity";
 import { hashing } from "@/services/device/hashing";
 import type { Notifications, Services, TokenStore } from "@/services/types";
-import AsyncStorage from "@react-native-async-storage/async-storage";
-import { openDatabaseAsync } from "expo-sqlite";
 
 import { getDevServerUrl } from "../getDevServerUrl";
-
 import { BROWSER_STORAGE_KEYS } from "./browserSettings";
 import { DatePicker } from "./DatePicker";
 import { pdfPrinter, sharing } from "./downloads";

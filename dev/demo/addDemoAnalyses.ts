@@ -1,5 +1,6 @@
-import { buildRca } from "@/services/tools/rca/buildRca";
 import type { FishboneCategory } from "@taktwell/domain";
+
+import { buildRca } from "@/services/tools/rca/buildRca";
 
 import { type DemoBuilder, getDemoId } from "./createDemoBuilder";
 

@@ -1,7 +1,8 @@
+import { EIGHT_D_STEP_KEYS, INTERIM_STEP_KEYS } from "@taktwell/domain";
+
 import { buildEightD } from "@/services/tools/eight-d/buildEightD";
 import { eightDDefinition } from "@/services/tools/eight-d/eightDDefinition";
 import type { RecordData } from "@/types/records";
-import { EIGHT_D_STEP_KEYS, INTERIM_STEP_KEYS } from "@taktwell/domain";
 
 import { addDemoPhoto } from "./addDemoPhoto";
 import { addDemoSignature } from "./addDemoSignature";

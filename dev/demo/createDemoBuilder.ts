@@ -1,8 +1,8 @@
 import { createHash } from "node:crypto";
 
-import type { NewRecord, SiteRecord } from "@/types/records";
 import { addDays, getSiteDate, MS_PER_DAY } from "@taktwell/domain";
 
+import type { NewRecord, SiteRecord } from "@/types/records";
 
 import { DEMO_MEMBER_IDS, DEMO_SITE } from "./demoPlant";
 

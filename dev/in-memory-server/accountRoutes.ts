@@ -1,5 +1,4 @@
 import { TEST_SIGN_IN_CODE } from "../testLogins";
-
 import {
   HttpError,
   requireUser,

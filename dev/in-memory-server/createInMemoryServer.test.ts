@@ -3,7 +3,6 @@ import { randomUUID } from "node:crypto";
 import axios from "axios";
 
 import { TEST_LOGINS } from "../testLogins";
-
 import { createInMemoryServer } from "./createInMemoryServer";
 
 const NOW = "2026-03-02T08:00:00.000Z";

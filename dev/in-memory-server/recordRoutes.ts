@@ -1,4 +1,3 @@
-import type { ApiSchemas } from "@/types/records";
 import {
   createDeletionWrite,
   getRestoredVersion,
@@ -7,6 +6,8 @@ import {
   MAX_BATCH_WRITE_COUNT,
   type IncomingWrite,
 } from "@taktwell/domain";
+
+import type { ApiSchemas } from "@/types/records";
 
 import {
   applyWrites,

@@ -1,8 +1,9 @@
 import { randomUUID } from "node:crypto";
 
+import type { Role } from "@taktwell/domain";
+
 import type { ApiSchemas } from "@/types/records";
 import type { Member } from "@/types/sites";
-import type { Role } from "@taktwell/domain";
 
 import {
   findMember,

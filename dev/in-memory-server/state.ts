@@ -1,7 +1,5 @@
 import { randomUUID } from "node:crypto";
 
-import type { ApiSchemas } from "@/types/records";
-import type { Member } from "@/types/sites";
 import {
   DEFAULT_SITE_SETTINGS,
   type Role,
@@ -9,6 +7,9 @@ import {
   type WriteLogEntry,
 } from "@taktwell/domain";
 import type { Mutex } from "async-mutex";
+
+import type { ApiSchemas } from "@/types/records";
+import type { Member } from "@/types/sites";
 
 export interface UserState {
   id: string;

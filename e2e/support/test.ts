@@ -4,10 +4,9 @@ import {
   test as baseTest,
 } from "@playwright/test";
 
-import { API_URL } from "./settings";
-
 import { BROWSER_STORAGE_KEYS } from "@/dev/browser/browserSettings";
 
+import { API_URL } from "./settings";
 
 export { expect } from "@playwright/test";
 

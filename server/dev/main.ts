@@ -1,6 +1,15 @@
 import cors from "cors";
 import express from "express";
 
+import { cannedLanguageModel } from "./cannedLanguageModel";
+import { createInboxRouter, INBOX_PATH } from "./createInboxRouter";
+import {
+  createDatabaseIfMissing,
+  DatabaseSetupError,
+  getDevelopmentDatabaseUrl,
+} from "./databaseAdministration";
+import { seedDemoPlant } from "./seedDemoPlant";
+import { startMailSink } from "./startMailSink";
 import { TEST_LOGINS, TEST_SIGN_IN_CODE } from "../../dev/testLogins";
 import { createApp } from "../src/createApp";
 import { createLogger } from "../src/createLogger";
@@ -14,16 +23,6 @@ import { createSmtpMailer } from "../src/mail/createSmtpMailer";
 import { createFileMediaStore } from "../src/media/createFileMediaStore";
 import { startChangeListener } from "../src/records/startChangeListener";
 import { startServer, waitForShutdownSignal } from "../src/startServer";
-
-import { cannedLanguageModel } from "./cannedLanguageModel";
-import { createInboxRouter, INBOX_PATH } from "./createInboxRouter";
-import {
-  createDatabaseIfMissing,
-  DatabaseSetupError,
-  getDevelopmentDatabaseUrl,
-} from "./databaseAdministration";
-import { seedDemoPlant } from "./seedDemoPlant";
-import { startMailSink } from "./startMailSink";
 
 /** An end-to-end suite signs in far more often than a plant does. */
 const RATE_LIMIT_MULTIPLIER = 1000;

@@ -1,5 +1,6 @@
 import { eq } from "drizzle-orm";
 
+import { seedDemoRecords } from "./seedDemoRecords";
 import { DEMO_MEMBER_IDS, DEMO_SITE } from "../../dev/demo/demoPlant";
 import { TEST_LOGINS } from "../../dev/testLogins";
 import { findOrCreateUser } from "../src/accounts/users";
@@ -9,8 +10,6 @@ import type { Dependencies } from "../src/dependencies";
 import { changeSite } from "../src/sites/changeSite";
 import { addNamedMember } from "../src/sites/members";
 import { createSite } from "../src/sites/sites";
-
-import { seedDemoRecords } from "./seedDemoRecords";
 
 async function seedSiteAndMembers(dependencies: Dependencies): Promise<void> {
   const { database } = dependencies;

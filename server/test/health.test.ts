@@ -5,10 +5,9 @@ import supertest from "supertest";
 import { afterAll, beforeAll, expect, it, onTestFinished, vi } from "vitest";
 
 import { createApp } from "../src/createApp";
-import { connectDatabase } from "../src/database/connectDatabase";
-
 import { expectError } from "./support/expectError";
 import { startTestServer, type TestServer } from "./support/startTestServer";
+import { connectDatabase } from "../src/database/connectDatabase";
 
 let server: TestServer;
 beforeAll(async () => {

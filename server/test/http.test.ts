@@ -5,13 +5,12 @@ import { sql } from "drizzle-orm";
 import { afterAll, beforeAll, expect, it, onTestFinished, vi } from "vitest";
 
 import { createLogger } from "../src/createLogger";
-import { connectDatabase } from "../src/database/connectDatabase";
-import { createRateLimiter } from "../src/http/createRateLimiter";
-
 import { buildEmail, signInAsNewUser } from "./support/builders";
 import { expectError } from "./support/expectError";
 import { signInByMail } from "./support/signInByMail";
 import { startTestServer, type TestServer } from "./support/startTestServer";
+import { connectDatabase } from "../src/database/connectDatabase";
+import { createRateLimiter } from "../src/http/createRateLimiter";
 
 const logLines: string[] = [];
 const logger = createLogger("info", { write: (line) => logLines.push(line) });

@@ -12,7 +12,6 @@ import { afterAll, beforeAll, expect, it, vi } from "vitest";
 import { TEST_LOGINS, TEST_SIGN_IN_CODE } from "../../dev/testLogins";
 import { dropDatabase } from "../dev/databaseAdministration";
 import { startMailSink, type MailSink } from "../dev/startMailSink";
-
 import { createTestDatabase } from "./support/createTestDatabase";
 import { expectError } from "./support/expectError";
 import { readSignInCode } from "./support/signInByMail";

@@ -1,9 +1,9 @@
 import { isJsonObject } from "@taktwell/domain";
 import axios, { type AxiosInstance, type AxiosResponse } from "axios";
 
-import { classifyFailure, createUnexpectedResponseError } from "./ApiError";
-
 import type { Services } from "@/services/types";
+
+import { classifyFailure, createUnexpectedResponseError } from "./ApiError";
 
 export const REQUEST_TIMEOUT_MS = 20_000;
 const NO_CONTENT = 204;

@@ -1,7 +1,7 @@
+import type { SiteRecord } from "@/types/records";
+
 import { ApiError, createUnexpectedResponseError } from "./ApiError";
 import type { ApiClient } from "./createApiClient";
-
-import type { SiteRecord } from "@/types/records";
 
 /** Allows 15 MB at about 1 Mbit/s. */
 const MEDIA_TIMEOUT_MS = 120_000;

@@ -1,8 +1,8 @@
-import { createUnexpectedResponseError } from "./ApiError";
-import type { ApiClient } from "./createApiClient";
-
 import type { ApiSchemas } from "@/types/records";
 import type { Member, Site } from "@/types/sites";
+
+import { createUnexpectedResponseError } from "./ApiError";
+import type { ApiClient } from "./createApiClient";
 
 export async function fetchSites(client: ApiClient): Promise<Site[]> {
   const { data, status } = await client.get<{ sites: ApiSchemas["Site"][] }>(

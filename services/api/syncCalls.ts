@@ -1,7 +1,7 @@
+import type { ApiSchemas, SiteRecord } from "@/types/records";
+
 import { createUnexpectedResponseError } from "./ApiError";
 import { type ApiClient, REQUEST_TIMEOUT_MS } from "./createApiClient";
-
-import type { ApiSchemas, SiteRecord } from "@/types/records";
 
 /** Allows a full page or batch on a weak signal. */
 const TRANSFER_TIMEOUT_MS = 60_000;

@@ -4,13 +4,13 @@ import DateTimePicker, {
 import { fireEvent, render, screen } from "@testing-library/react-native";
 import { createRef } from "react";
 
+import type { SignaturePadHandle } from "@/services/types";
+
 import { AndroidDatePicker } from "./AndroidDatePicker";
 import { HtmlViewer } from "./HtmlViewer";
 import { IosDatePicker } from "./IosDatePicker";
 import { QrScanner } from "./QrScanner";
 import { SignaturePad } from "./SignaturePad";
-
-import type { SignaturePadHandle } from "@/services/types";
 
 const mockUseCameraPermissions = jest.fn();
 

@@ -2,6 +2,9 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { openDatabaseAsync } from "expo-sqlite";
 import { Platform } from "react-native";
 
+import { getDefaultServerUrl } from "@/config/settings";
+import type { Services } from "@/services/types";
+
 import { AndroidDatePicker } from "./AndroidDatePicker";
 import { createConnectivity } from "./connectivity";
 import { documentPicker } from "./documentPicker";
@@ -17,9 +20,6 @@ import { sharing } from "./sharing";
 import { SignaturePad } from "./SignaturePad";
 import { tokenStore } from "./tokenStore";
 import { uploader } from "./uploader";
-
-import { getDefaultServerUrl } from "@/config/settings";
-import type { Services } from "@/services/types";
 
 export function createDeviceServices(): Services {
   return {

@@ -2,9 +2,9 @@ import { ImageManipulator, SaveFormat } from "expo-image-manipulator";
 import * as ImagePicker from "expo-image-picker";
 import { Linking } from "react-native";
 
-import { fitPhotoSize, JPEG_QUALITY } from "./photoFormat";
-
 import type { PhotoPicker, PhotoResult } from "@/services/types";
+
+import { fitPhotoSize, JPEG_QUALITY } from "./photoFormat";
 
 const MAX_SELECTION_COUNT = 10;
 

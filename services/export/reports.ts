@@ -2,18 +2,18 @@ import type { RootType } from "@/config/tools";
 
 import { a3Report } from "./a3/a3Report";
 import { eightDReport } from "./eight-d/eightDReport";
-import { rcaReport } from "./rca/rcaReport";
-import { fmeaReport } from "./fmea/fmeaReport";
 import { fiveSReport } from "./five-s/fiveSReport";
+import { fmeaReport } from "./fmea/fmeaReport";
 import { kaizenReport } from "./kaizen/kaizenReport";
-import { vsmReport } from "./vsm/vsmReport";
 import { lotoProcedureReport } from "./loto/lotoProcedureReport";
 import { lotoRunReport } from "./loto/lotoRunReport";
 import { machineReport } from "./machines/machineReport";
 import { msaReport } from "./msa/msaReport";
 import { shiftReport } from "./oee/shiftReport";
+import { rcaReport } from "./rca/rcaReport";
 import { spcReport } from "./spc/spcReport";
 import type { ReportDefinition } from "./types";
+import { vsmReport } from "./vsm/vsmReport";
 
 const REPORTS: { [Type in RootType]: ReportDefinition<Type> } = {
   report_8d: eightDReport,

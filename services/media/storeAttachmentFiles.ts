@@ -1,9 +1,9 @@
 import { DomainError, MAX_MEDIA_BYTES } from "@taktwell/domain";
 
-import type { MediaFiles, MediaType } from "./createMediaFiles";
-
 import type { Hashing } from "@/services/types";
 import type { NewRecord } from "@/types/records";
+
+import type { MediaFiles, MediaType } from "./createMediaFiles";
 
 export interface AttachmentTarget {
   /** Null for the report logo. */

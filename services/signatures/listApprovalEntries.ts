@@ -1,4 +1,3 @@
-
 import { getRecordNumber, type RootType } from "@/config/tools";
 import type { RecordQuery } from "@/services/database/recordQuery";
 import { getToolDefinition } from "@/services/tools";

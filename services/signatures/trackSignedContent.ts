@@ -1,6 +1,5 @@
 import { isJsonEqual } from "@taktwell/domain";
 
-
 import type { RecordEdit } from "@/services/database/applyEdit";
 import { loadRecordTrees } from "@/services/database/recordTrees";
 import { findAffectedRoots } from "@/services/database/summaries/staleSummaries";

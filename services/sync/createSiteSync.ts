@@ -1,5 +1,8 @@
 import { MAX_BATCH_WRITE_COUNT } from "@taktwell/domain";
 
+import { ApiError, hasErrorCode } from "@/services/api/ApiError";
+import { uploadFiles } from "@/services/media/uploadFiles";
+
 import { createBackoff } from "./createBackoff";
 import { createCoalescedTask } from "./createCoalescedTask";
 import { createStatusReporter } from "./createStatusReporter";
@@ -7,9 +10,6 @@ import type { WriteQueue } from "./openWriteQueue";
 import { pullChanges } from "./pullChanges";
 import { pushWrites } from "./pushWrites";
 import type { AccountContext, ConnectionState, SiteContext } from "./types";
-
-import { ApiError, hasErrorCode } from "@/services/api/ApiError";
-import { uploadFiles } from "@/services/media/uploadFiles";
 
 /** Below the 30 to 60 seconds after which proxies close an idle request. */
 const LONG_POLL_TIMEOUT_SEC = 25;

@@ -1,14 +1,14 @@
-import { startRecovery } from "./backupRecovery";
-import { selectPullState } from "./pullStateRows";
-import { storePage } from "./storePage";
-import type { PullProgress, SiteContext } from "./types";
-
 import { hasErrorCode } from "@/services/api/ApiError";
 import {
   type ChangesRequest,
   fetchChanges,
   fetchRestoredVersion,
 } from "@/services/api/syncCalls";
+
+import { startRecovery } from "./backupRecovery";
+import { selectPullState } from "./pullStateRows";
+import { storePage } from "./storePage";
+import type { PullProgress, SiteContext } from "./types";
 
 export interface PullOptions extends Omit<ChangesRequest, "cursor"> {
   onProgress(progress: PullProgress): void;

@@ -1,9 +1,9 @@
-import { deleteRejectedWrites, type RejectedWrite } from "./rejectedWriteRows";
-import type { AccountContext } from "./types";
-
 import { selectRecordsById } from "@/services/database/recordRows";
 import type { Sharing } from "@/services/types";
 import { isRecordOfType } from "@/utils/recordTree";
+
+import { deleteRejectedWrites, type RejectedWrite } from "./rejectedWriteRows";
+import type { AccountContext } from "./types";
 
 type Storage = Pick<AccountContext, "database" | "files">;
 

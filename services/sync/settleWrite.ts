@@ -1,12 +1,12 @@
 import { mergeRecordData } from "@taktwell/domain";
 
+import type { ApiSchemas } from "@/types/records";
+
 import type {
   PendingWrite,
   RecordWrite,
   ServerRecord,
 } from "./pendingWriteRows";
-
-import type { ApiSchemas } from "@/types/records";
 
 /** A lock stays visible on its owner's phone even if the server refuses it. */
 const NEVER_ROLLED_BACK_TYPES = ["loto_event", "loto_run"];

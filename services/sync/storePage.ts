@@ -1,3 +1,7 @@
+import { selectSite, upsertSite } from "@/services/database/siteRows";
+import type { SqlConnection } from "@/services/types";
+import type { ApiSchemas } from "@/types/records";
+
 import { queueMissingRecords, queueOutdatedRecords } from "./backupRecovery";
 import {
   selectPendingWrites,
@@ -7,10 +11,6 @@ import {
 import { selectPullState, upsertPullState } from "./pullStateRows";
 import { storeServerRecords } from "./storeServerRecords";
 import type { SiteContext } from "./types";
-
-import { selectSite, upsertSite } from "@/services/database/siteRows";
-import type { SqlConnection } from "@/services/types";
-import type { ApiSchemas } from "@/types/records";
 
 type ChangesPage = ApiSchemas["ChangesResponse"];
 

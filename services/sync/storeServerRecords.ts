@@ -1,5 +1,3 @@
-import type { ServerRecord } from "./pendingWriteRows";
-
 import { eraseRecords, upsertRecords } from "@/services/database/recordRows";
 import { runForRows } from "@/services/database/runForRows";
 import {
@@ -9,6 +7,8 @@ import {
 import { deleteUploads } from "@/services/media/uploadRows";
 import type { SqlConnection } from "@/services/types";
 import type { SiteRecord } from "@/types/records";
+
+import type { ServerRecord } from "./pendingWriteRows";
 
 /**
  * Stores records as the server sent them, including types that this release

@@ -1,7 +1,3 @@
-import { selectPendingIds } from "./pendingWriteRows";
-import { type RejectedWrite, selectRejectedWrites } from "./rejectedWriteRows";
-import { STALLED_FAILURE_COUNT } from "./syncQueries";
-
 import {
   selectRecords,
   selectRecordsById,
@@ -10,6 +6,10 @@ import { loadRootLabels, type RootLabel } from "@/services/database/trash";
 import { type PendingUpload, selectUploads } from "@/services/media/uploadRows";
 import type { SqlConnection } from "@/services/types";
 import type { SiteRecord } from "@/types/records";
+
+import { selectPendingIds } from "./pendingWriteRows";
+import { type RejectedWrite, selectRejectedWrites } from "./rejectedWriteRows";
+import { STALLED_FAILURE_COUNT } from "./syncQueries";
 
 /** The Sync screen lists this many of each kind, and counts the rest. */
 const LIST_LIMIT = 20;

@@ -1,7 +1,7 @@
+import type { SqlConnection } from "@/services/types";
+
 import { selectPullState } from "./pullStateRows";
 import type { SyncCounts } from "./types";
-
-import type { SqlConnection } from "@/services/types";
 
 /** After this many failures, a waiting write is shown as a problem. */
 export const STALLED_FAILURE_COUNT = 3;

@@ -1,5 +1,11 @@
 import { DomainError, type RecordContent } from "@taktwell/domain";
 
+import { combineBases } from "@/services/database/applyEdit";
+import { selectSite } from "@/services/database/siteRows";
+import type { EditedRecord } from "@/services/database/writeRecords";
+import { insertUploads } from "@/services/media/uploadRows";
+import type { SqlConnection } from "@/services/types";
+
 import {
   createPendingWrite,
   type PendingWrite,
@@ -8,12 +14,6 @@ import {
 } from "./pendingWriteRows";
 import { selectPullState } from "./pullStateRows";
 import type { SiteContext } from "./types";
-
-import { combineBases } from "@/services/database/applyEdit";
-import { selectSite } from "@/services/database/siteRows";
-import type { EditedRecord } from "@/services/database/writeRecords";
-import { insertUploads } from "@/services/media/uploadRows";
-import type { SqlConnection } from "@/services/types";
 
 function getBase(
   { previous, baseData }: EditedRecord,

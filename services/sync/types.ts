@@ -1,11 +1,11 @@
-import type { ServerClock } from "./openServerClock";
-import type { WriteQueue } from "./openWriteQueue";
-
 import type { ApiClient } from "@/services/api/createApiClient";
 import type { Database } from "@/services/database/openDatabase";
 import type { RecordsChange } from "@/services/database/summaries/staleSummaries";
 import type { MediaFiles } from "@/services/media/createMediaFiles";
 import type { Services } from "@/services/types";
+
+import type { ServerClock } from "./openServerClock";
+import type { WriteQueue } from "./openWriteQueue";
 
 /**
  * `failing`: the server answers, but the pull cannot be completed. `site_missing`:

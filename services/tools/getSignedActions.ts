@@ -1,9 +1,9 @@
 import type { JsonObject } from "@taktwell/domain";
 
-import { sortById } from "./signedContent";
-
 import type { RecordTree } from "@/types/records";
 import { listPartChildren } from "@/utils/recordTree";
+
+import { sortById } from "./signedContent";
 
 /** Returns the signed form of the root's actions under `fieldKey`. Their completion is not signed. */
 export function getSignedActions(

@@ -2,18 +2,18 @@ import type { RootType } from "@/config/tools";
 
 import { a3Definition } from "./a3/a3Definition";
 import { eightDDefinition } from "./eight-d/eightDDefinition";
-import { rcaDefinition } from "./rca/rcaDefinition";
-import { fmeaDefinition } from "./fmea/fmeaDefinition";
 import { fiveSDefinition } from "./five-s/fiveSDefinition";
+import { fmeaDefinition } from "./fmea/fmeaDefinition";
 import { kaizenDefinition } from "./kaizen/kaizenDefinition";
-import { vsmDefinition } from "./vsm/vsmDefinition";
 import { lotoProcedureDefinition } from "./loto/lotoProcedureDefinition";
 import { lotoRunDefinition } from "./loto/lotoRunDefinition";
 import { machineDefinition } from "./machines/machineDefinition";
 import { msaDefinition } from "./msa/msaDefinition";
 import { shiftDefinition } from "./oee/shiftDefinition";
+import { rcaDefinition } from "./rca/rcaDefinition";
 import { spcDefinition } from "./spc/spcDefinition";
 import type { ToolDefinition } from "./types";
+import { vsmDefinition } from "./vsm/vsmDefinition";
 
 const TOOL_DEFINITIONS: { [Type in RootType]: ToolDefinition<Type> } = {
   report_8d: eightDDefinition,

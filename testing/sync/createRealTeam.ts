@@ -2,11 +2,11 @@ import { randomUUID } from "node:crypto";
 
 import axios, { type AxiosAdapter } from "axios";
 
-import type { TestMember, TestTeam } from "./startTestPhone";
-import { waitUntil } from "./waitUntil";
-
 import { TEST_SIGN_IN_CODE } from "@/dev/testLogins";
 import { createApiClient } from "@/services/api/createApiClient";
+
+import type { TestMember, TestTeam } from "./startTestPhone";
+import { waitUntil } from "./waitUntil";
 
 const httpAdapter: AxiosAdapter = (config) =>
   axios.getAdapter("http")({ ...config, proxy: false });

@@ -6,6 +6,8 @@ import {
   setValueAtPath,
 } from "@taktwell/domain";
 
+import type { ServerRecord } from "@/services/sync/pendingWriteRows";
+
 import type { Field, Scenario, Step } from "./scenarioSteps";
 import {
   startTestPhone,
@@ -14,8 +16,6 @@ import {
   type TestTeam,
 } from "./startTestPhone";
 import { listServerRecords, setMemberRole } from "./testTeams";
-
-import type { ServerRecord } from "@/services/sync/pendingWriteRows";
 
 const ITEM_PREFIX = "item-";
 

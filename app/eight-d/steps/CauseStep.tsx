@@ -1,4 +1,3 @@
-
 import { RcaLink } from "@/components/rca/RcaLink";
 import { Card } from "@/components/ui/Card";
 import { EIGHT_D_ANALYSES } from "@/config/tools/eightDLabels";

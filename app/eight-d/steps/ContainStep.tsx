@@ -1,4 +1,3 @@
-
 import { InterimReportBanner } from "@/components/eight-d/InterimReportBanner";
 import { StockTable } from "@/components/eight-d/StockTable";
 import { ActionList } from "@/components/records/actions/ActionList";

@@ -2,7 +2,6 @@ import { ActionList } from "@/components/records/actions/ActionList";
 
 import { StepFields, type StepProps } from "./StepFields";
 
-
 export function CorrectStep(props: StepProps) {
   const { tree, stepKey, isLocked } = props;
   return (

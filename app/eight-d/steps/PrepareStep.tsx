@@ -3,7 +3,6 @@ import { OriginCard } from "@/components/records/links/OriginCard";
 
 import { StepFields, type StepProps } from "./StepFields";
 
-
 export function PrepareStep(props: StepProps) {
   return (
     <>

@@ -1,6 +1,5 @@
 import { EIGHT_D_PROBLEM_KEYS } from "@taktwell/domain";
 
-
 import { Card } from "@/components/ui/Card";
 import { AutosaveTextField } from "@/components/ui/fields/AutosaveTextField";
 import { PROBLEM_PROMPTS } from "@/config/tools/eightDLabels";

@@ -2,7 +2,6 @@ import { TeamList } from "@/components/eight-d/TeamList";
 
 import { StepFields, type StepProps } from "./StepFields";
 
-
 export function TeamStep(props: StepProps) {
   return (
     <>

@@ -2,9 +2,6 @@ import GitMerge from "lucide-react-native/icons/git-merge";
 import Trash from "lucide-react-native/icons/trash";
 import { View } from "react-native";
 
-import { ConflictValues } from "./ConflictValues";
-import { useConflictActions } from "./useConflictActions";
-
 import { getRecordLabel } from "@/components/sync/getRecordLabel";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
@@ -12,6 +9,9 @@ import { useOpenRecord } from "@/hooks/useAppNavigation";
 import { useSite } from "@/hooks/useSite";
 import type { OpenConflict } from "@/services/sync/syncOverview";
 import { capitalizeText, getRecordNoun } from "@/utils/fieldText";
+
+import { ConflictValues } from "./ConflictValues";
+import { useConflictActions } from "./useConflictActions";
 
 interface ConflictCardProps {
   openConflict: OpenConflict;

@@ -1,11 +1,11 @@
-import { ConflictCard } from "./ConflictCard";
-
 import type { RootType } from "@/config/tools";
 import { useRecordAccess } from "@/hooks/useRecordAccess";
 import { useSite } from "@/hooks/useSite";
 import { getToolDefinition } from "@/services/tools";
 import { useListOpenConflictsQuery } from "@/store/syncApi";
 import type { RecordTree, SiteRecord } from "@/types/records";
+
+import { ConflictCard } from "./ConflictCard";
 
 /** The open conflicts of a record. They are queried, because a tree omits deleted rows. */
 export function ConflictNotice({ tree }: { tree: RecordTree<RootType> }) {

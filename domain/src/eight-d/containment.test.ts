@@ -1,5 +1,4 @@
 import { MS_PER_HOUR } from "../records";
-
 import {
   getContainmentDeadline,
   getContainmentRemainingMs,

@@ -1,6 +1,3 @@
-import { getControlChartConstants } from "../spc/constants";
-import { getMean, getRange } from "../spc/statistics";
-
 import {
   buildGageResult,
   type GageRrInput,
@@ -8,6 +5,8 @@ import {
   removeRoundingError,
 } from "./gageResult";
 import { summarizeReadings } from "./summarizeReadings";
+import { getControlChartConstants } from "../spc/constants";
+import { getMean, getRange } from "../spc/statistics";
 
 // AIAG MSA, 4th edition. The factors give one standard deviation.
 const K1_BY_TRIAL_COUNT: Record<number, number> = { 2: 0.8862, 3: 0.5908 };

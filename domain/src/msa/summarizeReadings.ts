@@ -1,6 +1,4 @@
 import { DomainError } from "../records";
-import { getMean } from "../spc/statistics";
-
 import type { GageRrInput } from "./gageResult";
 import {
   GAGE_STUDY_RANGES,
@@ -8,6 +6,7 @@ import {
   hasGageGridSize,
   listIndices,
 } from "./gageStudy";
+import { getMean } from "../spc/statistics";
 
 /** Differences below this share of the largest reading are floating-point error. */
 const RELATIVE_RESOLUTION = 1e-12;

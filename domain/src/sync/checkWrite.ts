@@ -1,5 +1,4 @@
 import { canEditRecords } from "../records";
-
 import { hasSameContent } from "./mergeWrite";
 import { checkSignedDeletion } from "./signatureRules";
 import { getTypeRules } from "./typeRules";

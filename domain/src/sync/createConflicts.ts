@@ -1,5 +1,4 @@
 import type { JsonObject } from "../records";
-
 import type { MergedWrite } from "./mergeWrite";
 import type { StoredRecord, WriteContext } from "./types";
 

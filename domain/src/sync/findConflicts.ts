@@ -1,5 +1,4 @@
 import { isJsonEqual } from "../records";
-
 import {
   createDeletionConflicts,
   createFieldConflicts,

@@ -5,7 +5,6 @@ import {
   sanitizeText,
   type JsonObject,
 } from "../records";
-
 import { getTypeRules } from "./typeRules";
 
 const MAX_UTF8_BYTES_PER_CODE_UNIT = 3;

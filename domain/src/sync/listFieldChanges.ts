@@ -1,5 +1,4 @@
 import { isJsonEqual, isJsonObject } from "../records";
-
 import {
   getAllKeys,
   getItemIds,

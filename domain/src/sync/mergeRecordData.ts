@@ -1,5 +1,4 @@
 import { isJsonObject, type JsonObject } from "../records";
-
 import {
   getAllKeys,
   getItemIds,

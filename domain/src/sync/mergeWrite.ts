@@ -1,5 +1,4 @@
 import { isJsonEqual } from "../records";
-
 import { findLimitViolation } from "./findLimitViolation";
 import {
   mergeRecordData,

@@ -1,5 +1,4 @@
 import { canManageSite, toCanonicalJson } from "../records";
-
 import type { RecordChange, StoredRecord, WriteContext } from "./types";
 import { WriteRejection } from "./WriteRejection";
 

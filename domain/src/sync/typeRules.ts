@@ -1,5 +1,4 @@
 import { MAX_SIGNATURE_BYTES } from "../records";
-
 import { LOTO_RULES } from "./lotoRules";
 import { checkApprovalWrite, checkSignatureWrite } from "./signatureRules";
 import type { TypeRules } from "./types";

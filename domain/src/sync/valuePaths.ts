@@ -1,5 +1,4 @@
 import { DomainError, isJsonObject, type JsonObject } from "../records";
-
 import {
   getItemIds,
   getOwnValue,

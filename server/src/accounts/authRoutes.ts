@@ -1,8 +1,5 @@
 import type { Request } from "express";
 
-import type { RateLimiter } from "../http/createRateLimiter";
-import { definePublicRoute, defineRoute } from "../http/defineRoute";
-
 import {
   loginSchema,
   requestCodeSchema,
@@ -12,6 +9,8 @@ import {
 import { revokeSession } from "./sessions";
 import { signInWithCode, signInWithPassword } from "./signIn";
 import { sendSignInCode } from "./signInCodes";
+import type { RateLimiter } from "../http/createRateLimiter";
+import { definePublicRoute, defineRoute } from "../http/defineRoute";
 
 function countSignInRequest(rateLimiter: RateLimiter, { ip = "" }: Request) {
   return rateLimiter.countRequest("signInRequestsPerIpAddress", ip);

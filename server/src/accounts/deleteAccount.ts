@@ -4,14 +4,13 @@ import { signInCodes } from "../database/tables/signInCodes";
 import { sites } from "../database/tables/sites";
 import { users, type UserRow } from "../database/tables/users";
 import type { Dependencies } from "../dependencies";
+import { listMemberships } from "./users";
 import { incrementSettingsVersion } from "../sites/changeSite";
 import {
   listAccountMembers,
   requireRemainingOwner,
   updateMemberRow,
 } from "../sites/memberRows";
-
-import { listMemberships } from "./users";
 
 /** Replaces the name in member lists and history. A signature holds its own copy. */
 const DELETED_MEMBER_NAME = "Former member";

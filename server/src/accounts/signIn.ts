@@ -2,12 +2,11 @@ import { eq } from "drizzle-orm";
 
 import { users } from "../database/tables/users";
 import type { Dependencies } from "../dependencies";
-import { ApiError } from "../http/ApiError";
-
 import { isPasswordCorrect } from "./passwords";
 import { createSession } from "./sessions";
 import { consumeSignInCode } from "./signInCodes";
 import { findOrCreateUser, toUser } from "./users";
+import { ApiError } from "../http/ApiError";
 
 /** The first sign-in of an e-mail address creates its account. */
 export async function signInWithCode(

@@ -1,6 +1,3 @@
-import { defineRoute } from "../http/defineRoute";
-import { deleteOrphanedMedia } from "../media/deleteOrphanedMedia";
-
 import {
   setPasswordSchema,
   updateUserSchema,
@@ -9,6 +6,8 @@ import {
 import { deleteAccount } from "./deleteAccount";
 import { setPassword } from "./passwords";
 import { renameUser, toUser } from "./users";
+import { defineRoute } from "../http/defineRoute";
+import { deleteOrphanedMedia } from "../media/deleteOrphanedMedia";
 
 export const userRoutes = [
   defineRoute({

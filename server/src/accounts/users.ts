@@ -2,6 +2,7 @@ import { MAX_NAME_LENGTH } from "@taktwell/domain";
 import { eq } from "drizzle-orm";
 import type { z } from "zod";
 
+import type { userSchema } from "./accountSchemas";
 import type { Transaction } from "../database/connectDatabase";
 import { requireRow } from "../database/requireRow";
 import { members } from "../database/tables/members";
@@ -9,8 +10,6 @@ import { users, type UserRow } from "../database/tables/users";
 import type { Dependencies } from "../dependencies";
 import { incrementSettingsVersion } from "../sites/changeSite";
 import { updateMemberRow } from "../sites/memberRows";
-
-import type { userSchema } from "./accountSchemas";
 
 export function toUser(user: UserRow): z.infer<typeof userSchema> {
   const { id, email, name, passwordHash } = user;

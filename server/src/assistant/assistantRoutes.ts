@@ -6,7 +6,6 @@ import {
 import { defineRoute } from "../http/defineRoute";
 import { requireEditor } from "../sites/requireMember";
 
-
 export const assistantRoutes = [
   defineRoute({
     method: "post",

@@ -1,9 +1,3 @@
-import { defineRoute } from "../http/defineRoute";
-import { idSchema } from "../records/schemas/fields";
-import { requireOwner } from "../sites/requireMember";
-import { siteParamsSchema } from "../sites/siteRequestSchemas";
-import { siteResponseSchema } from "../sites/siteSchemas";
-
 import { acceptInvite } from "./acceptInvite";
 import { createInvite, listPendingInvites, revokeInvite } from "./invites";
 import {
@@ -12,6 +6,11 @@ import {
   inviteListResponseSchema,
   inviteResponseSchema,
 } from "./inviteSchemas";
+import { defineRoute } from "../http/defineRoute";
+import { idSchema } from "../records/schemas/fields";
+import { requireOwner } from "../sites/requireMember";
+import { siteParamsSchema } from "../sites/siteRequestSchemas";
+import { siteResponseSchema } from "../sites/siteSchemas";
 
 export const inviteRoutes = [
   defineRoute({

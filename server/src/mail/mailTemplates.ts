@@ -5,9 +5,8 @@ import {
   type Role,
 } from "@taktwell/domain";
 
-import type { InviteRow } from "../database/tables/invites";
-
 import type { Mail } from "./createSmtpMailer";
+import type { InviteRow } from "../database/tables/invites";
 
 const ROLE_DESCRIPTIONS: Record<Role, string> = {
   owner: "As an owner, you can edit records and manage the site and its team.",

@@ -2,13 +2,12 @@ import { pipeline } from "node:stream/promises";
 
 import { z } from "zod";
 
-import { defineRoute } from "../http/defineRoute";
-import { idSchema } from "../records/schemas/fields";
-import { requireEditor } from "../sites/requireMember";
-
 import { openMedia } from "./openMedia";
 import { readUpload, uploadFieldsSchema } from "./readUpload";
 import { storeUpload } from "./storeUpload";
+import { defineRoute } from "../http/defineRoute";
+import { idSchema } from "../records/schemas/fields";
+import { requireEditor } from "../sites/requireMember";
 
 const binarySchema = z.string().meta({ format: "binary" });
 

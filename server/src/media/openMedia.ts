@@ -3,9 +3,8 @@ import { and, eq, isNull } from "drizzle-orm";
 import { media } from "../database/tables/media";
 import { members } from "../database/tables/members";
 import type { Dependencies } from "../dependencies";
-import { ApiError } from "../http/ApiError";
-
 import type { MediaFile } from "./createFileMediaStore";
+import { ApiError } from "../http/ApiError";
 
 /** Searches the user's sites only. Without `siteId`, the earliest upload of the id is taken. */
 export async function openMedia(

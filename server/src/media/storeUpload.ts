@@ -3,6 +3,7 @@ import { createHash } from "node:crypto";
 import { and, eq, inArray, isNull } from "drizzle-orm";
 import { fileTypeFromBuffer } from "file-type";
 
+import type { Upload } from "./readUpload";
 import type { Database } from "../database/connectDatabase";
 import { requireRow } from "../database/requireRow";
 import { media } from "../database/tables/media";
@@ -10,8 +11,6 @@ import { records } from "../database/tables/records";
 import type { Dependencies } from "../dependencies";
 import { ApiError } from "../http/ApiError";
 import { attachmentSchemas } from "../records/schemas/attachments";
-
-import type { Upload } from "./readUpload";
 
 const mimeTypeSchema = attachmentSchemas.attachment.shape.mimeType;
 

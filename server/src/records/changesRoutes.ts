@@ -1,10 +1,6 @@
 import { getRestoredVersion, MAX_BATCH_WRITE_COUNT } from "@taktwell/domain";
 import { z } from "zod";
 
-import { ApiError } from "../http/ApiError";
-import { defineRoute } from "../http/defineRoute";
-import { siteParamsSchema } from "../sites/siteRequestSchemas";
-
 import { loadFeedState } from "./loadFeedState";
 import { pollChanges } from "./pollChanges";
 import {
@@ -14,6 +10,9 @@ import {
   restorePointResponseSchema,
 } from "./syncSchemas";
 import { pushWrites } from "./writeRecords";
+import { ApiError } from "../http/ApiError";
+import { defineRoute } from "../http/defineRoute";
+import { siteParamsSchema } from "../sites/siteRequestSchemas";
 
 const MAX_POLL_TIMEOUT_SEC = 60;
 

@@ -1,13 +1,12 @@
 import { and, eq, isNull, sql } from "drizzle-orm";
 
-import type { Database } from "../database/connectDatabase";
+import type { SiteCaller } from "./runWriteBatch";
 import { cachePerDatabase } from "../database/cachePerDatabase";
+import type { Database } from "../database/connectDatabase";
 import { cursorResets, INITIAL_EPOCH } from "../database/tables/cursorResets";
 import { members } from "../database/tables/members";
 import { sites } from "../database/tables/sites";
 import { createNonMemberError } from "../sites/siteRemovals";
-
-import type { SiteCaller } from "./runWriteBatch";
 
 // Prepared, because building and planning it for every poll costs more than running it.
 const getFeedStateStatement = cachePerDatabase((database) =>

@@ -2,13 +2,12 @@ import { formatCursor, parseCursor } from "@taktwell/domain";
 import type { z } from "zod";
 
 import type { Dependencies } from "../dependencies";
-import { ApiError } from "../http/ApiError";
-import { listMembers, toSite } from "../sites/siteResponses";
-
 import { loadFeedState } from "./loadFeedState";
 import type { SiteCaller } from "./runWriteBatch";
 import { selectPage } from "./selectPage";
 import type { changesResponseSchema } from "./syncSchemas";
+import { ApiError } from "../http/ApiError";
+import { listMembers, toSite } from "../sites/siteResponses";
 
 export interface ChangesPage {
   /** The response body. */

@@ -1,11 +1,10 @@
 import { and, desc, eq, lt, ne, or, sql } from "drizzle-orm";
 import type { z } from "zod";
 
-import type { Queryable } from "../database/connectDatabase";
-import { recordWrites } from "../database/tables/recordWrites";
-
 import { bindUuids, loadSubtreeIds } from "./recordSql";
 import type { historyResponseSchema } from "./syncSchemas";
+import type { Queryable } from "../database/connectDatabase";
+import { recordWrites } from "../database/tables/recordWrites";
 
 const PAGE_SIZE = 50;
 

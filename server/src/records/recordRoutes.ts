@@ -2,9 +2,6 @@ import type { WriteResult } from "@taktwell/domain";
 import type { Response } from "express";
 import { z } from "zod";
 
-import { requireRow } from "../database/requireRow";
-import { defineRoute } from "../http/defineRoute";
-
 import { readHistory } from "./readHistory";
 import { requireRecord } from "./requireRecord";
 import { idSchema } from "./schemas/fields";
@@ -15,6 +12,8 @@ import {
   recordTypeSchema,
 } from "./syncSchemas";
 import { deleteRecord, pushWrites } from "./writeRecords";
+import { requireRow } from "../database/requireRow";
+import { defineRoute } from "../http/defineRoute";
 
 const recordParamsSchema = z.object({ type: recordTypeSchema, id: idSchema });
 const siteQuerySchema = z.object({ siteId: idSchema.optional() });

@@ -8,11 +8,10 @@ import {
 } from "@taktwell/domain";
 
 import type { Dependencies } from "../dependencies";
-import { incrementSiteVersion } from "../sites/incrementSiteVersion";
-import { requireMember } from "../sites/requireMember";
-
 import { createBatchStore, type WriteReference } from "./createBatchStore";
 import { findSchemaViolation } from "./findSchemaViolation";
+import { incrementSiteVersion } from "../sites/incrementSiteVersion";
+import { requireMember } from "../sites/requireMember";
 
 export interface SiteCaller {
   siteId: string;

@@ -1,10 +1,9 @@
 import { sql } from "drizzle-orm";
 
-import type { Database } from "../database/connectDatabase";
-import { cachePerDatabase } from "../database/cachePerDatabase";
-import { requireRow } from "../database/requireRow";
-
 import { envelopeSql } from "./recordSql";
+import { cachePerDatabase } from "../database/cachePerDatabase";
+import type { Database } from "../database/connectDatabase";
+import { requireRow } from "../database/requireRow";
 
 const MAX_PAGE_RECORD_COUNT = 5000;
 /** A page ends with the record whose data reaches this size. */

@@ -2,7 +2,6 @@ import { HISTORY_KINDS, MAX_BATCH_WRITE_COUNT } from "@taktwell/domain";
 import { z } from "zod";
 
 import { memberSchema, siteSchema } from "../sites/siteSchemas";
-
 import { idSchema, instantSchema } from "./schemas/fields";
 
 const dataSchema = z.record(z.string(), z.unknown());

@@ -1,8 +1,7 @@
-import type { Database, Transaction } from "../database/connectDatabase";
-import type { MemberRow } from "../database/tables/members";
-
 import { incrementSiteVersion } from "./incrementSiteVersion";
 import { requireOwner } from "./requireMember";
+import type { Database, Transaction } from "../database/connectDatabase";
+import type { MemberRow } from "../database/tables/members";
 
 /** A change to a site or its members, inside a transaction that holds the site's lock. */
 export interface SiteChange {

@@ -1,6 +1,3 @@
-import { defineRoute } from "../http/defineRoute";
-import { idSchema } from "../records/schemas/fields";
-
 import { changeSite } from "./changeSite";
 import { addNamedMember, removeMember, updateMember } from "./members";
 import { requireMember } from "./requireMember";
@@ -11,6 +8,8 @@ import {
 } from "./siteRequestSchemas";
 import { listMembers, toMember } from "./siteResponses";
 import { memberListResponseSchema, memberResponseSchema } from "./siteSchemas";
+import { defineRoute } from "../http/defineRoute";
+import { idSchema } from "../records/schemas/fields";
 
 const memberParamsSchema = siteParamsSchema.extend({ memberId: idSchema });
 

@@ -2,10 +2,6 @@ import { randomUUID } from "node:crypto";
 
 import { canManageSite, type Role } from "@taktwell/domain";
 
-import { requireRow } from "../database/requireRow";
-import { members, type MemberRow } from "../database/tables/members";
-import { ApiError } from "../http/ApiError";
-
 import type { SiteChange } from "./changeSite";
 import {
   findMemberRow,
@@ -13,6 +9,9 @@ import {
   updateMemberRow,
 } from "./memberRows";
 import { insertSiteRemovals } from "./siteRemovals";
+import { requireRow } from "../database/requireRow";
+import { members, type MemberRow } from "../database/tables/members";
+import { ApiError } from "../http/ApiError";
 
 /** Adds a person without an account. Repeating an `id` returns that person unchanged. */
 export async function addNamedMember(

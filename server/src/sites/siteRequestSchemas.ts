@@ -1,10 +1,9 @@
 import { ROLES } from "@taktwell/domain";
 import { z } from "zod";
 
+import { siteSchema } from "./siteSchemas";
 import { nameSchema } from "../accounts/accountSchemas";
 import { idSchema, instantSchema } from "../records/schemas/fields";
-
-import { siteSchema } from "./siteSchemas";
 
 /** Keeps one INSERT below PostgreSQL's 65,535 parameters. */
 const MAX_NAMED_MEMBER_COUNT = 5000;

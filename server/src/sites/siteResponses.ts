@@ -1,11 +1,10 @@
 import { eq } from "drizzle-orm";
 import type { z } from "zod";
 
+import type { memberSchema, siteSchema } from "./siteSchemas";
 import type { Queryable } from "../database/connectDatabase";
 import { members, type MemberRow } from "../database/tables/members";
 import type { SiteRow } from "../database/tables/sites";
-
-import type { memberSchema, siteSchema } from "./siteSchemas";
 
 export type Site = z.infer<typeof siteSchema>;
 export type Member = z.infer<typeof memberSchema>;

@@ -1,6 +1,3 @@
-import { defineRoute } from "../http/defineRoute";
-import { deleteOrphanedMedia } from "../media/deleteOrphanedMedia";
-
 import { changeSite } from "./changeSite";
 import {
   createSiteSchema,
@@ -9,6 +6,8 @@ import {
 } from "./siteRequestSchemas";
 import { createSite, deleteSite, listSites, updateSite } from "./sites";
 import { siteListResponseSchema, siteResponseSchema } from "./siteSchemas";
+import { defineRoute } from "../http/defineRoute";
+import { deleteOrphanedMedia } from "../media/deleteOrphanedMedia";
 
 export const siteRoutes = [
   defineRoute({

@@ -1,7 +1,6 @@
 import type { JsonObject } from "@taktwell/domain";
 import { expect } from "vitest";
 
-
 import type { TestSite } from "./builders";
 import { buildWrite, pushWrites, type Write } from "./syncRequests";
 import { assistantResponseSchema } from "../../src/assistant/requestSchemas";

@@ -2,12 +2,11 @@ import { randomUUID } from "node:crypto";
 
 import { DEFAULT_SITE_SETTINGS, type Role } from "@taktwell/domain";
 
+import type { TestServer } from "./startTestServer";
 import { createSession } from "../../src/accounts/sessions";
 import { members } from "../../src/database/tables/members";
 import { sites } from "../../src/database/tables/sites";
 import { users } from "../../src/database/tables/users";
-
-import type { TestServer } from "./startTestServer";
 
 export function buildEmail(): string {
   return `${randomUUID()}@plant.test`;

@@ -1,8 +1,7 @@
 import { z } from "zod";
 
-import { signInResponseSchema } from "../../src/accounts/accountSchemas";
-
 import type { TestServer } from "./startTestServer";
+import { signInResponseSchema } from "../../src/accounts/accountSchemas";
 
 export function readSignInCode(mailText: string | undefined): string {
   return z.string().parse(mailText?.match(/code is (\d{6})/)?.[1]);

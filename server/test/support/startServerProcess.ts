@@ -5,9 +5,8 @@ import { createInterface } from "node:readline";
 import supertest from "supertest";
 import { onTestFinished } from "vitest";
 
-import { startMailSink } from "../../dev/startMailSink";
-
 import type { TestServer } from "./startTestServer";
+import { startMailSink } from "../../dev/startMailSink";
 
 /** Runs the production entry point on the database of `server`, until the test ends. */
 export async function startServerProcess({

@@ -1,4 +1,4 @@
-import { expect, it, onTestFinished } from "vitest";
+import { it, onTestFinished } from "vitest";
 
 import { buildSite } from "../support/builders";
 import { expectError } from "../support/expectError";

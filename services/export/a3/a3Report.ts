@@ -1,16 +1,15 @@
 import { A3_SECTION_KEYS } from "@taktwell/domain";
 
-import { buildActionsSheet } from "../actionExports";
-import type { Sheet } from "../excel/types";
-import { buildAnalysisSheet } from "../rca/analysisItems";
-import type { ExportContext, ReportDefinition } from "../types";
-
-import { buildA3Pdf } from "./buildA3Pdf";
-
 import { getRecordNumber, getStatusConfig } from "@/config/tools";
 import { A3_SECTIONS } from "@/config/tools/a3Labels";
 import type { RecordTree } from "@/types/records";
 import { findLinkedTree, listDescendants } from "@/utils/recordTree";
+
+import { buildActionsSheet } from "../actionExports";
+import type { Sheet } from "../excel/types";
+import { buildAnalysisSheet } from "../rca/analysisItems";
+import type { ExportContext, ReportDefinition } from "../types";
+import { buildA3Pdf } from "./buildA3Pdf";
 
 function buildA3Sheets(
   tree: RecordTree<"report_a3">,

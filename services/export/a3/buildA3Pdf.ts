@@ -1,20 +1,5 @@
 import { A3_SECTION_KEYS, type A3SectionKey } from "@taktwell/domain";
 
-import { renderActions } from "../actionExports";
-import { type Content, html } from "../html";
-import { renderColumns, renderParagraph, renderSection } from "../pdf/parts";
-import { renderPhotoGrid } from "../pdf/renderPhotoGrid";
-import type { PdfDocument } from "../pdf/types";
-import { renderFishbone } from "../rca/renderAnalysis";
-import type { ExportContext } from "../types";
-
-import { A3_COLUMNS, A3_CSS, PHOTO_COLUMN_COUNT } from "./a3Layout";
-import {
-  estimateColumnSize,
-  findOverflowingSections,
-} from "./findOverflowingSections";
-import { listAnalysisLines } from "./listAnalysisLines";
-
 import { SIGNATURE_TYPE_LABELS } from "@/config/signatures";
 import { A3_SECTIONS } from "@/config/tools/a3Labels";
 import { a3Definition } from "@/services/tools/a3/a3Definition";
@@ -24,6 +9,20 @@ import {
   listDescendants,
   listPartChildren,
 } from "@/utils/recordTree";
+
+import { renderActions } from "../actionExports";
+import { type Content, html } from "../html";
+import { renderColumns, renderParagraph, renderSection } from "../pdf/parts";
+import { renderPhotoGrid } from "../pdf/renderPhotoGrid";
+import type { PdfDocument } from "../pdf/types";
+import { renderFishbone } from "../rca/renderAnalysis";
+import type { ExportContext } from "../types";
+import { A3_COLUMNS, A3_CSS, PHOTO_COLUMN_COUNT } from "./a3Layout";
+import {
+  estimateColumnSize,
+  findOverflowingSections,
+} from "./findOverflowingSections";
+import { listAnalysisLines } from "./listAnalysisLines";
 
 /** Absorbs the error of the estimate, so that filling the page cannot overflow it. */
 const PAGE_FILL_TOLERANCE_PT = 20;

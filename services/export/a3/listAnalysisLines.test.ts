@@ -1,6 +1,6 @@
-import { listAnalysisLines } from "./listAnalysisLines";
-
 import { buildRca } from "@/services/tools/rca/buildRca";
+
+import { listAnalysisLines } from "./listAnalysisLines";
 
 function buildFishbone(text: string) {
   return buildRca({

@@ -1,8 +1,8 @@
-import { PDF_CHART_WIDTHS } from "../pdf/renderDrawing";
-import { listAnalysisItems } from "../rca/analysisItems";
-
 import type { RecordData } from "@/types/records";
 import { buildFishboneDrawing } from "@/utils/charts/buildFishboneDrawing";
+
+import { PDF_CHART_WIDTHS } from "../pdf/renderDrawing";
+import { listAnalysisItems } from "../rca/analysisItems";
 
 function hasTruncatedText(analysis: RecordData<"rca">): boolean {
   const { shapes } = buildFishboneDrawing(analysis, PDF_CHART_WIDTHS.portrait);

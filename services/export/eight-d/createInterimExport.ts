@@ -1,13 +1,12 @@
 import { INTERIM_STEP_KEYS } from "@taktwell/domain";
 
-import type { Exportable } from "../types";
-
-import { buildEightDPdf } from "./buildEightDPdf";
-import { buildEightDSheets } from "./buildEightDSheets";
-
 import { getRecordNumber } from "@/config/tools";
 import { eightDDefinition } from "@/services/tools/eight-d/eightDDefinition";
 import type { RecordTree } from "@/types/records";
+
+import type { Exportable } from "../types";
+import { buildEightDPdf } from "./buildEightDPdf";
+import { buildEightDSheets } from "./buildEightDSheets";
 
 /** The header and D0 to D3, with the signatures of exactly those steps. */
 export function createInterimExport(tree: RecordTree<"report_8d">): Exportable {

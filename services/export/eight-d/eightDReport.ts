@@ -1,5 +1,4 @@
 import type { ReportDefinition } from "../types";
-
 import { buildEightDPdf } from "./buildEightDPdf";
 import { buildEightDSheets } from "./buildEightDSheets";
 

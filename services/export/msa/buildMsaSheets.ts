@@ -5,12 +5,6 @@ import {
   listIndices,
 } from "@taktwell/domain";
 
-import { buildActionsSheet } from "../actionExports";
-import type { Sheet, SheetCell } from "../excel/types";
-import type { ExportContext } from "../types";
-
-import { RESULT_SOURCES } from "./resultSources";
-
 import { getStatusConfig } from "@/config/tools";
 import {
   describeAnovaWarning,
@@ -21,7 +15,10 @@ import {
 import type { RecordTree } from "@/types/records";
 import { listDescendants } from "@/utils/recordTree";
 
-
+import { buildActionsSheet } from "../actionExports";
+import type { Sheet, SheetCell } from "../excel/types";
+import type { ExportContext } from "../types";
+import { RESULT_SOURCES } from "./resultSources";
 
 function buildReadingsSheet(study: Study): Sheet {
   return {

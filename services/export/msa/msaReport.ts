@@ -1,5 +1,4 @@
 import type { ReportDefinition } from "../types";
-
 import { buildMsaPdf } from "./buildMsaPdf";
 import { buildMsaSheets } from "./buildMsaSheets";
 

@@ -6,11 +6,11 @@ import {
 } from "@taktwell/domain";
 
 import { getReasonLabel } from "@/config/tools/oee";
-import { shiftDefinition } from "@/services/tools/oee/shiftDefinition";
 import {
   findShiftMachine,
   readShiftTree,
 } from "@/services/tools/oee/readShiftTree";
+import { shiftDefinition } from "@/services/tools/oee/shiftDefinition";
 import { buildShiftTimeline } from "@/utils/charts/buildShiftTimeline";
 import { formatDateTime } from "@/utils/dates";
 import { formatNumber } from "@/utils/numbers";

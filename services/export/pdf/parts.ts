@@ -1,6 +1,6 @@
-import { type Content, html, type Markup } from "../html";
-
 import type { Tone } from "@/config/theme";
+
+import { type Content, html, type Markup } from "../html";
 
 function isBlank(content: Content): boolean {
   if (typeof content === "string") return content.trim() === "";

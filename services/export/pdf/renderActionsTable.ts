@@ -1,10 +1,8 @@
+import type { Tone } from "@/config/theme";
 
 import { html, type Markup } from "../html";
-
 import { renderPill } from "./parts";
 import { renderTable } from "./renderTable";
-
-import type { Tone } from "@/config/theme";
 
 /** Dates are already formatted for the reader. */
 export interface ReportAction {

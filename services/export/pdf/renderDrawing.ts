@@ -1,7 +1,3 @@
-import { html, Markup } from "../html";
-
-import type { Orientation } from "./types";
-
 import { THEMES } from "@/config/theme";
 import {
   type Drawing,
@@ -13,6 +9,8 @@ import {
   type TextShape,
 } from "@/utils/charts/drawing";
 
+import { html, Markup } from "../html";
+import type { Orientation } from "./types";
 
 /** The drawing width that fills the page. A wider drawing is scaled down to fit. */
 export const PDF_CHART_WIDTHS: Record<Orientation, number> = {

@@ -1,13 +1,12 @@
-import { html, Markup } from "../html";
+import { THEMES } from "@/config/theme";
+import type { PageLayout } from "@/services/types";
 
+import { html, Markup } from "../html";
 import { getPageLayout } from "./pageLayout";
 import { type KeyValue, renderKeyValue, renderPill } from "./parts";
 import { renderSignatures } from "./renderSignatures";
 import { REPORT_CSS } from "./reportCss";
 import type { DocumentControl, PdfDocument, ReportContext } from "./types";
-
-import { THEMES } from "@/config/theme";
-import type { PageLayout } from "@/services/types";
 
 const CSS_PIXELS_PER_POINT = 96 / 72;
 const CONTENT_POLICY =

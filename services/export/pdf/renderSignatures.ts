@@ -1,5 +1,4 @@
 import { html, type Markup } from "../html";
-
 import { renderPill, renderSection } from "./parts";
 import type { Orientation, ReportSignature } from "./types";
 

@@ -1,5 +1,4 @@
 import { type Content, html, type Markup } from "../html";
-
 import { renderParagraph } from "./parts";
 
 export interface TableColumn {

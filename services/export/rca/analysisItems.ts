@@ -1,9 +1,9 @@
 import { FISHBONE_CATEGORIES } from "@taktwell/domain";
 
-import type { Sheet } from "../excel/types";
-
 import { FISHBONE_CATEGORY_LABELS } from "@/config/tools/rcaLabels";
 import type { RecordData } from "@/types/records";
+
+import type { Sheet } from "../excel/types";
 
 type Analysis = RecordData<"rca">;
 

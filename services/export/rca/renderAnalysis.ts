@@ -1,17 +1,16 @@
 import { findRootCause } from "@taktwell/domain";
 
-import { type Content, html, type Markup } from "../html";
-import { renderCallout } from "../pdf/parts";
-import { PDF_CHART_WIDTHS, renderDrawing } from "../pdf/renderDrawing";
-import { renderTable } from "../pdf/renderTable";
-
-import { listAnalysisItems } from "./analysisItems";
-
 import type { RecordData } from "@/types/records";
 import {
   buildFishboneDrawing,
   describeFishbone,
 } from "@/utils/charts/buildFishboneDrawing";
+
+import { type Content, html, type Markup } from "../html";
+import { listAnalysisItems } from "./analysisItems";
+import { renderCallout } from "../pdf/parts";
+import { PDF_CHART_WIDTHS, renderDrawing } from "../pdf/renderDrawing";
+import { renderTable } from "../pdf/renderTable";
 
 type Analysis = RecordData<"rca">;
 

@@ -4,13 +4,13 @@ import {
   listFilledA3Sections,
 } from "@taktwell/domain";
 
+import { A3_SECTIONS } from "@/config/tools/a3Labels";
+
 import { getPartKey } from "../getPartKey";
 import { getSignedActions } from "../getSignedActions";
 import { getSignedAnalysis } from "../rca/getSignedAnalysis";
 import { getSignedAttachments } from "../signedContent";
 import type { ToolDefinition } from "../types";
-
-import { A3_SECTIONS } from "@/config/tools/a3Labels";
 
 export interface A3Detail {
   filledSectionKeys: A3SectionKey[];

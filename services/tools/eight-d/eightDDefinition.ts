@@ -21,7 +21,6 @@ import { getSignatureStatus } from "../getSignatureStatus";
 import type { ToolDefinition } from "../types";
 import { getEightDSignedContent } from "./getEightDSignedContent";
 
-
 export interface EightDDetail extends EightDAssessment {
   sourceName: string;
   containmentDeadline: string | null;

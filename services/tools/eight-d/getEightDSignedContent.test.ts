@@ -1,6 +1,5 @@
 import { INTERIM_STEP_KEYS } from "@taktwell/domain";
 
-
 import { buildDoneSteps, getTestId } from "@/testing/problemSolvingBuilders";
 import type { RecordData, RecordTree } from "@/types/records";
 

@@ -12,7 +12,6 @@ import { getSignedActions } from "../getSignedActions";
 import { getSignedAnalysis } from "../rca/getSignedAnalysis";
 import { getSignedAttachments, sortById } from "../signedContent";
 
-
 type EightDTree = RecordTree<"report_8d">;
 
 function getStepExtras(tree: EightDTree, stepKey: EightDStepKey): JsonObject {

@@ -1,6 +1,5 @@
 import { getContainmentDeadline } from "@taktwell/domain";
 
-
 import type { RecordData } from "@/types/records";
 import { formatDateTime } from "@/utils/dates";
 import { formatNumber } from "@/utils/numbers";

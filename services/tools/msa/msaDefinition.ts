@@ -6,7 +6,6 @@ import {
 
 import { getSignedAttachments } from "../signedContent";
 import type { ToolDefinition } from "../types";
-
 import { describeStudySize } from "./studyText";
 
 export interface MsaDetail {

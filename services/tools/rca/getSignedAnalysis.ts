@@ -1,6 +1,5 @@
 import type { JsonObject } from "@taktwell/domain";
 
-
 import type { RecordTree } from "@/types/records";
 import { findLinkedTree } from "@/utils/recordTree";
 

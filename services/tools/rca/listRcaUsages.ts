@@ -1,6 +1,5 @@
 import { isSectionCovered } from "@taktwell/domain";
 
-
 import type { RootType } from "@/config/tools";
 import type { RecordReader } from "@/services/database/createRecordReader";
 import type { RecordTree, SiteRecord } from "@/types/records";

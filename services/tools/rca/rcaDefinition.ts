@@ -1,6 +1,5 @@
 import { findRootCause } from "@taktwell/domain";
 
-
 import { RCA_MODE_LABELS } from "@/config/tools/rcaLabels";
 import type { RecordData } from "@/types/records";
 import { formatCount } from "@/utils/numbers";

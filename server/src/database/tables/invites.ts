@@ -2,7 +2,6 @@ import { ROLES } from "@taktwell/domain";
 import { pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
 
 import { defineInstantColumn } from "../columns";
-
 import { sites } from "./sites";
 
 /** Pending invites only: accepting or revoking one deletes its row. */

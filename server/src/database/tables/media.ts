@@ -1,7 +1,6 @@
 import { index, pgTable, text, unique, uuid } from "drizzle-orm/pg-core";
 
 import { defineInstantColumn } from "../columns";
-
 import { sites } from "./sites";
 
 export const media = pgTable(

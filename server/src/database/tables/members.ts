@@ -2,7 +2,6 @@ import { ROLES } from "@taktwell/domain";
 import { pgTable, primaryKey, text, unique, uuid } from "drizzle-orm/pg-core";
 
 import { defineInstantColumn, defineVersionColumn } from "../columns";
-
 import { sites } from "./sites";
 import { users } from "./users";
 

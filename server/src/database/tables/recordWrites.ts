@@ -13,7 +13,6 @@ import {
 } from "drizzle-orm/pg-core";
 
 import { defineInstantColumn, defineVersionColumn } from "../columns";
-
 import { sites } from "./sites";
 
 /** Every accepted write: the history, and what makes a resend idempotent. */

@@ -11,7 +11,6 @@ import {
 } from "drizzle-orm/pg-core";
 
 import { defineInstantColumn, defineVersionColumn } from "../columns";
-
 import { sites } from "./sites";
 
 export const records = pgTable(

@@ -1,7 +1,6 @@
 import { index, pgTable, text, uuid } from "drizzle-orm/pg-core";
 
 import { defineInstantColumn } from "../columns";
-
 import { users } from "./users";
 
 export const sessions = pgTable(
