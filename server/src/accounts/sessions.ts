@@ -1,8 +1,9 @@
 import { createHash, randomBytes } from "node:crypto";
 
 import { MS_PER_DAY, MS_PER_HOUR } from "@taktwell/domain";
-import { and, eq, gt, lte } from "drizzle-orm";
+import { and, eq, gt, lte, sql } from "drizzle-orm";
 
+import { cachePerDatabase } from "../database/cachePerDatabase";
 import { sessions } from "../database/tables/sessions";
 import { users, type UserRow } from "../database/tables/users";
 import type { Dependencies } from "../dependencies";
@@ -45,6 +46,20 @@ export async function createSession(
   return token;
 }
 
+const getSessionStatement = cachePerDatabase((database) =>
+  database
+    .select({ session: sessions, user: users })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(
+      and(
+        eq(sessions.tokenHash, sql.placeholder("tokenHash")),
+        gt(sessions.lastUsedAt, sql.placeholder("idleCutoff")),
+      ),
+    )
+    .prepare("session"),
+);
+
 export async function authenticateToken(
   { database, clock }: Dependencies,
   authorizationHeader = "",
@@ -54,18 +69,20 @@ export async function authenticateToken(
     throw new ApiError("unauthenticated", "a bearer token is required");
   }
   const now = clock.getTime();
-  const hasToken = eq(sessions.tokenHash, hashToken(token));
-  const [row] = await database
-    .select({ session: sessions, user: users })
-    .from(sessions)
-    .innerJoin(users, eq(users.id, sessions.userId))
-    .where(and(hasToken, gt(sessions.lastUsedAt, getIdleCutoff(now))));
+  const tokenHash = hashToken(token);
+  const [row] = await getSessionStatement(database).execute({
+    tokenHash,
+    idleCutoff: getIdleCutoff(now),
+  });
   if (!row) {
     throw new ApiError("unauthenticated", "the token is unknown or expired");
   }
   const idleMs = now.getTime() - row.session.lastUsedAt.getTime();
   if (idleMs > LAST_USED_PRECISION_MS) {
-    await database.update(sessions).set({ lastUsedAt: now }).where(hasToken);
+    await database
+      .update(sessions)
+      .set({ lastUsedAt: now })
+      .where(eq(sessions.tokenHash, tokenHash));
   }
   return { ...row.session, user: row.user };
 }
