@@ -2,6 +2,7 @@ import { randomUUID } from "node:crypto";
 
 import type { Page } from "@playwright/test";
 
+import { buildMachine } from "@/testing/homeRecords";
 import {
   buildCharacteristic,
   buildSubgroups,
@@ -10,7 +11,7 @@ import {
 } from "@/testing/spcBuilders";
 
 import { addMember, createSharedSite, seedRecords } from "./support/api";
-import { readExportedPdf } from "./support/exports";
+import { readExportedPdf, readExportedWorkbook } from "./support/exports";
 import {
   getButton,
   getField,
@@ -144,4 +145,40 @@ test("an alert leads offline to an 8D whose fix the chart proves, and a later al
       getButton(secondPhone, /A closed 8D has recurred/),
     ).toBeVisible();
   });
+});
+
+async function scanCode(phone: Page, text: string) {
+  await getField(phone, "QR code text").fill(text);
+  await phone.locator("form").getByRole("button", { name: "Scan" }).click();
+}
+
+test("a scanned label leads to a new subgroup, offline", async ({
+  openPhone,
+}) => {
+  const site = await createSharedSite();
+  const machineId = randomUUID();
+  await seedRecords(site, [
+    buildMachine(machineId, "Mill 2"),
+    buildCharacteristic({ machineId }, randomUUID()),
+  ]);
+  const phone = await openPhone();
+  await signIn(phone, site.owner);
+  await pressTab(phone, "Machines");
+  await pressButton(phone, "Print labels");
+  const { Labels: labels } = await readExportedWorkbook(phone);
+  await phone.context().setOffline(true);
+
+  await pressButton(phone, "Scan a label");
+  await scanCode(phone, "PART-2291");
+  await expect(getText(phone, "This is not a Taktwell label")).toBeVisible();
+  await scanCode(phone, String(labels?.[0]?.["QR code text"]));
+  await pressButton(phone, "Add subgroup to Bore diameter");
+  for (const [index, reading] of STABLE_READINGS.entries()) {
+    await getField(phone, `Reading ${index + 1}`).fill(String(reading));
+  }
+  await pressButton(phone, "Save");
+
+  await expect(getButton(phone, "Start shift")).toBeVisible();
+  await pressButton(phone, /^Bore diameter/);
+  await expect(getText(phone, "Collecting baseline (1/20)")).toBeVisible();
 });

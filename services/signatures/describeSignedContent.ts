@@ -110,7 +110,7 @@ export function listSignedGroups(
 ): SignedGroup[] {
   const itemTexts = new Map(listItemTexts(data.signedContent));
   const context = { ...textContext, itemTexts, rootType: tree.root.type };
-  // jsonb reorders keys, so fields follow the order of the tool's labels, unlabelled ones last.
+  // Stored keys have no fixed order, so fields follow the order of the tool's labels, unlabelled ones last.
   const labelledKeys = Object.keys(TOOLS[tree.root.type].fieldLabels);
   const getKeyIndex = (key: string) =>
     labelledKeys.includes(key)

@@ -4,7 +4,7 @@ export function isJsonObject(value: unknown): value is JsonObject {
   return typeof value === "object" && value !== null && !Array.isArray(value);
 }
 
-/** Serializes with sorted keys, because PostgreSQL's jsonb reorders them. */
+/** Serializes with sorted keys, because storage and merging may reorder them. */
 export function toCanonicalJson(value: unknown): string {
   if (Array.isArray(value)) {
     return `[${value.map(toCanonicalJson).join(",")}]`;
