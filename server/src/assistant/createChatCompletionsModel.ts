@@ -35,13 +35,16 @@ const completionSchema = z.object({
 async function readBoundedBody({ body }: Response): Promise<string> {
   const chunks: Uint8Array[] = [];
   let byteCount = 0;
-  for await (const chunk of body ?? []) {
-    byteCount += chunk.byteLength;
-    if (byteCount > MAX_RESPONSE_BYTES) {
-      throw new Error(`chat completion exceeds ${MAX_RESPONSE_BYTES} bytes`);
-    }
-    chunks.push(chunk);
-  }
+  const sink = new WritableStream<Uint8Array>({
+    write(chunk) {
+      byteCount += chunk.byteLength;
+      if (byteCount > MAX_RESPONSE_BYTES) {
+        throw new Error(`chat completion exceeds ${MAX_RESPONSE_BYTES} bytes`);
+      }
+      chunks.push(chunk);
+    },
+  });
+  await body?.pipeTo(sink);
   return Buffer.concat(chunks).toString();
 }
 
