@@ -932,7 +932,9 @@ export interface paths {
         post: {
             parameters: {
                 query?: never;
-                header?: never;
+                header?: {
+                    Prefer?: "return=minimal";
+                };
                 path: {
                     siteId: string;
                 };
@@ -2000,11 +2002,15 @@ export interface components {
             results: {
                 status: number;
                 record?: components["schemas"]["RecordEnvelope"];
+                /** @description With `Prefer: return=minimal`, replaces a `record` that equals the write and whose `createdBy` and `updatedBy` are `memberId` */
+                version?: number;
                 error?: {
                     code: string;
                     message: string;
                 };
             }[];
+            /** Format: uuid */
+            memberId: string;
             /** Format: date-time */
             serverTime: string;
         };

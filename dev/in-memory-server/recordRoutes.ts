@@ -91,7 +91,11 @@ export const recordRoutes: Route[] = [
         toIncomingWrite(write, access.site),
       );
       const results = await applyWrites(state, access, writes);
-      return { status: 200, body: { results, serverTime: state.getTime() } };
+      const memberId = access.member.id;
+      return {
+        status: 200,
+        body: { results, memberId, serverTime: state.getTime() },
+      };
     },
   },
   {

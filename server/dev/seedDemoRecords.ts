@@ -26,7 +26,7 @@ export async function seedDemoRecords(
       .filter(({ createdBy }) => createdBy === DEMO_MEMBER_IDS[author])
       .map((record) => ({ ...record, writeId: randomUUID(), base: null }));
     for (const batch of splitIntoChunks(writes, MAX_BATCH_WRITE_COUNT)) {
-      const results = await pushWrites(
+      const { results } = await pushWrites(
         dependencies,
         { siteId, userId: user.id },
         batch,

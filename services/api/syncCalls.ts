@@ -49,6 +49,29 @@ export async function fetchRestoredVersion(
   return data.restoredVersion;
 }
 
+/** Returns the record of a write that the server stored as sent. */
+function buildStoredRecord(
+  write: ApiSchemas["RecordWrite"],
+  siteId: string,
+  memberId: string,
+  version: number,
+): ApiSchemas["RecordEnvelope"] {
+  return {
+    type: write.type,
+    id: write.id,
+    siteId,
+    parentId: write.parentId,
+    version,
+    createdAt: write.createdAt,
+    createdBy: memberId,
+    updatedAt: write.updatedAt,
+    updatedBy: memberId,
+    deletedAt: write.deletedAt,
+    data: write.data,
+  };
+}
+
+/** Each accepted write's result has a `record`, although the server omits those that it stored as sent. */
 export async function sendWrites(
   client: ApiClient,
   siteId: string,
@@ -57,12 +80,18 @@ export async function sendWrites(
   const { data, status } = await client.post<ApiSchemas["PushResponse"]>(
     `/sites/${siteId}/changes`,
     { writes },
-    { timeout: TRANSFER_TIMEOUT_MS },
+    { timeout: TRANSFER_TIMEOUT_MS, headers: { Prefer: "return=minimal" } },
   );
   if (!Array.isArray(data.results) || data.results.length !== writes.length) {
     throw createUnexpectedResponseError(status);
   }
-  return data;
+  const results = data.results.map(({ version, ...result }, index) => {
+    const write = writes[index];
+    if (!write || version === undefined) return result;
+    const record = buildStoredRecord(write, siteId, data.memberId, version);
+    return { ...result, record };
+  });
+  return { ...data, results };
 }
 
 /** Covers the record and its descendants, newest first. */

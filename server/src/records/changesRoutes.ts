@@ -16,6 +16,9 @@ import { siteParamsSchema } from "../sites/siteRequestSchemas";
 
 const MAX_POLL_TIMEOUT_SEC = 60;
 
+/** A value of the Prefer header (RFC 7240). */
+const MINIMAL_RETURN = "return=minimal";
+
 const cursorSchema = z.string().max(100);
 
 export const changesRoutes = [
@@ -81,6 +84,7 @@ export const changesRoutes = [
     body: z.object({ writes: z.array(z.unknown()) }),
     documentation: {
       request: {
+        headers: z.object({ Prefer: z.literal(MINIMAL_RETURN).optional() }),
         body: {
           required: true,
           content: { "application/json": { schema: pushRequestSchema } },
@@ -88,7 +92,7 @@ export const changesRoutes = [
       },
     },
     result: pushResponseSchema,
-    async handle({ params, body: { writes }, session }, dependencies) {
+    async handle({ params, body: { writes }, session, request }, dependencies) {
       if (writes.length > MAX_BATCH_WRITE_COUNT) {
         throw new ApiError(
           "payload_too_large",
@@ -96,8 +100,9 @@ export const changesRoutes = [
         );
       }
       const caller = { siteId: params.siteId, userId: session.userId };
+      const isMinimal = request.get("Prefer") === MINIMAL_RETURN;
       return {
-        results: await pushWrites(dependencies, caller, writes),
+        ...(await pushWrites(dependencies, caller, writes, { isMinimal })),
         serverTime: dependencies.clock.getTime().toISOString(),
       };
     },

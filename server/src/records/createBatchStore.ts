@@ -25,8 +25,9 @@ export function createBatchStore(transaction: Transaction, siteId: string) {
   /** Null marks an id that is known to be absent. */
   const recordsById = new Map<string, StoredRecord | null>();
   const statusByWriteKey = new Map<string, AcceptedStatus>();
-  const changedRecords = new Map<string, StoredRecord>();
-  const logEntries: WriteLogEntry[] = [];
+  const changedIds = new Set<string>();
+  const unsavedRecords = new Map<string, StoredRecord>();
+  const unsavedEntries: WriteLogEntry[] = [];
 
   async function cacheRecords(condition: SQL): Promise<void> {
     for (const record of await loadRecords(transaction, siteId, condition)) {
@@ -53,7 +54,7 @@ export function createBatchStore(transaction: Transaction, siteId: string) {
 
   async function getDescendants(id: string): Promise<StoredRecord[]> {
     // An unsaved record can link the subtree to children that arrived before it.
-    const rootIds = [id, ...changedRecords.keys()].filter((rootId) =>
+    const rootIds = [id, ...changedIds].filter((rootId) =>
       isInSubtree(rootId, id),
     );
     await cacheWithAncestors(
@@ -116,18 +117,21 @@ export function createBatchStore(transaction: Transaction, siteId: string) {
   function bufferDecision(decision: WriteDecision): void {
     for (const record of decision.changedRecords) {
       recordsById.set(record.id, record);
-      changedRecords.set(record.id, record);
+      changedIds.add(record.id);
+      unsavedRecords.set(record.id, record);
     }
     for (const entry of decision.logEntries) {
       statusByWriteKey.set(`${entry.recordId}/${entry.writeId}`, entry.status);
-      logEntries.push(entry);
+      unsavedEntries.push(entry);
     }
   }
 
   async function saveChanges(serverTime: string): Promise<void> {
-    if (logEntries.length === 0) return;
-    const records = [...changedRecords.values()];
-    await saveBatch(transaction, siteId, records, logEntries, serverTime);
+    if (unsavedEntries.length === 0) return;
+    const records = [...unsavedRecords.values()];
+    unsavedRecords.clear();
+    const entries = unsavedEntries.splice(0);
+    await saveBatch(transaction, siteId, records, entries, serverTime);
   }
 
   return { reader, prefetchWrites, bufferDecision, saveChanges };

@@ -51,7 +51,7 @@ export const recordRoutes = [
     },
     async handle({ params, body, session, response }, dependencies) {
       const caller = { siteId: body.siteId, userId: session.userId };
-      const results = await pushWrites(dependencies, caller, [
+      const { results } = await pushWrites(dependencies, caller, [
         { ...body, ...params },
       ]);
       sendWriteResult(response, requireRow(results));

@@ -21,6 +21,8 @@ export interface SiteCaller {
 interface WriteBatch {
   context: WriteContext;
   applyWrite(write: IncomingWrite): Promise<WriteResult>;
+  /** Saves the writes applied so far, without committing. The rest are saved at the end. */
+  saveChanges(): Promise<void>;
 }
 
 /** Runs `applyBatch` in one transaction under the site's lock, and saves its writes. */
@@ -51,8 +53,10 @@ export async function runWriteBatch<Result>(
       hashText: (text) => createHash("sha256").update(text).digest("hex"),
       findSchemaViolation,
     };
+    const saveChanges = () => store.saveChanges(context.serverTime);
     const result = await applyBatch({
       context,
+      saveChanges,
       async applyWrite(write) {
         const decision = await decideWrite(write, context);
         store.bufferDecision(decision);
@@ -60,7 +64,7 @@ export async function runWriteBatch<Result>(
       },
     });
 
-    await store.saveChanges(context.serverTime);
+    await saveChanges();
     if (lastVersion > reservedVersion) {
       await incrementSiteVersion(transaction, siteId, {
         versionCount: lastVersion - reservedVersion,

@@ -53,14 +53,20 @@ export const pushRequestSchema = z
 
 export const pushResponseSchema = z
   .object({
-    /** One result per write, in order: `record` with 200 and 409, otherwise `error`. */
+    /** One result per write, in order: `record` or `version` with 200, `record` with 409, otherwise `error`. */
     results: z.array(
       z.object({
         status: z.int(),
         record: recordSchema.optional(),
+        version: z.int().optional().meta({
+          description:
+            "With `Prefer: return=minimal`, replaces a `record` that equals the write and whose `createdBy` and `updatedBy` are `memberId`",
+        }),
         error: z.object({ code: z.string(), message: z.string() }).optional(),
       }),
     ),
+    /** The caller's member. */
+    memberId: idSchema,
     serverTime: instantSchema,
   })
   .meta({ id: "PushResponse" });

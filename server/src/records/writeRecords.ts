@@ -2,15 +2,19 @@ import {
   createDeletionWrite,
   getSeenVersion,
   type IncomingWrite,
+  splitIntoChunks,
   type WriteResult,
 } from "@taktwell/domain";
 
 import type { Dependencies } from "../dependencies";
 import { loadFeedState } from "./loadFeedState";
+import { type MinimalResult, minimizeResult } from "./minimizeResult";
 import { runWriteBatch, type SiteCaller } from "./runWriteBatch";
 import { writeSchema } from "./syncSchemas";
 import { ApiError } from "../http/ApiError";
 import { describeIssues } from "../http/describeIssues";
+
+const WRITES_PER_SAVE = 50;
 
 /** Returns the write, or the result that refuses it. */
 function parseWrite(
@@ -42,16 +46,36 @@ export async function pushWrites(
   dependencies: Dependencies,
   caller: SiteCaller,
   inputs: unknown[],
-): Promise<WriteResult[]> {
+  { isMinimal = false } = {},
+): Promise<{ results: MinimalResult[]; memberId: string }> {
   const { epoch } = await loadFeedState(dependencies.database, caller);
   const parsedInputs = inputs.map((input) => parseWrite(input, epoch));
   const writes = parsedInputs.filter((parsed) => "writeId" in parsed);
-  return runWriteBatch(dependencies, caller, writes, async ({ applyWrite }) => {
-    const results: WriteResult[] = [];
-    for (const parsed of parsedInputs) {
-      results.push("writeId" in parsed ? await applyWrite(parsed) : parsed);
+  return runWriteBatch(dependencies, caller, writes, async (batch) => {
+    const memberId = batch.context.member.id;
+    const results: MinimalResult[] = [];
+
+    async function applyWrites(chunk: typeof parsedInputs): Promise<void> {
+      for (const parsed of chunk) {
+        if (!("writeId" in parsed)) {
+          results.push(parsed);
+          continue;
+        }
+        const result = await batch.applyWrite(parsed);
+        results.push(
+          isMinimal ? minimizeResult(result, parsed, memberId) : result,
+        );
+      }
     }
-    return results;
+
+    for (const chunk of splitIntoChunks(parsedInputs, WRITES_PER_SAVE)) {
+      // PostgreSQL saves the previous chunk while this one is decided.
+      const tasks = [batch.saveChanges(), applyWrites(chunk)];
+      // After a failure, the other task must end before the rollback.
+      await Promise.allSettled(tasks);
+      await Promise.all(tasks);
+    }
+    return { results, memberId };
   });
 }
 
