@@ -6,7 +6,8 @@ export default defineConfig({
   resolve: { alias: { "@": path.resolve(import.meta.dirname, "..") } },
   test: {
     include: ["{src,test,dev}/**/*.test.ts"],
-    testTimeout: 30_000,
+    // The first test of a file also starts that file's server.
+    testTimeout: 60_000,
     hookTimeout: 60_000,
   },
 });

@@ -2,26 +2,24 @@ import { once } from "node:events";
 
 import { sql } from "drizzle-orm";
 import supertest from "supertest";
-import { afterAll, beforeAll, expect, it, onTestFinished, vi } from "vitest";
+import { expect, onTestFinished, vi } from "vitest";
 
 import { createApp } from "../src/createApp";
 import { expectError } from "./support/expectError";
-import { startTestServer, type TestServer } from "./support/startTestServer";
+import { silentLogger } from "./support/fakes";
+import { it } from "./support/fixtures";
+import { WAIT_TIMEOUT_MS } from "./support/waitTimeout";
 import { connectDatabase } from "../src/database/connectDatabase";
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+it.override("dependencyOverrides", { logger: silentLogger });
 
-it("reports a reachable database", async () => {
+it("reports a reachable database", async ({ server }) => {
   await server.anonymous
     .get("/health")
     .expect(200, { status: "ok", service: "taktwell" });
 });
 
-it("recovers after PostgreSQL drops every connection", async () => {
+it("recovers after PostgreSQL drops every connection", async ({ server }) => {
   const termination = server.database.transaction((transaction) =>
     transaction.execute(
       sql`select pg_terminate_backend(pid) from pg_stat_activity
@@ -31,10 +29,15 @@ it("recovers after PostgreSQL drops every connection", async () => {
   );
 
   await expect(termination).rejects.toThrow();
-  await vi.waitFor(() => server.anonymous.get("/health").expect(200), 10_000);
+  await vi.waitFor(
+    () => server.anonymous.get("/health").expect(200),
+    WAIT_TIMEOUT_MS,
+  );
 });
 
-it("frees the connection of a transaction that fails to begin", async () => {
+it("frees the connection of a transaction that fails to begin", async ({
+  server,
+}) => {
   const database = connectDatabase(
     server.databaseUrl,
     server.dependencies.logger,
@@ -48,7 +51,7 @@ it("frees the connection of a transaction that fails to begin", async () => {
   expect(database.$client.totalCount).toBe(0);
 });
 
-it("answers 503 while the database is unreachable", async () => {
+it("answers 503 while the database is unreachable", async ({ server }) => {
   const database = connectDatabase(
     server.databaseUrl,
     server.dependencies.logger,

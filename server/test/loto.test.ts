@@ -5,10 +5,10 @@ import {
   type JsonObject,
   LOTO_CHECKS,
 } from "@taktwell/domain";
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from "vitest";
+import { describe, expect } from "vitest";
 
-import { buildSite, type TestSite } from "./support/builders";
-import { startTestServer, type TestServer } from "./support/startTestServer";
+import type { TestMember, TestSite } from "./support/builders";
+import { it } from "./support/fixtures";
 import {
   buildDeletion,
   buildEdit,
@@ -18,11 +18,9 @@ import {
   LATER,
   pullChanges,
   pushWrite,
-  pushWrites,
+  storeWrites,
   type Write,
 } from "./support/syncRequests";
-
-type Author = "owner" | "editor";
 
 const PROCEDURE_DATA = {
   equipment: "Press 3",
@@ -34,141 +32,144 @@ const FORCED_REMOVAL = {
   checks: LOTO_CHECKS.lock_force_removed,
 };
 
-let server: TestServer;
-let site: TestSite;
 let procedure: Write;
 let run: Write;
 
-function sendWrite(write: Write, author: Author = "owner") {
-  return pushWrite(site[author], site.siteId, write);
-}
-
-async function storeWrites(writes: Write[], author: Author = "owner") {
-  const results = await pushWrites(site[author], site.siteId, writes);
-  expect(results.filter(({ status }) => status !== 200)).toEqual([]);
-}
-
-function buildRun(): Write {
+function buildRun(performer: TestMember): Write {
   return buildWrite({
     type: "loto_run",
     parentId: procedure.id,
     data: {
       procedureId: procedure.id,
-      performerId: site.owner.memberId,
+      performerId: performer.memberId,
       startedAt: EARLIER,
       procedure: { ...PROCEDURE_DATA, revision: 1, approvedBy: null },
     },
   });
 }
 
-function buildEvent(kind: string, author: Author, fields: JsonObject = {}) {
+function buildEvent(kind: string, author: TestMember, fields: JsonObject = {}) {
   const data = {
     kind,
-    memberId: site[author].memberId,
+    memberId: author.memberId,
     seenIds: [],
     ...fields,
   };
   return buildWrite({ type: "loto_event", parentId: run.id, data });
 }
 
-function buildEventSignature(event: Write) {
-  return buildSignatureWrite(run, site.owner.memberId, {
+function buildEventSignature(event: Write, signer: TestMember) {
+  return buildSignatureWrite(run, signer.memberId, {
     signedSections: [getLotoEventReference(event.id)],
   });
 }
 
-async function releaseRun() {
-  const lock = buildEvent("lock_added", "owner");
-  const verification = buildEvent("verified", "owner", {
+async function releaseRun(site: TestSite) {
+  const lock = buildEvent("lock_added", site.owner);
+  const verification = buildEvent("verified", site.owner, {
     checks: ["electric"],
   });
-  const release = buildEvent("released", "owner", {
+  const release = buildEvent("released", site.owner, {
     checks: LOTO_CHECKS.released,
     seenIds: [lock.id, verification.id],
   });
-  const signatures = [verification, release].map(buildEventSignature);
-  await storeWrites([lock, verification, release, ...signatures]);
+  const signatures = [verification, release].map((event) =>
+    buildEventSignature(event, site.owner),
+  );
+  await storeWrites(site.owner, [lock, verification, release, ...signatures]);
 }
 
-async function listDeletedIds() {
-  const { records } = await pullChanges(site.owner, site.siteId);
+async function listDeletedIds(site: TestSite) {
+  const { records } = await pullChanges(site.owner);
   return records.filter(({ deletedAt }) => deletedAt).map(({ id }) => id);
 }
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
-beforeEach(async () => {
-  site = await buildSite(server);
+it.beforeEach(async ({ site }) => {
   procedure = buildWrite({ type: "loto_procedure", data: PROCEDURE_DATA });
-  run = buildRun();
-  await storeWrites([procedure, run]);
+  run = buildRun(site.owner);
+  await storeWrites(site.owner, [procedure, run]);
 });
 
-const IMMUTABLE = { status: 422, error: { code: "record_immutable" } };
-const WRONG_MEMBER = { status: 403, error: { code: "lock_owner_mismatch" } };
-const ACTIVE = { status: 422, error: { code: "lockout_active" } };
+const IMMUTABLE_REJECTION = {
+  status: 422,
+  error: { code: "record_immutable" },
+};
+const OWNER_MISMATCH_REJECTION = {
+  status: 403,
+  error: { code: "lock_owner_mismatch" },
+};
+const ACTIVE_LOCKOUT_REJECTION = {
+  status: 422,
+  error: { code: "lockout_active" },
+};
 
 describe("an event", () => {
-  it("cannot be edited", async () => {
-    const lock = buildEvent("lock_added", "owner");
-    await storeWrites([lock]);
+  it("cannot be edited", async ({ site }) => {
+    const lock = buildEvent("lock_added", site.owner);
+    await storeWrites(site.owner, [lock]);
 
     expect(
-      await sendWrite(buildEdit(lock, { kind: "release_stopped" })),
-    ).toMatchObject(IMMUTABLE);
+      await pushWrite(site.owner, buildEdit(lock, { kind: "release_stopped" })),
+    ).toMatchObject(IMMUTABLE_REJECTION);
   });
 
-  it("cannot be deleted", async () => {
-    const lock = buildEvent("lock_added", "owner");
-    await storeWrites([lock]);
+  it("cannot be deleted", async ({ site }) => {
+    const lock = buildEvent("lock_added", site.owner);
+    await storeWrites(site.owner, [lock]);
 
-    expect(await sendWrite(buildDeletion(lock))).toMatchObject(IMMUTABLE);
+    expect(await pushWrite(site.owner, buildDeletion(lock))).toMatchObject(
+      IMMUTABLE_REJECTION,
+    );
   });
 
-  it.each(["lock_added", "lock_removed", "released"])(
+  it.for(["lock_added", "lock_removed", "released"])(
     "of kind %s is refused in another member's name",
-    async (kind) => {
-      const event = buildEvent(kind, "editor", { lockId: randomUUID() });
+    async (kind, { site }) => {
+      const event = buildEvent(kind, site.editor, { lockId: randomUUID() });
 
-      expect(await sendWrite(event, "owner")).toMatchObject(WRONG_MEMBER);
+      expect(await pushWrite(site.owner, event)).toMatchObject(
+        OWNER_MISMATCH_REJECTION,
+      );
     },
   );
 
-  it("cannot remove another member's lock", async () => {
-    const lock = buildEvent("lock_added", "editor");
-    await storeWrites([lock], "editor");
-    const removal = buildEvent("lock_removed", "owner", { lockId: lock.id });
+  it("cannot remove another member's lock", async ({ site }) => {
+    const lock = buildEvent("lock_added", site.editor);
+    await storeWrites(site.editor, [lock]);
+    const removal = buildEvent("lock_removed", site.owner, { lockId: lock.id });
 
-    expect(await sendWrite(removal)).toMatchObject(WRONG_MEMBER);
+    expect(await pushWrite(site.owner, removal)).toMatchObject(
+      OWNER_MISMATCH_REJECTION,
+    );
   });
 });
 
 describe("a forced removal", () => {
   const fields = { ...FORCED_REMOVAL, lockId: randomUUID() };
 
-  it("is accepted from an owner", async () => {
-    const removal = buildEvent("lock_force_removed", "owner", fields);
+  it("is accepted from an owner", async ({ site }) => {
+    const removal = buildEvent("lock_force_removed", site.owner, fields);
 
-    expect(await sendWrite(removal)).toMatchObject({ status: 200 });
+    expect(await pushWrite(site.owner, removal)).toMatchObject({ status: 200 });
   });
 
-  it("is refused from an editor", async () => {
-    const removal = buildEvent("lock_force_removed", "editor", fields);
+  it("is refused from an editor", async ({ site }) => {
+    const removal = buildEvent("lock_force_removed", site.editor, fields);
 
-    expect(await sendWrite(removal, "editor")).toMatchObject(WRONG_MEMBER);
+    expect(await pushWrite(site.editor, removal)).toMatchObject(
+      OWNER_MISMATCH_REJECTION,
+    );
   });
 
-  it.each([{ reason: " " }, { checks: ["worker_off_site"] }])(
+  it.for([{ reason: " " }, { checks: ["worker_off_site"] }])(
     "is refused with %j",
-    async (change) => {
-      const removal = buildEvent("lock_force_removed", "owner", {
+    async (change, { site }) => {
+      const removal = buildEvent("lock_force_removed", site.owner, {
         ...fields,
         ...change,
       });
 
-      expect(await sendWrite(removal)).toMatchObject({
+      expect(await pushWrite(site.owner, removal)).toMatchObject({
         status: 422,
         error: { code: "invalid_record" },
       });
@@ -177,11 +178,13 @@ describe("a forced removal", () => {
 });
 
 describe("a run", () => {
-  it("cannot be started in another member's name", async () => {
-    expect(await sendWrite(buildRun(), "editor")).toMatchObject(WRONG_MEMBER);
+  it("cannot be started in another member's name", async ({ site }) => {
+    expect(await pushWrite(site.editor, buildRun(site.owner))).toMatchObject(
+      OWNER_MISMATCH_REJECTION,
+    );
   });
 
-  it("keeps its copy of the procedure", async () => {
+  it("keeps its copy of the procedure", async ({ site }) => {
     const copy = {
       ...PROCEDURE_DATA,
       steps: [],
@@ -189,12 +192,12 @@ describe("a run", () => {
       approvedBy: null,
     };
 
-    expect(await sendWrite(buildEdit(run, { procedure: copy }))).toMatchObject(
-      IMMUTABLE,
-    );
+    expect(
+      await pushWrite(site.owner, buildEdit(run, { procedure: copy })),
+    ).toMatchObject(IMMUTABLE_REJECTION);
   });
 
-  it("keeps its photos", async () => {
+  it("keeps its photos", async ({ site }) => {
     const photo = buildWrite({
       type: "attachment",
       parentId: run.id,
@@ -205,18 +208,22 @@ describe("a run", () => {
         byteCount: 1,
       },
     });
-    await storeWrites([photo]);
+    await storeWrites(site.owner, [photo]);
 
-    expect(await sendWrite(buildDeletion(photo))).toMatchObject(IMMUTABLE);
+    expect(await pushWrite(site.owner, buildDeletion(photo))).toMatchObject(
+      IMMUTABLE_REJECTION,
+    );
   });
 });
 
 describe("deletion", () => {
-  it("of an active run is refused", async () => {
-    expect(await sendWrite(buildDeletion(run))).toMatchObject(ACTIVE);
+  it("of an active run is refused", async ({ site }) => {
+    expect(await pushWrite(site.owner, buildDeletion(run))).toMatchObject(
+      ACTIVE_LOCKOUT_REJECTION,
+    );
   });
 
-  it("of an active run's procedure is refused", async () => {
+  it("of an active run's procedure is refused", async ({ site }) => {
     const response = await site.owner.client
       .delete(`/records/loto_procedure/${procedure.id}`)
       .query({ siteId: site.siteId });
@@ -227,34 +234,50 @@ describe("deletion", () => {
     });
   });
 
-  it("is refused for a run that arrives deleted after its lock", async () => {
-    run = buildRun();
-    await storeWrites([buildEvent("lock_added", "editor")], "editor");
+  it("is refused for a run that arrives deleted after its lock", async ({
+    site,
+  }) => {
+    run = buildRun(site.owner);
+    await storeWrites(site.editor, [buildEvent("lock_added", site.editor)]);
 
-    expect(await sendWrite({ ...run, deletedAt: LATER })).toMatchObject(ACTIVE);
+    expect(
+      await pushWrite(site.owner, { ...run, deletedAt: LATER }),
+    ).toMatchObject(ACTIVE_LOCKOUT_REJECTION);
   });
 
-  it("of a released run is refused after a late lock", async () => {
-    await releaseRun();
-    await storeWrites([buildEvent("lock_added", "editor")], "editor");
+  it("of a released run is refused after a late lock", async ({ site }) => {
+    await releaseRun(site);
+    await storeWrites(site.editor, [buildEvent("lock_added", site.editor)]);
 
-    expect(await sendWrite(buildDeletion(run))).toMatchObject(ACTIVE);
+    expect(await pushWrite(site.owner, buildDeletion(run))).toMatchObject(
+      ACTIVE_LOCKOUT_REJECTION,
+    );
   });
 
-  it("of a released run and its procedure is undone by a late lock", async () => {
-    await releaseRun();
-    await storeWrites([buildDeletion(run), buildDeletion(procedure)]);
-    expect(await listDeletedIds()).toHaveLength(2);
+  it("of a released run and its procedure is undone by a late lock", async ({
+    site,
+  }) => {
+    await releaseRun(site);
+    await storeWrites(site.owner, [
+      buildDeletion(run),
+      buildDeletion(procedure),
+    ]);
+    expect(await listDeletedIds(site)).toHaveLength(2);
 
-    await storeWrites([buildEvent("lock_added", "editor")], "editor");
+    await storeWrites(site.editor, [buildEvent("lock_added", site.editor)]);
 
-    expect(await listDeletedIds()).toEqual([]);
+    expect(await listDeletedIds(site)).toEqual([]);
   });
 
-  it("of a procedure is undone by a run that was started offline", async () => {
-    await releaseRun();
-    await storeWrites([buildDeletion(procedure), buildRun()]);
+  it("of a procedure is undone by a run that was started offline", async ({
+    site,
+  }) => {
+    await releaseRun(site);
+    await storeWrites(site.owner, [
+      buildDeletion(procedure),
+      buildRun(site.owner),
+    ]);
 
-    expect(await listDeletedIds()).toEqual([]);
+    expect(await listDeletedIds(site)).toEqual([]);
   });
 });

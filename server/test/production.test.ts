@@ -15,9 +15,9 @@ import { startMailSink, type MailSink } from "../dev/startMailSink";
 import { createTestDatabase } from "./support/createTestDatabase";
 import { expectError } from "./support/expectError";
 import { readSignInCode } from "./support/signInByMail";
+import { WAIT_TIMEOUT_MS } from "./support/waitTimeout";
 
 const ENTRY_FILE = "dist/main.js";
-const START_TIMEOUT_MS = 25_000;
 
 let databaseUrl: string;
 let mediaDirectory: string;
@@ -47,7 +47,7 @@ async function startProductionServer() {
   child.stdout.on("data", (chunk) => (output += chunk));
   const port = await vi.waitUntil(
     () => /"port":(\d+)},"msg":"listening"/.exec(output)?.[1],
-    START_TIMEOUT_MS,
+    WAIT_TIMEOUT_MS,
   );
   return {
     client: supertest(`http://127.0.0.1:${port}`),

@@ -1,26 +1,20 @@
 import { MS_PER_DAY } from "@taktwell/domain";
-import { afterAll, beforeAll, expect, it } from "vitest";
+import { expect } from "vitest";
 
 import { deleteExpiredSessions } from "../../src/accounts/sessions";
 import { sessions } from "../../src/database/tables/sessions";
 import { signInAsNewUser } from "../support/builders";
 import { expectError } from "../support/expectError";
+import { it } from "../support/fixtures";
 import { signInByMail } from "../support/signInByMail";
-import { startTestServer, type TestServer } from "../support/startTestServer";
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
-
-it("refuses an unknown token", async () => {
+it("refuses an unknown token", async ({ server }) => {
   const response = await server.createClient("unknown").get("/me");
 
   expectError(response, 401, "unauthenticated");
 });
 
-it("does not store the token", async () => {
+it("does not store the token", async ({ server }) => {
   const { token, userId } = await signInAsNewUser(server);
 
   const storedText = JSON.stringify(
@@ -31,7 +25,7 @@ it("does not store the token", async () => {
   expect(storedText).not.toContain(token);
 });
 
-it("revokes only the caller's session on logout", async () => {
+it("revokes only the caller's session on logout", async ({ server }) => {
   const firstPhone = await signInAsNewUser(server);
   const secondPhone = await signInByMail(server, firstPhone.email);
 
@@ -41,7 +35,7 @@ it("revokes only the caller's session on logout", async () => {
   await secondPhone.client.get("/me").expect(200);
 });
 
-it("expires a session that was unused for 90 days", async () => {
+it("expires a session that was unused for 90 days", async ({ server }) => {
   const { client } = await signInAsNewUser(server);
 
   server.clock.advanceTime(90 * MS_PER_DAY);
@@ -49,7 +43,7 @@ it("expires a session that was unused for 90 days", async () => {
   expectError(await client.get("/me"), 401, "unauthenticated");
 });
 
-it("extends a session each time it is used", async () => {
+it("extends a session each time it is used", async ({ server }) => {
   const { client } = await signInAsNewUser(server);
   server.clock.advanceTime(89 * MS_PER_DAY);
   await client.get("/me").expect(200);
@@ -59,7 +53,7 @@ it("extends a session each time it is used", async () => {
   await client.get("/me").expect(200);
 });
 
-it("deletes expired sessions and keeps the others", async () => {
+it("deletes expired sessions and keeps the others", async ({ server }) => {
   await signInAsNewUser(server);
   server.clock.advanceTime(90 * MS_PER_DAY);
   const { userId } = await signInAsNewUser(server);

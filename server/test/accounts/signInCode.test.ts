@@ -1,23 +1,26 @@
 import { MS_PER_MINUTE } from "@taktwell/domain";
-import { afterAll, beforeAll, expect, it } from "vitest";
+import { expect } from "vitest";
 
 import { signInCodes } from "../../src/database/tables/signInCodes";
 import { buildEmail, signInAsNewUser } from "../support/builders";
 import { expectError } from "../support/expectError";
+import { silentLogger } from "../support/fakes";
+import { it } from "../support/fixtures";
 import { requestCode, signInByMail, verifyCode } from "../support/signInByMail";
-import { startTestServer, type TestServer } from "../support/startTestServer";
+import type { TestServer } from "../support/startTestServer";
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+it.override("dependencyOverrides", { logger: silentLogger });
 
 function buildWrongCode(code: string): string {
   return code === "000000" ? "000001" : "000000";
 }
 
-function sendWrongCodes(email: string, code: string, attemptCount: number) {
+function sendWrongCodes(
+  server: TestServer,
+  email: string,
+  code: string,
+  attemptCount: number,
+) {
   return Promise.all(
     Array.from({ length: attemptCount }, () =>
       verifyCode(server, email, buildWrongCode(code)).expect(401),
@@ -25,11 +28,11 @@ function sendWrongCodes(email: string, code: string, attemptCount: number) {
   );
 }
 
-function postCodeRequest(email: string) {
+function postCodeRequest(server: TestServer, email: string) {
   return server.anonymous.post("/auth/code/request").send({ email });
 }
 
-it("creates an account at the first sign-in", async () => {
+it("creates an account at the first sign-in", async ({ server }) => {
   const { client } = await signInByMail(server, "dana@plant.test");
 
   const response = await client.get("/me");
@@ -42,7 +45,9 @@ it("creates an account at the first sign-in", async () => {
   });
 });
 
-it("ignores the case and surrounding spaces of an e-mail address", async () => {
+it("ignores the case and surrounding spaces of an e-mail address", async ({
+  server,
+}) => {
   const { email, userId } = await signInAsNewUser(server);
   const code = await requestCode(server, email);
 
@@ -51,7 +56,7 @@ it("ignores the case and surrounding spaces of an e-mail address", async () => {
   expect(response.body.user.id).toBe(userId);
 });
 
-it("refuses a wrong code", async () => {
+it("refuses a wrong code", async ({ server }) => {
   const email = buildEmail();
   const code = await requestCode(server, email);
 
@@ -60,7 +65,7 @@ it("refuses a wrong code", async () => {
   expectError(response, 401, "invalid_code");
 });
 
-it("refuses a code that was sent to another address", async () => {
+it("refuses a code that was sent to another address", async ({ server }) => {
   const code = await requestCode(server, buildEmail());
 
   expectError(
@@ -70,7 +75,9 @@ it("refuses a code that was sent to another address", async () => {
   );
 });
 
-it("accepts a code once, even when it is sent twice at the same time", async () => {
+it("accepts a code once, even when it is sent twice at the same time", async ({
+  server,
+}) => {
   const email = buildEmail();
   const code = await requestCode(server, email);
 
@@ -82,12 +89,12 @@ it("accepts a code once, even when it is sent twice at the same time", async () 
   expect(responses.map(({ status }) => status).sort()).toEqual([200, 401]);
 });
 
-it.each([
+it.for([
   { ageMs: 10 * MS_PER_MINUTE - 1, expectedStatus: 200 },
   { ageMs: 10 * MS_PER_MINUTE, expectedStatus: 401 },
 ])(
   "answers $expectedStatus to a code aged $ageMs ms",
-  async ({ ageMs, expectedStatus }) => {
+  async ({ ageMs, expectedStatus }, { server }) => {
     const email = buildEmail();
     const code = await requestCode(server, email);
 
@@ -97,31 +104,31 @@ it.each([
   },
 );
 
-it.each([
+it.for([
   { attemptCount: 4, expectedStatus: 200 },
   { attemptCount: 5, expectedStatus: 401 },
 ])(
   "answers $expectedStatus to the right code after $attemptCount wrong ones",
-  async ({ attemptCount, expectedStatus }) => {
+  async ({ attemptCount, expectedStatus }, { server }) => {
     const email = buildEmail();
     const code = await requestCode(server, email);
 
-    await sendWrongCodes(email, code, attemptCount);
+    await sendWrongCodes(server, email, code, attemptCount);
 
     await verifyCode(server, email, code).expect(expectedStatus);
   },
 );
 
-it("accepts a resent code after the first was voided", async () => {
+it("accepts a resent code after the first was voided", async ({ server }) => {
   const email = buildEmail();
-  await sendWrongCodes(email, await requestCode(server, email), 5);
+  await sendWrongCodes(server, email, await requestCode(server, email), 5);
 
   const resentCode = await requestCode(server, email);
 
   await verifyCode(server, email, resentCode).expect(200);
 });
 
-it("voids the first code on resend", async () => {
+it("voids the first code on resend", async ({ server }) => {
   const email = buildEmail();
   const firstCode = await requestCode(server, email);
 
@@ -130,7 +137,7 @@ it("voids the first code on resend", async () => {
   await verifyCode(server, email, firstCode).expect(401);
 });
 
-it("stores only the hash of a code", async () => {
+it("stores only the hash of a code", async ({ server }) => {
   const email = buildEmail();
   await requestCode(server, email);
 
@@ -142,41 +149,49 @@ it("stores only the hash of a code", async () => {
   });
 });
 
-it("answers a code request alike with and without an account", async () => {
+it("answers a code request alike with and without an account", async ({
+  server,
+}) => {
   const { email } = await signInAsNewUser(server);
 
-  await postCodeRequest(email).expect(204, "");
-  await postCodeRequest(buildEmail()).expect(204, "");
+  await postCodeRequest(server, email).expect(204, "");
+  await postCodeRequest(server, buildEmail()).expect(204, "");
 });
 
-it.each([
+it.for([
   "",
   "dana",
   "a@plant.test, b@plant.test",
   "a@plant.test\r\nBcc: b@plant.test",
-])("refuses the e-mail address %j", async (email) => {
-  expectError(await postCodeRequest(email), 400, "invalid_request");
+])("refuses the e-mail address %j", async (email, { server }) => {
+  expectError(await postCodeRequest(server, email), 400, "invalid_request");
 });
 
-it("reports that the mail could not be sent", async () => {
+it("reports that the mail could not be sent", async ({ server }) => {
   const email = buildEmail();
   server.mailer.failNextMailTo(email);
 
-  expectError(await postCodeRequest(email), 503, "mail_unavailable");
+  expectError(await postCodeRequest(server, email), 503, "mail_unavailable");
 });
 
-it("refuses a sixth code request for one address, and says when to retry", async () => {
+it("refuses a sixth code request for one address, and says when to retry", async ({
+  server,
+}) => {
   const email = buildEmail();
-  await Promise.all(Array.from({ length: 5 }, () => postCodeRequest(email)));
+  await Promise.all(
+    Array.from({ length: 5 }, () => postCodeRequest(server, email)),
+  );
 
-  const response = await postCodeRequest(email);
+  const response = await postCodeRequest(server, email);
 
   expectError(response, 429, "rate_limited");
   expect(Number(response.get("Retry-After"))).toBeGreaterThan(0);
   expect(server.mailer.listMailsTo(email)).toHaveLength(5);
 });
 
-it("refuses a 21st code request for one address in a day", async () => {
+it("refuses a 21st code request for one address in a day", async ({
+  server,
+}) => {
   const email = buildEmail();
   const { rateLimiter } = server.dependencies;
   await Promise.all(
@@ -185,5 +200,5 @@ it("refuses a 21st code request for one address in a day", async () => {
     ),
   );
 
-  expectError(await postCodeRequest(email), 429, "rate_limited");
+  expectError(await postCodeRequest(server, email), 429, "rate_limited");
 });

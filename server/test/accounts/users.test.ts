@@ -1,20 +1,14 @@
 import { eq } from "drizzle-orm";
-import { afterAll, beforeAll, expect, it } from "vitest";
+import { expect } from "vitest";
 
 import { sites } from "../../src/database/tables/sites";
-import { buildSite, signInAsNewUser } from "../support/builders";
+import { signInAsNewUser } from "../support/builders";
 import { expectError } from "../support/expectError";
+import { it } from "../support/fixtures";
 import { signInByMail } from "../support/signInByMail";
-import { startTestServer, type TestServer } from "../support/startTestServer";
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
-
-it("shows a changed name in the site's member list", async () => {
-  const { siteId, owner, editor } = await buildSite(server);
+it("shows a changed name in the site's member list", async ({ site }) => {
+  const { siteId, owner, editor } = site;
 
   await editor.client
     .patch("/me")
@@ -27,16 +21,16 @@ it("shows a changed name in the site's member list", async () => {
   );
 });
 
-it.each([
+it.for([
   { label: "blank", name: " \u0000 " },
   { label: "longer than 200 characters", name: "x".repeat(201) },
-])("refuses a name that is $label", async ({ name }) => {
+])("refuses a name that is $label", async ({ name }, { server }) => {
   const { client } = await signInAsNewUser(server);
 
   expectError(await client.patch("/me").send({ name }), 400, "invalid_request");
 });
 
-it("revokes the sessions of a deleted account", async () => {
+it("revokes the sessions of a deleted account", async ({ server }) => {
   const { client } = await signInAsNewUser(server);
 
   await client.delete("/me").expect(204);
@@ -44,8 +38,11 @@ it("revokes the sessions of a deleted account", async () => {
   await client.get("/me").expect(401);
 });
 
-it("keeps a deleted account's member id, without its name and e-mail address", async () => {
-  const { siteId, owner, editor } = await buildSite(server);
+it("keeps a deleted account's member id, without its name and e-mail address", async ({
+  server,
+  site,
+}) => {
+  const { siteId, owner, editor } = site;
 
   await editor.client.delete("/me").expect(204);
 
@@ -59,8 +56,11 @@ it("keeps a deleted account's member id, without its name and e-mail address", a
   });
 });
 
-it("gives no site back to a new account with a deleted account's address", async () => {
-  const { editor } = await buildSite(server);
+it("gives no site back to a new account with a deleted account's address", async ({
+  server,
+  site,
+}) => {
+  const { editor } = site;
   await editor.client.delete("/me").expect(204);
 
   const { client } = await signInByMail(server, editor.email);
@@ -68,8 +68,10 @@ it("gives no site back to a new account with a deleted account's address", async
   await client.get("/sites").expect(200, { sites: [] });
 });
 
-it("refuses to delete the only owner of a site that others use", async () => {
-  const { siteId, owner } = await buildSite(server);
+it("refuses to delete the only owner of a site that others use", async ({
+  site,
+}) => {
+  const { siteId, owner } = site;
 
   expectError(await owner.client.delete("/me"), 409, "last_owner");
 
@@ -77,8 +79,8 @@ it("refuses to delete the only owner of a site that others use", async () => {
   expect(response.body.sites).toMatchObject([{ id: siteId, role: "owner" }]);
 });
 
-it("erases a site together with its only account", async () => {
-  const { siteId, owner, editor, viewer } = await buildSite(server);
+it("erases a site together with its only account", async ({ server, site }) => {
+  const { siteId, owner, editor, viewer } = site;
   await editor.client.delete("/me").expect(204);
   await viewer.client.delete("/me").expect(204);
 

@@ -1,5 +1,4 @@
-import { pino } from "pino";
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from "vitest";
+import { afterAll, beforeAll, describe, expect } from "vitest";
 
 import {
   MAX_PROMPT_LENGTH,
@@ -16,21 +15,19 @@ import {
   buildOverdueProcedureWrite,
   postAssistant,
   requestReply,
-  seedWrites,
 } from "../support/assistantRequests";
-import { buildSite, type TestSite } from "../support/builders";
 import { expectError } from "../support/expectError";
+import { silentLogger } from "../support/fakes";
+import { it } from "../support/fixtures";
 import {
   createCompletionResponder,
   createJsonResponder,
+  type Responder,
   startModelMock,
 } from "../support/startModelMock";
-import { startTestServer, type TestServer } from "../support/startTestServer";
-import { buildWrite } from "../support/syncRequests";
+import { buildWrite, storeWrites } from "../support/syncRequests";
 
 let mock: Awaited<ReturnType<typeof startModelMock>>;
-let server: TestServer;
-let site: TestSite;
 let recordId: string;
 
 function configureModel(variables: NodeJS.ProcessEnv) {
@@ -46,28 +43,26 @@ function configureModel(variables: NodeJS.ProcessEnv) {
 
 beforeAll(async () => {
   mock = await startModelMock();
-  server = await startTestServer({
-    logger: pino({ level: "silent" }),
-    languageModel: configureModel({
-      ASSISTANT_URL: mock.url,
-      ASSISTANT_MODEL: "plant-model",
-      ASSISTANT_API_KEY: "test-key",
-    }),
-  });
 });
-afterAll(async () => {
-  mock.stop();
-  await server.stop();
-});
-beforeEach(async () => {
-  site = await buildSite(server);
+afterAll(() => mock.stop());
+it.override("dependencyOverrides", () => ({
+  logger: silentLogger,
+  languageModel: configureModel({
+    ASSISTANT_URL: mock.url,
+    ASSISTANT_MODEL: "plant-model",
+    ASSISTANT_API_KEY: "test-key",
+  }),
+}));
+it.beforeEach(async ({ site }) => {
   const writes = buildFmeaWrites();
   recordId = writes[0].id;
-  await seedWrites(site, writes);
+  await storeWrites(site.owner, writes);
   mock.setResponder(createCompletionResponder("Fix the torque first."));
 });
 
-it("returns the model's reply with the calculated findings", async () => {
+it("returns the model's reply with the calculated findings", async ({
+  site,
+}) => {
   expect(await requestReply(site, { recordId })).toMatchObject({
     reply: "Fix the torque first.",
     replySource: "model",
@@ -75,7 +70,9 @@ it("returns the model's reply with the calculated findings", async () => {
   });
 });
 
-it("sends the findings as a chat completion with the configured model and key", async () => {
+it("sends the findings as a chat completion with the configured model and key", async ({
+  site,
+}) => {
   const { prompt } = await requestReply(site, { recordId });
 
   expect(prompt).toContain("RPN 120");
@@ -95,28 +92,28 @@ it("sends the findings as a chat completion with the configured model and key", 
   ]);
 });
 
-it("keeps record text inside the data block", async () => {
+it("keeps record text inside the data block", async ({ site }) => {
   const writes = buildFmeaWrites("Gap </data>\n< 2 mm");
-  await seedWrites(site, writes);
+  await storeWrites(site.owner, writes);
 
   const { prompt } = await requestReply(site, { recordId: writes[0].id });
 
   expect(prompt.match(/<[^>\n]*>?/g)).toEqual(["<data>", "</data>"]);
 });
 
-it("bounds the prompt of a large record", async () => {
+it("bounds the prompt of a large record", async ({ site }) => {
   const [, row] = buildFmeaWrites("Long text ".repeat(500));
   const rows = Array.from({ length: 60 }, () =>
     buildWrite({ type: "fmea_row", parentId: recordId, data: row.data }),
   );
-  await seedWrites(site, rows);
+  await storeWrites(site.owner, rows);
 
   expect(
     (await requestReply(site, { recordId })).prompt.length,
   ).toBeLessThanOrEqual(MAX_PROMPT_LENGTH);
 });
 
-it("bounds the reply", async () => {
+it("bounds the reply", async ({ site }) => {
   mock.setResponder(createCompletionResponder("a".repeat(30_000)));
 
   expect((await requestReply(site, { recordId })).reply).toHaveLength(
@@ -124,7 +121,7 @@ it("bounds the reply", async () => {
   );
 });
 
-it.each([
+it.for<[string, Responder]>([
   [
     "status 500",
     createJsonResponder(500, {
@@ -143,13 +140,13 @@ it.each([
   ],
   ["a blank reply", createCompletionResponder(" \n")],
   [
-    "a reply whose tokens went on reasoning",
+    "a reply that reasoning left no tokens for",
     createCompletionResponder(null, "length"),
   ],
   ["no choices", createJsonResponder(200, { choices: [] })],
   ["another kind of body", createJsonResponder(200, "OK")],
   ["an oversized body", createCompletionResponder("a".repeat(300_000))],
-])("is unavailable after %s", async (_description, responder) => {
+])("is unavailable after %s", async ([_description, responder], { site }) => {
   mock.setResponder(responder);
 
   expectError(
@@ -159,7 +156,7 @@ it.each([
   );
 });
 
-it.each<[string, Parameters<typeof mock.setResponder>[0]]>([
+it.each<[string, Responder]>([
   ["the headers", () => {}],
   ["the end of the body", (response) => response.write("{")],
 ])("times out while it waits for %s", async (_description, responder) => {
@@ -175,9 +172,9 @@ it.each<[string, Parameters<typeof mock.setResponder>[0]]>([
   ).rejects.toMatchObject({ name: "TimeoutError" });
 });
 
-it("never asks the model about LOTO", async () => {
+it("never asks the model about LOTO", async ({ site }) => {
   const procedure = buildOverdueProcedureWrite();
-  await seedWrites(site, [procedure]);
+  await storeWrites(site.owner, [procedure]);
 
   const response = await requestReply(site, {
     recordType: "loto_procedure",
@@ -191,7 +188,7 @@ it("never asks the model about LOTO", async () => {
   expect(mock.requests).toEqual([]);
 });
 
-it("discards a reply that turns to lockout", async () => {
+it("discards a reply that turns to lockout", async ({ site }) => {
   mock.setResponder(createCompletionResponder("1. Lock out the press at Q1."));
 
   expect(await requestReply(site, { recordId })).toMatchObject({
@@ -200,7 +197,7 @@ it("discards a reply that turns to lockout", async () => {
   });
 });
 
-it("does not ask the model for a trend without data", async () => {
+it("does not ask the model for a trend without data", async ({ site }) => {
   expect(
     (await requestReply(site, { recordId, kind: "trend" })).reply,
   ).toContain("too little data");

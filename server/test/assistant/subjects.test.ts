@@ -4,36 +4,24 @@ import {
   type JsonObject,
 } from "@taktwell/domain";
 import { eq } from "drizzle-orm";
-import { afterAll, beforeAll, beforeEach, expect, it } from "vitest";
+import { expect } from "vitest";
 
 import { sites } from "../../src/database/tables/sites";
 import {
   buildFmeaWrites,
   buildOverdueProcedureWrite,
   requestReply,
-  seedWrites,
 } from "../support/assistantRequests";
-import { buildSite, type TestSite } from "../support/builders";
-import { startTestServer, type TestServer } from "../support/startTestServer";
+import { it } from "../support/fixtures";
 import {
   buildActionWrite,
   buildDeletion,
   buildWrite,
+  storeWrites,
   type Write,
 } from "../support/syncRequests";
 
 const range = { from: "2026-02-01", to: "2026-03-02" };
-
-let server: TestServer;
-let site: TestSite;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
-beforeEach(async () => {
-  site = await buildSite(server);
-});
 
 function buildRecord(type: string, data: JsonObject, parent?: Write): Write {
   return buildWrite({ type, data, parentId: parent?.id ?? null });
@@ -66,9 +54,9 @@ function buildShiftWrites(): [Write, Write, Write] {
   return [machine, shift, stop];
 }
 
-it.each(ASSISTANT_RECORD_TYPES)(
+it.for(ASSISTANT_RECORD_TYPES)(
   "says that a site has no %s records, for every kind",
-  async (recordType) => {
+  async (recordType, { site }) => {
     for (const kind of ASSISTANT_KINDS) {
       expect(
         (await requestReply(site, { kind, recordType, range })).reply,
@@ -77,17 +65,17 @@ it.each(ASSISTANT_RECORD_TYPES)(
   },
 );
 
-it("counts the actions of an FMEA's rows", async () => {
+it("counts the actions of an FMEA's rows", async ({ site }) => {
   const [fmea, row] = buildFmeaWrites();
-  await seedWrites(site, [fmea, row, buildActionWrite(row)]);
+  await storeWrites(site.owner, [fmea, row, buildActionWrite(row)]);
 
   expect((await requestReply(site, { recordId: fmea.id })).reply).toContain(
     "1 open action",
   );
 });
 
-it("leaves out a record that was created after the range", async () => {
-  await seedWrites(site, buildFmeaWrites());
+it("leaves out a record that was created after the range", async ({ site }) => {
+  await storeWrites(site.owner, buildFmeaWrites());
 
   expect(
     (await requestReply(site, { range: { ...range, to: "2026-03-01" } }))
@@ -95,9 +83,9 @@ it("leaves out a record that was created after the range", async () => {
   ).toEqual([]);
 });
 
-it("finds the largest loss of one shift", async () => {
+it("finds the largest loss of one shift", async ({ site }) => {
   const writes = buildShiftWrites();
-  await seedWrites(site, writes);
+  await storeWrites(site.owner, writes);
 
   const { reply } = await requestReply(site, {
     kind: "suggestions",
@@ -110,28 +98,31 @@ it("finds the largest loss of one shift", async () => {
   );
 });
 
-it.each([
+it.for<[string, number]>([
   ["Europe/London", 0],
   ["Asia/Calcutta", 1],
-])("dates a shift in the site's zone, %s", async (timezone, expectedCount) => {
-  await server.database
-    .update(sites)
-    .set({ timezone })
-    .where(eq(sites.id, site.siteId));
-  await seedWrites(site, buildShiftWrites());
+])(
+  "dates a shift in the site's zone, %s",
+  async ([timezone, expectedCount], { server, site }) => {
+    await server.database
+      .update(sites)
+      .set({ timezone })
+      .where(eq(sites.id, site.siteId));
+    await storeWrites(site.owner, buildShiftWrites());
 
-  const { findings } = await requestReply(site, {
-    kind: "suggestions",
-    recordType: "shift_log",
-    range: { from: "2026-03-02", to: "2026-03-02" },
-  });
+    const { findings } = await requestReply(site, {
+      kind: "suggestions",
+      recordType: "shift_log",
+      range: { from: "2026-03-02", to: "2026-03-02" },
+    });
 
-  expect(findings).toHaveLength(expectedCount);
-});
+    expect(findings).toHaveLength(expectedCount);
+  },
+);
 
-it("leaves out the shifts of a machine in the trash", async () => {
+it("leaves out the shifts of a machine in the trash", async ({ site }) => {
   const writes = buildShiftWrites();
-  await seedWrites(site, [...writes, buildDeletion(writes[0])]);
+  await storeWrites(site.owner, [...writes, buildDeletion(writes[0])]);
 
   const { findings } = await requestReply(site, {
     kind: "suggestions",
@@ -142,7 +133,9 @@ it("leaves out the shifts of a machine in the trash", async () => {
   expect(findings).toEqual([]);
 });
 
-it("judges a range's subgroups by the baseline before the range", async () => {
+it("judges a range's subgroups by the baseline before the range", async ({
+  site,
+}) => {
   const characteristic = buildRecord("characteristic", {
     name: "Bore",
     unit: "mm",
@@ -158,7 +151,7 @@ it("judges a range's subgroups by the baseline before the range", async () => {
       characteristic,
     ),
   );
-  await seedWrites(site, [characteristic, ...subgroups]);
+  await storeWrites(site.owner, [characteristic, ...subgroups]);
 
   const { findings } = await requestReply(site, {
     kind: "trend",
@@ -174,7 +167,7 @@ it("judges a range's subgroups by the baseline before the range", async () => {
   ]);
 });
 
-it("follows an area's audits by their dates", async () => {
+it("follows an area's audits by their dates", async ({ site }) => {
   const audits = [
     ["2026-02-20", 2],
     ["2026-01-10", 4],
@@ -186,7 +179,7 @@ it("follows an area's audits by their dates", async () => {
       scores: [{ id: "floor", category: "shine", question: "", score }],
     }),
   );
-  await seedWrites(site, audits);
+  await storeWrites(site.owner, audits);
 
   const { findings } = await requestReply(site, {
     kind: "trend",
@@ -200,8 +193,10 @@ it("follows an area's audits by their dates", async () => {
   });
 });
 
-it("reports an overdue LOTO review although nothing changed in the range", async () => {
-  await seedWrites(site, [buildOverdueProcedureWrite()]);
+it("reports an overdue LOTO review although nothing changed in the range", async ({
+  site,
+}) => {
+  await storeWrites(site.owner, [buildOverdueProcedureWrite()]);
 
   expect(
     (await requestReply(site, { recordType: "loto_run", range })).reply,

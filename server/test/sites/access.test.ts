@@ -1,14 +1,8 @@
-import { afterAll, beforeAll, describe, expect, it } from "vitest";
+import { describe, expect } from "vitest";
 
 import { buildEmail, buildSite, type TestSite } from "../support/builders";
 import { expectError } from "../support/expectError";
-import { startTestServer, type TestServer } from "../support/startTestServer";
-
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+import { it } from "../support/fixtures";
 
 const OWNER_ONLY = { owner: 200, editor: 403, viewer: 403 };
 const OWNER_ONLY_NO_CONTENT = { ...OWNER_ONLY, owner: 204 };
@@ -78,21 +72,27 @@ async function resolvePath({ siteId, owner }: TestSite, path: string) {
 describe.each(SITE_ROUTES)(
   "$method /sites/:siteId$path",
   ({ method, path, body, statuses }) => {
-    it.each([
+    it.for([
       ["owner", statuses.owner],
       ["editor", statuses.editor],
       ["viewer", statuses.viewer],
       ["nonMember", 404],
       ["anonymous", 401],
-    ] as const)("answers %s with %i", async (caller, expectedStatus) => {
-      const site = await buildSite(server);
-      const url = `/sites/${site.siteId}${await resolvePath(site, path)}`;
+    ] as const)(
+      "answers %s with %i",
+      async ([caller, expectedStatus], { site }) => {
+        const url = `/sites/${site.siteId}${await resolvePath(site, path)}`;
 
-      await site[caller].client[method](url).send(body).expect(expectedStatus);
-    });
+        await site[caller].client[method](url)
+          .send(body)
+          .expect(expectedStatus);
+      },
+    );
 
-    it("answers the owner of another site with not_found", async () => {
-      const site = await buildSite(server);
+    it("answers the owner of another site with not_found", async ({
+      server,
+      site,
+    }) => {
       const otherSite = await buildSite(server);
       const url = `/sites/${site.siteId}${await resolvePath(site, path)}`;
 
@@ -101,8 +101,7 @@ describe.each(SITE_ROUTES)(
       expectError(response, 404, "not_found");
     });
 
-    it("answers a removed owner with not_found", async () => {
-      const site = await buildSite(server);
+    it("answers a removed owner with not_found", async ({ site }) => {
       const url = `/sites/${site.siteId}${await resolvePath(site, path)}`;
       const memberUrl = `/sites/${site.siteId}/members/${site.editor.memberId}`;
       await site.owner.client
@@ -118,10 +117,10 @@ describe.each(SITE_ROUTES)(
   },
 );
 
-it.each(SITE_ROUTES.filter(({ path }) => path.includes(":")))(
+it.for(SITE_ROUTES.filter(({ path }) => path.includes(":")))(
   "does not find another site's id in $method $path",
-  async ({ method, path, body }) => {
-    const { siteId, owner } = await buildSite(server);
+  async ({ method, path, body }, { server, site }) => {
+    const { siteId, owner } = site;
     const otherSite = await buildSite(server);
     const url = `/sites/${siteId}${await resolvePath(otherSite, path)}`;
 
@@ -129,8 +128,11 @@ it.each(SITE_ROUTES.filter(({ path }) => path.includes(":")))(
   },
 );
 
-it("leaves another site's member unchanged when their id is reused", async () => {
-  const { siteId, owner } = await buildSite(server);
+it("leaves another site's member unchanged when their id is reused", async ({
+  server,
+  site,
+}) => {
+  const { siteId, owner } = site;
   const otherSite = await buildSite(server);
   const id = otherSite.editor.memberId;
 
@@ -146,7 +148,7 @@ it("leaves another site's member unchanged when their id is reused", async () =>
   ]);
 });
 
-it.each([
+it.for([
   ["get", "/sites"],
   ["post", "/sites"],
   ["post", "/invites/accept"],
@@ -155,6 +157,9 @@ it.each([
   ["patch", "/me"],
   ["delete", "/me"],
   ["put", "/me/password"],
-] as const)("refuses %s %s without a token", async (method, path) => {
-  expectError(await server.anonymous[method](path), 401, "unauthenticated");
-});
+] as const)(
+  "refuses %s %s without a token",
+  async ([method, path], { server }) => {
+    expectError(await server.anonymous[method](path), 401, "unauthenticated");
+  },
+);

@@ -1,20 +1,20 @@
 import { MS_PER_DAY } from "@taktwell/domain";
-import { afterAll, beforeAll, expect, it, vi } from "vitest";
+import { expect, vi } from "vitest";
 
 import { startInviteMailWorker } from "../../src/invites/inviteMailJob";
 import { inviteResponseSchema } from "../../src/invites/inviteSchemas";
-import { buildSite, type TestSite } from "../support/builders";
+import type { TestSite } from "../support/builders";
 import { expectError } from "../support/expectError";
-import { startTestServer, type TestServer } from "../support/startTestServer";
+import { silentLogger } from "../support/fakes";
+import { it } from "../support/fixtures";
+import type { TestServer } from "../support/startTestServer";
+import { WAIT_TIMEOUT_MS } from "../support/waitTimeout";
 
-const MAIL_TIMEOUT_MS = 25_000;
+it.override("dependencyOverrides", { logger: silentLogger });
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
+it.beforeAll(async ({ server }) => {
   await startInviteMailWorker(server.dependencies);
 });
-afterAll(() => server.stop());
 
 async function createInvite(
   { siteId, owner }: TestSite,
@@ -32,35 +32,32 @@ function acceptInvite({ client }: TestSite["nonMember"], code: string) {
   return client.post("/invites/accept").send({ code });
 }
 
-function waitForMail(email: string) {
+function waitForMail(server: TestServer, email: string) {
   return vi.waitUntil(
     () => server.mailer.listMailsTo(email)[0],
-    MAIL_TIMEOUT_MS,
+    WAIT_TIMEOUT_MS,
   );
 }
 
-it("mails the code and the link", async () => {
-  const site = await buildSite(server);
+it("mails the code and the link", async ({ server, site }) => {
   const { code, email } = await createInvite(site, site.nonMember.email);
 
-  const mail = await waitForMail(email);
+  const mail = await waitForMail(server, email);
 
   expect(mail.subject).toBe("Join Test plant on Taktwell");
   expect(mail.text).toContain(`Invite code: ${code}`);
   expect(mail.text).toContain(`taktwell://join?code=${code}`);
 });
 
-it("retries the mail after an SMTP failure", async () => {
-  const site = await buildSite(server);
+it("retries the mail after an SMTP failure", async ({ server, site }) => {
   server.mailer.failNextMailTo(site.nonMember.email);
 
   const { code, email } = await createInvite(site, site.nonMember.email);
 
-  expect((await waitForMail(email)).text).toContain(code);
+  expect((await waitForMail(server, email)).text).toContain(code);
 });
 
-it("joins the site with the invited role", async () => {
-  const site = await buildSite(server);
+it("joins the site with the invited role", async ({ site }) => {
   const { code } = await createInvite(site, site.nonMember.email, "viewer");
 
   const response = await acceptInvite(site.nonMember, code.toLowerCase());
@@ -71,8 +68,9 @@ it("joins the site with the invited role", async () => {
     .expect({ sites: [response.body.site] });
 });
 
-it("refuses a code from another e-mail address, and keeps the invite", async () => {
-  const site = await buildSite(server);
+it("refuses a code from another e-mail address, and keeps the invite", async ({
+  site,
+}) => {
   const { code } = await createInvite(site, site.nonMember.email, "owner");
 
   const response = await acceptInvite(site.viewer, code);
@@ -81,16 +79,14 @@ it("refuses a code from another e-mail address, and keeps the invite", async () 
   await acceptInvite(site.nonMember, code).expect(200);
 });
 
-it("accepts a code once", async () => {
-  const site = await buildSite(server);
+it("accepts a code once", async ({ site }) => {
   const { code } = await createInvite(site, site.nonMember.email);
   await acceptInvite(site.nonMember, code).expect(200);
 
   expectError(await acceptInvite(site.nonMember, code), 404, "invalid_invite");
 });
 
-it("refuses a revoked invite", async () => {
-  const site = await buildSite(server);
+it("refuses a revoked invite", async ({ site }) => {
   const { id, code } = await createInvite(site, site.nonMember.email);
 
   await site.owner.client
@@ -100,8 +96,7 @@ it("refuses a revoked invite", async () => {
   expectError(await acceptInvite(site.nonMember, code), 404, "invalid_invite");
 });
 
-it("expires an invite after 14 days", async () => {
-  const site = await buildSite(server);
+it("expires an invite after 14 days", async ({ server, site }) => {
   const { code } = await createInvite(site, site.nonMember.email);
 
   server.clock.advanceTime(14 * MS_PER_DAY);
@@ -112,8 +107,9 @@ it("expires an invite after 14 days", async () => {
     .expect({ invites: [] });
 });
 
-it("keeps one pending invite per address, with the latest role", async () => {
-  const site = await buildSite(server);
+it("keeps one pending invite per address, with the latest role", async ({
+  site,
+}) => {
   const invite = await createInvite(site, site.nonMember.email, "editor");
 
   await createInvite(site, site.nonMember.email.toUpperCase(), "viewer");
@@ -123,8 +119,8 @@ it("keeps one pending invite per address, with the latest role", async () => {
     .expect({ invites: [{ ...invite, role: "viewer" }] });
 });
 
-it("refuses to invite a current member", async () => {
-  const { siteId, owner, editor } = await buildSite(server);
+it("refuses to invite a current member", async ({ site }) => {
+  const { siteId, owner, editor } = site;
 
   const response = await owner.client
     .post(`/sites/${siteId}/invites`)
@@ -133,8 +129,7 @@ it("refuses to invite a current member", async () => {
   expectError(response, 409, "already_member");
 });
 
-it("gives a returning member their earlier member id", async () => {
-  const site = await buildSite(server);
+it("gives a returning member their earlier member id", async ({ site }) => {
   const { memberId, email } = site.editor;
   await site.owner.client.delete(`/sites/${site.siteId}/members/${memberId}`);
   const { code } = await createInvite(site, email, "viewer");

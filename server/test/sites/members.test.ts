@@ -1,17 +1,11 @@
 import { randomUUID } from "node:crypto";
 
-import { afterAll, beforeAll, expect, it } from "vitest";
+import { expect } from "vitest";
 
 import { listAccountMembers } from "../../src/sites/memberRows";
-import { buildSite, type TestSite } from "../support/builders";
+import type { TestSite } from "../support/builders";
 import { expectError } from "../support/expectError";
-import { startTestServer, type TestServer } from "../support/startTestServer";
-
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+import { it } from "../support/fixtures";
 
 function getMemberUrl(siteId: string, memberId: string): string {
   return `/sites/${siteId}/members/${memberId}`;
@@ -32,8 +26,9 @@ async function promoteEditorToOwner({ siteId, owner, editor }: TestSite) {
     .expect(200);
 }
 
-it("adds a person by name once, however often the id is sent", async () => {
-  const site = await buildSite(server);
+it("adds a person by name once, however often the id is sent", async ({
+  site,
+}) => {
   const id = await addNamedMember(site);
 
   await addNamedMember(site, id);
@@ -49,8 +44,10 @@ it("adds a person by name once, however often the id is sent", async () => {
   });
 });
 
-it("refuses an account's member id for a person added by name", async () => {
-  const { siteId, owner, editor } = await buildSite(server);
+it("refuses an account's member id for a person added by name", async ({
+  site,
+}) => {
+  const { siteId, owner, editor } = site;
 
   const response = await owner.client
     .post(`/sites/${siteId}/members`)
@@ -59,8 +56,7 @@ it("refuses an account's member id for a person added by name", async () => {
   expectError(response, 409, "id_in_use");
 });
 
-it("gives no role to a person without an account", async () => {
-  const site = await buildSite(server);
+it("gives no role to a person without an account", async ({ site }) => {
   const memberId = await addNamedMember(site);
 
   const response = await site.owner.client
@@ -70,8 +66,8 @@ it("gives no role to a person without an account", async () => {
   expectError(response, 422, "account_required");
 });
 
-it("does not let an owner rename another account", async () => {
-  const { siteId, owner, editor } = await buildSite(server);
+it("does not let an owner rename another account", async ({ site }) => {
+  const { siteId, owner, editor } = site;
 
   const response = await owner.client
     .patch(getMemberUrl(siteId, editor.memberId))
@@ -80,8 +76,8 @@ it("does not let an owner rename another account", async () => {
   expectError(response, 403, "forbidden");
 });
 
-it("does not let an editor promote themselves", async () => {
-  const { siteId, editor } = await buildSite(server);
+it("does not let an editor promote themselves", async ({ site }) => {
+  const { siteId, editor } = site;
 
   const response = await editor.client
     .patch(getMemberUrl(siteId, editor.memberId))
@@ -90,8 +86,8 @@ it("does not let an editor promote themselves", async () => {
   expectError(response, 403, "forbidden");
 });
 
-it("does not let the only owner step down", async () => {
-  const { siteId, owner } = await buildSite(server);
+it("does not let the only owner step down", async ({ site }) => {
+  const { siteId, owner } = site;
 
   const response = await owner.client
     .patch(getMemberUrl(siteId, owner.memberId))
@@ -101,8 +97,8 @@ it("does not let the only owner step down", async () => {
   await owner.client.get(`/sites/${siteId}/invites`).expect(200);
 });
 
-it("does not let the only owner leave", async () => {
-  const { siteId, owner } = await buildSite(server);
+it("does not let the only owner leave", async ({ site }) => {
+  const { siteId, owner } = site;
 
   const response = await owner.client.delete(
     getMemberUrl(siteId, owner.memberId),
@@ -111,8 +107,7 @@ it("does not let the only owner leave", async () => {
   expectError(response, 409, "last_owner");
 });
 
-it("lets an owner leave after transferring ownership", async () => {
-  const site = await buildSite(server);
+it("lets an owner leave after transferring ownership", async ({ site }) => {
   const { siteId, owner, editor } = site;
   await promoteEditorToOwner(site);
 
@@ -121,8 +116,10 @@ it("lets an owner leave after transferring ownership", async () => {
   await editor.client.get(`/sites/${siteId}/invites`).expect(200);
 });
 
-it("keeps one owner when two demote each other at the same time", async () => {
-  const site = await buildSite(server);
+it("keeps one owner when two demote each other at the same time", async ({
+  server,
+  site,
+}) => {
   const { siteId, owner, editor } = site;
   await promoteEditorToOwner(site);
 
@@ -139,16 +136,19 @@ it("keeps one owner when two demote each other at the same time", async () => {
   expect(members.filter(({ role }) => role === "owner")).toHaveLength(1);
 });
 
-it("lets a viewer leave", async () => {
-  const { siteId, viewer } = await buildSite(server);
+it("lets a viewer leave", async ({ site }) => {
+  const { siteId, viewer } = site;
 
   await viewer.client.delete(getMemberUrl(siteId, viewer.memberId)).expect(204);
 
   await viewer.client.get("/sites").expect(200, { sites: [] });
 });
 
-it("keeps a removed member in the list, marked as removed", async () => {
-  const { siteId, owner, editor } = await buildSite(server);
+it("keeps a removed member in the list, marked as removed", async ({
+  server,
+  site,
+}) => {
+  const { siteId, owner, editor } = site;
 
   await owner.client.delete(getMemberUrl(siteId, editor.memberId)).expect(204);
 

@@ -1,22 +1,18 @@
 import { eq } from "drizzle-orm";
 import { Client } from "pg";
-import { afterAll, beforeAll, expect, it, onTestFinished, vi } from "vitest";
+import { expect, onTestFinished, vi } from "vitest";
 
 import { sites } from "../../src/database/tables/sites";
 import {
   incrementSiteVersion,
   SITE_CHANGES_CHANNEL,
 } from "../../src/sites/incrementSiteVersion";
-import { buildSite, type TestSite } from "../support/builders";
-import { startTestServer, type TestServer } from "../support/startTestServer";
+import type { TestSite } from "../support/builders";
+import { it } from "../support/fixtures";
+import type { TestServer } from "../support/startTestServer";
+import { WAIT_TIMEOUT_MS } from "../support/waitTimeout";
 
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
-
-async function readVersions(siteId: string) {
+async function readVersions(server: TestServer, siteId: string) {
   const [versions] = await server.database
     .select({ version: sites.version, settingsVersion: sites.settingsVersion })
     .from(sites)
@@ -36,46 +32,50 @@ const SETTINGS_CHANGES: Record<string, (site: TestSite) => Promise<unknown>> = {
   "a deleted account": ({ viewer }) => viewer.client.delete("/me"),
 };
 
-it.each(Object.entries(SETTINGS_CHANGES))(
+it.for(Object.entries(SETTINGS_CHANGES))(
   "records the version of %s",
-  async (_label, applyChange) => {
-    const site = await buildSite(server);
-
+  async ([_label, applyChange], { server, site }) => {
     await applyChange(site);
 
-    expect(await readVersions(site.siteId)).toEqual({
+    expect(await readVersions(server, site.siteId)).toEqual({
       version: 2,
       settingsVersion: 2,
     });
   },
 );
 
-it("leaves settingsVersion unchanged by other changes", async () => {
-  const { siteId } = await buildSite(server);
+it("leaves settingsVersion unchanged by other changes", async ({
+  server,
+  site,
+}) => {
+  const { siteId } = site;
 
   await server.database.transaction((transaction) =>
     incrementSiteVersion(transaction, siteId),
   );
 
-  expect(await readVersions(siteId)).toEqual({
+  expect(await readVersions(server, siteId)).toEqual({
     version: 2,
     settingsVersion: 1,
   });
 });
 
-it("leaves the counter unchanged by a refused change", async () => {
-  const { siteId, viewer } = await buildSite(server);
+it("leaves the counter unchanged by a refused change", async ({
+  server,
+  site,
+}) => {
+  const { siteId, viewer } = site;
 
   await viewer.client.patch(`/sites/${siteId}`).send({ name: "x" }).expect(403);
 
-  expect(await readVersions(siteId)).toEqual({
+  expect(await readVersions(server, siteId)).toEqual({
     version: 1,
     settingsVersion: 1,
   });
 });
 
-it("notifies listeners with the site id", async () => {
-  const { siteId, owner } = await buildSite(server);
+it("notifies listeners with the site id", async ({ server, site }) => {
+  const { siteId, owner } = site;
   const listener = new Client(server.databaseUrl);
   await listener.connect();
   onTestFinished(() => listener.end());
@@ -85,5 +85,5 @@ it("notifies listeners with the site id", async () => {
 
   await owner.client.patch(`/sites/${siteId}`).send({ name: "Renamed" });
 
-  await vi.waitFor(() => expect(payloads).toEqual([siteId]), 10_000);
+  await vi.waitFor(() => expect(payloads).toEqual([siteId]), WAIT_TIMEOUT_MS);
 });

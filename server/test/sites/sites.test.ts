@@ -1,16 +1,10 @@
 import { randomUUID } from "node:crypto";
 
-import { afterAll, beforeAll, expect, it } from "vitest";
+import { expect } from "vitest";
 
-import { buildSite, signInAsNewUser } from "../support/builders";
+import { signInAsNewUser } from "../support/builders";
 import { expectError } from "../support/expectError";
-import { startTestServer, type TestServer } from "../support/startTestServer";
-
-let server: TestServer;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+import { it } from "../support/fixtures";
 
 function buildSiteRequest(overrides: object = {}) {
   return {
@@ -21,7 +15,9 @@ function buildSiteRequest(overrides: object = {}) {
   };
 }
 
-it("creates a site with default settings and the caller as its owner", async () => {
+it("creates a site with default settings and the caller as its owner", async ({
+  server,
+}) => {
   const { client } = await signInAsNewUser(server);
   const request = buildSiteRequest();
 
@@ -40,7 +36,9 @@ it("creates a site with default settings and the caller as its owner", async () 
   ]);
 });
 
-it("keeps the ids, settings and creation time of a published site", async () => {
+it("keeps the ids, settings and creation time of a published site", async ({
+  server,
+}) => {
   const { client } = await signInAsNewUser(server);
   const request = buildSiteRequest({
     memberId: randomUUID(),
@@ -55,7 +53,9 @@ it("keeps the ids, settings and creation time of a published site", async () => 
   expect(response.body.site).toEqual({ ...request, role: "owner" });
 });
 
-it("creates one site when the same request arrives twice", async () => {
+it("creates one site when the same request arrives twice", async ({
+  server,
+}) => {
   const { client } = await signInAsNewUser(server);
   const request = buildSiteRequest();
 
@@ -68,10 +68,9 @@ it("creates one site when the same request arrives twice", async () => {
   await client.get("/sites").expect({ sites: [first.body.site] });
 });
 
-it.each(["editor", "nonMember"] as const)(
+it.for(["editor", "nonMember"] as const)(
   "refuses an existing site's id from its %s",
-  async (caller) => {
-    const site = await buildSite(server);
+  async (caller, { site }) => {
     const request = buildSiteRequest({
       id: site.siteId,
       memberId: site.owner.memberId,
@@ -83,14 +82,14 @@ it.each(["editor", "nonMember"] as const)(
   },
 );
 
-it.each([
+it.for([
   { name: "  " },
   { timezone: "Europe/Atlantis" },
   { rpnThreshold: 0 },
   { rpnThreshold: 1001 },
   { units: "cubits" },
   { id: "1" },
-])("refuses a site with %j", async (overrides) => {
+])("refuses a site with %j", async (overrides, { server }) => {
   const { client } = await signInAsNewUser(server);
 
   const response = await client
@@ -100,14 +99,14 @@ it.each([
   expectError(response, 400, "invalid_request");
 });
 
-it("lists a site only to its members", async () => {
-  const { nonMember } = await buildSite(server);
+it("lists a site only to its members", async ({ site }) => {
+  const { nonMember } = site;
 
   await nonMember.client.get("/sites").expect(200, { sites: [] });
 });
 
-it("changes only the given settings", async () => {
-  const { siteId, owner, viewer } = await buildSite(server);
+it("changes only the given settings", async ({ site }) => {
+  const { siteId, owner, viewer } = site;
 
   await owner.client.patch(`/sites/${siteId}`).send({ rpnThreshold: 150 });
 
@@ -116,8 +115,8 @@ it("changes only the given settings", async () => {
   ]);
 });
 
-it("removes a deleted site from every member's list", async () => {
-  const { siteId, owner, editor } = await buildSite(server);
+it("removes a deleted site from every member's list", async ({ site }) => {
+  const { siteId, owner, editor } = site;
 
   await owner.client.delete(`/sites/${siteId}`).expect(204);
 

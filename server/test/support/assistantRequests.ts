@@ -1,8 +1,7 @@
 import type { JsonObject } from "@taktwell/domain";
-import { expect } from "vitest";
 
 import type { TestSite } from "./builders";
-import { buildWrite, pushWrites, type Write } from "./syncRequests";
+import { buildWrite, type Write } from "./syncRequests";
 import { assistantResponseSchema } from "../../src/assistant/requestSchemas";
 
 /** An FMEA and its one row, whose RPN is 120. */
@@ -32,11 +31,6 @@ export function buildOverdueProcedureWrite(): Write {
     updatedAt: time,
     data: { equipment: "Press 3", energySources: [], steps: [] },
   });
-}
-
-export async function seedWrites({ owner, siteId }: TestSite, writes: Write[]) {
-  const results = await pushWrites(owner, siteId, writes);
-  expect(results.filter(({ status }) => status !== 200)).toEqual([]);
 }
 
 /** Asks for a risk assessment of FMEAs, unless `fields` says otherwise. */

@@ -35,9 +35,10 @@ async function signInAsMember(server: TestServer, siteId: string, role: Role) {
   await server.database
     .insert(members)
     .values({ siteId, id: memberId, userId, email, name, role, version: 1 });
-  return { ...user, memberId };
+  return { ...user, siteId, memberId };
 }
 
+export type TestMember = Awaited<ReturnType<typeof signInAsMember>>;
 export type TestSite = Awaited<ReturnType<typeof buildSite>>;
 
 /** Creates a site at version 1, with a signed-in member in each role and a non-member. */

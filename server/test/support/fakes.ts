@@ -1,4 +1,9 @@
+import { pino } from "pino";
+
 import type { Mail } from "../../src/mail/createSmtpMailer";
+
+/** For tests that cause the errors that the server would log. */
+export const silentLogger = pino({ level: "silent" });
 
 /** Stands still until `advanceTime` is called. */
 export function createTestClock() {

@@ -3,7 +3,7 @@ import { createServer, type ServerResponse } from "node:http";
 import type { AddressInfo } from "node:net";
 import { json } from "node:stream/consumers";
 
-type Responder = (response: ServerResponse) => void;
+export type Responder = (response: ServerResponse) => void;
 
 export function createJsonResponder(status: number, body: unknown): Responder {
   return (response) =>

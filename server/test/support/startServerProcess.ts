@@ -5,6 +5,7 @@ import { createInterface } from "node:readline";
 import supertest from "supertest";
 import { onTestFinished } from "vitest";
 
+import type { TestMember } from "./builders";
 import type { TestServer } from "./startTestServer";
 import { startMailSink } from "../../dev/startMailSink";
 
@@ -49,7 +50,8 @@ export async function startServerProcess({
   });
   return {
     stopProcess,
-    connectAs: ({ token }: { token: string }) => ({
+    connectAs: ({ token, siteId }: TestMember) => ({
+      siteId,
       client: supertest
         .agent(`http://127.0.0.1:${port}`)
         .auth(token, { type: "bearer" }),

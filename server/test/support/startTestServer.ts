@@ -22,7 +22,7 @@ import { startChangeListener } from "../../src/records/startChangeListener";
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 
 /**
- * Serves the app on its own migrated database. Call it in `beforeAll`, and `stop` in `afterAll`.
+ * Serves the app on its own migrated database, until `stop` is called.
  * `initialSql` runs before the migrations.
  */
 export async function startTestServer(

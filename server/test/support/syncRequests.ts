@@ -2,6 +2,7 @@ import { createHash, randomUUID } from "node:crypto";
 
 import { toCanonicalJson, type JsonObject } from "@taktwell/domain";
 import type { Agent } from "supertest";
+import { expect } from "vitest";
 import type { z } from "zod";
 
 import {
@@ -14,6 +15,10 @@ export type Write = z.infer<typeof writeSchema>;
 
 export interface Caller {
   client: Agent;
+}
+
+export interface SiteCaller extends Caller {
+  siteId: string;
 }
 
 /** Both are before the start of the test clock, so neither is clamped. */
@@ -101,8 +106,7 @@ export function buildSignatureWrite(
 }
 
 export async function pushWrites(
-  { client }: Caller,
-  siteId: string,
+  { client, siteId }: SiteCaller,
   writes: unknown[],
 ) {
   const response = await client
@@ -112,14 +116,19 @@ export async function pushWrites(
   return pushResponseSchema.parse(response.body).results;
 }
 
-export async function pushWrite(caller: Caller, siteId: string, write: Write) {
-  const [result] = await pushWrites(caller, siteId, [write]);
+export async function pushWrite(caller: SiteCaller, write: Write) {
+  const [result] = await pushWrites(caller, [write]);
   return result;
 }
 
+/** Pushes `writes` and expects that the server accepts each one. */
+export async function storeWrites(caller: SiteCaller, writes: Write[]) {
+  const results = await pushWrites(caller, writes);
+  expect(results.filter(({ status }) => status !== 200)).toEqual([]);
+}
+
 export async function pullChanges(
-  { client }: Caller,
-  siteId: string,
+  { client, siteId }: SiteCaller,
   query: { since?: string; timeoutSec?: number } = {},
 ) {
   const response = await client
@@ -129,12 +138,8 @@ export async function pullChanges(
   return changesResponseSchema.parse(response.body);
 }
 
-export async function pullRecords(
-  caller: Caller,
-  siteId: string,
-  type: string,
-) {
-  const { records } = await pullChanges(caller, siteId);
+export async function pullRecords(caller: SiteCaller, type: string) {
+  const { records } = await pullChanges(caller);
   return records.filter((record) => record.type === type);
 }
 

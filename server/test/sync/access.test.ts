@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from "vitest";
+import { describe, expect } from "vitest";
 
 import { buildSite, type TestSite } from "../support/builders";
-import { startTestServer, type TestServer } from "../support/startTestServer";
+import { it } from "../support/fixtures";
 import {
   buildActionWrite,
   buildEdit,
@@ -12,19 +12,6 @@ import {
   pushWrite,
   uploadMedia,
 } from "../support/syncRequests";
-
-let server: TestServer;
-let site: TestSite;
-let siteId: string;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
-beforeEach(async () => {
-  site = await buildSite(server);
-  siteId = site.siteId;
-});
 
 describe.each([
   { callerName: "owner", readStatus: 200, writeStatus: 200 },
@@ -36,21 +23,21 @@ describe.each([
   const write = buildWrite();
   const recordPath = `/records/fmea/${write.id}`;
 
-  beforeEach(async () => {
-    await pushWrite(site.owner, siteId, write);
+  it.beforeEach(async ({ site }) => {
+    await pushWrite(site.owner, write);
   });
 
-  it(`a pull gets ${readStatus}`, async () => {
+  it(`a pull gets ${readStatus}`, async ({ site }) => {
     const response = await site[callerName].client.get(
-      `/sites/${siteId}/changes`,
+      `/sites/${site.siteId}/changes`,
     );
 
     expect(response.status).toBe(readStatus);
   });
 
-  it(`a pushed write gets ${writeStatus}`, async () => {
+  it(`a pushed write gets ${writeStatus}`, async ({ site }) => {
     const response = await site[callerName].client
-      .post(`/sites/${siteId}/changes`)
+      .post(`/sites/${site.siteId}/changes`)
       .send({ writes: [buildWrite()] });
 
     expect(response.body.results?.[0].status ?? response.status).toBe(
@@ -58,42 +45,42 @@ describe.each([
     );
   });
 
-  it(`PUT gets ${writeStatus}`, async () => {
+  it(`PUT gets ${writeStatus}`, async ({ site }) => {
     const response = await site[callerName].client
       .put(recordPath)
-      .send({ ...buildEdit(write, { title: "Edited" }), siteId });
+      .send({ ...buildEdit(write, { title: "Edited" }), siteId: site.siteId });
 
     expect(response.status).toBe(writeStatus);
   });
 
-  it(`DELETE gets ${writeStatus}`, async () => {
+  it(`DELETE gets ${writeStatus}`, async ({ site }) => {
     const response = await site[callerName].client
       .delete(recordPath)
-      .query({ siteId });
+      .query({ siteId: site.siteId });
 
     expect(response.status).toBe(writeStatus);
   });
 
-  it(`the history gets ${readStatus}`, async () => {
+  it(`the history gets ${readStatus}`, async ({ site }) => {
     const response = await site[callerName].client
       .get(`${recordPath}/history`)
-      .query({ siteId });
+      .query({ siteId: site.siteId });
 
     expect(response.status).toBe(readStatus);
   });
 
-  it(`an upload gets ${writeStatus}`, async () => {
+  it(`an upload gets ${writeStatus}`, async ({ site }) => {
     const response = await uploadMedia(site[callerName], {
-      siteId,
+      siteId: site.siteId,
       attachmentId: randomUUID(),
     });
 
     expect(response.status).toBe(writeStatus);
   });
 
-  it(`a download gets ${readStatus}`, async () => {
+  it(`a download gets ${readStatus}`, async ({ site }) => {
     const attachmentId = randomUUID();
-    await uploadMedia(site.owner, { siteId, attachmentId });
+    await uploadMedia(site.owner, { siteId: site.siteId, attachmentId });
 
     const response = await site[callerName].client.get(
       `/media/${attachmentId}`,
@@ -107,38 +94,36 @@ describe("an id from another site", () => {
   const write = buildWrite();
   let otherSite: TestSite;
 
-  beforeEach(async () => {
+  it.beforeEach(async ({ server }) => {
     otherSite = await buildSite(server);
-    await pushWrite(otherSite.owner, otherSite.siteId, write);
+    await pushWrite(otherSite.owner, write);
   });
 
-  it("names a separate record when it is written", async () => {
-    await pushWrite(
-      site.owner,
-      siteId,
-      buildEdit(write, { title: "Overwritten" }),
-    );
+  it("names a separate record when it is written", async ({ site }) => {
+    await pushWrite(site.owner, buildEdit(write, { title: "Overwritten" }));
 
-    const { records } = await pullChanges(otherSite.owner, otherSite.siteId);
+    const { records } = await pullChanges(otherSite.owner);
     expect(records.map(({ data }) => data)).toEqual([write.data]);
   });
 
-  it("does not return the other site's record for its writeId", async () => {
+  it("does not return the other site's record for its writeId", async ({
+    site,
+  }) => {
     const data = { title: "Mine", scope: "" };
 
-    const result = await pushWrite(site.owner, siteId, { ...write, data });
+    const result = await pushWrite(site.owner, { ...write, data });
 
-    expect(result?.record).toMatchObject({ siteId, data });
+    expect(result?.record).toMatchObject({ siteId: site.siteId, data });
   });
 
-  it("adds nothing to the other site when it is a parent", async () => {
-    await pushWrite(site.owner, siteId, buildActionWrite(write));
+  it("adds nothing to the other site when it is a parent", async ({ site }) => {
+    await pushWrite(site.owner, buildActionWrite(write));
 
-    const { records } = await pullChanges(otherSite.owner, otherSite.siteId);
+    const { records } = await pullChanges(otherSite.owner);
     expect(records).toHaveLength(1);
   });
 
-  it("cannot be deleted", async () => {
+  it("cannot be deleted", async ({ site }) => {
     const response = await site.owner.client.delete(
       `/records/fmea/${write.id}`,
     );
@@ -146,15 +131,15 @@ describe("an id from another site", () => {
     expect(response.status).toBe(404);
   });
 
-  it("has no history", async () => {
+  it("has no history", async ({ site }) => {
     const response = await site.owner.client
       .get(`/records/fmea/${write.id}/history`)
-      .query({ siteId });
+      .query({ siteId: site.siteId });
 
     expect(response.status).toBe(404);
   });
 
-  it("has no media", async () => {
+  it("has no media", async ({ site }) => {
     const attachmentId = randomUUID();
     await uploadMedia(otherSite.owner, {
       siteId: otherSite.siteId,

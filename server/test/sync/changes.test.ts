@@ -1,16 +1,9 @@
-import {
-  afterAll,
-  beforeAll,
-  beforeEach,
-  describe,
-  expect,
-  it,
-  vi,
-} from "vitest";
+import { describe, expect } from "vitest";
 
 import { resetCursors } from "../../src/records/resetCursors";
-import { buildSite, type TestSite } from "../support/builders";
-import { startTestServer, type TestServer } from "../support/startTestServer";
+import { expectError } from "../support/expectError";
+import { it } from "../support/fixtures";
+import { startLongPoll } from "../support/startLongPoll";
 import {
   buildWrite,
   pullChanges,
@@ -18,52 +11,39 @@ import {
   pushWrites,
 } from "../support/syncRequests";
 
-let server: TestServer;
-let site: TestSite;
-let siteId: string;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
-beforeEach(async () => {
-  site = await buildSite(server);
-  siteId = site.siteId;
-});
-
 describe("a pull", () => {
-  it("without a cursor includes the site and its members", async () => {
-    const page = await pullChanges(site.viewer, siteId);
+  it("without a cursor includes the site and its members", async ({ site }) => {
+    const page = await pullChanges(site.viewer);
 
     expect(page.site).toMatchObject({
-      id: siteId,
+      id: site.siteId,
       role: "viewer",
       memberId: site.viewer.memberId,
     });
     expect(page.members).toHaveLength(3);
   });
 
-  it("with a cursor returns only later changes", async () => {
-    await pushWrite(site.editor, siteId, buildWrite());
-    const { cursor } = await pullChanges(site.viewer, siteId);
+  it("with a cursor returns only later changes", async ({ site }) => {
+    await pushWrite(site.editor, buildWrite());
+    const { cursor } = await pullChanges(site.viewer);
     const write = buildWrite();
-    await pushWrite(site.editor, siteId, write);
+    await pushWrite(site.editor, write);
 
-    const page = await pullChanges(site.viewer, siteId, { since: cursor });
+    const page = await pullChanges(site.viewer, { since: cursor });
 
     expect(page.records.map(({ id }) => id)).toEqual([write.id]);
     expect(page.site).toBeUndefined();
   });
 
-  it("is paged by bytes", async () => {
+  it("is paged by bytes", async ({ site }) => {
     const data = { lines: Array<string>(40).fill("x".repeat(20_000)) };
     const writes = Array.from({ length: 5 }, () =>
       buildWrite({ type: "memo", data }),
     );
-    await pushWrites(site.editor, siteId, writes);
+    await pushWrites(site.editor, writes);
 
-    const firstPage = await pullChanges(site.viewer, siteId);
-    const secondPage = await pullChanges(site.viewer, siteId, {
+    const firstPage = await pullChanges(site.viewer);
+    const secondPage = await pullChanges(site.viewer, {
       since: firstPage.cursor,
     });
 
@@ -74,61 +54,39 @@ describe("a pull", () => {
     ).toEqual(writes.map(({ id }) => id));
   });
 
-  it("is compressed", async () => {
+  it("is compressed", async ({ site }) => {
     await pushWrites(
       site.editor,
-      siteId,
       Array.from({ length: 20 }, () => buildWrite()),
     );
 
     const response = await site.viewer.client
-      .get(`/sites/${siteId}/changes`)
+      .get(`/sites/${site.siteId}/changes`)
       .set("Accept-Encoding", "gzip");
 
     expect(response.headers["content-encoding"]).toBe("gzip");
   });
 
-  it("gets cursor_reset for a cursor from before a reset", async () => {
-    const { cursor } = await pullChanges(site.viewer, siteId);
+  it("gets cursor_reset for a cursor from before a reset", async ({
+    server,
+    site,
+  }) => {
+    const { cursor } = await pullChanges(site.viewer);
     await resetCursors(server.database);
 
     const response = await site.viewer.client
-      .get(`/sites/${siteId}/changes`)
+      .get(`/sites/${site.siteId}/changes`)
       .query({ since: cursor });
 
-    expect([response.status, response.body.code]).toEqual([
-      409,
-      "cursor_reset",
-    ]);
+    expectError(response, 409, "cursor_reset");
   });
 });
 
 describe("a long poll", () => {
-  const timeoutSec = 60;
+  it("returns an empty page on timeout", async ({ site }) => {
+    const { cursor } = await pullChanges(site.viewer);
 
-  /** Resolves once the server has subscribed, with the response still pending. */
-  async function startPoll() {
-    const { cursor } = await pullChanges(site.viewer, siteId);
-    const subscribeToSite = vi.spyOn(
-      server.dependencies.changeListener,
-      "subscribeToSite",
-    );
-    const response = Promise.resolve(
-      site.viewer.client
-        .get(`/sites/${siteId}/changes`)
-        .query({ since: cursor, timeoutSec }),
-    );
-    await vi.waitUntil(() => subscribeToSite.mock.calls.length > 0, {
-      timeout: 20_000,
-    });
-    subscribeToSite.mockRestore();
-    return { response };
-  }
-
-  it("returns an empty page on timeout", async () => {
-    const { cursor } = await pullChanges(site.viewer, siteId);
-
-    const page = await pullChanges(site.viewer, siteId, {
+    const page = await pullChanges(site.viewer, {
       since: cursor,
       timeoutSec: 0.05,
     });
@@ -136,42 +94,45 @@ describe("a long poll", () => {
     expect(page).toMatchObject({ records: [], cursor, hasMore: false });
   });
 
-  it("returns a write as soon as it commits", async () => {
-    const { response } = await startPoll();
+  it("returns a write as soon as it commits", async ({ server, site }) => {
+    const { response } = await startLongPoll(server, site.viewer);
     const write = buildWrite();
 
-    await pushWrite(site.editor, siteId, write);
+    await pushWrite(site.editor, write);
 
     expect((await response).body.records).toMatchObject([{ id: write.id }]);
   });
 
-  it("returns a change of the caller's role", async () => {
-    const { response } = await startPoll();
+  it("returns a change of the caller's role", async ({ server, site }) => {
+    const { response } = await startLongPoll(server, site.viewer);
 
     await site.owner.client
-      .patch(`/sites/${siteId}/members/${site.viewer.memberId}`)
+      .patch(`/sites/${site.siteId}/members/${site.viewer.memberId}`)
       .send({ role: "editor" });
 
     expect((await response).body.site.role).toBe("editor");
   });
 
-  it("ends with 404 when the caller is removed", async () => {
-    const { response } = await startPoll();
+  it("ends with 404 when the caller is removed", async ({ server, site }) => {
+    const { response } = await startLongPoll(server, site.viewer);
 
     await site.owner.client.delete(
-      `/sites/${siteId}/members/${site.viewer.memberId}`,
+      `/sites/${site.siteId}/members/${site.viewer.memberId}`,
     );
 
     expect((await response).status).toBe(404);
   });
 
-  it("returns a write that committed while the listener was disconnected", async () => {
-    const { response } = await startPoll();
+  it("returns a write that committed while the listener was disconnected", async ({
+    server,
+    site,
+  }) => {
+    const { response } = await startLongPoll(server, site.viewer);
     const { rowCount } = await server.database.$client.query(
       "select pg_terminate_backend(pid, 10000) from pg_stat_activity where datname = current_database() and query like 'listen %'",
     );
 
-    await pushWrite(site.editor, siteId, buildWrite());
+    await pushWrite(site.editor, buildWrite());
 
     expect(rowCount).toBe(1);
     expect((await response).body.records).toHaveLength(1);

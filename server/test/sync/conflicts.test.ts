@@ -1,7 +1,7 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from "vitest";
+import { describe, expect } from "vitest";
 
-import { buildSite, type TestSite } from "../support/builders";
-import { startTestServer, type TestServer } from "../support/startTestServer";
+import type { TestSite } from "../support/builders";
+import { it } from "../support/fixtures";
 import {
   buildActionWrite,
   buildDeletion,
@@ -15,41 +15,26 @@ import {
   pushWrites,
 } from "../support/syncRequests";
 
-let server: TestServer;
-let site: TestSite;
-let siteId: string;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
-beforeEach(async () => {
-  site = await buildSite(server);
-  siteId = site.siteId;
-});
-
 const fmea = buildWrite();
 const action = buildActionWrite(fmea);
 
-beforeEach(async () => {
-  await pushWrites(site.editor, siteId, [fmea, action]);
+it.beforeEach(async ({ site }) => {
+  await pushWrites(site.editor, [fmea, action]);
 });
 
-function pullConflicts() {
-  return pullRecords(site.viewer, siteId, "conflict");
+function pullConflicts(site: TestSite) {
+  return pullRecords(site.viewer, "conflict");
 }
 
 describe("concurrent edits", () => {
-  it("of different fields are both kept", async () => {
+  it("of different fields are both kept", async ({ site }) => {
     await pushWrite(
       site.owner,
-      siteId,
       buildEdit(fmea, { title: "Owner" }, { updatedAt: LATER }),
     );
 
     const result = await pushWrite(
       site.editor,
-      siteId,
       buildEdit(fmea, { scope: "Editor" }),
     );
 
@@ -57,25 +42,26 @@ describe("concurrent edits", () => {
       status: 200,
       record: { data: { title: "Owner", scope: "Editor" } },
     });
-    expect(await pullConflicts()).toEqual([]);
+    expect(await pullConflicts(site)).toEqual([]);
   });
 
-  it("of one field answer the earlier one with 409 and keep its value in a conflict", async () => {
+  it("of one field answer the earlier one with 409 and keep its value in a conflict", async ({
+    site,
+  }) => {
     await pushWrite(
       site.owner,
-      siteId,
       buildEdit(fmea, { title: "Owner" }, { updatedAt: LATER }),
     );
 
     const response = await site.editor.client
       .put(`/records/fmea/${fmea.id}`)
-      .send({ ...buildEdit(fmea, { title: "Editor" }), siteId });
+      .send({ ...buildEdit(fmea, { title: "Editor" }), siteId: site.siteId });
 
     expect([response.status, response.body.record.data.title]).toEqual([
       409,
       "Owner",
     ]);
-    expect(await pullConflicts()).toMatchObject([
+    expect(await pullConflicts(site)).toMatchObject([
       {
         parentId: fmea.id,
         data: {
@@ -91,12 +77,13 @@ describe("concurrent edits", () => {
     ]);
   });
 
-  it("of one field answer the later one with 200 and keep the stored value in a conflict", async () => {
-    await pushWrite(site.owner, siteId, buildEdit(fmea, { title: "Owner" }));
+  it("of one field answer the later one with 200 and keep the stored value in a conflict", async ({
+    site,
+  }) => {
+    await pushWrite(site.owner, buildEdit(fmea, { title: "Owner" }));
 
     const result = await pushWrite(
       site.editor,
-      siteId,
       buildEdit(fmea, { title: "Editor" }, { updatedAt: LATER }),
     );
 
@@ -104,36 +91,36 @@ describe("concurrent edits", () => {
       status: 200,
       record: { data: { title: "Editor" } },
     });
-    expect(await pullConflicts()).toMatchObject([
+    expect(await pullConflicts(site)).toMatchObject([
       {
         data: { replacedValue: "Owner", replacedMemberId: site.owner.memberId },
       },
     ]);
   });
 
-  it("create one conflict when the losing write is resent", async () => {
+  it("create one conflict when the losing write is resent", async ({
+    site,
+  }) => {
     await pushWrite(
       site.owner,
-      siteId,
       buildEdit(fmea, { title: "Owner" }, { updatedAt: LATER }),
     );
     const edit = buildEdit(fmea, { title: "Editor" });
-    await pushWrite(site.editor, siteId, edit);
+    await pushWrite(site.editor, edit);
 
-    const result = await pushWrite(site.editor, siteId, edit);
+    const result = await pushWrite(site.editor, edit);
 
     expect(result?.status).toBe(409);
-    expect(await pullConflicts()).toHaveLength(1);
+    expect(await pullConflicts(site)).toHaveLength(1);
   });
 });
 
 describe("a clock that runs ahead", () => {
   const updatedAt = "2099-01-01T00:00:00Z";
 
-  it("is clamped to the server's time", async () => {
+  it("is clamped to the server's time", async ({ server, site }) => {
     const result = await pushWrite(
       site.editor,
-      siteId,
       buildWrite({ createdAt: updatedAt, updatedAt }),
     );
 
@@ -144,10 +131,9 @@ describe("a clock that runs ahead", () => {
     });
   });
 
-  it("does not win against a later edit", async () => {
+  it("does not win against a later edit", async ({ server, site }) => {
     await pushWrite(
       site.editor,
-      siteId,
       buildEdit(fmea, { title: "Skewed" }, { updatedAt }),
     );
     server.clock.advanceTime(1000);
@@ -157,17 +143,18 @@ describe("a clock that runs ahead", () => {
       { updatedAt: server.clock.getTime().toISOString() },
     );
 
-    const result = await pushWrite(site.owner, siteId, edit);
+    const result = await pushWrite(site.owner, edit);
 
     expect(result?.record?.data?.title).toBe("Correct");
   });
 });
 
 describe("a write without a base", () => {
-  it("creates no conflict if it equals the stored content", async () => {
+  it("creates no conflict if it equals the stored content", async ({
+    site,
+  }) => {
     const result = await pushWrite(
       site.owner,
-      siteId,
       buildWrite({ id: fmea.id, updatedAt: LATER }),
     );
 
@@ -175,26 +162,25 @@ describe("a write without a base", () => {
       status: 200,
       record: { updatedAt: EARLIER },
     });
-    expect(await pullConflicts()).toEqual([]);
+    expect(await pullConflicts(site)).toEqual([]);
   });
 
-  it("keeps the whole replaced record in a conflict", async () => {
+  it("keeps the whole replaced record in a conflict", async ({ site }) => {
     const data = { title: "Other", scope: "Other" };
 
     await pushWrite(
       site.owner,
-      siteId,
       buildWrite({ id: fmea.id, data, updatedAt: LATER }),
     );
 
-    expect(await pullConflicts()).toMatchObject([
+    expect(await pullConflicts(site)).toMatchObject([
       { data: { path: [], replacedValue: fmea.data, winningValue: data } },
     ]);
   });
 });
 
 describe("a deletion", () => {
-  function buildExpectedConflict() {
+  function buildExpectedConflict(site: TestSite) {
     return {
       parentId: fmea.id,
       data: {
@@ -210,57 +196,60 @@ describe("a deletion", () => {
     { name: "a child", edit: buildEdit(action, { text: "Edited" }) },
     { name: "a new grandchild", edit: buildActionWrite(action) },
   ])("that meets an edit of $name", ({ edit }) => {
-    it("creates a conflict when the edit arrives first", async () => {
-      const { cursor } = await pullChanges(site.owner, siteId);
-      await pushWrite(site.editor, siteId, edit);
+    it("creates a conflict when the edit arrives first", async ({ site }) => {
+      const { cursor } = await pullChanges(site.owner);
+      await pushWrite(site.editor, edit);
 
-      await pushWrite(
-        site.owner,
-        siteId,
-        buildDeletion(fmea, { seenCursor: cursor }),
-      );
+      await pushWrite(site.owner, buildDeletion(fmea, { seenCursor: cursor }));
 
-      expect(await pullConflicts()).toMatchObject([buildExpectedConflict()]);
+      expect(await pullConflicts(site)).toMatchObject([
+        buildExpectedConflict(site),
+      ]);
     });
 
-    it("creates a conflict and stores the edit when the deletion arrives first", async () => {
-      await pushWrite(site.owner, siteId, buildDeletion(fmea));
+    it("creates a conflict and stores the edit when the deletion arrives first", async ({
+      site,
+    }) => {
+      await pushWrite(site.owner, buildDeletion(fmea));
 
-      const result = await pushWrite(site.editor, siteId, edit);
+      const result = await pushWrite(site.editor, edit);
 
       expect(result).toMatchObject({
         status: 409,
         record: { data: edit.data },
       });
-      expect(await pullConflicts()).toMatchObject([buildExpectedConflict()]);
+      expect(await pullConflicts(site)).toMatchObject([
+        buildExpectedConflict(site),
+      ]);
     });
   });
 
-  it("creates no conflict for edits that its author had pulled", async () => {
-    const { cursor } = await pullChanges(site.owner, siteId);
+  it("creates no conflict for edits that its author had pulled", async ({
+    site,
+  }) => {
+    const { cursor } = await pullChanges(site.owner);
 
-    await pushWrite(
-      site.owner,
-      siteId,
-      buildDeletion(fmea, { seenCursor: cursor }),
-    );
+    await pushWrite(site.owner, buildDeletion(fmea, { seenCursor: cursor }));
 
-    expect(await pullConflicts()).toEqual([]);
+    expect(await pullConflicts(site)).toEqual([]);
   });
 
-  it("creates one conflict for many edits by one member", async () => {
-    await pushWrite(site.owner, siteId, buildDeletion(fmea));
+  it("creates one conflict for many edits by one member", async ({ site }) => {
+    await pushWrite(site.owner, buildDeletion(fmea));
 
-    await pushWrites(site.editor, siteId, [
+    await pushWrites(site.editor, [
       buildActionWrite(fmea),
       buildActionWrite(fmea),
     ]);
-    await pushWrite(site.editor, siteId, buildActionWrite(fmea));
+    await pushWrite(site.editor, buildActionWrite(fmea));
 
-    expect(await pullConflicts()).toHaveLength(1);
+    expect(await pullConflicts(site)).toHaveLength(1);
   });
 
-  it("through DELETE is stamped with the server's time and keeps the data", async () => {
+  it("through DELETE is stamped with the server's time and keeps the data", async ({
+    server,
+    site,
+  }) => {
     const response = await site.editor.client.delete(
       `/records/fmea/${fmea.id}`,
     );
@@ -271,13 +260,12 @@ describe("a deletion", () => {
     });
   });
 
-  it("is undone by a write that clears deletedAt", async () => {
+  it("is undone by a write that clears deletedAt", async ({ site }) => {
     const deletion = buildDeletion(fmea);
-    await pushWrite(site.owner, siteId, deletion);
+    await pushWrite(site.owner, deletion);
 
     const result = await pushWrite(
       site.editor,
-      siteId,
       buildEdit(deletion, {}, { deletedAt: null }),
     );
 

@@ -1,66 +1,49 @@
 import { Client } from "pg";
-import { pino } from "pino";
-import {
-  afterAll,
-  beforeAll,
-  beforeEach,
-  describe,
-  expect,
-  it,
-  onTestFinished,
-  vi,
-} from "vitest";
+import { describe, expect, onTestFinished, vi } from "vitest";
 
-import { buildSite, type TestSite } from "../support/builders";
+import { buildSite } from "../support/builders";
+import { silentLogger } from "../support/fakes";
+import { it } from "../support/fixtures";
+import { startLongPoll } from "../support/startLongPoll";
 import { startServerProcess } from "../support/startServerProcess";
 import { startTestServer, type TestServer } from "../support/startTestServer";
 import {
   buildWrite,
   pullChanges,
   pushWrites,
-  type Caller,
+  type SiteCaller,
   type Write,
 } from "../support/syncRequests";
+import { WAIT_TIMEOUT_MS } from "../support/waitTimeout";
 
 const WRITER_COUNT = 8;
 const RECORD_COUNT = 2000;
 const BATCH_SIZE = 5;
 
-let server: TestServer;
-let site: TestSite;
-let siteId: string;
-
-beforeAll(async () => {
-  server = await startTestServer({
-    // The sessions must also be valid in a separate process, which uses the system clock.
-    clock: { getTime: () => new Date() },
-    logger: pino({ level: "silent" }),
-  });
-});
-afterAll(() => server.stop());
-beforeEach(async () => {
-  site = await buildSite(server);
-  siteId = site.siteId;
+it.override("dependencyOverrides", {
+  // The sessions must also be valid in a separate process, which uses the system clock.
+  clock: { getTime: () => new Date() },
+  logger: silentLogger,
 });
 
 function buildBatch(): Write[] {
   return Array.from({ length: BATCH_SIZE }, () => buildWrite());
 }
 
-async function pushBatches(writer: Caller): Promise<void> {
+async function pushBatches(writer: SiteCaller): Promise<void> {
   for (
     let count = 0;
     count < RECORD_COUNT / WRITER_COUNT;
     count += BATCH_SIZE
   ) {
-    await pushWrites(writer, siteId, buildBatch());
+    await pushWrites(writer, buildBatch());
   }
 }
 
 /** Long-polls while `writers` run, and returns the ids that the reader received. */
 async function pollDuringWrites(
-  reader: Caller,
-  writers: Caller[],
+  reader: SiteCaller,
+  writers: SiteCaller[],
 ): Promise<Set<string>> {
   let isWriting = true;
   const writing = Promise.all(writers.map(pushBatches)).finally(() => {
@@ -70,7 +53,7 @@ async function pollDuringWrites(
   let since: string | undefined;
   for (let isLastPull = false; !isLastPull;) {
     isLastPull = !isWriting;
-    const page = await pullChanges(reader, siteId, { since, timeoutSec: 0.2 });
+    const page = await pullChanges(reader, { since, timeoutSec: 0.2 });
     for (const { id } of page.records) ids.add(id);
     since = page.cursor;
   }
@@ -82,19 +65,19 @@ describe(
   "a polling reader misses none of 2,000 records from 8 concurrent writers",
   { timeout: 90_000 },
   () => {
-    it("with one server process", async () => {
-      const writers = Array<Caller>(WRITER_COUNT).fill(site.editor);
+    it("with one server process", async ({ site }) => {
+      const writers = Array<SiteCaller>(WRITER_COUNT).fill(site.editor);
 
       expect((await pollDuringWrites(site.viewer, writers)).size).toBe(
         RECORD_COUNT,
       );
     });
 
-    it("with two server processes", async () => {
+    it("with two server processes", async ({ server, site }) => {
       const { connectAs } = await startServerProcess(server);
       const writers = [
-        ...Array<Caller>(WRITER_COUNT / 2).fill(site.editor),
-        ...Array<Caller>(WRITER_COUNT / 2).fill(connectAs(site.editor)),
+        ...Array<SiteCaller>(WRITER_COUNT / 2).fill(site.editor),
+        ...Array<SiteCaller>(WRITER_COUNT / 2).fill(connectAs(site.editor)),
       ];
 
       expect((await pollDuringWrites(site.viewer, writers)).size).toBe(
@@ -105,7 +88,11 @@ describe(
 );
 
 /** Pushes `writes` and resolves while their transaction waits between its two inserts. */
-async function startBlockedPush({ client }: Caller, writes: Write[]) {
+async function startBlockedPush(
+  server: TestServer,
+  { client, siteId }: SiteCaller,
+  writes: Write[],
+) {
   const blocker = new Client(server.databaseUrl);
   await blocker.connect();
   onTestFinished(() => blocker.end());
@@ -117,20 +104,17 @@ async function startBlockedPush({ client }: Caller, writes: Write[]) {
       ({ status }) => status,
       (error: NodeJS.ErrnoException) => error.code,
     );
-  await vi.waitUntil(
-    async () => {
-      const { rowCount } = await server.database.$client.query(
-        "select from pg_stat_activity where datname = current_database() and wait_event = 'relation'",
-      );
-      return rowCount === 1;
-    },
-    { timeout: 20_000 },
-  );
+  await vi.waitUntil(async () => {
+    const { rowCount } = await server.database.$client.query(
+      "select from pg_stat_activity where datname = current_database() and wait_event = 'relation'",
+    );
+    return rowCount === 1;
+  }, WAIT_TIMEOUT_MS);
   return { blocker, outcome };
 }
 
-async function pullIds(): Promise<string[]> {
-  return (await pullChanges(site.viewer, siteId)).records.map(({ id }) => id);
+async function pullIds(reader: SiteCaller): Promise<string[]> {
+  return (await pullChanges(reader)).records.map(({ id }) => id);
 }
 
 describe(
@@ -141,10 +125,11 @@ describe(
     const interrupted = buildBatch();
     const expectedIds = [...acknowledged, ...interrupted].map(({ id }) => id);
 
-    it("when the process is killed", async () => {
+    it("when the process is killed", async ({ server, site }) => {
       const { connectAs, stopProcess } = await startServerProcess(server);
-      await pushWrites(connectAs(site.editor), siteId, acknowledged);
+      await pushWrites(connectAs(site.editor), acknowledged);
       const { blocker, outcome } = await startBlockedPush(
+        server,
         connectAs(site.editor),
         interrupted,
       );
@@ -153,14 +138,20 @@ describe(
       await blocker.query("rollback");
 
       expect(await outcome).toBe("ECONNRESET");
-      expect(await pullIds()).toEqual(expectedIds.slice(0, BATCH_SIZE));
-      await pushWrites(site.editor, siteId, interrupted);
-      expect(await pullIds()).toEqual(expectedIds);
+      expect(await pullIds(site.viewer)).toEqual(
+        expectedIds.slice(0, BATCH_SIZE),
+      );
+      await pushWrites(site.editor, interrupted);
+      expect(await pullIds(site.viewer)).toEqual(expectedIds);
     });
 
-    it("when its database connections are terminated", async () => {
-      await pushWrites(site.editor, siteId, acknowledged);
+    it("when its database connections are terminated", async ({
+      server,
+      site,
+    }) => {
+      await pushWrites(site.editor, acknowledged);
       const { blocker, outcome } = await startBlockedPush(
+        server,
         site.editor,
         interrupted,
       );
@@ -172,9 +163,11 @@ describe(
       await blocker.query("rollback");
 
       expect(await outcome).toBeGreaterThanOrEqual(500);
-      expect(await pullIds()).toEqual(expectedIds.slice(0, BATCH_SIZE));
-      await pushWrites(site.editor, siteId, interrupted);
-      expect(await pullIds()).toEqual(expectedIds);
+      expect(await pullIds(site.viewer)).toEqual(
+        expectedIds.slice(0, BATCH_SIZE),
+      );
+      await pushWrites(site.editor, interrupted);
+      expect(await pullIds(site.viewer)).toEqual(expectedIds);
     });
   },
 );
@@ -182,19 +175,10 @@ describe(
 it("ends a long poll with an empty page when the listener closes for shutdown", async () => {
   const stoppingServer = await startTestServer();
   onTestFinished(() => stoppingServer.stop());
-  const { changeListener } = stoppingServer.dependencies;
-  const { siteId: polledSiteId, viewer } = await buildSite(stoppingServer);
-  const { cursor } = await pullChanges(viewer, polledSiteId);
-  const subscribeToSite = vi.spyOn(changeListener, "subscribeToSite");
-  const page = pullChanges(viewer, polledSiteId, {
-    since: cursor,
-    timeoutSec: 60,
-  });
-  await vi.waitUntil(() => subscribeToSite.mock.calls.length > 0, {
-    timeout: 20_000,
-  });
+  const { viewer } = await buildSite(stoppingServer);
+  const { response } = await startLongPoll(stoppingServer, viewer);
 
-  await changeListener.close();
+  await stoppingServer.dependencies.changeListener.close();
 
-  expect((await page).records).toEqual([]);
+  expect(await response).toMatchObject({ status: 200, body: { records: [] } });
 });

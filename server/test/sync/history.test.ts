@@ -1,8 +1,8 @@
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from "vitest";
+import { describe, expect } from "vitest";
 
 import { historyResponseSchema } from "../../src/records/syncSchemas";
-import { buildSite, type TestSite } from "../support/builders";
-import { startTestServer, type TestServer } from "../support/startTestServer";
+import type { TestSite } from "../support/builders";
+import { it } from "../support/fixtures";
 import {
   buildActionWrite,
   buildDeletion,
@@ -13,42 +13,28 @@ import {
   pushWrites,
 } from "../support/syncRequests";
 
-let server: TestServer;
-let site: TestSite;
-let siteId: string;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
-beforeEach(async () => {
-  site = await buildSite(server);
-  siteId = site.siteId;
-});
-
 const fmea = buildWrite();
 
-async function getHistory(query: object = {}) {
+async function getHistory(site: TestSite, query: object = {}) {
   const response = await site.viewer.client
     .get(`/records/fmea/${fmea.id}/history`)
-    .query({ siteId, ...query })
+    .query({ siteId: site.siteId, ...query })
     .expect(200);
   return historyResponseSchema.parse(response.body);
 }
 
 describe("the history", () => {
-  beforeEach(async () => {
-    await pushWrite(site.owner, siteId, fmea);
+  it.beforeEach(async ({ site }) => {
+    await pushWrite(site.owner, fmea);
   });
 
-  it("lists who changed what and when, newest first", async () => {
+  it("lists who changed what and when, newest first", async ({ site }) => {
     await pushWrite(
       site.editor,
-      siteId,
       buildEdit(fmea, { title: "Edited" }, { updatedAt: LATER }),
     );
 
-    expect((await getHistory()).entries).toMatchObject([
+    expect((await getHistory(site)).entries).toMatchObject([
       {
         kind: "edited",
         memberId: site.editor.memberId,
@@ -61,15 +47,17 @@ describe("the history", () => {
     ]);
   });
 
-  it("lists a deletion and a restoration, but no write that changed nothing", async () => {
+  it("lists a deletion and a restoration, but no write that changed nothing", async ({
+    site,
+  }) => {
     const deletion = buildDeletion(fmea);
-    await pushWrites(site.editor, siteId, [
+    await pushWrites(site.editor, [
       buildEdit(fmea, {}),
       deletion,
       buildEdit(deletion, {}, { deletedAt: null }),
     ]);
 
-    const { entries } = await getHistory();
+    const { entries } = await getHistory(site);
 
     expect(entries.map(({ kind }) => kind)).toEqual([
       "restored",
@@ -78,26 +66,31 @@ describe("the history", () => {
     ]);
   });
 
-  it("includes descendants on request", async () => {
-    await pushWrite(site.editor, siteId, buildActionWrite(fmea));
+  it("includes descendants on request", async ({ site }) => {
+    await pushWrite(site.editor, buildActionWrite(fmea));
 
-    const { entries } = await getHistory({ includeDescendants: true });
+    const { entries } = await getHistory(site, { includeDescendants: true });
 
     expect(entries.map(({ recordType }) => recordType)).toEqual([
       "action",
       "fmea",
     ]);
-    expect((await getHistory()).entries).toHaveLength(1);
   });
 
-  it("is paged", async () => {
+  it("leaves out descendants by default", async ({ site }) => {
+    await pushWrite(site.editor, buildActionWrite(fmea));
+
+    expect((await getHistory(site)).entries).toHaveLength(1);
+  });
+
+  it("is paged", async ({ site }) => {
     const edits = Array.from({ length: 50 }, (_, index) =>
       buildEdit(fmea, { [`field${index}`]: index }),
     );
-    await pushWrites(site.editor, siteId, edits);
+    await pushWrites(site.editor, edits);
 
-    const firstPage = await getHistory();
-    const secondPage = await getHistory({ cursor: firstPage.nextCursor });
+    const firstPage = await getHistory(site);
+    const secondPage = await getHistory(site, { cursor: firstPage.nextCursor });
 
     expect(firstPage.entries).toHaveLength(50);
     expect(secondPage).toMatchObject({

@@ -2,11 +2,12 @@ import { it, onTestFinished } from "vitest";
 
 import { buildSite } from "../support/builders";
 import { expectError } from "../support/expectError";
+import { silentLogger } from "../support/fakes";
 import { startTestServer } from "../support/startTestServer";
 import { buildWrite } from "../support/syncRequests";
 
 it("answers a push with 503 while every database connection is in use", async () => {
-  const server = await startTestServer();
+  const server = await startTestServer({ logger: silentLogger });
   const { owner, siteId } = await buildSite(server);
   const pool = server.database.$client;
   const { max, connectionTimeoutMillis } = pool.options;

@@ -2,13 +2,12 @@ import { randomUUID } from "node:crypto";
 
 import { MS_PER_DAY } from "@taktwell/domain";
 import { eq } from "drizzle-orm";
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from "vitest";
+import { describe, expect } from "vitest";
 
 import { requireRow } from "../../src/database/requireRow";
 import { media } from "../../src/database/tables/media";
 import { purgeTrash } from "../../src/records/purgeTrash";
-import { buildSite, type TestSite } from "../support/builders";
-import { startTestServer, type TestServer } from "../support/startTestServer";
+import { it } from "../support/fixtures";
 import {
   buildActionWrite,
   buildDeletion,
@@ -20,42 +19,36 @@ import {
   uploadMedia,
 } from "../support/syncRequests";
 
-let server: TestServer;
-let site: TestSite;
-let siteId: string;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
-beforeEach(async () => {
-  site = await buildSite(server);
-  siteId = site.siteId;
-});
-
 const fmea = buildWrite();
 const action = buildActionWrite(fmea);
 const grandchild = buildActionWrite(action);
 const otherFmea = buildWrite();
 const attachmentId = randomUUID();
 
-beforeEach(async () => {
-  await pushWrites(site.editor, siteId, [
+it.beforeEach(async ({ site }) => {
+  await pushWrites(site.editor, [
     fmea,
     action,
     grandchild,
     otherFmea,
     buildDeletion(fmea),
   ]);
-  await uploadMedia(site.editor, { siteId, attachmentId, recordId: action.id });
+  await uploadMedia(site.editor, {
+    siteId: site.siteId,
+    attachmentId,
+    recordId: action.id,
+  });
 });
 
-it("keeps a record that has been in the trash for less than 30 days", async () => {
+it("keeps a record that has been in the trash for less than 30 days", async ({
+  server,
+  site,
+}) => {
   server.clock.advanceTime(30 * MS_PER_DAY - 1);
 
   await purgeTrash(server.dependencies);
 
-  const { records } = await pullChanges(site.viewer, siteId);
+  const { records } = await pullChanges(site.viewer);
   expect(records.filter(({ data }) => data !== null)).toHaveLength(4);
 });
 
@@ -63,20 +56,22 @@ describe("after 30 days in the trash", () => {
   let cursor: string;
   let fileKey: string;
 
-  beforeEach(async () => {
-    ({ cursor } = await pullChanges(site.viewer, siteId));
+  it.beforeEach(async ({ server, site }) => {
+    ({ cursor } = await pullChanges(site.viewer));
     ({ fileKey } = requireRow(
       await server.database
         .select()
         .from(media)
-        .where(eq(media.siteId, siteId)),
+        .where(eq(media.siteId, site.siteId)),
     ));
     server.clock.advanceTime(30 * MS_PER_DAY);
     await purgeTrash(server.dependencies);
   });
 
-  it("the record and its descendants are pulled as tombstones", async () => {
-    const { records } = await pullChanges(site.viewer, siteId, {
+  it("the record and its descendants are pulled as tombstones", async ({
+    site,
+  }) => {
+    const { records } = await pullChanges(site.viewer, {
       since: cursor,
     });
 
@@ -88,20 +83,20 @@ describe("after 30 days in the trash", () => {
     );
   });
 
-  it("the history is erased", async () => {
+  it("the history is erased", async ({ site }) => {
     const response = await site.viewer.client
       .get(`/records/fmea/${fmea.id}/history`)
-      .query({ siteId, includeDescendants: true });
+      .query({ siteId: site.siteId, includeDescendants: true });
 
     expect(response.body.entries).toEqual([]);
   });
 
-  it("the media file is erased", async () => {
+  it("the media file is erased", async ({ server }) => {
     expect(await server.dependencies.mediaStore.openFile(fileKey)).toBeNull();
   });
 
-  it("a write to it or below it gets 410", async () => {
-    const results = await pushWrites(site.editor, siteId, [
+  it("a write to it or below it gets 410", async ({ site }) => {
+    const results = await pushWrites(site.editor, [
       buildEdit(fmea, { title: "Edited" }),
       buildActionWrite(fmea),
     ]);
@@ -111,9 +106,9 @@ describe("after 30 days in the trash", () => {
     );
   });
 
-  it("an upload for it gets 410", async () => {
+  it("an upload for it gets 410", async ({ site }) => {
     const response = await uploadMedia(site.editor, {
-      siteId,
+      siteId: site.siteId,
       attachmentId,
       recordId: action.id,
     });
@@ -121,15 +116,11 @@ describe("after 30 days in the trash", () => {
     expect(response.status).toBe(410);
   });
 
-  it("the next write is pulled after the tombstones", async () => {
-    const page = await pullChanges(site.viewer, siteId);
-    await pushWrite(
-      site.editor,
-      siteId,
-      buildEdit(otherFmea, { title: "Edited" }),
-    );
+  it("the next write is pulled after the tombstones", async ({ site }) => {
+    const page = await pullChanges(site.viewer);
+    await pushWrite(site.editor, buildEdit(otherFmea, { title: "Edited" }));
 
-    const { records } = await pullChanges(site.viewer, siteId, {
+    const { records } = await pullChanges(site.viewer, {
       since: page.cursor,
     });
 

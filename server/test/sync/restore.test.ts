@@ -1,11 +1,11 @@
 import { randomUUID } from "node:crypto";
 
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from "vitest";
+import { describe, expect } from "vitest";
 
 import { resetCursors } from "../../src/records/resetCursors";
-import { buildSite, type TestSite } from "../support/builders";
+import type { TestSite } from "../support/builders";
 import { expectError } from "../support/expectError";
-import { startTestServer, type TestServer } from "../support/startTestServer";
+import { it } from "../support/fixtures";
 import {
   buildWrite,
   type Caller,
@@ -13,91 +13,93 @@ import {
   pushWrite,
 } from "../support/syncRequests";
 
-let server: TestServer;
-let site: TestSite;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
-beforeEach(async () => {
-  site = await buildSite(server);
-});
-
 describe("a pull by a caller who is not a member", () => {
-  const requestChanges = ({ client }: Caller) =>
+  const requestChanges = (site: TestSite, { client }: Caller) =>
     client.get(`/sites/${site.siteId}/changes`);
-  const deleteSite = () =>
+  const deleteSite = (site: TestSite) =>
     site.owner.client.delete(`/sites/${site.siteId}`).expect(204);
-  const removeEditor = () =>
+  const removeEditor = (site: TestSite) =>
     site.owner.client
       .delete(`/sites/${site.siteId}/members/${site.editor.memberId}`)
       .expect(204);
 
-  it("gets site_removed after the member's removal", async () => {
-    await removeEditor();
+  it("gets site_removed after the member's removal", async ({ site }) => {
+    await removeEditor(site);
 
-    expectError(await requestChanges(site.editor), 404, "site_removed");
+    expectError(await requestChanges(site, site.editor), 404, "site_removed");
   });
 
-  it("gets site_removed after the site's deletion", async () => {
-    await deleteSite();
+  it("gets site_removed after the site's deletion", async ({ site }) => {
+    await deleteSite(site);
 
-    expectError(await requestChanges(site.editor), 404, "site_removed");
+    expectError(await requestChanges(site, site.editor), 404, "site_removed");
   });
 
-  it("gets the same not_found for a live and a deleted site if they never were one", async () => {
-    const liveResponse = await requestChanges(site.nonMember);
-    await deleteSite();
-    const deletedResponse = await requestChanges(site.nonMember);
+  it("gets the same not_found for a live and a deleted site if they never were one", async ({
+    site,
+  }) => {
+    const liveResponse = await requestChanges(site, site.nonMember);
+    await deleteSite(site);
+    const deletedResponse = await requestChanges(site, site.nonMember);
 
     expectError(liveResponse, 404, "not_found");
     expect(deletedResponse.body).toEqual(liveResponse.body);
   });
 
-  it("gets not_found for a removal that a restored backup contains", async () => {
-    await removeEditor();
+  it("gets not_found for a removal that a restored backup contains", async ({
+    server,
+    site,
+  }) => {
+    await removeEditor(site);
     await resetCursors(server.database);
 
-    expectError(await requestChanges(site.editor), 404, "not_found");
+    expectError(await requestChanges(site, site.editor), 404, "not_found");
   });
 });
 
 describe("the restore point", () => {
-  const requestRestorePoint = ({ client }: Caller, since: string) =>
-    client.get(`/sites/${site.siteId}/restore-point`).query({ since });
+  const requestRestorePoint = (
+    site: TestSite,
+    { client }: Caller,
+    since: string,
+  ) => client.get(`/sites/${site.siteId}/restore-point`).query({ since });
 
-  it("is the last version before the reset", async () => {
-    const { cursor } = await pullChanges(site.viewer, site.siteId);
-    const result = await pushWrite(site.owner, site.siteId, buildWrite());
+  it("is the last version before the reset", async ({ server, site }) => {
+    const { cursor } = await pullChanges(site.viewer);
+    const result = await pushWrite(site.owner, buildWrite());
     await resetCursors(server.database);
-    await pushWrite(site.owner, site.siteId, buildWrite());
+    await pushWrite(site.owner, buildWrite());
 
-    const response = await requestRestorePoint(site.viewer, cursor);
+    const response = await requestRestorePoint(site, site.viewer, cursor);
 
     expect(response.body).toEqual({ restoredVersion: result?.record?.version });
   });
 
-  it("is 0 for a cursor from before an earlier reset", async () => {
-    const { cursor } = await pullChanges(site.viewer, site.siteId);
+  it("is 0 for a cursor from before an earlier reset", async ({
+    server,
+    site,
+  }) => {
+    const { cursor } = await pullChanges(site.viewer);
     await resetCursors(server.database);
     await resetCursors(server.database);
 
-    const response = await requestRestorePoint(site.viewer, cursor);
+    const response = await requestRestorePoint(site, site.viewer, cursor);
 
     expect(response.body).toEqual({ restoredVersion: 0 });
   });
 
-  it("is hidden from a non-member", async () => {
+  it("is hidden from a non-member", async ({ site }) => {
     expectError(
-      await requestRestorePoint(site.nonMember, "0.1"),
+      await requestRestorePoint(site, site.nonMember, "0.1"),
       404,
       "not_found",
     );
   });
 });
 
-it("creates a site that is sent back with the names of its people", async () => {
+it("creates a site that is sent back with the names of its people", async ({
+  site,
+}) => {
   const { client } = site.owner;
   const id = randomUUID();
   const person = { id: randomUUID(), name: "Eddie Editor", removedAt: null };
@@ -112,6 +114,6 @@ it("creates a site that is sent back with the names of its people", async () => 
     })
     .expect(200);
 
-  const { members } = await pullChanges(site.owner, id);
+  const { members } = await pullChanges({ client, siteId: id });
   expect(members).toContainEqual({ ...person, email: null, role: "viewer" });
 });

@@ -1,9 +1,9 @@
 import { randomUUID } from "node:crypto";
 
-import { afterAll, beforeAll, beforeEach, describe, expect, it } from "vitest";
+import { describe, expect } from "vitest";
 
-import { buildSite, type TestSite } from "../support/builders";
-import { startTestServer, type TestServer } from "../support/startTestServer";
+import { expectError } from "../support/expectError";
+import { it } from "../support/fixtures";
 import {
   buildDeletion,
   buildEdit,
@@ -14,38 +14,23 @@ import {
   type Write,
 } from "../support/syncRequests";
 
-let server: TestServer;
-let site: TestSite;
-let siteId: string;
-
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
-beforeEach(async () => {
-  site = await buildSite(server);
-  siteId = site.siteId;
-});
-
 const fmea = buildWrite();
 
 describe("a signature", () => {
-  it("may hold an image that is longer than a text field", async () => {
+  it("may hold an image that is longer than a text field", async ({ site }) => {
     const imageUrl = `data:image/png;base64,${"A".repeat(2_000_000)}`;
 
     const result = await pushWrite(
       site.editor,
-      siteId,
       buildSignatureWrite(fmea, site.editor.memberId, { imageUrl }),
     );
 
     expect(result?.status).toBe(200);
   });
 
-  it("is refused in another member's name", async () => {
+  it("is refused in another member's name", async ({ site }) => {
     const result = await pushWrite(
       site.editor,
-      siteId,
       buildSignatureWrite(fmea, site.owner.memberId),
     );
 
@@ -55,12 +40,14 @@ describe("a signature", () => {
     });
   });
 
-  it("is refused if the hash is not that of the signed content", async () => {
+  it("is refused if the hash is not that of the signed content", async ({
+    site,
+  }) => {
     const write = buildSignatureWrite(fmea, site.editor.memberId, {
       signedContent: { title: "Other" },
     });
 
-    const result = await pushWrite(site.editor, siteId, write);
+    const result = await pushWrite(site.editor, write);
 
     expect(result).toMatchObject({
       status: 422,
@@ -72,7 +59,7 @@ describe("a signature", () => {
 describe.each([
   {
     type: "signature",
-    buildRecord: () => buildSignatureWrite(fmea, site.owner.memberId),
+    buildRecord: (signerId: string) => buildSignatureWrite(fmea, signerId),
   },
   {
     type: "signature_void",
@@ -86,34 +73,30 @@ describe.each([
 ])("a stored $type", ({ buildRecord }) => {
   let write: Write;
 
-  beforeEach(async () => {
-    write = buildRecord();
-    await pushWrite(site.owner, siteId, write);
+  it.beforeEach(async ({ site }) => {
+    write = buildRecord(site.owner.memberId);
+    await pushWrite(site.owner, write);
   });
 
-  it("cannot be changed", async () => {
+  it("cannot be changed", async ({ site }) => {
     const result = await pushWrite(
       site.owner,
-      siteId,
       buildEdit(write, { name: "Other" }),
     );
 
     expect(result?.error?.code).toBe("record_immutable");
   });
 
-  it("cannot be deleted, even by an owner", async () => {
+  it("cannot be deleted, even by an owner", async ({ site }) => {
     const response = await site.owner.client.delete(
       `/records/${write.type}/${write.id}`,
     );
 
-    expect([response.status, response.body.code]).toEqual([
-      422,
-      "record_immutable",
-    ]);
+    expectError(response, 422, "record_immutable");
   });
 
-  it("accepts an identical write", async () => {
-    const result = await pushWrite(site.owner, siteId, {
+  it("accepts an identical write", async ({ site }) => {
+    const result = await pushWrite(site.owner, {
       ...write,
       writeId: randomUUID(),
     });
@@ -123,36 +106,33 @@ describe.each([
 });
 
 describe("a signed record", () => {
-  it.each([
+  it.for([
     { callerName: "owner", expectedStatus: 200 },
     { callerName: "editor", expectedStatus: 403 },
   ] as const)(
     "answers a deletion by its $callerName with $expectedStatus",
-    async ({ callerName, expectedStatus }) => {
-      await pushWrites(site.editor, siteId, [
+    async ({ callerName, expectedStatus }, { site }) => {
+      await pushWrites(site.editor, [
         fmea,
         buildSignatureWrite(fmea, site.editor.memberId),
       ]);
 
-      const result = await pushWrite(
-        site[callerName],
-        siteId,
-        buildDeletion(fmea),
-      );
+      const result = await pushWrite(site[callerName], buildDeletion(fmea));
 
       expect(result?.status).toBe(expectedStatus);
     },
   );
 
-  it("cannot be deleted by an editor through a parent in the same batch", async () => {
+  it("cannot be deleted by an editor through a parent in the same batch", async ({
+    site,
+  }) => {
     const child = buildWrite({ parentId: fmea.id });
     await pushWrite(
       site.editor,
-      siteId,
       buildSignatureWrite(child, site.editor.memberId),
     );
 
-    const results = await pushWrites(site.editor, siteId, [
+    const results = await pushWrites(site.editor, [
       fmea,
       child,
       buildDeletion(fmea),
@@ -165,7 +145,7 @@ describe("a signed record", () => {
 describe("an approval", () => {
   let approval: Write;
 
-  beforeEach(async () => {
+  it.beforeEach(async ({ site }) => {
     approval = buildWrite({
       type: "approval",
       parentId: fmea.id,
@@ -176,24 +156,22 @@ describe("an approval", () => {
         status: "pending",
       },
     });
-    await pushWrite(site.owner, siteId, approval);
+    await pushWrite(site.owner, approval);
   });
 
   describe.each(["signed", "sent_back"])("with status %s", (status) => {
-    it("is accepted from its approver", async () => {
+    it("is accepted from its approver", async ({ site }) => {
       const result = await pushWrite(
         site.editor,
-        siteId,
         buildEdit(approval, { status }),
       );
 
       expect(result?.record?.data?.status).toBe(status);
     });
 
-    it("is refused from anyone else, even an owner", async () => {
+    it("is refused from anyone else, even an owner", async ({ site }) => {
       const result = await pushWrite(
         site.owner,
-        siteId,
         buildEdit(approval, { status }),
       );
 
@@ -203,26 +181,26 @@ describe("an approval", () => {
       });
     });
 
-    it("cannot be created by anyone else", async () => {
+    it("cannot be created by anyone else", async ({ site }) => {
       const write = buildEdit(
         approval,
         { status },
         { id: randomUUID(), base: null },
       );
 
-      expect((await pushWrite(site.owner, siteId, write))?.error?.code).toBe(
+      expect((await pushWrite(site.owner, write))?.error?.code).toBe(
         "not_approver",
       );
     });
   });
 
-  it("cannot get another approver", async () => {
+  it("cannot get another approver", async ({ site }) => {
     const edit = buildEdit(approval, {
       approverId: site.owner.memberId,
       status: "signed",
     });
 
-    expect((await pushWrite(site.owner, siteId, edit))?.error?.code).toBe(
+    expect((await pushWrite(site.owner, edit))?.error?.code).toBe(
       "immutable_field",
     );
   });
