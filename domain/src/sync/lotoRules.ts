@@ -2,7 +2,6 @@ import {
   deriveLockoutState,
   isLockoutActive,
   listMissingEventFields,
-  type LotoEvent,
   type LotoEventData,
   type LotoPhoto,
   type LotoRunFields,
@@ -17,22 +16,35 @@ import type {
 } from "./types";
 import { WriteRejection } from "./WriteRejection";
 
-// The casts in this file read data that its type's schema has validated.
+interface DataByType {
+  loto_run: LotoRunFields;
+  loto_event: LotoEventData;
+  attachment: LotoPhoto["data"];
+  signature: LotoSignature["data"];
+}
+
+/** The type decides the shape of `data`, because every write passes that type's schema. */
+function hasDataOfType<Type extends keyof DataByType>(
+  record: StoredRecord,
+  type: Type,
+): record is StoredRecord & { data: DataByType[Type] } {
+  return record.type === type && record.data !== null;
+}
 
 async function isRunActive(
   run: StoredRecord,
   { reader }: WriteContext,
 ): Promise<boolean> {
-  if (!run.data) return false;
-  const listChildren = async <Child>(type: string) =>
-    (await reader.getChildren(run.id, type)).filter(
-      ({ data }) => data !== null,
-    ) as Child[];
+  if (!hasDataOfType(run, "loto_run")) return false;
+  const listChildren = async <Type extends keyof DataByType>(type: Type) =>
+    (await reader.getChildren(run.id, type)).filter((child) =>
+      hasDataOfType(child, type),
+    );
   const { state } = deriveLockoutState(
-    run.data as unknown as LotoRunFields,
-    await listChildren<LotoEvent>("loto_event"),
-    await listChildren<LotoPhoto>("attachment"),
-    await listChildren<LotoSignature>("signature"),
+    run.data,
+    await listChildren("loto_event"),
+    await listChildren("attachment"),
+    await listChildren("signature"),
   );
   return isLockoutActive(state);
 }
@@ -66,7 +78,10 @@ async function checkEventWrite(
   { merged }: RecordChange,
   context: WriteContext,
 ): Promise<void> {
-  const data = merged.data as unknown as LotoEventData;
+  if (!hasDataOfType(merged, "loto_event")) {
+    throw new Error(`merged.type must be loto_event, received ${merged.type}`);
+  }
+  const { data } = merged;
   const { role } = context.member;
   checkActor("memberId", data.memberId, context);
   const missingFields = listMissingEventFields(data);
