@@ -10,8 +10,12 @@ interface FakeClock extends Clock {
   advanceTime(durationMs: number): void;
 }
 
+/** Shared by every clock, so that the phones and the server of one test agree. */
+const DEFAULT_OFFSET_MS = Date.parse("2027-01-06T10:00:00.000Z") - Date.now();
+
+/** Runs from a fixed Wednesday morning, so that no test depends on when it is run. */
 export function createFakeClock(): FakeClock {
-  let offsetMs = 0;
+  let offsetMs = DEFAULT_OFFSET_MS;
   let isFrozen = false;
   const getBaseMs = () => (isFrozen ? 0 : Date.now());
 
