@@ -17,7 +17,7 @@ export const ACTION_TEXT_WIDTH_PERCENT = 48;
 export const A3_CSS = `
 section { margin-top: 5pt; }
 h2 { padding-block: 1.5pt; }
-.compact .photo-frame { height: ${PHOTO_HEIGHT_PT}pt; }
+.compact .photo-frame { width: auto; height: ${PHOTO_HEIGHT_PT}pt; }
 .compact .signature { min-height: ${SIGNATURE_HEIGHT_PT}pt; padding-block: 3pt; line-height: 1.25; }
 .compact .signature-image { position: absolute; top: 15pt; right: 9pt; width: 34%; height: 19pt; margin: 0; }
 .compact .signature-hash { margin-top: 1pt; font-size: 0.55rem; }

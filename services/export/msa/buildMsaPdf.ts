@@ -35,6 +35,7 @@ import {
   renderKeyValueGrid,
   renderMetricTiles,
   renderSection,
+  renderUnbroken,
 } from "../pdf/parts";
 import { PDF_CHART_WIDTHS, renderDrawing } from "../pdf/renderDrawing";
 import { renderPhotosSection } from "../pdf/renderPhotoGrid";
@@ -184,7 +185,9 @@ export async function buildMsaPdf(
             "warning",
           )
         : [renderVerdict(study, state), renderAnalysis(study, state)],
-      renderSection("Readings", renderReadings(study), study.unit),
+      renderUnbroken(
+        renderSection("Readings", renderReadings(study), study.unit),
+      ),
       renderActionsSection(actions, context),
       renderPhotosSection(photos),
     ],

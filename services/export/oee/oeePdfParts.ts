@@ -50,10 +50,11 @@ export function renderTimeSplit(result: OeeResult): Content {
         "Good parts, stops, speed and scrap, from left to right",
       ),
       renderMetricTiles(
-        listTimeShares(result).map(({ label, durationMin, share }) => ({
+        listTimeShares(result).map(({ label, durationMin, share, color }) => ({
           label,
           value: formatMinutes(durationMin, result.plannedMin),
           detail: formatPercent(share),
+          seriesColor: color,
         })),
       ),
     ],

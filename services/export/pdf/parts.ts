@@ -1,4 +1,4 @@
-import type { Tone } from "@/config/theme";
+import { type ColorName, THEMES, type Tone } from "@/config/theme";
 
 import { type Content, html, type Markup } from "../html";
 
@@ -41,6 +41,11 @@ export function renderCallout(text: Content, tone: Tone): Markup {
   return html`<p class="unbroken callout tone-${tone} block">${text}</p>`;
 }
 
+/** Moves `content` whole to the next page when it does not fit on the current one. */
+export function renderUnbroken(content: Content): Markup {
+  return html`<div class="unbroken">${content}</div>`;
+}
+
 /** Side by side, in equal widths. */
 export function renderColumns(columns: Content[]): Markup {
   return html`<div class="columns">
@@ -80,11 +85,25 @@ export interface MetricTile {
   value: string | number;
   detail?: string;
   tone?: Tone;
+  /** Makes the tile the legend entry of a chart series. */
+  seriesColor?: ColorName;
 }
 
-function renderMetricTile({ label, value, detail, tone }: MetricTile): Markup {
+function renderMetricTile({
+  label,
+  value,
+  detail,
+  tone,
+  seriesColor,
+}: MetricTile): Markup {
+  const swatch =
+    seriesColor &&
+    html`<span
+      class="swatch"
+      style="background: ${THEMES.light[seriesColor]}"
+    ></span>`;
   return html`<div class="metric ${tone && `tone-${tone}`}">
-    <div class="label">${label}</div>
+    <div class="label">${swatch}${label}</div>
     <div class="metric-value">${value}</div>
     <div class="metric-detail">${detail}</div>
   </div>`;

@@ -56,7 +56,8 @@ h2 { display: flex; align-items: center; justify-content: space-between; gap: 8p
 .fields .wide { grid-column: 1 / -1; }
 .metrics { display: flex; flex-wrap: wrap; gap: 6pt; }
 .metric { flex: 1 1 7rem; padding: calc(var(--gap) * 0.8) 9pt; border-radius: 6pt; background: ${colors.surfaceMuted}; }
-.metric .label { color: inherit; opacity: 0.8; }
+.metric .label { color: inherit; }
+.swatch { display: inline-block; width: 0.8em; height: 0.8em; margin-right: 0.5em; border-radius: 1.5pt; }
 .metric-value { font-size: 1.8rem; font-weight: 700; line-height: 1.25; }
 .metric-detail { font-size: 0.85rem; }
 .pill { display: inline-block; padding: 0.1em 0.65em; border-radius: 0.9em; font-size: 0.85rem; font-weight: 600; overflow-wrap: break-word; }

@@ -30,6 +30,7 @@ import {
   renderParagraph,
   renderPill,
   renderSection,
+  renderUnbroken,
 } from "../pdf/parts";
 import { PDF_CHART_WIDTHS, renderDrawing } from "../pdf/renderDrawing";
 import { renderPhotosSection } from "../pdf/renderPhotoGrid";
@@ -158,7 +159,7 @@ export async function buildVsmPdf(
         "Triangles are inventory. The lower line is time that adds value.",
       ),
       currentState && renderComparison(currentState.root.data, data),
-      renderSection("Steps", renderSteps(analysis)),
+      renderUnbroken(renderSection("Steps", renderSteps(analysis))),
       currentState &&
         renderSection(
           "Flow of the current state",
