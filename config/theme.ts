@@ -111,5 +111,5 @@ export const SHADOWS = {
   raised: "0 6px 16px rgba(15, 23, 42, 0.22)",
 };
 
-/** From this window width, in points, tables replace cards. */
+/** From this window width, in points, the tablet layouts apply. */
 export const WIDE_LAYOUT_MIN_WIDTH = 768;

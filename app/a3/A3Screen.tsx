@@ -2,7 +2,6 @@ import { A3_SECTION_KEYS, A3_STATUSES } from "@taktwell/domain";
 import Eye from "lucide-react-native/icons/eye";
 import Pencil from "lucide-react-native/icons/pencil";
 import { useMemo, useState } from "react";
-import { View } from "react-native";
 
 import { A3SectionCard } from "@/components/a3/A3SectionCard";
 import { A3TitleSheet } from "@/components/a3/A3TitleSheet";
@@ -13,6 +12,7 @@ import { RecordNotices } from "@/components/records/RecordNotices";
 import { RecordScreen } from "@/components/records/RecordScreen";
 import { RecordSections } from "@/components/records/RecordSections";
 import { Button } from "@/components/ui/Button";
+import { FieldRow } from "@/components/ui/fields/FieldRow";
 import { MemberField } from "@/components/ui/fields/MemberField";
 import { SelectField } from "@/components/ui/fields/SelectField";
 import { Footer } from "@/components/ui/Footer";
@@ -38,23 +38,21 @@ function StatusAndOwner({ report }: { report: SiteRecord<"report_a3"> }) {
   const { canEdit } = useSite();
   const { updateRecord } = useRecordWriter();
   return (
-    <View className="flex-row flex-wrap gap-3">
+    <FieldRow minWidths={[144, 144]}>
       <SelectField
         label="Status"
         options={STATUS_OPTIONS}
         value={report.data.status}
         isEditable={canEdit}
         onChange={(status) => updateRecord(report, { status })}
-        className="min-w-36 flex-1"
       />
       <MemberField
         label="Owner"
         value={report.data.ownerId}
         isEditable={canEdit}
         onChange={(ownerId) => updateRecord(report, { ownerId })}
-        className="min-w-36 flex-1"
       />
-    </View>
+    </FieldRow>
   );
 }
 

@@ -1,8 +1,8 @@
 import { getTrailingPeriod, type OeePeriod } from "@taktwell/domain";
 import { useState } from "react";
-import { View } from "react-native";
 
 import { PeriodRangeSheet } from "@/components/oee/PeriodRangeSheet";
+import { FieldRow } from "@/components/ui/fields/FieldRow";
 import { SelectField } from "@/components/ui/fields/SelectField";
 import { type RootType, TILE_TYPES, TOOLS } from "@/config/tools";
 import { useToday } from "@/hooks/useToday";
@@ -45,34 +45,30 @@ export function ToolRequest({
   const range = { from: period.fromDate, to: period.toDate };
   return (
     <>
-      <View className="flex-row flex-wrap gap-3">
-        <View className="min-w-36 flex-1">
-          <SelectField
-            label="Tool"
-            options={TOOL_OPTIONS}
-            value={tool}
-            onChange={onChangeTool}
-          />
-        </View>
-        <View className="min-w-36 flex-1">
-          <SelectField<number | "range">
-            label="Period"
-            options={[
-              ...PRESET_OPTIONS,
-              {
-                value: "range",
-                label: isPreset ? "Choose dates" : formatDateRange(range),
-              },
-            ]}
-            value={isPreset ? selectedPeriod : "range"}
-            onChange={(value) =>
-              value === "range"
-                ? setIsPickingRange(true)
-                : setSelectedPeriod(value)
-            }
-          />
-        </View>
-      </View>
+      <FieldRow minWidths={[144, 144]}>
+        <SelectField
+          label="Tool"
+          options={TOOL_OPTIONS}
+          value={tool}
+          onChange={onChangeTool}
+        />
+        <SelectField<number | "range">
+          label="Period"
+          options={[
+            ...PRESET_OPTIONS,
+            {
+              value: "range",
+              label: isPreset ? "Choose dates" : formatDateRange(range),
+            },
+          ]}
+          value={isPreset ? selectedPeriod : "range"}
+          onChange={(value) =>
+            value === "range"
+              ? setIsPickingRange(true)
+              : setSelectedPeriod(value)
+          }
+        />
+      </FieldRow>
       <RequestPanel
         key={`${tool} ${range.from} ${range.to}`}
         target={{ recordType: tool, range }}

@@ -1,18 +1,20 @@
 import { LinearGradient } from "expo-linear-gradient";
 import ArrowLeft from "lucide-react-native/icons/arrow-left";
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { KeyboardAwareScrollView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Svg, { Path } from "react-native-svg";
 
 import { IconButton } from "@/components/ui/IconButton";
 import { Text } from "@/components/ui/Text";
-import { THEMES } from "@/config/theme";
+import { THEMES, WIDE_LAYOUT_MIN_WIDTH } from "@/config/theme";
 import { useThemeColors } from "@/hooks/useThemeColors";
 
 /** Keeps the button below a focused field above the keyboard. */
 const BUTTON_CLEARANCE = 96;
+/** On a tablet the hero takes this share of the window height, which centres the form. */
+const WIDE_HERO_HEIGHT_RATIO = 0.4;
 const COLUMN_CLASS_NAME = "w-full max-w-[480px] self-center px-6";
 
 /** The path of assets/mark.svg. */
@@ -41,6 +43,9 @@ interface SignInLayoutProps {
 export function SignInLayout({ onBack, children }: SignInLayoutProps) {
   const colors = useThemeColors();
   const insets = useSafeAreaInsets();
+  const { width, height } = useWindowDimensions();
+  const heroMinHeight =
+    width >= WIDE_LAYOUT_MIN_WIDTH ? height * WIDE_HERO_HEIGHT_RATIO : 0;
   return (
     <View className="flex-1 bg-surface">
       <KeyboardAwareScrollView
@@ -49,7 +54,10 @@ export function SignInLayout({ onBack, children }: SignInLayoutProps) {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1 }}
       >
-        <View className="pb-14" style={{ paddingTop: insets.top }}>
+        <View
+          className="justify-between pb-14"
+          style={{ paddingTop: insets.top, minHeight: heroMinHeight }}
+        >
           <LinearGradient
             colors={[colors.heroStart, colors.topBar, colors.heroEnd]}
             start={{ x: 0.2, y: 0 }}

@@ -73,9 +73,15 @@ interface DrawingViewProps {
   drawing: Drawing;
   /** The chart's text summary. */
   accessibilityLabel: string;
+  /** Magnifies the whole drawing, because SVG text ignores the system font scale. */
+  scale: number;
 }
 
-export function DrawingView({ drawing, accessibilityLabel }: DrawingViewProps) {
+export function DrawingView({
+  drawing,
+  accessibilityLabel,
+  scale,
+}: DrawingViewProps) {
   const { width, height, shapes } = removeNonFiniteShapes(drawing);
   return (
     <View
@@ -83,8 +89,8 @@ export function DrawingView({ drawing, accessibilityLabel }: DrawingViewProps) {
       accessibilityRole="image"
       accessibilityLabel={accessibilityLabel}
     >
-      <Svg width={width} height={height}>
-        <G strokeLinejoin="round">
+      <Svg width={width * scale} height={height * scale}>
+        <G transform={`scale(${scale})`} strokeLinejoin="round">
           {shapes.map((shape, index) => (
             <ShapeView key={index} shape={shape} />
           ))}

@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from "@testing-library/react-native";
+import { Dimensions } from "react-native";
 
 import type { Drawing } from "@/utils/charts/drawing";
 
@@ -24,7 +25,8 @@ function buildDrawing(width: number): Drawing {
   };
 }
 
-function renderChart(onPressPoint = jest.fn()) {
+function renderChart(onPressPoint = jest.fn(), fontScale = 1) {
+  Dimensions.set({ window: { ...Dimensions.get("window"), fontScale } });
   render(
     <ResponsiveChart
       buildDrawing={buildDrawing}
@@ -32,6 +34,19 @@ function renderChart(onPressPoint = jest.fn()) {
       onPressPoint={onPressPoint}
     />,
   );
+}
+
+function setViewWidth(width: number) {
+  fireEvent(screen.getByRole("image"), "layout", {
+    nativeEvent: { layout: { width } },
+  });
+}
+
+function pressChart(locationX: number, locationY: number) {
+  fireEvent(screen.getByRole("button"), "pressIn", {
+    nativeEvent: { locationX, locationY },
+  });
+  fireEvent.press(screen.getByRole("button"), { nativeEvent: {} });
 }
 
 it("shows its summary before any layout event", () => {
@@ -50,13 +65,28 @@ it("reports where a press began, with the measured width", () => {
   const onPressPoint = jest.fn();
   renderChart(onPressPoint);
 
-  fireEvent(screen.getByRole("image"), "layout", {
-    nativeEvent: { layout: { width: 500 } },
-  });
-  fireEvent(screen.getByRole("button"), "pressIn", {
-    nativeEvent: { locationX: 40, locationY: 8 },
-  });
-  fireEvent.press(screen.getByRole("button"), { nativeEvent: {} });
+  setViewWidth(500);
+  pressChart(40, 8);
 
   expect(onPressPoint).toHaveBeenCalledWith({ x: 40, y: 8 }, 500);
+});
+
+it("reports a press in the coordinates of a drawing magnified by the font scale", () => {
+  const onPressPoint = jest.fn();
+  renderChart(onPressPoint, 2);
+
+  setViewWidth(500);
+  pressChart(40, 8);
+
+  expect(onPressPoint).toHaveBeenCalledWith({ x: 20, y: 4 }, 250);
+});
+
+it("limits the magnification to keep the drawing 230 wide", () => {
+  const onPressPoint = jest.fn();
+  renderChart(onPressPoint, 2);
+
+  setViewWidth(345);
+  pressChart(30, 15);
+
+  expect(onPressPoint).toHaveBeenCalledWith({ x: 20, y: 10 }, 230);
 });

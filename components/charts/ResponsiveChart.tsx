@@ -1,3 +1,4 @@
+import { clampValue } from "@taktwell/domain";
 import { useRef, useState } from "react";
 import {
   type GestureResponderEvent,
@@ -6,17 +7,21 @@ import {
   View,
 } from "react-native";
 
+import { useFontScale } from "@/hooks/useFontScale";
 import type { Drawing, Point } from "@/utils/charts/drawing";
 
 import { DrawingView } from "./DrawingView";
 
 /** The content width of a card on a common phone, used until the first layout. */
 const INITIAL_WIDTH = 324;
+const DEFAULT_MIN_DRAWING_WIDTH = 230;
 
 interface ResponsiveChartProps {
   buildDrawing(width: number): Drawing;
   /** The chart's text summary. */
   accessibilityLabel: string;
+  /** The font scale magnifies the chart only until `width` falls to this value. */
+  minDrawingWidth?: number;
   /** `point` is in the coordinates of the drawing that was built for `width`. */
   onPressPoint?(point: Point, width: number): void;
 }
@@ -29,9 +34,12 @@ function getEventPoint({ nativeEvent }: GestureResponderEvent): Point | null {
 export function ResponsiveChart({
   buildDrawing,
   accessibilityLabel,
+  minDrawingWidth = DEFAULT_MIN_DRAWING_WIDTH,
   onPressPoint,
 }: ResponsiveChartProps) {
-  const [width, setWidth] = useState(INITIAL_WIDTH);
+  const [viewWidth, setViewWidth] = useState(INITIAL_WIDTH);
+  const scale = clampValue(viewWidth / minDrawingWidth, 1, useFontScale());
+  const width = Math.round(viewWidth / scale);
   // The location of a press is taken where it began: a click event has none.
   const pressStartRef = useRef<Point>(null);
 
@@ -40,11 +48,12 @@ export function ResponsiveChart({
       className="self-stretch overflow-hidden"
       onLayout={({ nativeEvent: { layout } }) => {
         // A hidden screen reports a width of 0.
-        if (layout.width >= 1) setWidth(Math.floor(layout.width));
+        if (layout.width >= 1) setViewWidth(Math.floor(layout.width));
       }}
     >
       <DrawingView
         drawing={buildDrawing(width)}
+        scale={scale}
         accessibilityLabel={accessibilityLabel}
       />
       {onPressPoint && (
@@ -57,7 +66,9 @@ export function ResponsiveChart({
           }}
           onPress={(event) => {
             const point = pressStartRef.current ?? getEventPoint(event);
-            if (point) onPressPoint(point, width);
+            if (point) {
+              onPressPoint({ x: point.x / scale, y: point.y / scale }, width);
+            }
           }}
         />
       )}

@@ -1,7 +1,7 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { useForm, useWatch } from "react-hook-form";
-import { View } from "react-native";
 
+import { FieldRow } from "@/components/ui/fields/FieldRow";
 import {
   FormDateField,
   FormMemberField,
@@ -95,21 +95,15 @@ export function EightDDetailsSheet({
         placeholder="The defect and the part"
       />
       {isComplaint && (
-        <View className="flex-row flex-wrap gap-3">
-          <FormTextField
-            control={control}
-            name="customer"
-            label="Customer"
-            className="min-w-40 flex-1"
-          />
+        <FieldRow minWidths={[160, 160]}>
+          <FormTextField control={control} name="customer" label="Customer" />
           <FormTextField
             control={control}
             name="complaintReference"
             label="Complaint reference"
             autoCapitalize="characters"
-            className="min-w-40 flex-1"
           />
-        </View>
+        </FieldRow>
       )}
       <FormTextField
         control={control}
@@ -117,21 +111,15 @@ export function EightDDetailsSheet({
         label="Part"
         placeholder="Name or number"
       />
-      <View className="flex-row gap-3">
-        <FormTextField
-          control={control}
-          name="lots"
-          label="Lots"
-          className="flex-1"
-        />
+      <FieldRow>
+        <FormTextField control={control} name="lots" label="Lots" />
         <FormNumberField
           control={control}
           name="quantity"
           label="Quantity"
           isInteger
-          className="flex-1"
         />
-      </View>
+      </FieldRow>
       <FormDateField
         control={control}
         name="receivedAt"

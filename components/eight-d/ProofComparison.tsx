@@ -8,7 +8,7 @@ import {
   explainProofCapability,
 } from "@/services/proof/proofText";
 
-const VALUE_CLASS_NAME = "w-20 text-right";
+const VALUE_CLASS_NAME = "min-w-20 text-right";
 
 export function ProofComparison({ proof }: { proof: ReportProof }) {
   const note = explainProofCapability(proof);
@@ -39,13 +39,27 @@ export function ProofComparison({ proof }: { proof: ReportProof }) {
           aria-label={`${label}: before ${before}, after ${after}`}
           className="flex-row items-baseline gap-2"
         >
-          <Text variant="label" className="flex-1">
+          <Text
+            variant="label"
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            className="flex-1"
+          >
             {label}
           </Text>
-          <Text color="textSecondary" isTabular className={VALUE_CLASS_NAME}>
+          <Text
+            color="textSecondary"
+            isTabular
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            className={VALUE_CLASS_NAME}
+          >
             {before}
           </Text>
-          <Text weight="semibold" isTabular className={VALUE_CLASS_NAME}>
+          <Text
+            weight="semibold"
+            isTabular
+            maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            className={VALUE_CLASS_NAME}
+          >
             {after}
           </Text>
         </View>

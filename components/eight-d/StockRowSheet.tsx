@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { type InferType, object, string } from "yup";
 
 import { Chip } from "@/components/ui/Chip";
+import { FieldRow } from "@/components/ui/fields/FieldRow";
 import {
   FormNumberField,
   FormTextField,
@@ -121,22 +122,20 @@ export function StockRowSheet({ report, rowId, onClose }: StockRowSheetProps) {
           </View>
         )}
       </View>
-      <View className="flex-row gap-3">
+      <FieldRow>
         <FormNumberField
           control={form.control}
           name="checkedCount"
           label="Checked"
           isInteger
-          className="flex-1"
         />
         <FormNumberField
           control={form.control}
           name="rejectedCount"
           label="Rejected"
           isInteger
-          className="flex-1"
         />
-      </View>
+      </FieldRow>
     </FormSheet>
   );
 }

@@ -32,16 +32,26 @@ function StockRow({
   const rowClassName = "min-h-12 flex-row items-center gap-1 px-4 py-2";
   const cells = (
     <>
-      <Text weight={weight} className="flex-1">
+      <Text
+        weight={weight}
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        className="flex-1"
+      >
         {location}
       </Text>
-      <Text weight={weight} isTabular className={COUNT_CLASS_NAME}>
+      <Text
+        weight={weight}
+        isTabular
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
+        className={COUNT_CLASS_NAME}
+      >
         {formatNumber(checkedCount)}
       </Text>
       <Text
         weight="semibold"
         color={rejectedCount ? "danger" : "textPrimary"}
         isTabular
+        maxFontSizeMultiplier={MAX_LABEL_SCALE}
         className={COUNT_CLASS_NAME}
       >
         {formatNumber(rejectedCount)}

@@ -42,7 +42,7 @@ export function AnswerGrid({ answers, currentId, onSelect }: AnswerGridProps) {
                 accessibilityHint={question}
                 accessibilityState={{ selected: id === currentId }}
                 onPress={() => onSelect(id)}
-                className={`rounded-2xl border-2 p-0.5 active:opacity-60 ${id === currentId ? "border-accent" : "border-transparent"}`}
+                className={`min-w-[20%] rounded-2xl border-2 p-0.5 active:opacity-60 ${id === currentId ? "border-accent" : "border-transparent"}`}
               >
                 <ScoreBadge score={score} />
               </Pressable>

@@ -17,6 +17,9 @@ import {
 } from "@/services/tools/five-s/auditText";
 import { formatPercent } from "@/utils/numbers";
 
+/** The side labels take a fixed width, so a narrower drawing leaves too little for the radar. */
+const MIN_RADAR_WIDTH = 270;
+
 const CHANGE_ICONS = {
   success: TrendingUp,
   danger: TrendingDown,
@@ -57,6 +60,7 @@ export function AuditScoreCard({ assessment, previous }: AuditScoreCardProps) {
         <ChangePill assessment={assessment} previous={previous} />
       </View>
       <ResponsiveChart
+        minDrawingWidth={MIN_RADAR_WIDTH}
         buildDrawing={(width) =>
           buildRadarOverPrevious(assessment, previous, width)
         }

@@ -9,7 +9,7 @@ export function ScoreBadge({ score }: { score: AuditScore }) {
   const colors = typeof score === "number" ? SCORE_COLORS[score] : undefined;
   return (
     <View
-      className="h-11 w-11 items-center justify-center rounded-xl border border-border-strong bg-surface-muted"
+      className="h-11 min-w-11 items-center justify-center rounded-xl border border-border-strong bg-surface-muted"
       style={
         colors && {
           backgroundColor: colors.background,

@@ -44,7 +44,8 @@ interface FmeaRowListProps {
 /** Cards on a phone, a table on a wide screen. */
 export function FmeaRowList({ tree, onOpenRow }: FmeaRowListProps) {
   const { site } = useSite();
-  const isWide = useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  const isWide = width / fontScale >= WIDE_LAYOUT_MIN_WIDTH;
   const contentStyle = useContentStyle(TABLE_MAX_WIDTH);
   const [isSortedByRpn, setIsSortedByRpn] = useState(true);
   const [isNeedsActionOnly, setIsNeedsActionOnly] = useState(false);

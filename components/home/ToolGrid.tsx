@@ -1,12 +1,12 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { LucideIcon } from "lucide-react-native";
 import ScanLine from "lucide-react-native/icons/scan-line";
-import { Pressable, View } from "react-native";
+import { Pressable, useWindowDimensions, View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
 import { IconTile } from "@/components/ui/IconTile";
 import { Text } from "@/components/ui/Text";
-import type { Tone } from "@/config/theme";
+import { type Tone, WIDE_LAYOUT_MIN_WIDTH } from "@/config/theme";
 import { TOOL_ICONS } from "@/config/toolIcons";
 import { TILE_TYPES, TOOLS } from "@/config/tools";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
@@ -16,19 +16,29 @@ const MAX_BADGE_COUNT = 99;
 
 interface TileProps {
   label: string;
+  /** Shown only on a tablet. */
+  description: string;
   icon: LucideIcon;
   tone: Tone;
   openCount?: number;
   onPress(): void;
 }
 
-function Tile({ label, icon, tone, openCount = 0, onPress }: TileProps) {
+function Tile({
+  label,
+  description,
+  icon,
+  tone,
+  openCount = 0,
+  onPress,
+}: TileProps) {
+  const isWide = useWindowDimensions().width >= WIDE_LAYOUT_MIN_WIDTH;
   return (
     <Pressable
       role="button"
       aria-label={openCount > 0 ? `${label}, ${openCount} open` : label}
       onPress={() => onPress()}
-      className="w-1/4 items-center gap-1.5 py-2 active:opacity-60"
+      className={`items-center active:opacity-60 ${isWide ? "w-1/2 flex-row gap-4 px-2 py-3" : "w-1/4 gap-1.5 py-2"}`}
     >
       <View>
         <IconTile icon={icon} tone={tone} />
@@ -45,15 +55,22 @@ function Tile({ label, icon, tone, openCount = 0, onPress }: TileProps) {
           </View>
         )}
       </View>
-      <Text
-        variant="caption"
-        weight="medium"
-        color="textPrimary"
-        maxFontSizeMultiplier={1.3}
-        className="text-center"
-      >
-        {label}
-      </Text>
+      {isWide ? (
+        <View className="flex-1">
+          <Text weight="semibold">{label}</Text>
+          <Text variant="caption">{description}</Text>
+        </View>
+      ) : (
+        <Text
+          variant="caption"
+          weight="medium"
+          color="textPrimary"
+          maxFontSizeMultiplier={1.3}
+          className="text-center"
+        >
+          {label}
+        </Text>
+      )}
     </Pressable>
   );
 }
@@ -70,6 +87,7 @@ export function ToolGrid() {
           <Tile
             key={type}
             label={TOOLS[type].label}
+            description={TOOLS[type].description}
             icon={TOOL_ICONS[type]}
             tone={TOOLS[type].tone}
             openCount={openCounts?.[type]}
@@ -78,6 +96,7 @@ export function ToolGrid() {
         ))}
         <Tile
           label="Scan"
+          description="Point the camera at a machine's label to open its page."
           icon={ScanLine}
           tone="neutral"
           onPress={() => navigation.navigate("Scan")}

@@ -1,6 +1,7 @@
 import { View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
+import { FieldRow } from "@/components/ui/fields/FieldRow";
 import { SelectField } from "@/components/ui/fields/SelectField";
 import { RowGroup } from "@/components/ui/RowGroup";
 import { SectionLabel } from "@/components/ui/SectionLabel";
@@ -115,22 +116,20 @@ export function ColumnMapping({
             }
           />
         )}
-        <View className="flex-row gap-3">
+        <FieldRow>
           <SelectField
             label="Starts at"
             options={rowOptions}
             value={header.rowIndex}
             onChange={(rowIndex) => changeHeader({ rowIndex })}
-            className="flex-1"
           />
           <SelectField
             label="Header"
             options={HEADER_HEIGHTS}
             value={header.rowCount}
             onChange={(rowCount) => changeHeader({ rowCount })}
-            className="flex-1"
           />
-        </View>
+        </FieldRow>
       </Card>
       {!hasTarget && (
         <ImportOptions type={type} settings={settings} onChange={onChange} />

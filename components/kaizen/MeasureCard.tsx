@@ -4,12 +4,12 @@ import {
   MAX_NAME_LENGTH,
   MAX_UNIT_LENGTH,
 } from "@taktwell/domain";
-import { View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
 import { AutosaveNumberField } from "@/components/ui/fields/AutosaveNumberField";
 import { AutosaveTextField } from "@/components/ui/fields/AutosaveTextField";
 import { ReadOnlyField } from "@/components/ui/fields/FieldFrame";
+import { FieldRow } from "@/components/ui/fields/FieldRow";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { DIRECTION_LABELS } from "@/services/tools/kaizen/kaizenText";
@@ -36,7 +36,7 @@ export function MeasureCard({ kaizen, isEditable }: MeasureCardProps) {
   const direction = data.betterDirection ?? DEFAULT_KAIZEN_DIRECTION;
   return (
     <Card title="Measure">
-      <View className="flex-row gap-3">
+      <FieldRow minWidths={[168, 72]}>
         <AutosaveTextField
           label="What you measure"
           placeholder="Changeover time"
@@ -44,7 +44,6 @@ export function MeasureCard({ kaizen, isEditable }: MeasureCardProps) {
           maxLength={MAX_NAME_LENGTH}
           isEditable={isEditable}
           onSave={(metricName) => updateRecord(kaizen, { metricName })}
-          className="flex-1"
         />
         <AutosaveTextField
           label="Unit"
@@ -54,9 +53,8 @@ export function MeasureCard({ kaizen, isEditable }: MeasureCardProps) {
           maxLength={MAX_UNIT_LENGTH}
           isEditable={isEditable}
           onSave={(unit) => updateRecord(kaizen, { unit })}
-          className="w-[28%]"
         />
-      </View>
+      </FieldRow>
       {isEditable ? (
         <SegmentedControl
           options={DIRECTION_OPTIONS}

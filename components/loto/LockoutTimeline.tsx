@@ -13,6 +13,7 @@ import { formatDateTime } from "@/utils/dates";
 import { joinDetails } from "@/utils/text";
 
 import { PhotoThumbnail } from "./PhotoThumbnail";
+import { TimelineMarker } from "./TimelineMarker";
 
 interface EventSignatureProps {
   signature: SiteRecord<"signature">;
@@ -45,19 +46,24 @@ export function LockoutTimeline({ tree }: { tree: RunTree }) {
           const isLast = index === entries.length - 1;
           return (
             <View key={id} className="flex-row gap-3">
-              <View className="items-center gap-1 pt-1.5">
-                <View
-                  className={`h-2.5 w-2.5 rounded-full ${index === 0 ? "bg-accent" : "bg-border-strong"}`}
-                />
+              <View className="items-center">
+                <TimelineMarker kind={entry.kind} />
                 {!isLast && <View className="w-px flex-1 bg-border" />}
               </View>
-              <View className={`flex-1 gap-0.5 ${isLast ? "pb-0" : "pb-4"}`}>
-                <Text weight="semibold">{entry.title}</Text>
-                {entry.details.map((detail, detailIndex) => (
-                  <Text key={detailIndex} variant="label" weight="regular">
-                    {detail}
-                  </Text>
-                ))}
+              <View
+                className={`flex-1 gap-0.5 pt-1 ${isLast ? "pb-0" : "pb-4"}`}
+              >
+                <View className="flex-row gap-2">
+                  <View className="flex-1 gap-0.5">
+                    <Text weight="semibold">{entry.title}</Text>
+                    {entry.details.map((detail, detailIndex) => (
+                      <Text key={detailIndex} variant="label" weight="regular">
+                        {detail}
+                      </Text>
+                    ))}
+                  </View>
+                  {photo && <PhotoThumbnail photo={photo} label="Open photo" />}
+                </View>
                 <Text variant="caption">
                   {joinDetails(
                     getMemberName(entry.memberId),
@@ -71,7 +77,6 @@ export function LockoutTimeline({ tree }: { tree: RunTree }) {
                   />
                 )}
               </View>
-              {photo && <PhotoThumbnail photo={photo} label="Open photo" />}
             </View>
           );
         })}

@@ -5,10 +5,13 @@ import { type TextInput, View } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { SegmentedProgress } from "@/components/ui/ProgressBar";
 import { Text } from "@/components/ui/Text";
+import { useFontScale } from "@/hooks/useFontScale";
 import { getOperatorName } from "@/services/tools/msa/studyText";
 import type { SiteRecord } from "@/types/records";
 
 import { ReadingField } from "./ReadingField";
+
+const LABEL_WIDTH = 56;
 
 interface GuidedRoundProps {
   record: SiteRecord<"msa_study">;
@@ -26,6 +29,7 @@ export function GuidedRound({
   const { parts, operators, trials, unit } = record.data;
   const operatorIndex = roundIndex % operators;
   const trialIndex = Math.floor(roundIndex / operators);
+  const fontScale = useFontScale();
   const inputsRef = useRef<(TextInput | null)[]>([]);
 
   return (
@@ -49,7 +53,7 @@ export function GuidedRound({
           key={`${roundIndex}-${partIndex}`}
           className="flex-row items-center gap-3"
         >
-          <Text variant="label" className="min-w-14">
+          <Text variant="label" style={{ minWidth: LABEL_WIDTH * fontScale }}>
             Part {partIndex + 1}
           </Text>
           <ReadingField

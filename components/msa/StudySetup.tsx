@@ -5,11 +5,11 @@ import {
   listIndices,
   resizeGageGrid,
 } from "@taktwell/domain";
-import { View } from "react-native";
 
 import { Card } from "@/components/ui/Card";
 import { AutosaveNumberField } from "@/components/ui/fields/AutosaveNumberField";
 import { AutosaveTextField } from "@/components/ui/fields/AutosaveTextField";
+import { FieldRow } from "@/components/ui/fields/FieldRow";
 import { SelectField } from "@/components/ui/fields/SelectField";
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
@@ -82,7 +82,7 @@ export function StudySetup({ record, isEditable }: StudySetupProps) {
           placeholder="Part and feature"
           {...bindText("feature")}
         />
-        <View className="flex-row gap-3">
+        <FieldRow minWidths={[160, 80]}>
           <AutosaveNumberField
             label="Tolerance"
             hint="Upper minus lower limit. Optional."
@@ -90,18 +90,16 @@ export function StudySetup({ record, isEditable }: StudySetupProps) {
             isPositive
             isEditable={isEditable}
             onSave={(tolerance) => updateRecord(record, { tolerance })}
-            className="flex-[2]"
           />
           <AutosaveTextField
             label="Unit"
             autoCapitalize="none"
-            className="flex-1"
             {...bindText("unit")}
           />
-        </View>
+        </FieldRow>
       </Card>
       <Card title="Study size">
-        <View className="flex-row gap-3">
+        <FieldRow minWidths={[74, 74, 74]}>
           {DIMENSIONS.map(({ name, label }) => (
             <SelectField
               key={name}
@@ -110,10 +108,9 @@ export function StudySetup({ record, isEditable }: StudySetupProps) {
               value={study[name]}
               isEditable={isEditable}
               onChange={(count) => resizeStudy({ [name]: count })}
-              className="flex-1"
             />
           ))}
-        </View>
+        </FieldRow>
         {listIndices(study.operators).map((operatorIndex) => (
           <AutosaveTextField
             key={operatorIndex}

@@ -1,6 +1,6 @@
 import { useFormContext } from "react-hook-form";
-import { View } from "react-native";
 
+import { FieldRow } from "@/components/ui/fields/FieldRow";
 import { FormNumberField } from "@/components/ui/fields/FormFields";
 import type { CountsValues } from "@/utils/oee/shiftSchemas";
 
@@ -12,10 +12,9 @@ export function CountFields() {
     isInteger: true,
     isLarge: true,
     selectTextOnFocus: true,
-    className: "flex-1",
   };
   return (
-    <View className="flex-row gap-3">
+    <FieldRow>
       <FormNumberField
         {...fieldProps}
         name="totalCount"
@@ -25,6 +24,6 @@ export function CountFields() {
         onSubmitEditing={() => setFocus("goodCount")}
       />
       <FormNumberField {...fieldProps} name="goodCount" label="Good count" />
-    </View>
+    </FieldRow>
   );
 }

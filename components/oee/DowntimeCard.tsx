@@ -4,7 +4,11 @@ import { View } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { MAX_LABEL_SCALE, Text } from "@/components/ui/Text";
 import { getReasonLabel } from "@/config/tools/oee";
+import { useFontScale } from "@/hooks/useFontScale";
 import { formatMinutes } from "@/utils/oee/formatOee";
+
+const LABEL_WIDTH = 88;
+const VALUE_WIDTH = 60;
 
 /** One shift's downtime by reason, largest first. */
 export function DowntimeCard({
@@ -12,6 +16,7 @@ export function DowntimeCard({
 }: {
   measuredShift: MeasuredShift;
 }) {
+  const scale = useFontScale(MAX_LABEL_SCALE);
   const losses = listDowntimeLosses([measuredShift]);
   const [largestLoss] = losses;
   if (!largestLoss) return null;
@@ -35,7 +40,7 @@ export function DowntimeCard({
           <Text
             variant="label"
             weight="regular"
-            className="w-1/3"
+            style={{ width: LABEL_WIDTH * scale }}
             maxFontSizeMultiplier={MAX_LABEL_SCALE}
           >
             {getReasonLabel(reason)}
@@ -52,7 +57,8 @@ export function DowntimeCard({
             variant="label"
             weight="semibold"
             color="textPrimary"
-            className="w-[22%] text-right"
+            className="text-right"
+            style={{ width: VALUE_WIDTH * scale }}
             maxFontSizeMultiplier={MAX_LABEL_SCALE}
           >
             {formatMinutes(durationMin)}

@@ -28,6 +28,7 @@ export function MachineComparisonCard({
           )}
           valueText={formatPercent(result.oee)}
           ratio={result.oee}
+          target={oeeTarget}
         />
       ))}
     </Card>

@@ -1,7 +1,7 @@
 import { MAX_NAME_LENGTH } from "@taktwell/domain";
 import { useFormContext } from "react-hook-form";
-import { View } from "react-native";
 
+import { FieldRow } from "@/components/ui/fields/FieldRow";
 import {
   FormNumberField,
   FormTextField,
@@ -13,22 +13,20 @@ export function ProductFields() {
   const { control } =
     useFormContext<Pick<ShiftValues, "product" | "idealCycleSec">>();
   return (
-    <View className="flex-row gap-3">
+    <FieldRow minWidths={[144, 96]}>
       <FormTextField
         control={control}
         name="product"
         label="Product"
         placeholder="Optional"
         maxLength={MAX_NAME_LENGTH}
-        className="flex-[3]"
       />
       <FormNumberField
         control={control}
         name="idealCycleSec"
         label="Ideal cycle"
         unit="s"
-        className="flex-[2]"
       />
-    </View>
+    </FieldRow>
   );
 }

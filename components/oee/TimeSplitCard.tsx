@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { ResponsiveChart } from "@/components/charts/ResponsiveChart";
 import { Card } from "@/components/ui/Card";
-import { Text } from "@/components/ui/Text";
+import { MAX_LABEL_SCALE, Text } from "@/components/ui/Text";
 import { useThemeColors } from "@/hooks/useThemeColors";
 import { buildTimeSplit, listTimeShares } from "@/utils/charts/buildTimeSplit";
 import { formatPercent } from "@/utils/numbers";
@@ -31,10 +31,19 @@ export function TimeSplitCard({ result }: { result: OeeResult }) {
               className="h-3 w-3 rounded-sm"
               style={{ backgroundColor: colors[color] }}
             />
-            <Text variant="label" weight="regular" className="flex-1">
+            <Text
+              variant="label"
+              weight="regular"
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              className="flex-1"
+            >
               {label}
             </Text>
-            <Text variant="caption" isTabular>
+            <Text
+              variant="caption"
+              isTabular
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+            >
               {formatMinutes(durationMin, result.plannedMin)}
             </Text>
             <Text
@@ -42,7 +51,8 @@ export function TimeSplitCard({ result }: { result: OeeResult }) {
               weight="semibold"
               color="textPrimary"
               isTabular
-              className="min-w-14 text-right"
+              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              className="min-w-[22%] text-right"
             >
               {formatPercent(share)}
             </Text>

@@ -3,6 +3,7 @@ import { type Control, useController } from "react-hook-form";
 import { View } from "react-native";
 
 import { Chip } from "@/components/ui/Chip";
+import { FieldRow } from "@/components/ui/fields/FieldRow";
 import {
   FormNumberField,
   FormTextField,
@@ -42,14 +43,13 @@ export function MeasurementFields({
           ))}
         </View>
       </View>
-      <View className="flex-row flex-wrap gap-3">
+      <FieldRow minWidths={[144, 144]}>
         <FormNumberField
           control={control}
           name="lsl"
           label="Lower limit (LSL)"
           placeholder="None"
           canBeNegative
-          className="min-w-36 flex-1"
         />
         <FormNumberField
           control={control}
@@ -57,9 +57,8 @@ export function MeasurementFields({
           label="Upper limit (USL)"
           placeholder="None"
           canBeNegative
-          className="min-w-36 flex-1"
         />
-      </View>
+      </FieldRow>
     </>
   );
 }

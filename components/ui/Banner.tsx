@@ -28,7 +28,9 @@ export function Banner({
   children,
 }: BannerProps) {
   const { className, text } = TONE_STYLES[tone];
-  const bannerClassName = `min-h-12 justify-center gap-3 rounded-2xl px-4 py-3 ${className}`;
+  // The neutral background is too close to the page's to show an edge.
+  const borderClassName = tone === "neutral" ? "border border-border" : "";
+  const bannerClassName = `min-h-12 justify-center gap-3 rounded-2xl px-4 py-3 ${className} ${borderClassName}`;
   const content = (
     <View className="flex-row items-center gap-3">
       <Icon icon={icon} color={text} size={22} />

@@ -24,14 +24,18 @@ export function CountTile({
   onPress,
   isSelected = false,
 }: CountTileProps) {
-  const { className, text } = TONE_STYLES[count ? tone : "neutral"];
+  const shownTone = count ? tone : "neutral";
+  const { className, text } = TONE_STYLES[shownTone];
+  // The neutral background is too close to the page's to show an edge.
+  const idleBorder =
+    shownTone === "neutral" ? "border-border" : "border-transparent";
   return (
     <Pressable
       role="button"
       aria-label={count === undefined ? label : `${count} ${label}`}
       accessibilityState={{ selected: isSelected }}
       onPress={() => onPress()}
-      className={`flex-1 rounded-2xl border-2 px-2.5 py-2 active:opacity-70 ${className} ${isSelected ? "border-accent" : "border-transparent"}`}
+      className={`flex-1 rounded-2xl border-2 px-2.5 py-2 active:opacity-70 ${className} ${isSelected ? "border-accent" : idleBorder}`}
     >
       <Text variant="heading" color={text} isTabular>
         {formatNumber(count)}

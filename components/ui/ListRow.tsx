@@ -4,10 +4,11 @@ import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
 import type { Tone } from "@/config/theme";
+import { useIsStackedLayout } from "@/hooks/useFontScale";
 
 import { Icon } from "./Icon";
 import { IconTile } from "./IconTile";
-import { Text } from "./Text";
+import { MAX_LABEL_SCALE, Text } from "./Text";
 
 interface ListRowProps {
   title: string;
@@ -22,6 +23,8 @@ interface ListRowProps {
 }
 
 const ROW_CLASS_NAME = "min-h-14 flex-row items-center gap-3 px-4 py-3";
+/** Matches an e-mail address or a URL, which has no space to wrap at. */
+const LONG_WORD_PATTERN = /\S{16}/;
 
 export function ListRow({
   title,
@@ -32,14 +35,27 @@ export function ListRow({
   trailing,
   onPress,
 }: ListRowProps) {
+  const isStacked = useIsStackedLayout();
   const content = (
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} size="small" />)}
       <View className="flex-1 gap-0.5">
         <Text weight="semibold">{title}</Text>
-        {!!subtitle && <Text variant="caption">{subtitle}</Text>}
+        {!!subtitle && (
+          <Text
+            variant="caption"
+            {...(LONG_WORD_PATTERN.test(subtitle) && {
+              maxFontSizeMultiplier: MAX_LABEL_SCALE,
+            })}
+          >
+            {subtitle}
+          </Text>
+        )}
+        {isStacked && !!trailing && (
+          <View className="flex-row">{trailing}</View>
+        )}
       </View>
-      {trailing}
+      {!isStacked && trailing}
     </>
   );
   if (!onPress) return <View className={ROW_CLASS_NAME}>{content}</View>;

@@ -6,22 +6,42 @@ import { useThemeColors } from "@/hooks/useThemeColors";
 
 import { Text } from "./Text";
 
+const TARGET_TICK_STYLE = { top: -3, bottom: -3, width: 2, marginLeft: -1 };
+
 interface ProgressBarProps {
   /** From 0 to 1; values outside are clamped. */
   ratio: number | null;
+  /** Marked with a tick, on the scale of `ratio`. */
+  target?: number | null;
   color?: ColorName;
 }
 
 /** Decorative: the value must also appear as text. */
-export function ProgressBar({ ratio, color = "accent" }: ProgressBarProps) {
+export function ProgressBar({
+  ratio,
+  target = null,
+  color = "accent",
+}: ProgressBarProps) {
   const colors = useThemeColors();
   const percent = clampValue(ratio || 0, 0, 1) * 100;
   return (
-    <View className="h-1.5 overflow-hidden rounded-full bg-border">
-      <View
-        className="h-full rounded-full"
-        style={{ width: `${percent}%`, backgroundColor: colors[color] }}
-      />
+    <View>
+      <View className="h-1.5 overflow-hidden rounded-full bg-border">
+        <View
+          className="h-full rounded-full"
+          style={{ width: `${percent}%`, backgroundColor: colors[color] }}
+        />
+      </View>
+      {target !== null && (
+        <View
+          className="absolute rounded-full"
+          style={{
+            ...TARGET_TICK_STYLE,
+            left: `${clampValue(target, 0, 1) * 100}%`,
+            backgroundColor: colors.textPrimary,
+          }}
+        />
+      )}
     </View>
   );
 }

@@ -45,7 +45,7 @@ export function Sheet({
           style={{
             flexShrink: 1,
             width: "100%",
-            maxWidth: 640,
+            maxWidth: 720,
             alignSelf: "center",
           }}
         >

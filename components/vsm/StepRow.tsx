@@ -3,6 +3,7 @@ import { Pressable, View } from "react-native";
 
 import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
+import { useIsStackedLayout } from "@/hooks/useFontScale";
 import { joinDetails } from "@/utils/text";
 import { formatSeconds } from "@/utils/vsm/durations";
 
@@ -14,6 +15,12 @@ interface StepRowProps {
 }
 
 export function StepRow({ step, onPress }: StepRowProps) {
+  const isStacked = useIsStackedLayout();
+  const pill = step.valueAdding ? (
+    <Pill label="Adds value" tone="info" />
+  ) : (
+    <Pill label="No value" tone="warning" />
+  );
   const content = (
     <>
       <View className="flex-1 gap-0.5">
@@ -31,12 +38,9 @@ export function StepRow({ step, onPress }: StepRowProps) {
             </Text>
           )}
         </Text>
+        {isStacked && <View className="flex-row">{pill}</View>}
       </View>
-      {step.valueAdding ? (
-        <Pill label="Adds value" tone="info" />
-      ) : (
-        <Pill label="No value" tone="warning" />
-      )}
+      {!isStacked && pill}
     </>
   );
   if (!onPress) return <View className={ROW_CLASS_NAME}>{content}</View>;

@@ -1,9 +1,9 @@
 import { yupResolver } from "@hookform/resolvers/yup";
 import { MAX_NAME_LENGTH, type VsmStep } from "@taktwell/domain";
 import { Controller, useForm } from "react-hook-form";
-import { View } from "react-native";
 
 import { CheckRow } from "@/components/ui/CheckRow";
+import { FieldRow } from "@/components/ui/fields/FieldRow";
 import {
   FormNumberField,
   FormTextField,
@@ -98,22 +98,20 @@ export function StepSheet({
           )}
         />
       ))}
-      <View className="flex-row gap-3">
+      <FieldRow>
         <FormNumberField
           control={control}
           name="operators"
           label="Operators"
           isInteger
-          className="flex-1"
         />
         <FormNumberField
           control={control}
           name="inventory"
           label="Parts waiting"
           isInteger
-          className="flex-1"
         />
-      </View>
+      </FieldRow>
       <RowGroup>
         <Controller
           control={control}

@@ -5,16 +5,17 @@ import { formatTarget } from "../oee/formatOee";
 const START_ANGLE_DEG = 135;
 const SWEEP_ANGLE_DEG = 270;
 const TRACK_WIDTH = 11;
-const TARGET_OVERHANG = 3;
+const TARGET_RADIUS = 4.5;
+const MARGIN = 3;
 
-/** A 270° arc from 0 to 100%, with a tick at `target`. */
+/** A 270° arc from 0 to 100%, with a ring at `target`. */
 export function buildOeeGauge(
   oee: number | null,
   target: number | null,
   width: number,
 ): Drawing {
   const center = width / 2;
-  const radius = center - TRACK_WIDTH / 2 - TARGET_OVERHANG;
+  const radius = center - TRACK_WIDTH / 2 - MARGIN;
 
   function getPoint(ratio: number, distance = radius): Point {
     const angle = ((START_ANGLE_DEG + ratio * SWEEP_ANGLE_DEG) * Math.PI) / 180;
@@ -46,16 +47,14 @@ export function buildOeeGauge(
     ];
   }
 
-  function buildTargetTick(ratio: number): Shape {
-    const halfLength = TRACK_WIDTH / 2 + TARGET_OVERHANG;
-    const inner = getPoint(ratio, radius - halfLength);
-    const outer = getPoint(ratio, radius + halfLength);
+  function buildTargetMarker(ratio: number): Shape {
+    const { x, y } = getPoint(ratio);
     return {
-      kind: "line",
-      x1: inner.x,
-      y1: inner.y,
-      x2: outer.x,
-      y2: outer.y,
+      kind: "circle",
+      cx: x,
+      cy: y,
+      r: TARGET_RADIUS,
+      fill: "surface",
       stroke: "textPrimary",
       strokeWidth: 2,
     };
@@ -67,7 +66,7 @@ export function buildOeeGauge(
     shapes: [
       ...buildArc(1, "border"),
       ...(oee ? buildArc(oee, "accent") : []),
-      ...(target === null ? [] : [buildTargetTick(target)]),
+      ...(target === null ? [] : [buildTargetMarker(target)]),
       {
         kind: "text",
         text: formatPercent(oee),

@@ -7,9 +7,10 @@ import {
 
 import { buildGridLine } from "./buildGridLine";
 import { formatShortDate, formatTime } from "../dates";
-import { formatPercent } from "../numbers";
+import { formatNumber, formatPercent } from "../numbers";
 import type { Drawing, Shape } from "./drawing";
 import { createLinearScale } from "./scale";
+import { estimateTextWidth } from "./textLayout";
 
 export interface TrendPoint {
   label: string;
@@ -18,8 +19,9 @@ export interface TrendPoint {
 
 const HEIGHT = 168;
 const PLOT = { top: 10, bottom: HEIGHT - 24, rightMargin: 40 };
-const MAX_BAR_WIDTH = 32;
+const MAX_BAR_WIDTH = 44;
 const MIN_LABEL_GAP = 14;
+const MIN_LABELLED_BAR_HEIGHT = 24;
 
 /** One point per day; for a single day, one per shift start time. */
 export function listTrendPoints(
@@ -82,7 +84,7 @@ function buildDateLabels(points: TrendPoint[], slotWidth: number): Shape[] {
   });
 }
 
-/** Bars from 0 to 100% under a dashed target line. */
+/** Bars from 0 to 100% under a dashed target line, each with its value where that fits. */
 export function buildOeeTrend(
   points: TrendPoint[],
   { target, selectedIndex }: { target: number | null; selectedIndex?: number },
@@ -90,7 +92,7 @@ export function buildOeeTrend(
 ): Drawing {
   const getY = createLinearScale([0, 1], [PLOT.bottom, PLOT.top]);
   const slotWidth = getSlotWidth(points.length, width);
-  const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * 0.7);
+  const barWidth = Math.min(MAX_BAR_WIDTH, slotWidth * 0.8);
 
   function buildLevel(ratio: number): Shape[] {
     return buildGridLine({
@@ -111,10 +113,25 @@ export function buildOeeTrend(
     if (oee === null) return [];
     const height = Math.max(1, PLOT.bottom - getY(oee));
     const isDimmed = selectedIndex !== undefined && index !== selectedIndex;
+    const centerX = (index + 0.5) * slotWidth;
+    const text = formatNumber(oee * 100, 1);
+    const hasLabel =
+      !isDimmed &&
+      height >= MIN_LABELLED_BAR_HEIGHT &&
+      estimateTextWidth(text, 12) + 4 <= barWidth;
+    const label: Shape = {
+      kind: "text",
+      text,
+      x: centerX,
+      y: PLOT.bottom - 8,
+      anchor: "middle",
+      weight: "semibold",
+      fill: "surface",
+    };
     return [
       {
         kind: "rect",
-        x: (index + 0.5) * slotWidth - barWidth / 2,
+        x: centerX - barWidth / 2,
         y: PLOT.bottom - height,
         width: barWidth,
         height,
@@ -122,6 +139,7 @@ export function buildOeeTrend(
         fill: "accent",
         opacity: isDimmed ? 0.35 : 1,
       },
+      ...(hasLabel ? [label] : []),
     ];
   });
 

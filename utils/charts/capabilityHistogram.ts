@@ -1,4 +1,4 @@
-import { formatNumberInput } from "../numbers";
+import { formatNumber, formatNumberInput } from "../numbers";
 import type { Drawing, Shape } from "./drawing";
 import { createLinearScale, getNiceAxis } from "./scale";
 
@@ -104,7 +104,8 @@ export function buildCapabilityHistogram(options: HistogramOptions): Drawing {
       };
     },
   );
-  const ticks = getNiceAxis([min, max], 3).ticks.filter(
+  const axis = getNiceAxis([min, max], 3);
+  const ticks = axis.ticks.filter(
     (tick) => getX(tick) > 24 && getX(tick) < width - 24,
   );
   const getAnchor = (value: number) =>
@@ -149,7 +150,7 @@ export function buildCapabilityHistogram(options: HistogramOptions): Drawing {
         kind: "text",
         x: getX(tick),
         y: HEIGHT - 4,
-        text: formatNumberInput(tick),
+        text: formatNumber(tick, axis.decimalCount),
         anchor: "middle",
       })),
     ],

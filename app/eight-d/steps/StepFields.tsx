@@ -1,11 +1,11 @@
 import type { EightDStepKey } from "@taktwell/domain";
 import type { ReactNode } from "react";
-import { View } from "react-native";
 
 import { AttachmentStrip } from "@/components/records/attachments/AttachmentStrip";
 import { Card } from "@/components/ui/Card";
 import { AutosaveTextField } from "@/components/ui/fields/AutosaveTextField";
 import { DateField } from "@/components/ui/fields/DateField";
+import { FieldRow } from "@/components/ui/fields/FieldRow";
 import { MemberField } from "@/components/ui/fields/MemberField";
 import { EIGHT_D_STEPS } from "@/config/tools/eightDLabels";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
@@ -47,13 +47,12 @@ export function StepFields({
         isEditable={isEditable}
         onSave={(text) => updateStep({ text })}
       />
-      <View className="flex-row flex-wrap gap-3">
+      <FieldRow minWidths={[144, 144]}>
         <MemberField
           label="Owner"
           value={step.ownerId}
           isEditable={isEditable}
           onChange={(ownerId) => updateStep({ ownerId })}
-          className="min-w-36 flex-1"
         />
         <DateField
           label="Due date"
@@ -61,9 +60,8 @@ export function StepFields({
           isEditable={isEditable}
           onChange={(due) => updateStep({ due })}
           onClear={() => updateStep({ due: null })}
-          className="min-w-36 flex-1"
         />
-      </View>
+      </FieldRow>
     </>
   );
   return (

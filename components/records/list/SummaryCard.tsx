@@ -5,6 +5,7 @@ import { Avatar } from "@/components/ui/Avatar";
 import { Card } from "@/components/ui/Card";
 import { MAX_LABEL_SCALE, Text } from "@/components/ui/Text";
 import { useOpenRecord } from "@/hooks/useAppNavigation";
+import { useIsStackedLayout } from "@/hooks/useFontScale";
 import { useSite } from "@/hooks/useSite";
 import { useToday } from "@/hooks/useToday";
 import type { RecordSummary } from "@/types/records";
@@ -31,6 +32,7 @@ export function SummaryCard({
 }: SummaryCardProps) {
   const openRecord = useOpenRecord();
   const { site, getMemberName } = useSite();
+  const isStacked = useIsStackedLayout();
   const today = useToday();
   const updatedDate = formatRelativeDate(
     getInstantDate(summary.updatedAt, site.timezone),
@@ -50,7 +52,7 @@ export function SummaryCard({
           </Text>
           <StatusPill type={summary.type} status={summary.status} />
         </View>
-        <Text variant="title" numberOfLines={2}>
+        <Text variant="title" numberOfLines={isStacked ? 4 : 2}>
           {summary.title}
         </Text>
       </View>

@@ -7,6 +7,7 @@ import { Keyboard, ScrollView, View } from "react-native";
 import { type InferType, object, string } from "yup";
 
 import { Button } from "@/components/ui/Button";
+import { FieldRow } from "@/components/ui/fields/FieldRow";
 import { FormTextField } from "@/components/ui/fields/FormFields";
 import { Footer } from "@/components/ui/Footer";
 import { Text } from "@/components/ui/Text";
@@ -75,26 +76,22 @@ export function SignatureForm({
           contentContainerClassName="gap-3 p-4"
         >
           {children}
-          <View className="flex-row gap-3">
-            <View className="flex-1">
-              <FormTextField
-                control={form.control}
-                name="name"
-                label="Name"
-                maxLength={MAX_NAME_LENGTH}
-                autoCapitalize="words"
-              />
-            </View>
-            <View className="flex-1">
-              <FormTextField
-                control={form.control}
-                name="role"
-                label="Role"
-                placeholder="Job title"
-                maxLength={MAX_NAME_LENGTH}
-              />
-            </View>
-          </View>
+          <FieldRow>
+            <FormTextField
+              control={form.control}
+              name="name"
+              label="Name"
+              maxLength={MAX_NAME_LENGTH}
+              autoCapitalize="words"
+            />
+            <FormTextField
+              control={form.control}
+              name="role"
+              label="Role"
+              placeholder="Job title"
+              maxLength={MAX_NAME_LENGTH}
+            />
+          </FieldRow>
           {name !== accountName && (
             <Text variant="caption">
               {`The signature will show that ${accountName}’s account was used.`}

@@ -6,6 +6,7 @@ import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { SIGNATURE_TYPE_LABELS } from "@/config/signatures";
 import { type RootType, TOOLS } from "@/config/tools";
+import { useIsStackedLayout } from "@/hooks/useFontScale";
 import { useSite } from "@/hooks/useSite";
 import type { SiteRecord } from "@/types/records";
 import { formatDateTime } from "@/utils/dates";
@@ -26,16 +27,17 @@ export function SignatureRow({
   isVoid,
 }: SignatureRowProps) {
   const { site, getMemberName } = useSite();
+  const isStacked = useIsStackedLayout();
   const { data } = signature;
   const accountName = getMemberName(data.signerId);
   return (
-    <View className="flex-row items-start gap-3">
+    <View className={isStacked ? "gap-1" : "flex-row items-start gap-3"}>
       <SignatureImage
         signature={data}
         isFaded={isVoid}
         className="h-14 w-[92px] rounded-[10px]"
       />
-      <View className="flex-1 gap-0.5">
+      <View className={`gap-0.5 ${isStacked ? "" : "flex-1"}`}>
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text weight="semibold" className="shrink">
             {data.name}

@@ -3,6 +3,7 @@ import { View } from "react-native";
 import { Card } from "@/components/ui/Card";
 import { ReadOnlyField } from "@/components/ui/fields/FieldFrame";
 import { Text } from "@/components/ui/Text";
+import { useIsStackedLayout } from "@/hooks/useFontScale";
 import type { SignedGroup } from "@/services/signatures/describeSignedContent";
 import { useListSignedAttachmentsQuery } from "@/store/signaturesApi";
 import { formatCount } from "@/utils/numbers";
@@ -43,6 +44,7 @@ function SignedAttachments({ ids }: { ids: string[] }) {
 }
 
 export function SignedGroupCard({ group }: { group: SignedGroup }) {
+  const isStacked = useIsStackedLayout();
   return (
     <Card title={group.title}>
       <View className="flex-row flex-wrap gap-y-3">
@@ -52,7 +54,9 @@ export function SignedGroupCard({ group }: { group: SignedGroup }) {
             label={label}
             text={text}
             className={
-              text.length > MAX_HALF_WIDTH_LENGTH ? "w-full" : "w-1/2 pr-3"
+              isStacked || text.length > MAX_HALF_WIDTH_LENGTH
+                ? "w-full"
+                : "w-1/2 pr-3"
             }
           />
         ))}

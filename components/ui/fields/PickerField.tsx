@@ -3,6 +3,8 @@ import X from "lucide-react-native/icons/x";
 import type { ReactNode } from "react";
 import { Pressable, View } from "react-native";
 
+import { useFontScale } from "@/hooks/useFontScale";
+
 import { Icon } from "../Icon";
 import { IconButton } from "../IconButton";
 import { Text } from "../Text";
@@ -12,6 +14,9 @@ import {
   INPUT_BOX_CLASS_NAME,
   ReadOnlyField,
 } from "./FieldFrame";
+
+const LINE_HEIGHT = 22;
+const VERTICAL_PADDING = 13;
 
 interface PickerFieldProps extends FieldProps {
   /** Empty while nothing is picked. */
@@ -31,6 +36,7 @@ export function PickerField({
   onClear,
   ...frameProps
 }: PickerFieldProps) {
+  const fontScale = useFontScale();
   const { label, error, isEditable = true } = frameProps;
   if (!isEditable) return <ReadOnlyField {...frameProps} text={text} />;
   return (
@@ -42,19 +48,23 @@ export function PickerField({
           role="button"
           aria-label={`${label}: ${text || placeholder}`}
           onPress={() => onPress()}
-          className={`min-h-12 flex-1 flex-row items-center gap-2 pl-3 active:opacity-60 ${onClear && text ? "-mr-3" : "pr-3"}`}
+          className={`flex-1 flex-row items-center gap-2 pl-3 active:opacity-60 ${onClear && text ? "-mr-3" : "pr-1"}`}
+          style={{ minHeight: LINE_HEIGHT * fontScale + 2 * VERTICAL_PADDING }}
         >
           {leading}
           <Text
             variant="input"
             color={text ? "textPrimary" : "textSecondary"}
             numberOfLines={2}
-            maxFontSizeMultiplier={1.7}
             className="flex-1"
           >
             {text || placeholder}
           </Text>
-          {!leading && <Icon icon={ChevronDown} size={18} />}
+          {!leading && (
+            <View className="pr-2">
+              <Icon icon={ChevronDown} size={18} />
+            </View>
+          )}
         </Pressable>
         {onClear && text !== "" && (
           <IconButton icon={X} label={`Clear ${label}`} onPress={onClear} />

@@ -10,6 +10,7 @@ import { formatEnergySource, getStepLabel } from "./procedureText";
 
 export interface TimelineEntry {
   id: string;
+  kind: LotoEventKind | "started" | "photo";
   time: string;
   memberId: string;
   title: string;
@@ -63,6 +64,7 @@ export function listTimelineEntries(
   const signatures = listDescendants(tree, "signature");
   const photoEntries = listEvidencePhotos(tree).map((photo) => ({
     id: photo.id,
+    kind: "photo" as const,
     time: photo.createdAt,
     memberId: photo.createdBy,
     title: "Photo taken",
@@ -73,6 +75,7 @@ export function listTimelineEntries(
     .sort((left, right) => left.data.seenIds.length - right.data.seenIds.length)
     .map((event) => ({
       id: event.id,
+      kind: event.data.kind,
       time: event.createdAt,
       memberId: event.data.memberId,
       title: EVENT_TITLES[event.data.kind],
@@ -84,6 +87,7 @@ export function listTimelineEntries(
   return [
     {
       id,
+      kind: "started",
       time: run.startedAt,
       memberId: run.performerId,
       title: "Lockout started",
