@@ -3,11 +3,17 @@ import { join } from "node:path";
 
 // Fails when `npm run export:native` bundled a file of the development tooling.
 
-const PLATFORMS = ["ios", "android"];
+const BUNDLES = [
+  { directory: "dist/_expo/static/js/ios", expectedSource: "app/App.tsx" },
+  { directory: "dist/_expo/static/js/android", expectedSource: "app/App.tsx" },
+  {
+    directory: "dist/www.bundle",
+    expectedSource: "services/device/spreadsheet-parser/runParseJob.ts",
+  },
+];
 const DEVELOPMENT_SOURCE = /^\/?(dev|testing|e2e|benchmarks|server)\//;
 
-function listBundledSources(platform: string): string[] {
-  const directory = join("dist/_expo/static/js", platform);
+function listBundledSources(directory: string): string[] {
   return readdirSync(directory)
     .filter((fileName) => fileName.endsWith(".map"))
     .flatMap((fileName) => {
@@ -20,21 +26,21 @@ function listBundledSources(platform: string): string[] {
     });
 }
 
-for (const platform of PLATFORMS) {
-  const sources = listBundledSources(platform);
+for (const { directory, expectedSource } of BUNDLES) {
+  const sources = listBundledSources(directory);
   // Proves that the paths have the form that DEVELOPMENT_SOURCE expects.
-  if (!sources.some((source) => /^\/?app\/App\.tsx$/.test(source))) {
-    throw new Error(`The ${platform} source map does not list app/App.tsx`);
+  if (!sources.some((source) => source.replace(/^\//, "") === expectedSource)) {
+    throw new Error(`No source map in ${directory} lists ${expectedSource}`);
   }
   const developmentSources = sources.filter((source) =>
     DEVELOPMENT_SOURCE.test(source),
   );
   if (developmentSources.length > 0) {
     throw new Error(
-      `The ${platform} bundle contains ${developmentSources.join(", ")}`,
+      `The bundle in ${directory} contains ${developmentSources.join(", ")}`,
     );
   }
   console.log(
-    `${platform}: ${sources.length} modules, none from the development tooling`,
+    `${directory}: ${sources.length} modules, none from the development tooling`,
   );
 }

@@ -1,6 +1,8 @@
 import type { AxiosAdapter } from "axios";
 import type { ComponentType, Ref } from "react";
 
+import type { ParseRequest, SourceSheet } from "./import/types";
+
 export type SqlValue = string | number | null;
 
 /** The subset of expo-sqlite's asynchronous API that the app uses. */
@@ -159,6 +161,13 @@ export interface HtmlViewerProps {
   accessibilityLabel: string;
 }
 
+/** Mounted while it runs `parseSheets` off the app's thread. Unmounting cancels it. */
+export interface SpreadsheetParserProps {
+  request: ParseRequest;
+  onParse(sheets: SourceSheet[]): void;
+  onError(error: unknown): void;
+}
+
 /** Everything that needs the device. An entry point passes it to `App`. */
 export interface Services {
   defaultServerUrl: string;
@@ -180,4 +189,5 @@ export interface Services {
   DatePicker: ComponentType<DatePickerProps>;
   QrScanner: ComponentType<QrScannerProps>;
   HtmlViewer: ComponentType<HtmlViewerProps>;
+  SpreadsheetParser: ComponentType<SpreadsheetParserProps>;
 }

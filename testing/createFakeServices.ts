@@ -1,6 +1,7 @@
 import { type AxiosAdapter, AxiosError } from "axios";
 import type { Database } from "sql.js";
 
+import { SpreadsheetParser } from "@/dev/browser/SpreadsheetParser";
 import type { Services } from "@/services/types";
 
 import {
@@ -61,6 +62,7 @@ function createFakes() {
     DatePicker: FakeDatePicker,
     QrScanner: FakeQrScanner,
     HtmlViewer: FakeHtmlViewer,
+    SpreadsheetParser,
   } satisfies Services;
 }
 

@@ -1,9 +1,11 @@
 import { screen } from "@testing-library/react-native";
 
+import { MAX_SMALL_FILE_BYTES } from "@/services/import/readSourceFile";
 import { renderLocalSite } from "@/testing/renderApp";
 import { openTool, pressButton } from "@/testing/screenActions";
 
 const FMEA_CSV = "Failure mode;S;O;D\nTorque too low;8;5;3";
+const LARGE_FMEA_CSV = FMEA_CSV + "\n".repeat(MAX_SMALL_FILE_BYTES);
 
 async function startImport(toolLabel: string) {
   const phone = await renderLocalSite();
@@ -71,4 +73,23 @@ it("says why a file is refused", async () => {
   await pressButton("Choose a file");
 
   expect(await screen.findByText(/not an Excel or CSV file/)).toBeOnTheScreen();
+});
+
+it("reads a large file through the spreadsheet parser", async () => {
+  const { previewFile } = await startImport("FMEA");
+
+  await previewFile(LARGE_FMEA_CSV);
+
+  expect(await screen.findByText("1 failure mode")).toBeOnTheScreen();
+});
+
+it("cancels the reading of a large file", async () => {
+  const { services } = await startImport("FMEA");
+  services.SpreadsheetParser = () => null;
+  services.documentPicker.queueDocument("sample.csv", LARGE_FMEA_CSV);
+  await pressButton("Choose a file");
+
+  await pressButton("Cancel");
+
+  expect(await screen.findByText("Bring in a spreadsheet")).toBeOnTheScreen();
 });

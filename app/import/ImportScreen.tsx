@@ -6,7 +6,6 @@ import { ColumnMapping } from "@/components/import/ColumnMapping";
 import { EarlierImports } from "@/components/import/EarlierImports";
 import { ImportPreview } from "@/components/import/ImportPreview";
 import { ImportProgressCard } from "@/components/import/ImportProgressCard";
-import { useUndoImport } from "@/components/import/useUndoImport";
 import { RecordLoader } from "@/components/records/RecordLoader";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
@@ -16,8 +15,10 @@ import { Screen } from "@/components/ui/Screen";
 import { ViewOnlyState } from "@/components/ui/ViewOnlyState";
 import { TOOLS } from "@/config/tools";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useServices } from "@/hooks/useServices";
 import { useSite } from "@/hooks/useSite";
 import type { ImportType } from "@/services/import/importKinds";
+import { ROW_LIMIT_MESSAGE } from "@/services/import/rowLimit";
 import type { ScreenProps } from "@/types/navigation";
 import type { SiteRecord } from "@/types/records";
 
@@ -38,15 +39,18 @@ interface ImportFlowProps {
 
 function ImportFlow({ type, target }: ImportFlowProps) {
   const navigation = useAppNavigation();
-  const undoImport = useUndoImport();
+  const { SpreadsheetParser } = useServices();
   const {
     step,
     progress,
     errorMessage,
+    parserProps,
+    cancelParse,
     showStep,
     pickFile,
     previewImport,
     confirmImport,
+    undoImport,
   } = useImportFlow(type, target);
   const titles = {
     title: "Import",
@@ -61,8 +65,23 @@ function ImportFlow({ type, target }: ImportFlowProps) {
 
   if (progress) {
     return (
-      <Screen {...titles}>
+      <Screen
+        {...titles}
+        footer={
+          parserProps && (
+            <Footer>
+              <Button
+                label="Cancel"
+                variant="secondary"
+                onPress={cancelParse}
+                className="flex-1"
+              />
+            </Footer>
+          )
+        }
+      >
         <ImportProgressCard {...progress} />
+        {parserProps && <SpreadsheetParser {...parserProps} />}
       </Screen>
     );
   }
@@ -80,16 +99,17 @@ function ImportFlow({ type, target }: ImportFlowProps) {
           >
             <Button label="Choose a file" onPress={pickFile} />
           </EmptyState>
-          <EarlierImports type={type} />
+          <EarlierImports type={type} onUndo={undoImport} />
         </Screen>
       );
 
-    case "columns":
+    case "columns": {
+      const isTooLong = step.file.sheets[step.settings.sheetIndex]?.isTooLong;
       return (
         <Screen
           {...titles}
           footer={
-            <Footer>
+            <Footer hint={isTooLong ? ROW_LIMIT_MESSAGE : null}>
               <Button
                 label="Back"
                 variant="secondary"
@@ -97,6 +117,7 @@ function ImportFlow({ type, target }: ImportFlowProps) {
               />
               <Button
                 label="Preview"
+                isDisabled={isTooLong}
                 onPress={() => previewImport(step.file, step.settings)}
                 className="flex-1"
               />
@@ -112,6 +133,7 @@ function ImportFlow({ type, target }: ImportFlowProps) {
           />
         </Screen>
       );
+    }
 
     case "preview": {
       const { file, settings, plan } = step;
@@ -164,10 +186,7 @@ function ImportFlow({ type, target }: ImportFlowProps) {
               <Button
                 label="Undo"
                 variant="secondary"
-                onPress={async () =>
-                  (await undoImport(step.importId)) &&
-                  showStep({ name: "pick" })
-                }
+                onPress={() => undoImport(step.importId)}
               />
               <Button
                 label="Open"
@@ -183,6 +202,7 @@ function ImportFlow({ type, target }: ImportFlowProps) {
             </Footer>
           }
         >
+          {errorBanner}
           <EmptyState
             icon={CircleCheck}
             tone="success"

@@ -3,7 +3,11 @@ import { useState } from "react";
 import { useServices } from "@/hooks/useServices";
 import { useSite } from "@/hooks/useSite";
 import { useAppDispatch } from "@/hooks/useStore";
-import { buildImportEdits } from "@/services/import/importEdits";
+import { useToast } from "@/hooks/useToast";
+import {
+  buildImportEdits,
+  buildUndoEdits,
+} from "@/services/import/importEdits";
 import { IMPORT_KINDS, type ImportType } from "@/services/import/importKinds";
 import { ImportRefusal } from "@/services/import/ImportRefusal";
 import { type ImportPlan, planImport } from "@/services/import/planImport";
@@ -18,6 +22,8 @@ import type {
 import { openActiveSite } from "@/store/openActiveSite";
 import type { SiteRecord } from "@/types/records";
 import { getErrorMessage } from "@/utils/getErrorMessage";
+
+import { ParseCancellation, useLargeFileParser } from "./useLargeFileParser";
 
 // Android reports a CSV file under many types, so the name decides instead.
 const ANY_MIME_TYPES = ["*/*"];
@@ -48,10 +54,12 @@ export function useImportFlow(
 ) {
   const dispatch = useAppDispatch();
   const { documentPicker, hashing, clock } = useServices();
+  const showToast = useToast();
   const { site, members } = useSite();
   const [step, setStep] = useState<ImportStep>({ name: "pick" });
   const [progress, setProgress] = useState<ImportProgress | null>(null);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const { parserProps, parseLargeFile, cancelParse } = useLargeFileParser();
   const kind = IMPORT_KINDS[type];
 
   /** After a failure the current step stays, with a message. */
@@ -65,13 +73,12 @@ export function useImportFlow(
     try {
       setStep(await getNextStep((ratio) => setProgress({ label, ratio })));
     } catch (error) {
-      if (!(error instanceof ImportRefusal))
+      if (error instanceof ImportRefusal) {
+        setErrorMessage(error.userMessage);
+      } else if (!(error instanceof ParseCancellation)) {
         console.error(`Import step ${step.name} failed`, error);
-      setErrorMessage(
-        error instanceof ImportRefusal
-          ? error.userMessage
-          : getErrorMessage(error, fallbackMessage),
-      );
+        setErrorMessage(getErrorMessage(error, fallbackMessage));
+      }
     }
     setProgress(null);
   }
@@ -80,6 +87,8 @@ export function useImportFlow(
     step,
     progress,
     errorMessage,
+    parserProps,
+    cancelParse,
 
     showStep(nextStep: ImportStep) {
       setErrorMessage(null);
@@ -94,11 +103,11 @@ export function useImportFlow(
           const pickedDocument =
             await documentPicker.pickDocument(ANY_MIME_TYPES);
           if (!pickedDocument) return { name: "pick" };
-          const file = await readSourceFile(
-            pickedDocument,
-            kind.fields,
+          const file = await readSourceFile(pickedDocument, {
+            fields: kind.fields,
             hashing,
-          );
+            parseLargeFile,
+          });
           return {
             name: "columns",
             file,
@@ -138,7 +147,7 @@ export function useImportFlow(
         async (onProgress) => {
           const siteStore = await dispatch(openActiveSite());
           await siteStore.writeRecords(
-            buildImportEdits(type, file, content, context),
+            await buildImportEdits(type, file, content, context),
             onProgress,
           );
           return {
@@ -147,6 +156,24 @@ export function useImportFlow(
             rootId: content.rootId,
             countText: content.countText,
           };
+        },
+      ),
+
+    undoImport: (importId: string) =>
+      runTask(
+        "Undoing the import",
+        "The import was not undone. Check the phone's free space and try again.",
+        async (onProgress) => {
+          const siteStore = await dispatch(openActiveSite());
+          const [batch] = await siteStore.records.getRecords([importId]);
+          if (batch?.type !== "import_batch")
+            throw new Error(`importId ${importId} matches no import_batch`);
+          await siteStore.writeRecords(
+            await buildUndoEdits(siteStore.records, batch),
+            onProgress,
+          );
+          showToast({ message: "The import was moved to the trash" });
+          return { name: "pick" };
         },
       ),
   };

@@ -9,12 +9,14 @@ import { useListImportsQuery } from "@/store/importApi";
 import type { SiteRecord } from "@/types/records";
 import { formatDateTime } from "@/utils/dates";
 
-import { useUndoImport } from "./useUndoImport";
+interface EarlierImportsProps {
+  type: ImportType;
+  onUndo(importId: string): void;
+}
 
-export function EarlierImports({ type }: { type: ImportType }) {
+export function EarlierImports({ type, onUndo }: EarlierImportsProps) {
   const { site } = useSite();
   const requestConfirmation = useConfirmation();
-  const undoImport = useUndoImport();
   const { data: batches = [] } = useListImportsQuery({ rootType: type });
   if (batches.length === 0) return null;
 
@@ -25,7 +27,7 @@ export function EarlierImports({ type }: { type: ImportType }) {
       confirmLabel: "Undo import",
       isDestructive: true,
     });
-    if (isConfirmed) await undoImport(id);
+    if (isConfirmed) onUndo(id);
   }
 
   return (

@@ -14,6 +14,7 @@ import { HtmlViewer } from "./HtmlViewer";
 import { documentPicker, photoPicker } from "./pickers";
 import { QrScanner } from "./QrScanner";
 import { SignaturePad } from "./SignaturePad";
+import { SpreadsheetParser } from "./SpreadsheetParser";
 
 const TOKEN_KEY_PREFIX = "taktwell.dev.token.";
 
@@ -60,5 +61,6 @@ export function createBrowserServices(): Services {
     DatePicker,
     QrScanner,
     HtmlViewer,
+    SpreadsheetParser,
   };
 }

@@ -47,26 +47,37 @@ export interface WriteOptions {
   trackEdits?(sql: SqlConnection, editedRecords: EditedRecord[]): Promise<void>;
 }
 
-function applyEdits(
+async function applyEdits(
+  sql: SqlConnection,
   edits: RecordEdit[],
-  storedRecords: SiteRecord[],
   site: Site,
   now: string,
-): EditedRecord[] {
-  const storedById = new Map(storedRecords.map((row) => [row.id, row]));
+): Promise<EditedRecord[]> {
   const editedById = new Map<string, EditedRecord>();
-  for (const edit of edits) {
-    const id = getEditedId(edit);
-    const previous = storedById.get(id);
-    const earlier = editedById.get(id);
-    const applied = applyEdit(edit, earlier?.record ?? previous, site, now);
-    if (!applied) continue;
-    const baseData =
-      earlier && applied.baseData
-        ? earlier.baseData &&
-          combineBases(earlier.baseData, earlier.record.data, applied.baseData)
-        : applied.baseData;
-    editedById.set(id, { record: applied.record, baseData, previous });
+  for (const chunk of splitIntoChunks(edits, RECORDS_PER_STATEMENT)) {
+    const storedRecords = await selectRecordsById(
+      sql,
+      site.id,
+      chunk.map(getEditedId),
+    );
+    const storedById = new Map(storedRecords.map((row) => [row.id, row]));
+    for (const edit of chunk) {
+      const id = getEditedId(edit);
+      const previous = storedById.get(id);
+      const earlier = editedById.get(id);
+      const applied = applyEdit(edit, earlier?.record ?? previous, site, now);
+      if (!applied) continue;
+      const baseData =
+        earlier && applied.baseData
+          ? earlier.baseData &&
+            combineBases(
+              earlier.baseData,
+              earlier.record.data,
+              applied.baseData,
+            )
+          : applied.baseData;
+      editedById.set(id, { record: applied.record, baseData, previous });
+    }
   }
   return [...editedById.values()];
 }
@@ -102,9 +113,7 @@ export async function writeRecords(
   const { clock, hashing } = options;
   const now = getCurrentInstant(clock);
   return database.transact(async (sql) => {
-    const ids = [...new Set(edits.map(getEditedId))];
-    const storedRecords = await selectRecordsById(sql, site.id, ids);
-    const editedRecords = applyEdits(edits, storedRecords, site, now);
+    const editedRecords = await applyEdits(sql, edits, site, now);
     const records = editedRecords.map(({ record }) => record);
     const listVoidEdits = await trackSignedContent(
       sql,
@@ -114,7 +123,7 @@ export async function writeRecords(
     );
     await storeRecords(sql, editedRecords, options);
 
-    const voidings = applyEdits(await listVoidEdits(), [], site, now);
+    const voidings = await applyEdits(sql, await listVoidEdits(), site, now);
     const voidRecords = voidings.map(({ record }) => record);
     await storeRecords(sql, voidings, options);
     return markSummariesStale(sql, site.id, [...records, ...voidRecords]);

@@ -18,6 +18,7 @@ import { photoPicker } from "./photoPicker";
 import { QrScanner } from "./QrScanner";
 import { sharing } from "./sharing";
 import { SignaturePad } from "./SignaturePad";
+import { SpreadsheetParser } from "./spreadsheet-parser/SpreadsheetParser";
 import { tokenStore } from "./tokenStore";
 import { uploader } from "./uploader";
 
@@ -43,5 +44,6 @@ export function createDeviceServices(): Services {
     DatePicker: Platform.OS === "ios" ? IosDatePicker : AndroidDatePicker,
     QrScanner,
     HtmlViewer,
+    SpreadsheetParser,
   };
 }

@@ -1,6 +1,7 @@
 import { MAX_TEXT_LENGTH } from "@taktwell/domain";
 
 import { formatNumber } from "@/utils/numbers";
+import { visitWithYields } from "@/utils/yielding";
 
 import { getCellText, getColumnLetter } from "./cells";
 import { type ParsedDate, parseDateText } from "./dateCells";
@@ -16,7 +17,6 @@ import type {
   SourceSheet,
 } from "./types";
 
-const ROWS_PER_YIELD = 1000;
 const MAX_QUOTED_LENGTH = 40;
 
 export interface TableRow {
@@ -69,14 +69,8 @@ export class ImportTable {
   }
 
   /** Yields to the event loop regularly, so that the screen stays responsive. */
-  async visitRows(visitRow: (row: TableRow) => void): Promise<void> {
-    const { rows, onProgress } = this.source;
-    for (const [index, row] of rows.entries()) {
-      visitRow(row);
-      if ((index + 1) % ROWS_PER_YIELD > 0) continue;
-      onProgress?.(index / rows.length);
-      await new Promise((resolve) => setTimeout(resolve));
-    }
+  visitRows(visitRow: (row: TableRow) => void): Promise<void> {
+    return visitWithYields(this.source.rows, visitRow, this.source.onProgress);
   }
 
   addNote(

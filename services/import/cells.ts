@@ -22,7 +22,8 @@ export function getLabelKey(label: string): string {
 }
 
 export function isNumericCell(cell: Cell | undefined): boolean {
-  return typeof cell === "number" || parseNumberText(cell ?? "", ".") !== null;
+  if (typeof cell !== "string") return typeof cell === "number";
+  return parseNumberText(cell, ".") !== null;
 }
 
 /** 0 is "A" and 26 is "AA". */

@@ -2,6 +2,7 @@ import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from "@taktwell/domain";
 
 import { UNIX_EPOCH_SERIAL } from "@/services/export/excel/buildCell";
 import { getUtcOffsetMs } from "@/utils/dates";
+import { visitWithYields } from "@/utils/yielding";
 
 import type { DateOrder } from "./types";
 
@@ -119,19 +120,19 @@ export function parseDateText(
 }
 
 /** Returns the order that `texts` prove, or an example on which the user must decide. */
-export function detectDateOrder(
+export async function detectDateOrder(
   texts: string[],
-): { answer: DateOrder } | { example: string } {
+): Promise<{ answer: DateOrder } | { example: string }> {
   const provedOrders = new Set<DateOrder>();
   let example: string | undefined;
-  for (const text of new Set(texts)) {
+  await visitWithYields(texts, (text) => {
     const dayFirstMs = parseDateText(text, "day_first")?.wallClockMs;
     const monthFirstMs = parseDateText(text, "month_first")?.wallClockMs;
-    if (dayFirstMs === monthFirstMs) continue;
+    if (dayFirstMs === monthFirstMs) return;
     if (dayFirstMs === undefined) provedOrders.add("month_first");
     else if (monthFirstMs === undefined) provedOrders.add("day_first");
     else example ??= text;
-  }
+  });
   const [answer = "day_first"] = provedOrders;
   return example === undefined || provedOrders.size === 1
     ? { answer }

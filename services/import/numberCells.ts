@@ -1,3 +1,5 @@
+import { visitWithYields } from "@/utils/yielding";
+
 import type { DecimalSeparator } from "./types";
 
 /** "1,234" is either a little over 1 or over a thousand. */
@@ -40,30 +42,29 @@ export function parseNumberText(
 }
 
 /** Returns the separator that `cellTexts` prove, or an example on which the user must decide. */
-export function detectDecimalSeparator(
+export async function detectDecimalSeparator(
   cellTexts: string[],
   delimiter: string | undefined,
-): { answer: DecimalSeparator } | { example: string } {
-  const texts = cellTexts.map(normalizeNumberText);
-  const ambiguousTexts = texts.filter((text) => AMBIGUOUS_NUMBER.test(text));
-  const [example] = ambiguousTexts;
+): Promise<{ answer: DecimalSeparator } | { example: string }> {
+  const provedSeparators = new Set<DecimalSeparator>();
+  let example: string | undefined;
+  let hasAmbiguousComma = false;
+  await visitWithYields(cellTexts, (cellText) => {
+    const text = normalizeNumberText(cellText);
+    if (AMBIGUOUS_NUMBER.test(text)) {
+      example ??= text;
+      hasAmbiguousComma ||= text.includes(",");
+      return;
+    }
+    const fitsPoint = parseWithSeparator(text, ".") !== null;
+    const fitsComma = parseWithSeparator(text, ",") !== null;
+    if (fitsPoint !== fitsComma) provedSeparators.add(fitsPoint ? "." : ",");
+  });
   if (example === undefined) return { answer: "." };
-
-  const isProved = (separator: DecimalSeparator, other: DecimalSeparator) =>
-    texts.some(
-      (text) =>
-        parseWithSeparator(text, separator) !== null &&
-        parseWithSeparator(text, other) === null,
-    );
-  const [isPointProved, isCommaProved] = [
-    isProved(".", ","),
-    isProved(",", "."),
-  ];
-  if (isPointProved !== isCommaProved)
-    return { answer: isPointProved ? "." : "," };
+  if (provedSeparators.size === 1)
+    return { answer: provedSeparators.has(".") ? "." : "," };
 
   // Where a point groups thousands, files are not delimited by commas.
-  const hasOnlyPoints =
-    !isCommaProved && ambiguousTexts.every((text) => text.includes("."));
+  const hasOnlyPoints = !provedSeparators.has(",") && !hasAmbiguousComma;
   return hasOnlyPoints && delimiter === "," ? { answer: "." } : { example };
 }

@@ -1,11 +1,13 @@
 import { MAX_IMPORT_ROW_COUNT } from "@taktwell/domain";
 
-import { countColumns, getCellText, hasContent, isNumericCell } from "./cells";
+import { mapWithYields, visitWithYields } from "@/utils/yielding";
+
+import { countColumns, hasContent, isNumericCell } from "./cells";
 import { detectDateOrder } from "./dateCells";
 import { ImportRefusal } from "./ImportRefusal";
 import { ImportTable, type TableRow } from "./ImportTable";
 import { detectDecimalSeparator } from "./numberCells";
-import { ROW_LIMIT_MESSAGE } from "./readSourceFile";
+import { ROW_LIMIT_MESSAGE } from "./rowLimit";
 import { readColumnHeaders } from "./suggestHeader";
 import type {
   ImportContent,
@@ -26,32 +28,38 @@ export type ImportPlan =
   | { status: "refused"; message: string; problems: ImportProblem[] }
   | ({ status: "ready"; problems: ImportProblem[] } & ImportContent);
 
-function listBodyRows(
+async function listBodyRows(
   { rows }: SourceSheet,
   { header }: ImportSettings,
-): TableRow[] {
-  return rows
-    .map((cells, index) => ({ number: index + 1, cells }))
-    .slice(header.rowIndex + header.rowCount)
-    .filter(({ cells }) => hasContent(cells));
+): Promise<TableRow[]> {
+  const bodyRows: TableRow[] = [];
+  await visitWithYields(rows, (cells, index) => {
+    if (index >= header.rowIndex + header.rowCount && hasContent(cells))
+      bodyRows.push({ number: index + 1, cells });
+  });
+  return bodyRows;
 }
 
-function listCellTexts(
+/** Returns the distinct texts in the columns of `valueType`. */
+async function listCellTexts(
   rows: TableRow[],
-  settings: ImportSettings,
-  kind: ImportKind,
+  { mapping }: ImportSettings,
+  { fields }: ImportKind,
   valueType: "number" | "date",
-): string[] {
-  const names = kind.fields
-    .filter((field) => field.valueType === valueType)
-    .map(({ name }) => name);
-  return settings.mapping
-    .flatMap((name, columnIndex) =>
-      name !== null && names.includes(name)
-        ? rows.map(({ cells }) => cells[columnIndex])
-        : [],
-    )
-    .filter((cell) => typeof cell === "string");
+): Promise<string[]> {
+  const columnIndices = mapping.flatMap((name, columnIndex) =>
+    fields.some((field) => field.name === name && field.valueType === valueType)
+      ? [columnIndex]
+      : [],
+  );
+  const texts = new Set<string>();
+  await visitWithYields(rows, ({ cells }) => {
+    for (const columnIndex of columnIndices) {
+      const cell = cells[columnIndex];
+      if (typeof cell === "string") texts.add(cell);
+    }
+  });
+  return [...texts];
 }
 
 /** Says why a row is not data, whatever kind is imported; null for a data row. */
@@ -64,18 +72,25 @@ function findRowFault(
     header.rowIndex,
     header.rowIndex + header.rowCount,
   );
-  const mappedIndices = mapping.flatMap((name, columnIndex) =>
-    name === null ? [] : [columnIndex],
+  const filledIndices = mapping.flatMap((name, index) =>
+    name === null || (cells[index] ?? null) === null ? [] : [index],
   );
-  if (mappedIndices.every((index) => (cells[index] ?? null) === null))
+  if (filledIndices.length === 0)
     return "It is empty in every imported column.";
 
-  const repeatsRow = (headerRow: TableRow["cells"]) =>
-    !mappedIndices.every((index) => isNumericCell(cells[index])) &&
-    mappedIndices.every(
-      (index) => getCellText(cells[index]) === getCellText(headerRow[index]),
-    );
-  if (headerRows.some(repeatsRow)) return "It repeats the header.";
+  // A header cell that is merged downwards reaches into rows whose other cells differ.
+  const repeatedIndices = filledIndices.filter(
+    (index) =>
+      headerRows.some((row) => row[index] === cells[index]) &&
+      !isNumericCell(cells[index]),
+  );
+  const repeatsHeader =
+    repeatedIndices.length * 2 > filledIndices.length ||
+    (repeatedIndices.length > 0 &&
+      headerRows.some((row) =>
+        filledIndices.every((index) => row[index] === cells[index]),
+      ));
+  if (repeatsHeader) return "It repeats the header.";
 
   // An unquoted delimiter inside a value moves every later cell one column along.
   const headerLength = Math.max(...headerRows.map((row) => row.length));
@@ -99,25 +114,29 @@ export async function planImport(
   const sheet = file.sheets[settings.sheetIndex];
   if (!sheet)
     throw new RangeError(`sheetIndex ${settings.sheetIndex} does not exist`);
-  const bodyRows = listBodyRows(sheet, settings);
-  if (bodyRows.length > MAX_IMPORT_ROW_COUNT)
+  const bodyRows = await listBodyRows(sheet, settings);
+  if (sheet.isTooLong || bodyRows.length > MAX_IMPORT_ROW_COUNT)
     return { status: "refused", message: ROW_LIMIT_MESSAGE, problems: [] };
 
   const decimal = settings.decimalSeparator
     ? { answer: settings.decimalSeparator }
-    : detectDecimalSeparator(
-        listCellTexts(bodyRows, settings, kind, "number"),
+    : await detectDecimalSeparator(
+        await listCellTexts(bodyRows, settings, kind, "number"),
         sheet.delimiter,
       );
   if ("example" in decimal)
     return { status: "ambiguous", setting: "decimalSeparator", ...decimal };
   const date = settings.dateOrder
     ? { answer: settings.dateOrder }
-    : detectDateOrder(listCellTexts(bodyRows, settings, kind, "date"));
+    : await detectDateOrder(
+        await listCellTexts(bodyRows, settings, kind, "date"),
+      );
   if ("example" in date)
     return { status: "ambiguous", setting: "dateOrder", ...date };
 
-  const faults = bodyRows.map((row) => findRowFault(row, sheet, settings));
+  const faults = await mapWithYields(bodyRows, (row) =>
+    findRowFault(row, sheet, settings),
+  );
   const table = new ImportTable({
     file,
     sheet,
@@ -134,10 +153,10 @@ export async function planImport(
     rows: bodyRows.filter((_, index) => faults[index] === null),
     onProgress,
   });
-  for (const [index, row] of bodyRows.entries()) {
+  await visitWithYields(bodyRows, (row, index) => {
     const fault = faults[index];
     if (fault) table.skipRow(row, null, fault);
-  }
+  });
 
   const getProblems = () =>
     table.problems.sort((left, right) => left.rowNumber - right.rowNumber);

@@ -1,20 +1,30 @@
-import { MAX_IMPORT_BYTES, MAX_IMPORT_ROW_COUNT } from "@taktwell/domain";
+import { MAX_IMPORT_BYTES } from "@taktwell/domain";
 
 import type { Hashing, PickedDocument } from "@/services/types";
-import { formatNumber } from "@/utils/numbers";
 
-import { hasContent } from "./cells";
 import { ImportRefusal } from "./ImportRefusal";
-import { readDelimitedText } from "./readDelimitedText";
-import { readWorkbook } from "./readWorkbook";
-import { MAX_HEADER_ROW_COUNT } from "./suggestHeader";
-import type { ImportField, SourceFile, SourceSheet } from "./types";
+import { parseSheets } from "./parseSheets";
+import { chooseDelimiter } from "./readDelimitedText";
+import { ROW_LIMIT_MESSAGE } from "./rowLimit";
+import type {
+  ImportField,
+  ParseRequest,
+  SourceFile,
+  SourceFormat,
+  SourceSheet,
+} from "./types";
 
 const BYTES_PER_MEGABYTE = 1024 * 1024;
-/** Allows for a title block and the header. */
-const MAX_SHEET_ROW_COUNT = MAX_IMPORT_ROW_COUNT + MAX_HEADER_ROW_COUNT;
+/** Up to this size, parsing on the app's thread is shorter than starting another. */
+export const MAX_SMALL_FILE_BYTES = 48 * 1024;
 
-export const ROW_LIMIT_MESSAGE = `This file has more than ${formatNumber(MAX_IMPORT_ROW_COUNT)} rows. Split it and import each part.`;
+interface ReadOptions {
+  /** Helps to tell a text file's delimiter. */
+  fields: ImportField[];
+  hashing: Hashing;
+  /** Runs `parseSheets` off the app's thread. */
+  parseLargeFile(request: ParseRequest): Promise<SourceSheet[]>;
+}
 
 function checkByteCount(byteCount: number): void {
   if (byteCount <= MAX_IMPORT_BYTES) return;
@@ -23,40 +33,34 @@ function checkByteCount(byteCount: number): void {
   );
 }
 
-function readSheets(
+function detectFormat(
   name: string,
   bytes: Uint8Array,
   fields: ImportField[],
-): SourceSheet[] {
-  if (/\.(xlsx|xlsm|xls|ods)$/i.test(name)) return readWorkbook(bytes);
+): SourceFormat {
+  if (/\.(xlsx|xlsm|xls|ods)$/i.test(name)) return { type: "workbook" };
   if (/\.(csv|tsv|txt)$/i.test(name))
-    return [readDelimitedText(name, bytes, fields)];
+    return { type: "text", delimiter: chooseDelimiter(bytes, fields) };
   throw new ImportRefusal(
     "This is not an Excel or CSV file. Pick a file that ends in .xlsx or .csv.",
   );
 }
 
-/** `fields` helps to tell a text file's delimiter. Sheets without content are omitted. */
 export async function readSourceFile(
-  pickedDocument: Omit<PickedDocument, "uri">,
-  fields: ImportField[],
-  hashing: Hashing,
+  { uri, name, byteCount, readBytes }: PickedDocument,
+  { fields, hashing, parseLargeFile }: ReadOptions,
 ): Promise<SourceFile> {
-  checkByteCount(pickedDocument.byteCount);
-  const bytes = await pickedDocument.readBytes();
+  checkByteCount(byteCount);
+  const bytes = await readBytes();
   checkByteCount(bytes.length);
 
-  const { name } = pickedDocument;
-  const sheets = readSheets(name, bytes, fields).filter(({ rows }) =>
-    rows.some(hasContent),
-  );
+  const format = detectFormat(name, bytes, fields);
+  const sheets =
+    bytes.length <= MAX_SMALL_FILE_BYTES
+      ? parseSheets(bytes, format)
+      : await parseLargeFile({ uri, bytes, format });
   if (sheets.length === 0) throw new ImportRefusal("This file is empty.");
-  if (
-    sheets.some(
-      ({ rows }) => rows.filter(hasContent).length > MAX_SHEET_ROW_COUNT,
-    )
-  ) {
+  if (sheets.every(({ isTooLong }) => isTooLong))
     throw new ImportRefusal(ROW_LIMIT_MESSAGE);
-  }
   return { name, contentHash: await hashing.hashBytes(bytes), sheets };
 }

@@ -4,6 +4,11 @@ import type { CellObject, WorkBook, WorkSheet } from "xlsx";
 
 import { toCell } from "./cells";
 import { ImportRefusal } from "./ImportRefusal";
+import {
+  exceedsRowLimit,
+  FIRST_PASS_ROW_COUNT,
+  MAX_SHEET_ROW_COUNT,
+} from "./rowLimit";
 import type { Cell, SourceSheet } from "./types";
 import { loadXlsx, type Xlsx } from "../export/excel/loadXlsx";
 
@@ -30,7 +35,11 @@ function measureExpandedBytes(bytes: Uint8Array): number {
   return byteCount;
 }
 
-function parseWorkbook(xlsx: Xlsx, bytes: Uint8Array): WorkBook {
+function parseWorkbook(
+  xlsx: Xlsx,
+  bytes: Uint8Array,
+  sheetRows: number,
+): WorkBook {
   // The library would read any other bytes as text.
   if (bytes[0] !== ZIP_FIRST_BYTE && bytes[0] !== COMPOUND_FILE_FIRST_BYTE) {
     throw new ImportRefusal(
@@ -49,7 +58,10 @@ function parseWorkbook(xlsx: Xlsx, bytes: Uint8Array): WorkBook {
     return xlsx.read(bytes, {
       type: "array",
       dense: true,
+      sheetRows,
       cellNF: true,
+      // With formulas, the library reads one without a stored result as 0.
+      cellFormula: false,
       cellText: false,
       cellHTML: false,
     });
@@ -119,13 +131,33 @@ function convertSheet(
   return { name, rows };
 }
 
-export function readWorkbook(bytes: Uint8Array): SourceSheet[] {
+/** A `maxRowCount` of 0 reads every row. */
+function readSheets(bytes: Uint8Array, maxRowCount: number) {
   const xlsx = loadXlsx();
-  const { SheetNames, Sheets, Workbook } = parseWorkbook(xlsx, bytes);
+  const { SheetNames, Sheets, Workbook } = parseWorkbook(
+    xlsx,
+    bytes,
+    maxRowCount,
+  );
   const epochMs = Workbook?.WBProps?.date1904
     ? EPOCHS_MS.date1904
     : EPOCHS_MS.date1900;
-  return SheetNames.map((name) =>
-    convertSheet(xlsx, name, Sheets[name] ?? {}, epochMs),
+  return SheetNames.map((name) => ({
+    sheet: convertSheet(xlsx, name, Sheets[name] ?? {}, epochMs),
+    declaresMoreRows: Sheets[name]?.["!fullref"] !== undefined,
+  }));
+}
+
+export function readWorkbook(bytes: Uint8Array): SourceSheet[] {
+  const firstPass = readSheets(bytes, FIRST_PASS_ROW_COUNT);
+  // Formatted empty rows enlarge the declared range, and streaming writers declare none.
+  // So the range never refuses a sheet, and content near the cut-off counts as well.
+  const needsSecondPass = firstPass.some(
+    ({ sheet: { rows }, declaresMoreRows }) =>
+      (declaresMoreRows || rows.length > MAX_SHEET_ROW_COUNT) &&
+      !exceedsRowLimit(rows),
+  );
+  return (needsSecondPass ? readSheets(bytes, 0) : firstPass).map(
+    ({ sheet }) => sheet,
   );
 }

@@ -45,7 +45,7 @@ async function exportAndImport(type: ImportType, newRecords: NewRecord[]) {
   const sheets = await createRecordExport(tree).buildSheets(context);
   return planFileImport(
     type,
-    Buffer.from(writeWorkbook(sheets, site.timezone), "base64"),
+    Buffer.from(await writeWorkbook(sheets, site.timezone), "base64"),
   );
 }
 

@@ -59,11 +59,16 @@ export function suggestMapping(
   fields: ImportField[],
 ): (string | null)[] {
   const usedNames = new Set<string>();
-  return headers.map(({ group, text }) => {
+  return headers.map(({ group, text }, columnIndex) => {
     // "Detection" below "Current controls" is a control, not a rating.
     const field =
       findField(`${group} ${text}`.trim(), fields) ?? findField(text, fields);
     if (!field) return null;
+    // A second "Controls" column holds planned controls, which must not join the current ones.
+    const isDuplicate = headers
+      .slice(0, columnIndex)
+      .some((earlier) => earlier.group === group && earlier.text === text);
+    if (isDuplicate && field.valueType === "text") return null;
     const isAlreadyMapped = usedNames.has(field.name) && !field.isRepeatable;
     const name = isAlreadyMapped ? field.repeatsAs : field.name;
     if (name === undefined || (isAlreadyMapped && usedNames.has(name)))
@@ -87,6 +92,19 @@ function canBeHeaderRow(row: Cell[]): boolean {
   );
 }
 
+/** A first data row can hold a field's word by chance, but not in half of its cells. */
+function isLowerHeaderRow(
+  [upperRow = [], lowerRow = []]: Cell[][],
+  fields: ImportField[],
+): boolean {
+  const texts = lowerRow
+    .filter((cell, index) => cell !== null && cell !== upperRow[index])
+    .map(getCellText);
+  return (
+    texts.filter((text) => findField(text, fields)).length * 2 >= texts.length
+  );
+}
+
 function countMatches(
   rows: Cell[][],
   position: HeaderPosition,
@@ -98,7 +116,8 @@ function countMatches(
   );
   if (
     headerRows.length < position.rowCount ||
-    !headerRows.every(canBeHeaderRow)
+    !headerRows.every(canBeHeaderRow) ||
+    !isLowerHeaderRow(headerRows, fields)
   )
     return 0;
   const headers = readColumnHeaders(rows, position, countColumns(headerRows));

@@ -59,7 +59,7 @@ export function suggestReadingColumns(
     settings.header.rowIndex + settings.header.rowCount,
   );
   const hasNumber = (columnIndex: number) =>
-    bodyRows.some((row) => isNumericCell(row[columnIndex]));
+    [...new Set(bodyRows.map((row) => row[columnIndex]))].some(isNumericCell);
   const mapping = settings.mapping.map((name, columnIndex) =>
     name === "reading" && !hasNumber(columnIndex) ? null : name,
   );

@@ -12,6 +12,18 @@ export interface SourceSheet {
   rows: Cell[][];
   /** Set for a text file. */
   delimiter?: string;
+  /** The sheet is over the row limit, and `rows` holds only its start. */
+  isTooLong?: boolean;
+}
+
+export type SourceFormat =
+  { type: "workbook" } | { type: "text"; delimiter: string };
+
+export interface ParseRequest {
+  /** The picked file, whose content is `bytes`. */
+  uri: string;
+  bytes: Uint8Array;
+  format: SourceFormat;
 }
 
 export interface SourceFile {

@@ -3,7 +3,7 @@ import type { ImportField } from "../types";
 // English, German, French and Spanish headers, including the AIAG and AIAG-VDA forms.
 const SEVERITY = "(s|sev|sever\\w*|b|bedeutung|g|gravite|gravedad)";
 const OCCURRENCE =
-  "(o|oc|occ|occur\\w*|ocurrencia|prob\\w*|likelihood|freq\\w*|a|auftreten)";
+  "(o|oc|occ|occur\\w*|ocurrencia|prob(ab\\w*)?|likel\\w*|freq\\w*|a|auftreten)";
 const DETECTION = "(d|det|detec\\w*|e|entdeckung)";
 const RPN = "(rpn|risk priority (number|no)|rpz|npr|ipr|criticite)";
 const REVISED =
@@ -65,22 +65,22 @@ export const FMEA_FIELDS: ImportField[] = [
   defineTextField(
     "actionTaken",
     "Action taken",
-    /^actions? (taken|results?|completed)\b/,
+    /^actions? (taken|results?|completed)\b|^implemented\b/,
   ),
   defineTextField(
     "control",
     "Current control",
-    /\bcontrol(s|es|e)?\b|^(current )?(prevention|detection method)|(vermeidungs|entdeckungs)ma/,
+    /^(?!recommend).*\bcontrol(s|es|e)?\b|^(current )?(prevention|detection method)|^current .*prevention$|^failure detection|(vermeidungs|entdeckungs)ma/,
   ),
   defineTextField(
     "action",
     "Recommended action",
-    /^((recommended|corrective|preventive|prevention|detection|proposed) )?actions?( recommended| recommandees?| plan)?$|^recommend|^(empfohlene )?ma(ß|ss)nahmen?$|^acci(on|ones)( recomendadas?)?$/,
+    /^((recommended|corrective|preventive|prevention|detection|proposed) )?actions?( recommended| recommandees?| plan| to (take|be taken))?$|^recommend|^(risk )?mitigations?\b|^countermeasures?$|^(empfohlene )?ma(ß|ss)nahmen?$|^acci(on|ones)( recomendadas?)?$/,
   ),
   defineTextField(
     "cause",
     "Cause",
-    /\b(causes?|causas?|mechanisms?)\b|ursache|^fc$/,
+    /\b(caus[ea]s*|mechanisms?)\b|ursache|^fc$/,
   ),
   defineTextField(
     "effect",
@@ -90,11 +90,11 @@ export const FMEA_FIELDS: ImportField[] = [
   defineTextField(
     "failureMode",
     "Failure mode",
-    /failure ?(modes?|types?)|^(potential )?(failures?|modes?)$|^fm$|fehler(art)?$|modes? de defaillance|modos? de fall[ao]/,
+    /fail\w* ?(modes?|types?)|(type|mode) of fail|^(potential )?(failures?|modes?|problems?)$|^fm$|fehler(art)?$|modes? de defaillance|modos? de fall[ao]/,
   ),
   defineTextField(
     "item",
     "Item or function",
-    /^(?!.*\b(no|number|id|nr)$)(\d )?(process )?(items?|functions?|steps?|operations?|process|parts?|components?|requirements?|prozess\w*|funktion|fonction|funcion|proceso)\b/,
+    /^(?!.*\b(no|number|id|nr)$)(\d )?(process )?(items?|functions?|steps?|operations?|opn|process|parts?|components?|devices?|requirements?|prozess\w*|funktion|fonction|funcion|proceso)\b/,
   ),
 ];

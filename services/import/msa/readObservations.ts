@@ -1,3 +1,7 @@
+import { GAGE_STUDY_RANGES } from "@taktwell/domain";
+
+import { formatNumber } from "@/utils/numbers";
+
 import { ImportRefusal } from "../ImportRefusal";
 import type { ImportTable, TableRow } from "../ImportTable";
 
@@ -11,6 +15,11 @@ export interface Observation {
   /** Null for a cell that is empty or not a number; it still counts as a trial. */
   value: number | null;
 }
+
+const { parts, operators, trials } = GAGE_STUDY_RANGES;
+const MAX_READING_COUNT = parts.max * operators.max * trials.max;
+/** Leaves room for repeated rows, which are listed one by one. */
+const MAX_OBSERVATION_COUNT = 4 * MAX_READING_COUNT;
 
 const SUMMARY_LABEL = /^(part )?(average|avg|mean|range|total|sum|x ?-?bar)$/i;
 
@@ -64,6 +73,11 @@ export async function readObservations(
         `It names no ${missingName}.`,
       );
 
+    if (observations.length > MAX_OBSERVATION_COUNT) {
+      throw new ImportRefusal(
+        `A study holds at most ${formatNumber(MAX_READING_COUNT)} readings, and this file has more. Import one study at a time.`,
+      );
+    }
     for (const columnIndex of readingColumns) {
       const number = table.readNumber(row, columnIndex);
       if (number === null || Number.isNaN(number)) {

@@ -1,15 +1,19 @@
+import { visitWithYields } from "@/utils/yielding";
+
 import { getLabelKey } from "../cells";
 import type { SubgroupRow } from "./readSubgroupRows";
 
 /** Adjacent rows with the same label form a group, so that labels may restart each day. */
-export function groupByLabel(rows: SubgroupRow[]): SubgroupRow[][] {
+export async function groupByLabel(
+  rows: SubgroupRow[],
+): Promise<SubgroupRow[][]> {
   const groups: SubgroupRow[][] = [];
-  for (const row of rows) {
+  await visitWithYields(rows, (row) => {
     const group = groups.at(-1);
     if (group && getLabelKey(group[0]?.label ?? "") === getLabelKey(row.label))
       group.push(row);
     else groups.push([row]);
-  }
+  });
   return groups;
 }
 

@@ -1,5 +1,7 @@
 import { MAX_SPC_MAGNITUDE } from "@taktwell/domain";
 
+import { visitWithYields } from "@/utils/yielding";
+
 import { createInstantResolver } from "../dateCells";
 import type { ImportTable, TableRow } from "../ImportTable";
 
@@ -37,6 +39,15 @@ function readNumbers(
   return numbers;
 }
 
+async function hasDatedTimes(table: ImportTable): Promise<boolean> {
+  let hasDate = false;
+  await visitWithYields(table.source.rows, (row) => {
+    const text = table.readText(row, "time");
+    hasDate ||= text !== "" && table.parseDate(text) !== null;
+  });
+  return hasDate;
+}
+
 /** An empty date or label repeats the one above, as merged cells do. */
 export async function readSubgroupRows(
   table: ImportTable,
@@ -49,9 +60,7 @@ export async function readSubgroupRows(
     table.getColumn("date") >= 0 ? "date" : "time",
   );
   // A column of times alone cannot date a subgroup.
-  const hasDates =
-    table.getColumn("date") >= 0 ||
-    rows.some((row) => table.parseDate(table.readText(row, "time")));
+  const hasDates = table.getColumn("date") >= 0 || (await hasDatedTimes(table));
   if (dateColumn >= 0 && !hasDates && rows[0]) {
     table.addNote(
       rows[0],

@@ -13,6 +13,7 @@ import type { NewRecord, RecordData } from "@/types/records";
 import { formatDateTime } from "@/utils/dates";
 import { formatCount, formatNumberInput } from "@/utils/numbers";
 import { joinDetails } from "@/utils/text";
+import { visitWithYields } from "@/utils/yielding";
 
 import { ImportRefusal } from "../ImportRefusal";
 import type { ImportTable } from "../ImportTable";
@@ -26,7 +27,7 @@ type Subgroup = RecordData<"subgroup">;
 
 const SAMPLE_COUNT = 3;
 
-function groupRows(
+async function groupRows(
   table: ImportTable,
   rows: SubgroupRow[],
   { target }: ImportContext,
@@ -38,7 +39,7 @@ function groupRows(
       size: Math.max(1, readingCount),
     };
   if (table.getColumn("label") >= 0) {
-    const groups = groupByLabel(rows);
+    const groups = await groupByLabel(rows);
     return { groups, size: findMostFrequentSize(groups) };
   }
   const size =
@@ -161,25 +162,24 @@ export const spcImport: ImportKind = {
       readingColumns.length > 0 ? readingColumns : countColumns,
       timeZone,
     );
-    const { groups, size } = groupRows(table, rows, context);
+    const { groups, size } = await groupRows(table, rows, context);
     if (target) checkTarget(table, target.data, size);
     const characteristic = target?.data ?? buildCharacteristic(table, size);
 
     // Charts order by time, so subgroups of one time are set 1 ms apart to keep file order.
     const countsByTime = new Map<number, number>();
-    const subgroups = groups.flatMap((group): Subgroup[] => {
+    const subgroups: Subgroup[] = [];
+    await visitWithYields(groups, (group) => {
       const subgroup = buildSubgroup(table, group, characteristic);
-      if (!subgroup) return [];
+      if (!subgroup) return;
       const timeMs = group[0]?.timeMs ?? nowMs - groups.length;
       const earlierCount = countsByTime.get(timeMs) ?? 0;
       countsByTime.set(timeMs, earlierCount + 1);
-      return [
-        {
-          ...subgroup,
-          takenAt: new Date(timeMs + earlierCount).toISOString(),
-          importId,
-        },
-      ];
+      subgroups.push({
+        ...subgroup,
+        takenAt: new Date(timeMs + earlierCount).toISOString(),
+        importId,
+      });
     });
     if (subgroups.length === 0)
       throw new ImportRefusal("No row holds a whole subgroup.");
