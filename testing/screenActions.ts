@@ -1,13 +1,50 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import {
+  act,
+  fireEvent,
+  screen,
+  userEvent,
+  waitFor,
+} from "@testing-library/react-native";
+import { StyleSheet } from "react-native";
 
 type Role = "button" | "checkbox" | "radio" | "tab";
 
-async function pressByRole(role: Role, name: string | RegExp): Promise<void> {
-  const element = await screen.findByRole(role, { name });
+type Element = ReturnType<typeof screen.getByRole>;
+
+/** True during the window of `useDoubleTapGuard`. */
+function isPressBlocked(element: Element | null): boolean {
+  if (!element) return false;
+  const style =
+    typeof element.type === "string"
+      ? StyleSheet.flatten(element.props.style)
+      : undefined;
+  return style?.pointerEvents === "none" || isPressBlocked(element.parent);
+}
+
+async function pressElement(element: Element): Promise<void> {
   // The handler's promise is not awaited, because it may wait for a dialog's answer.
   await act(async () => {
     fireEvent.press(element);
   });
+}
+
+async function pressByRole(role: Role, name: string | RegExp): Promise<void> {
+  const element = await waitFor(() => {
+    const match = screen.getByRole(role, { name });
+    if (isPressBlocked(match))
+      throw new Error(`${role} ${name} ignores presses`);
+    return match;
+  });
+  await pressElement(element);
+}
+
+/** The second tap of a double tap, which does not wait for the control. Freeze the clock first. */
+export async function pressImmediately(
+  role: Role,
+  name: string | RegExp,
+): Promise<void> {
+  // Unlike `fireEvent`, `userEvent` never falls back to the handler of a parent component.
+  await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 export const pressButton = (name: string | RegExp) =>

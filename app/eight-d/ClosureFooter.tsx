@@ -3,6 +3,7 @@ import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 
 import { Button } from "@/components/ui/Button";
 import { Footer } from "@/components/ui/Footer";
+import { useDoubleTapGuard } from "@/hooks/useDoubleTapGuard";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useSite } from "@/hooks/useSite";
 import type { EightDDetail } from "@/services/tools/eight-d/eightDDefinition";
@@ -25,7 +26,14 @@ interface ClosureFooterProps {
 export function ClosureFooter({ report, detail }: ClosureFooterProps) {
   const { canEdit } = useSite();
   const { updateRecord } = useRecordWriter();
+  const { isPressBlocked, blockPresses } = useDoubleTapGuard();
   if (!canEdit) return null;
+
+  function saveStatus(status: "in_progress" | "closed") {
+    blockPresses();
+    return updateRecord(report, { status });
+  }
+
   return (
     <Footer hint={getClosingBlocker(detail)}>
       {detail.status === "closed" ? (
@@ -33,7 +41,8 @@ export function ClosureFooter({ report, detail }: ClosureFooterProps) {
           label="Reopen 8D"
           icon={RotateCcw}
           variant="secondary"
-          onPress={() => updateRecord(report, { status: "in_progress" })}
+          isPressBlocked={isPressBlocked}
+          onPress={() => saveStatus("in_progress")}
           className="flex-1"
         />
       ) : (
@@ -41,7 +50,8 @@ export function ClosureFooter({ report, detail }: ClosureFooterProps) {
           label="Close 8D"
           icon={Flag}
           isDisabled={!detail.canClose}
-          onPress={() => updateRecord(report, { status: "closed" })}
+          isPressBlocked={isPressBlocked}
+          onPress={() => saveStatus("closed")}
           className="flex-1"
         />
       )}

@@ -38,8 +38,15 @@ interface AuditQuestionsProps {
 export function AuditQuestions({ tree, initialId }: AuditQuestionsProps) {
   const { isEditable } = useRecordAccess(tree);
   const { data: earlierAudits } = useListEarlierAuditsQuery(tree.root.id);
-  const { answer, index, showQuestion, showResult, saveScore, saveNote } =
-    useCurrentQuestion(tree.root, initialId);
+  const {
+    answer,
+    index,
+    isPressBlocked,
+    showQuestion,
+    showResult,
+    saveScore,
+    saveNote,
+  } = useCurrentQuestion(tree.root, initialId);
   const [isGridOpen, setIsGridOpen] = useState(false);
   if (!answer) return <AuditResult tree={tree} />;
 
@@ -89,7 +96,11 @@ export function AuditQuestions({ tree, initialId }: AuditQuestionsProps) {
           previousScore={findAnswerScore(earlierAudits?.at(-1), answer.id)}
         />
         {isEditable ? (
-          <ScoreTiles value={answer.score} onChange={saveScore} />
+          <ScoreTiles
+            value={answer.score}
+            isPressBlocked={isPressBlocked}
+            onChange={saveScore}
+          />
         ) : (
           <RowGroup>
             <ListRow

@@ -6,11 +6,12 @@ import {
 import { useEffect, useEffectEvent, useState } from "react";
 
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useDoubleTapGuard } from "@/hooks/useDoubleTapGuard";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import type { RecordData, SiteRecord } from "@/types/records";
 import { playHapticTick } from "@/utils/playHapticTick";
 
-/** Long enough to see the score, and for a double tap to miss the next question. */
+/** Long enough to see the score. */
 const ADVANCE_DELAY_MS = 250;
 
 type Answer = RecordData<"audit_5s">["scores"][number];
@@ -22,6 +23,7 @@ export function useCurrentQuestion(
 ) {
   const navigation = useAppNavigation();
   const { updateRecord } = useRecordWriter();
+  const { isPressBlocked, blockPresses } = useDoubleTapGuard();
   const answers = audit.data.scores;
   const [currentId, setCurrentId] = useState(
     initialId ?? findNextUnanswered(answers)?.id,
@@ -62,15 +64,16 @@ export function useCurrentQuestion(
   async function saveScore(score: AuditScore) {
     playHapticTick();
     setAdvancingId(null);
+    const shouldAdvance = !isLowAuditScore(score);
+    if (shouldAdvance) blockPresses();
     const isSaved = await updateAnswer({ score });
-    setAdvancingId(
-      isSaved && answer && !isLowAuditScore(score) ? answer.id : null,
-    );
+    setAdvancingId(isSaved && answer && shouldAdvance ? answer.id : null);
   }
 
   return {
     answer,
     index,
+    isPressBlocked,
     showQuestion,
     showResult,
     saveScore,

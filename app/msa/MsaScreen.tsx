@@ -25,6 +25,7 @@ import { ScrollContent } from "@/components/ui/ScrollContent";
 import { SectionLabel } from "@/components/ui/SectionLabel";
 import { SegmentedControl } from "@/components/ui/SegmentedControl";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useDoubleTapGuard } from "@/hooks/useDoubleTapGuard";
 import { useRecordAccess } from "@/hooks/useRecordAccess";
 import { describeStudySize, type Study } from "@/services/tools/msa/studyText";
 import type { ScreenProps } from "@/types/navigation";
@@ -51,6 +52,7 @@ function findUnfinishedRoundIndex(study: Study): number | null {
 function StudyEditor({ tree }: { tree: RecordTree<"msa_study"> }) {
   const navigation = useAppNavigation();
   const { isEditable } = useRecordAccess(tree);
+  const { isPressBlocked, blockPresses } = useDoubleTapGuard();
   const { root } = tree;
   const study = root.data;
   const [tab, setTab] = useState(getInitialTab(study));
@@ -61,11 +63,13 @@ function StudyEditor({ tree }: { tree: RecordTree<"msa_study"> }) {
   const state = evaluateGageStudy(study);
 
   function openTab(nextTab: Tab) {
+    blockPresses();
     setRoundIndex(findUnfinishedRoundIndex(study));
     setTab(nextTab);
   }
 
   function finishRound(index: number) {
+    blockPresses();
     if (index + 1 < study.operators * study.trials) setRoundIndex(index + 1);
     else setTab("result");
   }
@@ -91,6 +95,7 @@ function StudyEditor({ tree }: { tree: RecordTree<"msa_study"> }) {
           )}
           <Button
             label="Next"
+            isPressBlocked={isPressBlocked}
             onPress={() => finishRound(roundIndex)}
             className="flex-1"
           />
@@ -101,6 +106,7 @@ function StudyEditor({ tree }: { tree: RecordTree<"msa_study"> }) {
       return (
         <Button
           label="Enter readings"
+          isPressBlocked={isPressBlocked}
           onPress={() => openTab("readings")}
           className="flex-1"
         />
@@ -110,6 +116,7 @@ function StudyEditor({ tree }: { tree: RecordTree<"msa_study"> }) {
       <Button
         label="Sign study"
         icon={Signature}
+        isPressBlocked={isPressBlocked}
         onPress={() => navigation.navigate("Sign", { id: root.id })}
         className="flex-1"
       />

@@ -54,10 +54,19 @@ function ScoreTile({
   );
 }
 
-export function ScoreTiles({ value, onChange }: ScoreTilesProps) {
+export function ScoreTiles({
+  value,
+  isPressBlocked,
+  onChange,
+}: ScoreTilesProps & { isPressBlocked: boolean }) {
   const isNotApplicable = value === "not_applicable";
   return (
-    <View role="radiogroup" aria-label="Score" className="gap-2">
+    <View
+      role="radiogroup"
+      aria-label="Score"
+      className="gap-2"
+      style={{ pointerEvents: isPressBlocked ? "none" : undefined }}
+    >
       {SCORE_ROWS.map((scores) => (
         <View key={scores[0]} className="flex-row gap-2">
           {scores.map((score) => (

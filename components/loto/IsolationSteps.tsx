@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Button } from "@/components/ui/Button";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
+import { useDoubleTapGuard } from "@/hooks/useDoubleTapGuard";
 import { useRecords } from "@/hooks/useRecords";
 import { useSite } from "@/hooks/useSite";
 import { listEvidencePhotos } from "@/services/tools/loto/getLockoutState";
@@ -43,9 +44,15 @@ export function IsolationSteps({ view }: { view: LockoutView }) {
   const { tree, lockout } = view;
   const { site, canEdit } = useSite();
   const { addEvent } = useEventWriter(tree);
+  const { isPressBlocked, blockPresses } = useDoubleTapGuard();
   const { procedure, procedureId } = tree.root.data;
   const photos = listEvidencePhotos(tree);
   const currentIndex = lockout.steps.findIndex(({ evidence }) => !evidence);
+
+  function completeStep(stepId: string) {
+    blockPresses();
+    return addEvent({ kind: "step_done", stepId });
+  }
 
   return procedure.steps.map((step, index) => {
     const evidence = lockout.steps[index]?.evidence;
@@ -87,7 +94,8 @@ export function IsolationSteps({ view }: { view: LockoutView }) {
           <Button
             label="Mark as done"
             icon={Check}
-            onPress={() => addEvent({ kind: "step_done", stepId: step.id })}
+            isPressBlocked={isPressBlocked}
+            onPress={() => completeStep(step.id)}
             className="!min-h-14"
           />
         )}

@@ -6,6 +6,7 @@ import Signature from "lucide-react-native/icons/signature";
 import { Button } from "@/components/ui/Button";
 import { Footer } from "@/components/ui/Footer";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useDoubleTapGuard } from "@/hooks/useDoubleTapGuard";
 import {
   getLockBlocker,
   getReleaseBlocker,
@@ -26,7 +27,13 @@ export function LockoutFooter({ view, onStartRelease }: LockoutFooterProps) {
   const { tree, lockout, releaseContext } = view;
   const navigation = useAppNavigation();
   const { addEvent } = useEventWriter(tree);
+  const { isPressBlocked, blockPresses } = useDoubleTapGuard();
   const { id } = tree.root;
+
+  function addLock() {
+    blockPresses();
+    return addEvent({ kind: "lock_added" });
+  }
 
   function getStageAction() {
     if (lockout.isReleasing) {
@@ -57,7 +64,7 @@ export function LockoutFooter({ view, onStartRelease }: LockoutFooterProps) {
       label: "Lock",
       icon: Lock,
       blocker: getLockBlocker(lockout),
-      onPress: () => addEvent({ kind: "lock_added" }),
+      onPress: addLock,
     };
   }
 
@@ -68,6 +75,7 @@ export function LockoutFooter({ view, onStartRelease }: LockoutFooterProps) {
         {...buttonProps}
         variant={lockout.state === "started" ? "danger" : "primary"}
         isDisabled={blocker !== null}
+        isPressBlocked={isPressBlocked}
         className="!min-h-14 flex-1"
       />
     </Footer>

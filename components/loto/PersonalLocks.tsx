@@ -10,6 +10,7 @@ import { Pill } from "@/components/ui/Pill";
 import { Text } from "@/components/ui/Text";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useConfirmation } from "@/hooks/useConfirmation";
+import { useDoubleTapGuard } from "@/hooks/useDoubleTapGuard";
 import { useSite } from "@/hooks/useSite";
 import { formatDateTime } from "@/utils/dates";
 
@@ -54,8 +55,14 @@ export function PersonalLocks({ view }: { view: LockoutView }) {
   const { site, canEdit } = useSite();
   const requestConfirmation = useConfirmation();
   const { addEvent } = useEventWriter(tree);
+  const { isPressBlocked, blockPresses } = useDoubleTapGuard();
   const locks = lockout.activeLocks;
   const ownLock = locks.find(({ data }) => data.memberId === site.memberId);
+
+  function addLock() {
+    blockPresses();
+    return addEvent({ kind: "lock_added" });
+  }
 
   async function removeLock(lockId: string) {
     const shouldRemove = await requestConfirmation({
@@ -83,6 +90,7 @@ export function PersonalLocks({ view }: { view: LockoutView }) {
           label="Remove my lock"
           icon={LockOpen}
           variant="secondary"
+          isPressBlocked={isPressBlocked}
           onPress={() => removeLock(ownLock.id)}
           className="!min-h-14"
         />
@@ -92,7 +100,7 @@ export function PersonalLocks({ view }: { view: LockoutView }) {
           label="Add my lock"
           icon={Lock}
           variant="danger"
-          onPress={() => addEvent({ kind: "lock_added" })}
+          onPress={addLock}
           className="!min-h-14"
         />
       )}

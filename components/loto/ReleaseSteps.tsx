@@ -1,6 +1,7 @@
 import Undo from "lucide-react-native/icons/undo-2";
 
 import { Button } from "@/components/ui/Button";
+import { useDoubleTapGuard } from "@/hooks/useDoubleTapGuard";
 import { useSite } from "@/hooks/useSite";
 import { getReleaseBlocker } from "@/services/tools/loto/lockoutBlockers";
 import { formatStepSource } from "@/services/tools/loto/procedureText";
@@ -16,6 +17,7 @@ export function ReleaseSteps({ view }: { view: LockoutView }) {
   const { tree, lockout, releaseContext } = view;
   const { site, canEdit } = useSite();
   const { addEvent } = useEventWriter(tree);
+  const { isPressBlocked, blockPresses } = useDoubleTapGuard();
   const { procedure } = tree.root.data;
   const isBlocked = getReleaseBlocker(lockout, releaseContext) !== null;
   const entries = procedure.steps
@@ -26,6 +28,11 @@ export function ReleaseSteps({ view }: { view: LockoutView }) {
     }))
     .reverse();
   const current = entries.find(({ reversedAt }) => !reversedAt);
+
+  function reverseStep(stepId: string) {
+    blockPresses();
+    return addEvent({ kind: "step_reversed", stepId });
+  }
 
   return entries.map(({ step, position, reversedAt }) => {
     const isCurrent = step === current?.step;
@@ -46,7 +53,8 @@ export function ReleaseSteps({ view }: { view: LockoutView }) {
             label="Mark as undone"
             icon={Undo}
             isDisabled={isBlocked}
-            onPress={() => addEvent({ kind: "step_reversed", stepId: step.id })}
+            isPressBlocked={isPressBlocked}
+            onPress={() => reverseStep(step.id)}
             className="!min-h-14"
           />
         )}

@@ -1,4 +1,4 @@
-import { useOpenRecord } from "@/hooks/useAppNavigation";
+import { useAppNavigation, useOpenRecord } from "@/hooks/useAppNavigation";
 import { useConfirmation } from "@/hooks/useConfirmation";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useServices } from "@/hooks/useServices";
@@ -14,11 +14,14 @@ import { getCurrentInstant } from "@/utils/dates";
 export function useStartLockout(tree: ProcedureTree) {
   const { clock } = useServices();
   const { site } = useSite();
+  const navigation = useAppNavigation();
   const openRecord = useOpenRecord();
   const requestConfirmation = useConfirmation();
   const { createRecord } = useRecordWriter();
 
   return async () => {
+    // The second tap of a double tap finds the screen covered by the first run.
+    if (!navigation.isFocused()) return;
     const shouldStart =
       getProcedureApproval(tree).approvedBy !== null ||
       (await requestConfirmation({

@@ -1,11 +1,11 @@
 import type { DowntimeReason } from "@taktwell/domain";
 import Play from "lucide-react-native/icons/play";
 import Square from "lucide-react-native/icons/square";
-import { useRef } from "react";
 import { View } from "react-native";
 
 import { Button } from "@/components/ui/Button";
 import { Footer } from "@/components/ui/Footer";
+import { useDoubleTapGuard } from "@/hooks/useDoubleTapGuard";
 import { buildUpdate, useRecordWriter } from "@/hooks/useRecordWriter";
 import { useServices } from "@/hooks/useServices";
 import { buildRunEdits, listOpenStops } from "@/services/tools/oee/shiftEdits";
@@ -16,24 +16,18 @@ import { playHapticTick } from "@/utils/playHapticTick";
 import { ReasonPicker } from "./ReasonPicker";
 import { useLockoutWarning } from "./useLockoutWarning";
 
-/** Run replaces Stop under the finger, so a double tap would undo itself. */
-const DOUBLE_TAP_WINDOW_MS = 700;
-
 /** The one large button of a live shift, and the reasons while a stop has none. */
 export function RunStopFooter({ tree }: { tree: RecordTree<"shift_log"> }) {
   const { clock } = useServices();
   const { createRecord, writeEdits } = useRecordWriter();
   const confirmRun = useLockoutWarning(tree.root.parentId ?? "");
+  const { isPressBlocked, blockPresses } = useDoubleTapGuard();
   const openStops = listOpenStops(tree);
   const isStopped = openStops.length > 0;
   const unnamedStops = openStops.filter(({ data }) => data.reason === null);
 
-  const lastPressMsRef = useRef(-Infinity);
-
   async function toggleMachine() {
-    const nowMs = clock.getTimeMs();
-    if (Math.abs(nowMs - lastPressMsRef.current) < DOUBLE_TAP_WINDOW_MS) return;
-    lastPressMsRef.current = nowMs;
+    blockPresses();
     await (isStopped ? runMachine() : stopMachine());
   }
 
@@ -54,7 +48,6 @@ export function RunStopFooter({ tree }: { tree: RecordTree<"shift_log"> }) {
   }
 
   function saveReason(reason: DowntimeReason) {
-    lastPressMsRef.current = -Infinity;
     playHapticTick();
     void writeEdits(unnamedStops.map((stop) => buildUpdate(stop, { reason })));
   }
@@ -74,6 +67,7 @@ export function RunStopFooter({ tree }: { tree: RecordTree<"shift_log"> }) {
           label={isStopped ? "Run" : "Stop"}
           icon={isStopped ? Play : Square}
           variant={isStopped ? "success" : "danger"}
+          isPressBlocked={isPressBlocked}
           onPress={toggleMachine}
         />
       </View>

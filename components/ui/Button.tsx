@@ -37,6 +37,8 @@ interface ButtonProps {
   icon?: LucideIcon;
   isDisabled?: boolean;
   isLoading?: boolean;
+  /** Ignores touches without looking disabled; see `useDoubleTapGuard`. */
+  isPressBlocked?: boolean;
   accessibilityLabel?: string;
   /** For layout only, such as `flex-1`. */
   className?: string;
@@ -50,6 +52,7 @@ export function Button({
   icon,
   isDisabled = false,
   isLoading = false,
+  isPressBlocked = false,
   accessibilityLabel,
   className = "",
 }: ButtonProps) {
@@ -63,6 +66,7 @@ export function Button({
       aria-busy={isLoading}
       disabled={isDisabled || isLoading}
       onPress={handlePress}
+      style={{ pointerEvents: isPressBlocked ? "none" : undefined }}
       className={`flex-row items-center justify-center gap-2 rounded-xl py-2 active:opacity-70 ${HEIGHTS[size]} ${variantStyle.className} ${className}`}
     >
       {isLoading && (
