@@ -6,6 +6,7 @@ import { App } from "@/app/App";
 import type { Services } from "@/services/types";
 
 import { createBrowserServices } from "./browser/createBrowserServices";
+import { simulateFontScale } from "./browser/simulateFontScale";
 import { getDevServerUrl } from "./getDevServerUrl";
 
 function createPhoneServices(): Services {
@@ -21,6 +22,8 @@ function createPhoneServices(): Services {
       services.defaultServerUrl || getDevServerUrl(metroUrl.hostname),
   };
 }
+
+if (Platform.OS === "web") simulateFontScale();
 
 const services =
   Platform.OS === "web" ? createBrowserServices() : createPhoneServices();

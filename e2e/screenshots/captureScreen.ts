@@ -9,7 +9,7 @@ export const OUTPUT_DIRECTORY = join(__dirname, "../../screenshots");
 const PHONE = { width: 390, height: 844 };
 const NARROW_PHONE = { width: 320, height: 640 };
 const TABLET = { width: 820, height: 1180 };
-const MAX_HEIGHT = 2400;
+const MAX_HEIGHT = 3000;
 
 export async function saveScreenshot(
   phone: Page,
@@ -25,6 +25,14 @@ export async function saveScreenshot(
 async function resizeViewport(phone: Page, size: typeof PHONE) {
   await phone.setViewportSize(size);
   await waitUntilRendered(phone);
+}
+
+/** dev/browser/simulateFontScale.ts reads the attribute at the next resize. */
+async function setFontScale(phone: Page, fontScale: number) {
+  await phone.evaluate((value) => {
+    document.documentElement.dataset.fontScale = value;
+    visualViewport?.dispatchEvent(new Event("resize"));
+  }, String(fontScale));
 }
 
 /** Grows the viewport until the screen's scroll view shows all of its content. */
@@ -44,8 +52,7 @@ async function fitViewportToContent(phone: Page, size: typeof PHONE) {
 
 /**
  * Simulates the system text size at 200% until the screen unmounts. The browser
- * ignores `maxFontSizeMultiplier`, so it is read from React's fiber. Layouts
- * that branch on `fontScale` still see 1.
+ * ignores `maxFontSizeMultiplier`, so it is read from React's fiber.
  */
 async function doubleTextSize(phone: Page) {
   await phone.evaluate(() => {
@@ -92,15 +99,18 @@ export async function captureVariants(phone: Page, name: string) {
 
   await phone.emulateMedia({ colorScheme: "dark" });
   await waitUntilRendered(phone);
-  await saveScreenshot(phone, "dark", name);
+  await captureScreen(phone, "dark", name);
   await phone.emulateMedia({ colorScheme: "light" });
 
   await resizeViewport(phone, NARROW_PHONE);
+  await fitViewportToContent(phone, NARROW_PHONE);
   await saveScreenshot(phone, "narrow", name);
   await resizeViewport(phone, TABLET);
   await saveScreenshot(phone, "tablet", name);
 
+  await setFontScale(phone, 2);
   await resizeViewport(phone, PHONE);
   await doubleTextSize(phone);
   await captureScreen(phone, "large-text", name);
+  await setFontScale(phone, 1);
 }

@@ -1,25 +1,28 @@
-import { execFileSync, spawnSync } from "node:child_process";
-import { copyFileSync, mkdirSync } from "node:fs";
-import { join } from "node:path";
-
 import type { Page } from "@playwright/test";
 
 import { TEST_LOGINS } from "@/dev/testLogins";
 
-import { OUTPUT_DIRECTORY } from "./captureScreen";
-import { readExportedPdf } from "../support/exports";
+import { saveReport } from "./saveReport";
 import { pressButton, pressRadio } from "../support/screen";
 import { signIn, waitUntilSynced } from "../support/session";
 import { test } from "../support/test";
 import { DEMO_PATHS } from "../tour/demoPaths";
-import { ROUTE_VIEWS, SIGNED_VIEWS } from "../tour/demoViews";
+import {
+  ALTERNATE_VIEWS,
+  type DemoView,
+  ROUTE_VIEWS,
+  SIGNED_VIEWS,
+} from "../tour/demoViews";
 import { openView } from "../tour/openView";
 
-const HAS_PDFTOPPM = spawnSync("pdftoppm", ["-v"]).error === undefined;
 const REPORT_NAMES = [
   "EightD-signed",
+  "EightD-proof",
+  "EightDList",
+  "A3",
   "A3-signed",
   "Rca",
+  "Rca-whys",
   "Fmea",
   "Characteristic",
   "Msa",
@@ -30,23 +33,25 @@ const REPORT_NAMES = [
   "FiveS",
   "Vsm",
   "Kaizen",
+  "Machine",
+  "Work",
 ];
-const REPORT_VIEWS = [...ROUTE_VIEWS, ...SIGNED_VIEWS].filter(({ name }) =>
-  REPORT_NAMES.includes(name),
-);
+const REPORT_VIEWS: DemoView[] = [
+  ...[...ROUTE_VIEWS, ...ALTERNATE_VIEWS, ...SIGNED_VIEWS]
+    .filter(({ name }) => REPORT_NAMES.includes(name))
+    .map((view) => ({ ...view, presses: ["Export"] })),
+  {
+    name: "EightD-interim",
+    path: DEMO_PATHS.EightD,
+    presses: ["More", "Export D0 to D3 only"],
+  },
+  { name: "Labels", path: DEMO_PATHS.Machines, presses: ["Print labels"] },
+];
 
 async function printReports(phone: Page, variant: string) {
-  const directory = join(OUTPUT_DIRECTORY, variant);
-  mkdirSync(directory, { recursive: true });
   for (const view of REPORT_VIEWS) {
-    await openView(phone, { ...view, presses: ["Export"] });
-    await readExportedPdf(phone, view.name);
-    const basePath = join(directory, view.name);
-    const pdfPath = `${basePath}.pdf`;
-    copyFileSync(test.info().outputPath(`${view.name}.pdf`), pdfPath);
-    if (HAS_PDFTOPPM) {
-      execFileSync("pdftoppm", ["-r", "70", "-png", pdfPath, basePath]);
-    }
+    await openView(phone, view);
+    await saveReport(phone, variant, view.name);
   }
 }
 
@@ -57,7 +62,7 @@ async function setPaperSize(phone: Page, label: string) {
   await waitUntilSynced(phone);
 }
 
-test("every tool's PDF, on Letter and A4", async ({ openPhone }) => {
+test("every PDF, on Letter and A4", async ({ openPhone }) => {
   const phone = await openPhone();
   await signIn(phone, TEST_LOGINS.owner);
   await setPaperSize(phone, "Letter");

@@ -1,5 +1,6 @@
 import type { Page } from "@playwright/test";
 
+import { getDemoId } from "@/dev/demo/createDemoBuilder";
 import { TEST_LOGINS } from "@/dev/testLogins";
 
 import {
@@ -7,7 +8,8 @@ import {
   captureVariants,
   saveScreenshot,
 } from "./captureScreen";
-import { getButton, getText } from "../support/screen";
+import { saveReport } from "./saveReport";
+import { getButton, getText, pressButton } from "../support/screen";
 import { signIn, startOfflineSite } from "../support/session";
 import { expect, test } from "../support/test";
 import { DEMO_PATHS } from "../tour/demoPaths";
@@ -22,6 +24,14 @@ import { openPath, openView } from "../tour/openView";
 
 const UUID_PATTERN = /[\da-f]{8}-[\da-f]{4}-/;
 const ACCOUNT_PATHS = [DEMO_PATHS.SignIn, DEMO_PATHS.Join, DEMO_PATHS.Account];
+const OFFLINE_VIEW_NAMES = [
+  "Home",
+  "Assistant",
+  "Sync",
+  "History",
+  "Members",
+  "LotoRun",
+];
 const SITE_VIEWS = ROUTE_VIEWS.filter(
   ({ path }) => !ACCOUNT_PATHS.includes(path),
 );
@@ -54,20 +64,41 @@ test("every route, signed record and main sheet", async ({ openPhone }) => {
   }
 });
 
-test("viewer and offline states", async ({ openPhone }) => {
+test("viewer states", async ({ openPhone }) => {
   const phone = await openPhone();
   await signIn(phone, TEST_LOGINS.viewer);
   await captureViews(phone, "viewer", SITE_VIEWS);
+});
 
+// The edits stay on the phone, so they do not reach the demo plant of the other captures.
+test("offline states, a void signature and a new lockout", async ({
+  openPhone,
+}) => {
+  const phone = await openPhone();
+  await signIn(phone, TEST_LOGINS.owner);
   await phone.context().setOffline(true);
+
+  await openPath(phone, `/fmea/${getDemoId("fmea-paint")}`);
+  await pressButton(phone, "Edit");
+  await pressButton(phone, "Void and edit");
+  await expect(getButton(phone, "Add failure mode")).toBeVisible();
+  await captureVariants(phone, "Fmea-void");
+  await pressButton(phone, "Export");
+  await saveReport(phone, "pdf-a4", "Fmea-void");
+
+  await openPath(
+    phone,
+    `/loto-procedures/${getDemoId("loto-procedure-mill-2")}`,
+  );
+  await pressButton(phone, "Start lockout");
+  await pressButton(phone, "Mark as done");
+  await expect(getButton(phone, "Photograph this step")).toBeVisible();
+  await captureVariants(phone, "LotoRun-isolate");
+
   await captureViews(
     phone,
     "offline",
-    ROUTE_VIEWS.filter(({ name }) =>
-      ["Home", "Assistant", "Sync", "History", "Members", "LotoRun"].includes(
-        name,
-      ),
-    ),
+    ROUTE_VIEWS.filter(({ name }) => OFFLINE_VIEW_NAMES.includes(name)),
   );
 });
 
