@@ -15,21 +15,24 @@ function buildSheet(
   };
 }
 
-function readBack(sheets: Sheet[]) {
-  return read(writeWorkbook(sheets, "Europe/Berlin"), {
+async function readBack(sheets: Sheet[]) {
+  return read(await writeWorkbook(sheets, "Europe/Berlin"), {
     type: "base64",
     cellStyles: true,
   });
 }
 
-function readCell(type: CellFormat["type"], cell: SheetCell): unknown {
-  return readBack([buildSheet("Rows", type, [cell])]).Sheets.Rows?.A2;
+async function readCell(
+  type: CellFormat["type"],
+  cell: SheetCell,
+): Promise<unknown> {
+  return (await readBack([buildSheet("Rows", type, [cell])])).Sheets.Rows?.A2;
 }
 
 it.each(["=1+1", "<script>", "007", "2026-03-02", "溶接\nשלום", "_x0041_"])(
   "keeps %j as text",
-  (text) => {
-    expect(readCell("text", text)).toMatchObject({ t: "s", v: text });
+  async (text) => {
+    expect(await readCell("text", text)).toMatchObject({ t: "s", v: text });
   },
 );
 
@@ -42,41 +45,50 @@ it.each([
   ["datetime", "2026-07-15T12:00:00Z", "2026-07-15 14:00"],
 ] as const)(
   "writes the %s %j as a number shown as %s",
-  (type, value, expectedText) => {
-    expect(readCell(type, value)).toMatchObject({ t: "n", w: expectedText });
+  async (type, value, expectedText) => {
+    expect(await readCell(type, value)).toMatchObject({
+      t: "n",
+      w: expectedText,
+    });
   },
 );
 
-it("lets a cell override its column's type", () => {
+it("lets a cell override its column's type", async () => {
   expect(
-    readCell("text", { type: "number", format: "0.00", value: 1.5 }),
+    await readCell("text", { type: "number", format: "0.00", value: 1.5 }),
   ).toMatchObject({ t: "n", w: "1.50" });
 });
 
-it("keeps other text in a date column as text", () => {
-  expect(readCell("date", "Week 3")).toMatchObject({ t: "s", v: "Week 3" });
+it("keeps other text in a date column as text", async () => {
+  expect(await readCell("date", "Week 3")).toMatchObject({
+    t: "s",
+    v: "Week 3",
+  });
 });
 
-it.each([null, NaN, Infinity])("leaves the cell empty for %s", (value) => {
-  expect(readCell("number", value)).toBeUndefined();
-});
+it.each([null, NaN, Infinity])(
+  "leaves the cell empty for %s",
+  async (value) => {
+    expect(await readCell("number", value)).toBeUndefined();
+  },
+);
 
-it("ends text at Excel's limit with an ellipsis", () => {
-  expect(readCell("text", "a".repeat(40_000))).toMatchObject({
+it("ends text at Excel's limit with an ellipsis", async () => {
+  expect(await readCell("text", "a".repeat(40_000))).toMatchObject({
     v: `${"a".repeat(32_766)}…`,
   });
 });
 
-it("sets the column widths and a filter over every row", () => {
+it("sets the column widths and a filter over every row", async () => {
   expect(
-    readBack([buildSheet("Rows", "number", [1, 2])]).Sheets.Rows,
+    (await readBack([buildSheet("Rows", "number", [1, 2])])).Sheets.Rows,
   ).toMatchObject({
     "!autofilter": { ref: "A1:A3" },
     "!cols": [{ wch: 24 }],
   });
 });
 
-it("makes sheet names valid and unique", () => {
+it("makes sheet names valid and unique", async () => {
   const names = [
     "a/b [c]",
     "A B C",
@@ -86,7 +98,9 @@ it("makes sheet names valid and unique", () => {
     "x".repeat(41),
   ];
 
-  expect(readBack(names.map((name) => buildSheet(name))).SheetNames).toEqual([
+  expect(
+    (await readBack(names.map((name) => buildSheet(name)))).SheetNames,
+  ).toEqual([
     "a b c",
     "A B C (2)",
     "History (2)",

@@ -1,6 +1,8 @@
 import { resolveTimeZone } from "@taktwell/domain";
 import type { WorkSheet } from "xlsx";
 
+import { mapWithYields } from "@/utils/yielding";
+
 import { buildCell, buildTextCell, truncateUtf16 } from "./buildCell";
 import { loadXlsx, type Xlsx } from "./loadXlsx";
 import type { Sheet } from "./types";
@@ -29,13 +31,13 @@ function getUniqueSheetName(name: string, usedNames: string[]): string {
   }
 }
 
-function buildWorksheet(
+async function buildWorksheet(
   xlsx: Xlsx,
   { columns, rows }: Sheet,
   timeZone: string,
-): WorkSheet {
+): Promise<WorkSheet> {
   const headerCells = columns.map(({ header }) => buildTextCell(header));
-  const bodyCells = rows.map((row) =>
+  const bodyCells = await mapWithYields(rows, (row) =>
     columns.map((column, columnIndex) => {
       const cell = row[columnIndex];
       return typeof cell === "object" && cell !== null
@@ -58,17 +60,22 @@ function buildWorksheet(
 }
 
 /** Returns the .xlsx file in base64. Instants are written in `timeZone`. */
-export function writeWorkbook(sheets: Sheet[], timeZone: string): string {
+export async function writeWorkbook(
+  sheets: Sheet[],
+  timeZone: string,
+  onSheetsBuilt?: () => Promise<void>,
+): Promise<string> {
   const xlsx = loadXlsx();
   const workbook = xlsx.utils.book_new();
   for (const sheet of sheets) {
     const name = getUniqueSheetName(sheet.name, workbook.SheetNames);
     xlsx.utils.book_append_sheet(
       workbook,
-      buildWorksheet(xlsx, sheet, resolveTimeZone(timeZone)),
+      await buildWorksheet(xlsx, sheet, resolveTimeZone(timeZone)),
       name,
     );
   }
+  await onSheetsBuilt?.();
   return xlsx.write(workbook, {
     type: "base64",
     bookType: "xlsx",
