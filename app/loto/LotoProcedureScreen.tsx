@@ -69,7 +69,7 @@ function ProcedureOverview({ tree }: { tree: ProcedureTree }) {
   const [editedProcedure, setEditedProcedure] = useState<typeof tree.root>();
   const { id, data } = tree.root;
   const { revision, approvedBy } = getProcedureApproval(tree);
-  const lockouts = useEquipmentLockouts(id, data.machineId);
+  const { lockouts, isLoading } = useEquipmentLockouts(id, data.machineId);
   const ownLockouts = lockouts.filter(({ procedureId }) => procedureId === id);
   const activeRun = ownLockouts.find(({ state }) => isLockoutActive(state));
   const { data: runCount } = useCountSummariesQuery({
@@ -116,7 +116,8 @@ function ProcedureOverview({ tree }: { tree: ProcedureTree }) {
           },
       ]}
       footer={
-        canEdit && (
+        canEdit &&
+        !isLoading && (
           <ProcedureFooter tree={tree} activeRunId={activeRun?.runId} />
         )
       }

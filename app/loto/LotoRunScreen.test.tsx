@@ -7,6 +7,7 @@ import {
   SHARED_SITE_MEMBER_IDS,
 } from "@/testing/renderSharedSite";
 import {
+  pressImmediately,
   fillField,
   openTool,
   pressButton,
@@ -261,4 +262,32 @@ describe("a procedure", () => {
 
     expect(await screen.findByText("Fit the ram block")).toBeOnTheScreen();
   });
+});
+
+it("does not open the verification on a double tap on Lock", async () => {
+  const { services } = await renderLocalSite({ records });
+  await startLockout();
+  await photographStep(1);
+  await photographStep(2);
+  services.clock.freezeTime(services.clock.getTimeMs());
+  await pressButton("Lock");
+
+  await pressImmediately("button", "Verify zero energy");
+
+  expect(screen.queryByText("Continue to sign")).toBeNull();
+});
+
+it("refreshes Home's lockouts only once Home is uncovered", async () => {
+  const bannerTitle = "Press 3 is being locked out";
+  const { pushRecords } = await renderSharedSite({ records });
+  await openTool("LOTO");
+  await act(() => pushRecords([buildRun()]));
+  await screen.findByText(/Procedure revision 1/);
+  expect(
+    screen.queryByText(bannerTitle, { includeHiddenElements: true }),
+  ).toBeNull();
+
+  await pressButton("Go back");
+
+  expect(await screen.findByText(bannerTitle)).toBeOnTheScreen();
 });

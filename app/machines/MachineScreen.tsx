@@ -44,7 +44,8 @@ function MachineContent({ tree }: { tree: RecordTree<"machine"> }) {
     machineId,
     limit: RECENT_SHIFT_COUNT,
   });
-  const isLockedOut = useActiveLockouts().some(
+  const { lockouts, isLoading: isLoadingLockouts } = useActiveLockouts();
+  const isLockedOut = lockouts.some(
     (lockout) => lockout.machineId === machineId,
   );
   const { overview, isError, refetch } = useMachineOverview(machineId);
@@ -59,7 +60,7 @@ function MachineContent({ tree }: { tree: RecordTree<"machine"> }) {
     <RecordScreen
       tree={tree}
       subtitle={formatMachineDetails(machine.data)}
-      isDeletable={canDeleteShifts && !isLockedOut}
+      isDeletable={canDeleteShifts && !isLockedOut && !isLoadingLockouts}
       menuItems={[
         canEdit && {
           label: "Edit machine",
@@ -69,6 +70,7 @@ function MachineContent({ tree }: { tree: RecordTree<"machine"> }) {
       ]}
       footer={
         canEdit &&
+        !isLoadingLockouts &&
         liveShifts &&
         recentShifts && (
           <MachineShiftFooter

@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import RotateCcw from "lucide-react-native/icons/rotate-ccw";
 
 import { Banner } from "@/components/ui/Banner";
@@ -8,10 +9,13 @@ import { useListSummariesQuery } from "@/store/recordsApi";
 export function RecurredBanner() {
   const navigation = useAppNavigation();
   const openRecord = useOpenRecord();
-  const { data: reports = [] } = useListSummariesQuery({
-    types: ["report_8d"],
-    statuses: ["recurred"],
-  });
+  const { data: reports = [] } = useListSummariesQuery(
+    {
+      types: ["report_8d"],
+      statuses: ["recurred"],
+    },
+    { skip: !useIsFocused() },
+  );
   const [report] = reports;
   if (!report) return null;
   return reports.length === 1 ? (

@@ -22,7 +22,7 @@ export function LockoutCard(props: { summary: RecordSummary<LockoutDetail> }) {
   const { site } = useSite();
   const { state, lockCount, since, revision, hasLockConflict } = summary.detail;
   const isUnconfirmed =
-    useActiveLockouts().some(({ runId }) => runId === summary.id) &&
+    useActiveLockouts().lockouts.some(({ runId }) => runId === summary.id) &&
     !isLockoutActive(state);
   return (
     <SummaryCard summary={summary} footnote={`Procedure revision ${revision}`}>

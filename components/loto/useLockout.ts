@@ -28,12 +28,16 @@ export interface LockoutView {
 export function useEquipmentLockouts(
   procedureId: string,
   machineId: string | null | undefined,
-): LockoutDetail[] {
-  return useActiveLockouts().filter(
-    (lockout) =>
-      lockout.procedureId === procedureId ||
-      (!!machineId && lockout.machineId === machineId),
-  );
+) {
+  const { lockouts, isLoading } = useActiveLockouts();
+  return {
+    isLoading,
+    lockouts: lockouts.filter(
+      (lockout) =>
+        lockout.procedureId === procedureId ||
+        (!!machineId && lockout.machineId === machineId),
+    ),
+  };
 }
 
 export function useLockout(tree: RunTree): LockoutView {
@@ -45,7 +49,7 @@ export function useLockout(tree: RunTree): LockoutView {
   const otherLockouts = useEquipmentLockouts(
     data.procedureId,
     data.procedure.machineId,
-  ).filter(({ runId }) => runId !== id);
+  ).lockouts.filter(({ runId }) => runId !== id);
   return {
     tree,
     lockout,

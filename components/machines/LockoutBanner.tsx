@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import Lock from "lucide-react-native/icons/lock";
 import OctagonAlert from "lucide-react-native/icons/octagon-alert";
 
@@ -7,7 +8,6 @@ import { useOpenRecord } from "@/hooks/useAppNavigation";
 import { useSite } from "@/hooks/useSite";
 import { useToday } from "@/hooks/useToday";
 import type { LockoutDetail } from "@/services/tools/loto/lotoRunDefinition";
-import { useListLockoutsQuery } from "@/store/lotoApi";
 import { formatDateTime, formatTime, getInstantDate } from "@/utils/dates";
 import { formatCount } from "@/utils/numbers";
 
@@ -40,8 +40,10 @@ export function ActiveLockoutBanner({ lockout }: { lockout: LockoutDetail }) {
 
 /** The active lockouts of one machine or, without `machineId`, of the whole site. */
 export function LockoutBanner({ machineId }: { machineId?: string }) {
-  const { isError, refetch } = useListLockoutsQuery();
-  const lockouts = useActiveLockouts().filter(
+  const { lockouts, isError, refetch } = useActiveLockouts({
+    isPaused: !useIsFocused(),
+  });
+  const shownLockouts = lockouts.filter(
     (lockout) => machineId === undefined || lockout.machineId === machineId,
   );
   return (
@@ -55,7 +57,7 @@ export function LockoutBanner({ machineId }: { machineId?: string }) {
           onPress={refetch}
         />
       )}
-      {lockouts.map((lockout) => (
+      {shownLockouts.map((lockout) => (
         <ActiveLockoutBanner key={lockout.runId} lockout={lockout} />
       ))}
     </>

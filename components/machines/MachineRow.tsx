@@ -16,6 +16,8 @@ export interface MachineEntry {
   machine: SiteRecord<"machine">;
   state: ShiftState | "idle";
   isLockedOut: boolean;
+  /** False while lockouts load, when any state would suggest that the machine is free. */
+  isLockoutKnown: boolean;
   todayOee: number | null;
 }
 
@@ -23,6 +25,7 @@ export function MachineRow({
   machine,
   state,
   isLockedOut,
+  isLockoutKnown,
   todayOee,
 }: MachineEntry) {
   const openRecord = useOpenRecord();
@@ -37,7 +40,10 @@ export function MachineRow({
             {isLockedOut && (
               <Pill label="Locked out" tone="danger" icon={Lock} />
             )}
-            {!(isLockedOut && state === "idle") && (
+            {!isLockedOut && !isLockoutKnown && (
+              <Pill label="Checking locks" tone="neutral" />
+            )}
+            {(isLockedOut ? state !== "idle" : isLockoutKnown) && (
               <ShiftStatePill state={state} />
             )}
           </View>

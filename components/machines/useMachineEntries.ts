@@ -11,12 +11,16 @@ import type { MachineEntry } from "./MachineRow";
 /** Joins each machine with its state and today's OEE; `entries` is undefined while loading. */
 export function useMachineEntries() {
   const machinesQuery = useMachines();
-  const liveQuery = useListLiveShiftsQuery({}, { skip: !useIsFocused() });
+  const isPaused = !useIsFocused();
+  const liveQuery = useListLiveShiftsQuery({}, { skip: isPaused });
   const todayQuery = useTodayOee();
-  const lockouts = useActiveLockouts();
-  const failedQueries = [machinesQuery, liveQuery, todayQuery].filter(
-    ({ isError }) => isError,
-  );
+  const lockoutsQuery = useActiveLockouts({ isPaused });
+  const failedQueries = [
+    machinesQuery,
+    liveQuery,
+    todayQuery,
+    lockoutsQuery,
+  ].filter(({ isError }) => isError);
   const liveShifts = liveQuery.data;
 
   const entries =
@@ -31,7 +35,10 @@ export function useMachineEntries() {
       return {
         machine,
         state: liveShift ? getShiftState(liveShift) : "idle",
-        isLockedOut: lockouts.some(({ machineId }) => machineId === machine.id),
+        isLockedOut: lockoutsQuery.lockouts.some(
+          ({ machineId }) => machineId === machine.id,
+        ),
+        isLockoutKnown: !lockoutsQuery.isLoading,
         todayOee: today?.result.oee ?? null,
       };
     });

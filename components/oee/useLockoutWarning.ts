@@ -4,7 +4,7 @@ import { useConfirmation } from "@/hooks/useConfirmation";
 /** Returns a function that resolves to true when the machine may be recorded as running. */
 export function useLockoutWarning(machineId: string) {
   const requestConfirmation = useConfirmation();
-  const lockout = useActiveLockouts().find(
+  const lockout = useActiveLockouts().lockouts.find(
     (entry) => entry.machineId === machineId,
   );
 
