@@ -95,7 +95,6 @@ test("a local-only site is shared with its records", async ({ openPhone }) => {
 
   await openSetting(phone, /^Share this site/);
   await enterSignInCode(phone, account.email);
-  await pressButton(phone, "Share this site");
   await pressButton(phone, "Share site");
   await waitUntilSynced(phone);
 

@@ -1,6 +1,8 @@
 import { MS_PER_DAY, MS_PER_HOUR } from "@taktwell/domain";
 import { act, screen, waitFor } from "@testing-library/react-native";
 
+import { createInMemoryServer } from "@/dev/in-memory-server";
+import { TEST_SIGN_IN_CODE } from "@/dev/testLogins";
 import { createFakeServices } from "@/testing/createFakeServices";
 import { renderApp, renderLocalSite } from "@/testing/renderApp";
 import { renderSharedSite } from "@/testing/renderSharedSite";
@@ -142,6 +144,15 @@ describe("members", () => {
     await waitFor(() => expect(screen.queryByText("Eddie Editor")).toBeNull());
   });
 
+  it("does not offer the only owner to leave the site", async () => {
+    await renderSharedSite();
+
+    await pressTab("Settings");
+
+    await screen.findByText("Delete this site");
+    expect(screen.queryByText("Leave this site")).toBeNull();
+  });
+
   it("lets an editor leave the site", async () => {
     await renderSharedSite({ role: "editor" });
 
@@ -219,4 +230,21 @@ describe("the trash", () => {
     await screen.findByText("Gearbox assembly");
     expect(screen.queryByRole("button", { name: /Restore/ })).toBeNull();
   });
+});
+
+it("continues sharing a site after the sign-in that it needed", async () => {
+  const services = createFakeServices();
+  const server = createInMemoryServer(services);
+  services.httpAdapter = server.httpAdapter;
+  server.addUser({ email: "dana@harbour.test", name: "Dana Okafor" });
+  await renderLocalSite({ services });
+  await openSetting("Share this site");
+
+  await fillField("Work e-mail", "dana@harbour.test");
+  await pressButton("Send me a code");
+  await fillField("6-digit code", TEST_SIGN_IN_CODE);
+
+  expect(
+    await screen.findByRole("button", { name: "Share site" }),
+  ).toBeOnTheScreen();
 });

@@ -22,7 +22,13 @@ export function ExitSettings() {
   const requestConfirmation = useConfirmation();
   const signOut = useSignOut();
   const account = useAppSelector(selectAccount);
-  const { site } = useSite();
+  const { site, members } = useSite();
+  const hasOtherOwner = members.some(
+    ({ id, role, removedAt }) =>
+      id !== site.memberId && role === "owner" && !removedAt,
+  );
+
+  const isSoleOwner = site.role === "owner" && !hasOtherOwner;
 
   const confirmLeaving = useSingleFlight(async () => {
     const isConfirmed = await requestConfirmation({
@@ -45,7 +51,7 @@ export function ExitSettings() {
           onPress={() => void signOut()}
         />
       )}
-      {site.isShared && (
+      {site.isShared && !isSoleOwner && (
         <ListRow
           title="Leave this site"
           icon={DoorOpen}

@@ -1,6 +1,7 @@
+import { useIsFocused } from "@react-navigation/native";
 import CloudUpload from "lucide-react-native/icons/cloud-upload";
 import Smartphone from "lucide-react-native/icons/smartphone";
-import { useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
@@ -21,9 +22,13 @@ export function ShareSiteCard() {
   const { site } = useSite();
   const account = useAppSelector(selectAccount);
   const [isSharing, setIsSharing] = useState(false);
+  const isSigningInRef = useRef(false);
 
   async function shareSite() {
-    if (!account) return navigation.navigate("SignIn");
+    if (!account) {
+      isSigningInRef.current = true;
+      return navigation.navigate("SignIn");
+    }
     const isConfirmed = await requestConfirmation({
       title: `Share ${site.name}?`,
       message: `Every record and photo goes to the server, with ${account.user.email} as the owner. Only people you invite can see it.`,
@@ -37,6 +42,15 @@ export function ShareSiteCard() {
       showToast({ message: "Shared. Invite your team under Members." });
     }
   }
+
+  const resumeSharing = useEffectEvent(() => {
+    if (isSigningInRef.current && account) void shareSite();
+    isSigningInRef.current = false;
+  });
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused) resumeSharing();
+  }, [isFocused]);
 
   return (
     <Banner
