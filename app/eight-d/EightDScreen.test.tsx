@@ -8,6 +8,7 @@ import { exportReportHtml } from "@/testing/exportActions";
 import { buildDoneSteps, getTestId } from "@/testing/problemSolvingBuilders";
 import { renderApp, renderLocalSite } from "@/testing/renderApp";
 import {
+  pressImmediately,
   fillField,
   openTool,
   pressButton,
@@ -190,4 +191,31 @@ it("reopens a closed report when its analysis is unlocked", async () => {
   await pressButton("Go back");
 
   expect(await screen.findByText(/· Awaiting signature$/)).toBeOnTheScreen();
+});
+
+it("marks only one step done on a double tap", async () => {
+  const { services, siteStore } = await renderLocalSite({
+    records: [buildReport()],
+  });
+  await openReport();
+  services.clock.freezeTime(services.clock.getTimeMs());
+  await pressButton("Mark D0 done");
+
+  await pressImmediately("button", "Mark D1 done");
+
+  expect(
+    await siteStore.records.listRecords({ type: "report_8d" }),
+  ).toMatchObject([
+    { data: { steps: { D0: { done: true }, D1: { done: false } } } },
+  ]);
+});
+
+it("shows signatures and links on a step's page", async () => {
+  await renderLocalSite({ records: [buildReport()] });
+  await openReport();
+
+  await pressButton("Show notes, signatures and links");
+
+  expect(await screen.findByText("Link a record")).toBeOnTheScreen();
+  expect(screen.getByText("Signatures")).toBeOnTheScreen();
 });

@@ -1,9 +1,12 @@
 import type { EightDStepKey } from "@taktwell/domain";
-import type { ComponentType } from "react";
+import ChevronDown from "lucide-react-native/icons/chevron-down";
+import { type ComponentType, useState } from "react";
 import { View } from "react-native";
 
 import { ContainmentPill } from "@/components/eight-d/ContainmentPill";
 import { RecordNotices } from "@/components/records/RecordNotices";
+import { RecordSections } from "@/components/records/RecordSections";
+import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
 import { EIGHT_D_STEPS, getStepLabel } from "@/config/tools/eightDLabels";
 import { useRecordAccess } from "@/hooks/useRecordAccess";
@@ -41,6 +44,7 @@ interface StepPageProps {
 
 export function StepPage({ tree, detail, stepKey }: StepPageProps) {
   const { isEditable, isLocked } = useRecordAccess(tree, stepKey);
+  const [hasSections, setHasSections] = useState(false);
   const Step = STEP_COMPONENTS[stepKey];
   return (
     <>
@@ -61,6 +65,17 @@ export function StepPage({ tree, detail, stepKey }: StepPageProps) {
         isEditable={isEditable}
         isLocked={isLocked}
       />
+      {hasSections ? (
+        <RecordSections tree={tree} />
+      ) : (
+        <Button
+          label="Show notes, signatures and links"
+          icon={ChevronDown}
+          variant="link"
+          size="compact"
+          onPress={() => setHasSections(true)}
+        />
+      )}
     </>
   );
 }

@@ -1,6 +1,8 @@
+import { NavigationContainer } from "@react-navigation/native";
 import { MS_PER_MINUTE } from "@taktwell/domain";
-import { screen } from "@testing-library/react-native";
+import { render, screen } from "@testing-library/react-native";
 
+import { MachineRow } from "@/components/machines/MachineRow";
 import {
   buildBreakdown,
   buildShiftLog,
@@ -9,7 +11,12 @@ import {
   renderMachine,
   renderMachines,
 } from "@/testing/oeeSite";
-import { fillField, pressButton, pressRadio } from "@/testing/screenActions";
+import {
+  fillField,
+  pressButton,
+  pressImmediately,
+  pressRadio,
+} from "@/testing/screenActions";
 import type { NewRecord } from "@/types/records";
 
 const PROCEDURE_ID = "00000000-0000-4000-8000-000000000010";
@@ -70,7 +77,7 @@ it("keeps the machine stopped after a double tap on Stop", async () => {
   const { siteStore } = await renderLiveShift("08:00", RUNNING_SHIFT);
   await pressButton("Stop");
 
-  await pressButton("Run");
+  await pressImmediately("button", "Run");
 
   expect(
     await siteStore.records.listRecords({ type: "downtime" }),
@@ -210,4 +217,35 @@ describe("a machine that is locked out", () => {
       await siteStore.records.listRecords({ type: "downtime" }),
     ).toMatchObject([{ data: { end: null } }]);
   });
+});
+
+it("offers links but no signature on a live shift", async () => {
+  await renderLiveShift("08:00", RUNNING_SHIFT);
+
+  expect(await screen.findByText("Link a record")).toBeOnTheScreen();
+  expect(screen.queryByText("Signatures")).toBeNull();
+});
+
+it("does not call a machine idle before its lockouts are known", async () => {
+  const { siteStore } = await renderMachines("08:00");
+  const machines = await siteStore.records.listRecords({ type: "machine" });
+  screen.unmount();
+
+  render(
+    <NavigationContainer>
+      {machines.map((machine) => (
+        <MachineRow
+          key={machine.id}
+          machine={machine}
+          state="idle"
+          isLockedOut={false}
+          isLockoutKnown={false}
+          todayOee={null}
+        />
+      ))}
+    </NavigationContainer>,
+  );
+
+  expect(await screen.findByText("Checking locks")).toBeOnTheScreen();
+  expect(screen.queryByText("Idle")).toBeNull();
 });

@@ -144,7 +144,7 @@ function ShiftOverview({ tree }: { tree: RecordTree<"shift_log"> }) {
           />
         </View>
       )}
-      {!isLive && <RecordSections tree={tree} />}
+      <RecordSections tree={tree} isSignable={!isLive} />
       {isLive && isFocused && <KeepAwake />}
       {(sheet === "counts" || sheet === "end") && (
         <CountsSheet

@@ -5,12 +5,21 @@ import type { RecordTree } from "@/types/records";
 import { RelatedCard } from "./links/RelatedCard";
 import { SignaturesCard } from "./signatures/SignaturesCard";
 
+interface RecordSectionsProps {
+  tree: RecordTree<RootType>;
+  /** False omits the signatures card. */
+  isSignable?: boolean;
+}
+
 /** The cards that every tool shares. It closes the content of every record screen. */
-export function RecordSections({ tree }: { tree: RecordTree<RootType> }) {
+export function RecordSections({
+  tree,
+  isSignable = true,
+}: RecordSectionsProps) {
   return (
     <>
       <AssistantSection tree={tree} />
-      <SignaturesCard tree={tree} />
+      {isSignable && <SignaturesCard tree={tree} />}
       <RelatedCard rootId={tree.root.id} />
     </>
   );
