@@ -70,6 +70,16 @@ export interface FieldTextContext {
   itemTexts?: Map<string, string>;
 }
 
+/** Returns the id and text of each list item in `value`, such as a cause. */
+export function listItemTexts(value: unknown): [string, string][] {
+  if (Array.isArray(value)) return value.flatMap(listItemTexts);
+  if (!isJsonObject(value)) return [];
+  const text = value.text ?? value.isolationPoint;
+  return typeof value.id === "string" && typeof text === "string"
+    ? [[value.id, text]]
+    : listItemTexts(Object.values(value));
+}
+
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }

@@ -8,6 +8,8 @@ import {
   ChecklistQuestionSheet,
   type QuestionEdit,
 } from "@/components/five-s/ChecklistQuestionSheet";
+import { ConflictCard } from "@/components/records/conflicts/ConflictCard";
+import { useOpenConflicts } from "@/components/records/conflicts/useOpenConflicts";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { AutosaveTextField } from "@/components/ui/fields/AutosaveTextField";
@@ -80,6 +82,9 @@ function SiteChecklist({
   const { canEdit } = useSite();
   const { updateRecord, deleteRecord } = useRecordWriter();
   const [questionEdit, setQuestionEdit] = useState<QuestionEdit | null>(null);
+  const conflicts = useOpenConflicts().filter(
+    ({ record }) => record.id === checklist.id,
+  );
   const { name, questions } = checklist.data;
 
   async function deleteChecklist() {
@@ -111,6 +116,13 @@ function SiteChecklist({
         )
       }
     >
+      {conflicts.map((openConflict) => (
+        <ConflictCard
+          key={openConflict.conflict.id}
+          openConflict={openConflict}
+          isOnRecord
+        />
+      ))}
       {canEdit && (
         <AutosaveTextField
           label="Name"

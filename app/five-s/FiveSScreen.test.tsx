@@ -1,8 +1,14 @@
 import { screen } from "@testing-library/react-native";
 
 import { buildAuditRecord } from "@/testing/auditRecords";
+import { getTestId } from "@/testing/problemSolvingBuilders";
 import { renderLocalSite } from "@/testing/renderApp";
 import {
+  renderSharedSite,
+  SHARED_SITE_MEMBER_IDS,
+} from "@/testing/renderSharedSite";
+import {
+  pressImmediately,
   fillField,
   openTool,
   pressButton,
@@ -18,9 +24,10 @@ const HALF_DONE_AUDIT = buildAuditRecord("Line 1", "2020-01-15", (index) =>
 );
 
 async function openAudit(audit: NewRecord, site?: Partial<Site>) {
-  await renderLocalSite({ records: [audit], site });
+  const localSite = await renderLocalSite({ records: [audit], site });
   await openTool("5S");
   await pressButton(/Line 1/);
+  return localSite;
 }
 
 async function startAudit(area: string) {
@@ -125,4 +132,49 @@ it("shows a viewer the score as text, without edit controls", async () => {
   expect(await screen.findByText("4 Good")).toBeOnTheScreen();
   expect(screen.queryByRole("radio")).toBeNull();
   expect(screen.queryByRole("button", { name: "Photo" })).toBeNull();
+});
+
+it("does not score the next question on a double tap", async () => {
+  const { services, siteStore } = await openAudit(HALF_DONE_AUDIT);
+  await pressButton("Continue audit");
+  services.clock.freezeTime(services.clock.getTimeMs());
+  await pressRadio("3 Mostly");
+  await screen.findByText("5S audit · 8 of 25");
+
+  await pressImmediately("radio", "3 Mostly");
+
+  const [audit] = await siteStore.records.listRecords({ type: "audit_5s" });
+  expect(audit?.data.scores.slice(6, 8)).toMatchObject([
+    { score: 3 },
+    { score: null },
+  ]);
+});
+
+it("shows a conflict on the checklist that it concerns", async () => {
+  const id = getTestId(1);
+  const conflict = {
+    kind: "replaced_value" as const,
+    path: ["name"],
+    replacedValue: "Stores checklist",
+    winningValue: "Office checklist",
+    replacedMemberId: SHARED_SITE_MEMBER_IDS.editor,
+    winningMemberId: SHARED_SITE_MEMBER_IDS.owner,
+    resolvedAt: null,
+  };
+  await renderSharedSite({
+    records: [
+      {
+        type: "five_s_checklist",
+        id,
+        data: { name: "Office checklist", questions: [] },
+      },
+      { type: "conflict", parentId: id, data: conflict },
+    ],
+  });
+  await openTool("5S");
+  await pressButton(/Checklists/);
+
+  await pressButton(/Office checklist/);
+
+  expect(await screen.findByText("Stores checklist")).toBeOnTheScreen();
 });

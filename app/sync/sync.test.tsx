@@ -3,6 +3,7 @@ import { randomUUID } from "node:crypto";
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { EMPTY_FMEA_ROW } from "@/services/tools/fmea/emptyFmeaRow";
+import { buildRca } from "@/services/tools/rca/buildRca";
 import { createFakeServices } from "@/testing/createFakeServices";
 import { openFmea } from "@/testing/fmeaActions";
 import { renderApp, renderLocalSite } from "@/testing/renderApp";
@@ -10,7 +11,7 @@ import {
   renderSharedSite,
   SHARED_SITE_MEMBER_IDS,
 } from "@/testing/renderSharedSite";
-import { fillField, pressButton } from "@/testing/screenActions";
+import { openTool, fillField, pressButton } from "@/testing/screenActions";
 import type { NewRecord } from "@/types/records";
 
 const FMEA_ID = randomUUID();
@@ -245,6 +246,26 @@ describe("history", () => {
     expect(await screen.findByText("Eddie Editor edited a row")).toBeVisible();
     expect(screen.getByText("Current control")).toBeVisible();
     expect(screen.getByText("Olivia Owner created the FMEA")).toBeVisible();
+  });
+
+  it("names the why that was marked as the root cause", async () => {
+    const why = { id: randomUUID(), text: "The reamer was worn" };
+    const data = buildRca({ problem: "Oversize bore", whys: [why] });
+    const { server, siteId } = await renderSharedSite({
+      records: [{ type: "rca", data }],
+      role: "editor",
+    });
+    await openTool("Root cause");
+    await pressButton(/Oversize bore/);
+    await pressButton("Root cause: Why 1");
+    await waitFor(() =>
+      expect(server.listRecords(siteId).at(-1)?.data?.rootWhyId).toBe(why.id),
+    );
+
+    await openHistory();
+
+    await screen.findByText("Eddie Editor edited the analysis");
+    expect(screen.getByText(why.text)).toBeVisible();
   });
 
   it("says that it needs a connection", async () => {

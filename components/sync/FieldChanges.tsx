@@ -13,12 +13,18 @@ import {
 interface FieldChangesProps {
   changes: FieldChange[];
   rootType: RootType | undefined;
+  /** The text of the items and records that a field can refer to, by id. */
+  itemTexts?: Map<string, string>;
 }
 
 /** Each changed field, with its old value struck through above the new one. */
-export function FieldChanges({ changes, rootType }: FieldChangesProps) {
+export function FieldChanges({
+  changes,
+  rootType,
+  itemTexts,
+}: FieldChangesProps) {
   const { site, members } = useSite();
-  const context = { rootType, members, timeZone: site.timezone };
+  const context = { rootType, members, itemTexts, timeZone: site.timezone };
 
   return changes.map(({ path, oldValue, newValue }) => {
     const isReorder = path.at(-1) === LIST_ORDER_KEY;

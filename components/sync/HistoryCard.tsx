@@ -3,13 +3,14 @@ import { View } from "react-native";
 import { Avatar } from "@/components/ui/Avatar";
 import { Card } from "@/components/ui/Card";
 import { Text } from "@/components/ui/Text";
-import type { RootType } from "@/config/tools";
+import { ROOT_TYPES, type RootType } from "@/config/tools";
 import { useSite } from "@/hooks/useSite";
 import type { HistoryEntry } from "@/services/sync/groupHistory";
 import { getToolDefinition } from "@/services/tools";
 import type { RecordTree } from "@/types/records";
 import { formatDateTime } from "@/utils/dates";
-import { getRecordNoun } from "@/utils/fieldText";
+import { getRecordNoun, listItemTexts } from "@/utils/fieldText";
+import { isTreeOfType } from "@/utils/recordTree";
 import { joinDetails } from "@/utils/text";
 
 import { FieldChanges } from "./FieldChanges";
@@ -17,6 +18,22 @@ import { FieldChanges } from "./FieldChanges";
 interface HistoryCardProps {
   entry: HistoryEntry;
   tree: RecordTree<RootType>;
+}
+
+/** Names the list items of the root and the records that it links, by id. */
+function buildItemTexts({ root, linkedTrees }: RecordTree<RootType>) {
+  const itemTexts = new Map(listItemTexts(root.data));
+  for (const linkedTree of linkedTrees) {
+    const type = ROOT_TYPES.find(
+      (rootType) => rootType === linkedTree.root.type,
+    );
+    if (type && isTreeOfType(linkedTree, type))
+      itemTexts.set(
+        linkedTree.root.id,
+        getToolDefinition(type).getTitle(linkedTree),
+      );
+  }
+  return itemTexts;
 }
 
 export function HistoryCard({ entry, tree }: HistoryCardProps) {
@@ -44,7 +61,11 @@ export function HistoryCard({ entry, tree }: HistoryCardProps) {
           </Text>
         </View>
       </View>
-      <FieldChanges changes={entry.changes} rootType={root.type} />
+      <FieldChanges
+        changes={entry.changes}
+        rootType={root.type}
+        itemTexts={buildItemTexts(tree)}
+      />
     </Card>
   );
 }

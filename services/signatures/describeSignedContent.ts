@@ -13,6 +13,7 @@ import {
   formatFieldValue,
   getFieldLabel,
   isShownPath,
+  listItemTexts,
 } from "@/utils/fieldText";
 import { joinDetails } from "@/utils/text";
 
@@ -42,16 +43,6 @@ function isSignedAttachment(value: unknown): value is { id: string } {
     typeof value.id === "string" &&
     "contentHash" in value
   );
-}
-
-/** Returns the id and text of each list item in `value`, such as a cause. */
-function listItemTexts(value: unknown): [string, string][] {
-  if (Array.isArray(value)) return value.flatMap(listItemTexts);
-  if (!isJsonObject(value)) return [];
-  const text = value.text ?? value.isolationPoint;
-  return typeof value.id === "string" && typeof text === "string"
-    ? [[value.id, text]]
-    : listItemTexts(Object.values(value));
 }
 
 /** Names `path` from its innermost part on: "Bore oversize · Severity". */

@@ -55,7 +55,11 @@ export function ConflictCard({
       message={messageLines.filter(Boolean).join("\n")}
     >
       {!isDeletion && (
-        <ConflictValues data={conflict.data} rootType={root?.type} />
+        <ConflictValues
+          data={conflict.data}
+          record={record}
+          rootType={root?.type}
+        />
       )}
       {(canEdit || linkedRoot) && (
         <View className="flex-row flex-wrap gap-2">

@@ -1,19 +1,15 @@
 import type { RootType } from "@/config/tools";
 import { useRecordAccess } from "@/hooks/useRecordAccess";
-import { useSite } from "@/hooks/useSite";
 import { getToolDefinition } from "@/services/tools";
-import { useListOpenConflictsQuery } from "@/store/syncApi";
 import type { RecordTree, SiteRecord } from "@/types/records";
 
 import { ConflictCard } from "./ConflictCard";
+import { useOpenConflicts } from "./useOpenConflicts";
 
 /** The open conflicts of a record. They are queried, because a tree omits deleted rows. */
 export function ConflictNotice({ tree }: { tree: RecordTree<RootType> }) {
-  const { site } = useSite();
   const { isLocked } = useRecordAccess(tree);
-  const { currentData: conflicts = [] } = useListOpenConflictsQuery(site.id, {
-    skip: !site.isShared,
-  });
+  const conflicts = useOpenConflicts();
   const definition = getToolDefinition(tree.root.type);
 
   function getPartLabel(record: SiteRecord) {

@@ -4,18 +4,29 @@ import { View } from "react-native";
 import { Text } from "@/components/ui/Text";
 import type { RootType } from "@/config/tools";
 import { useSite } from "@/hooks/useSite";
-import type { RecordData } from "@/types/records";
-import { formatFieldValue, getFieldLabel } from "@/utils/fieldText";
+import type { RecordData, SiteRecord } from "@/types/records";
+import {
+  formatFieldValue,
+  getFieldLabel,
+  listItemTexts,
+} from "@/utils/fieldText";
 
 interface ConflictValuesProps {
   data: RecordData<"conflict">;
+  /** The record in which the value was replaced. */
+  record: SiteRecord;
   rootType: RootType | undefined;
 }
 
 /** Both people's values, field by field. */
-export function ConflictValues({ data, rootType }: ConflictValuesProps) {
+export function ConflictValues({
+  data,
+  record,
+  rootType,
+}: ConflictValuesProps) {
   const { site, members, getMemberName } = useSite();
-  const context = { rootType, members, timeZone: site.timezone };
+  const itemTexts = new Map(listItemTexts(record.data));
+  const context = { rootType, members, itemTexts, timeZone: site.timezone };
 
   function renderValue(prefix: string, memberId: string, value: unknown) {
     const author = memberId === site.memberId ? "you" : getMemberName(memberId);
