@@ -53,6 +53,19 @@ export function useRecordWriter() {
       }
     }
 
+    async function deleteRecords(
+      ids: string[],
+      message: string,
+    ): Promise<boolean> {
+      const isSaved = await writeEdits(
+        ids.map((id) => ({ kind: "delete", id })),
+      );
+      const onPress = () =>
+        void writeEdits(ids.map((id) => ({ kind: "restore", id })));
+      if (isSaved) showToast({ message, action: { label: "Undo", onPress } });
+      return isSaved;
+    }
+
     return {
       /** Stores several edits in one transaction. */
       writeEdits,
@@ -74,12 +87,11 @@ export function useRecordWriter() {
       ) => writeEdits([buildUpdate(record, change)]),
 
       /** Moves the record to the trash and shows `message` with Undo. */
-      async deleteRecord(id: string, message: string): Promise<boolean> {
-        const isSaved = await writeEdits([{ kind: "delete", id }]);
-        const onPress = () => void writeEdits([{ kind: "restore", id }]);
-        if (isSaved) showToast({ message, action: { label: "Undo", onPress } });
-        return isSaved;
-      },
+      deleteRecord: (id: string, message: string) =>
+        deleteRecords([id], message),
+
+      /** As `deleteRecord`, in one transaction and with one Undo. */
+      deleteRecords,
     };
   }, [dispatch, hashing, showToast]);
 }

@@ -1,3 +1,5 @@
+import { isJsonEqual } from "@taktwell/domain";
+
 import { getRecordNumber, ROOT_TYPES, type RootType } from "@/config/tools";
 import { getToolDefinition } from "@/services/tools";
 import type { SiteStore } from "@/services/workspace/types";
@@ -8,6 +10,8 @@ import type { LinkEnd } from "./buildLinkEdit";
 /** One link, seen from one of its ends. */
 export interface RelatedRecord {
   link: SiteRecord<"link">;
+  /** The ids of `link` and of its duplicates, which two phones can create before they sync. */
+  linkIds: string[];
   /** What the other end is to this one: where it came from, what came of it, or neither. */
   relation: "origin" | "outcome" | "related";
   ownEnd: LinkEnd;
@@ -39,6 +43,23 @@ function listLinkViews(link: SiteRecord<"link">) {
   ] as const;
 }
 
+type LinkView = ReturnType<typeof listLinkViews>[number];
+
+function mergeDuplicateViews(views: LinkView[]) {
+  const mergedViews: (LinkView & { linkIds: string[] })[] = [];
+  for (const view of views) {
+    const original = mergedViews.find(
+      ({ relation, ownEnd, otherEnd }) =>
+        relation === view.relation &&
+        isJsonEqual(otherEnd, view.otherEnd) &&
+        isJsonEqual(ownEnd, view.ownEnd),
+    );
+    if (original) original.linkIds.push(view.link.id);
+    else mergedViews.push({ ...view, linkIds: [view.link.id] });
+  }
+  return mergedViews;
+}
+
 function describeEnd(end: LinkEnd, tree: RecordTree<RootType> | undefined) {
   if (!tree) return { root: null, partLabel: end.partLabel ?? null };
   const { id, type } = tree.root;
@@ -62,9 +83,11 @@ export async function listRelatedRecords(
   { records, summaries }: Pick<SiteStore, "records" | "summaries">,
   rootIds: string[],
 ): Promise<RelatedRecord[]> {
-  const views = (await records.listLinks(rootIds))
-    .flatMap(listLinkViews)
-    .filter(({ ownEnd }) => rootIds.includes(ownEnd.id));
+  const views = mergeDuplicateViews(
+    (await records.listLinks(rootIds))
+      .flatMap(listLinkViews)
+      .filter(({ ownEnd }) => rootIds.includes(ownEnd.id)),
+  );
   if (views.length === 0) return [];
 
   const ids = [...new Set(views.map(({ otherEnd }) => otherEnd.id))];

@@ -18,7 +18,7 @@ import { RelatedRow } from "./RelatedRow";
 export function RelatedCard({ rootId }: { rootId: string }) {
   const { canEdit } = useSite();
   const { hashing } = useServices();
-  const { writeEdits, deleteRecord } = useRecordWriter();
+  const { writeEdits, deleteRecords } = useRecordWriter();
   const [isPicking, setIsPicking] = useState(false);
   const {
     currentData: related = [],
@@ -53,7 +53,9 @@ export function RelatedCard({ rootId }: { rootId: string }) {
             key={item.link.id}
             related={item}
             onUnlink={
-              canEdit ? () => deleteRecord(item.link.id, "Unlinked") : undefined
+              canEdit
+                ? () => deleteRecords(item.linkIds, "Unlinked")
+                : undefined
             }
           />
         ))}
