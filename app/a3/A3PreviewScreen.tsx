@@ -11,6 +11,7 @@ export function A3PreviewScreen({ route }: ScreenProps<"A3Preview">) {
       {(tree) => (
         <ReportPreview
           tree={tree}
+          isReflowable
           hint={
             findOverflowingSections(tree, site).length > 0
               ? "Longer than one page: the PDF continues on page 2."

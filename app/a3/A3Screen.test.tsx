@@ -5,6 +5,7 @@ import { buildA3 } from "@/services/tools/a3/buildA3";
 import { buildRca } from "@/services/tools/rca/buildRca";
 import { renderLocalSite } from "@/testing/renderApp";
 import {
+  pressTab,
   fillField,
   openTool,
   pressButton,
@@ -94,4 +95,14 @@ it("opens the page preview", async () => {
   await pressButton("Preview page");
 
   expect(await screen.findByLabelText("Report preview")).toBeOnTheScreen();
+});
+
+it("previews at the screen's width until the whole page is chosen", async () => {
+  await renderReport();
+  await pressButton("Preview page");
+  await screen.findByText(/content="width=device-width/);
+
+  await pressTab("Whole page");
+
+  expect(await screen.findByText(/content="width=\d+"/)).toBeOnTheScreen();
 });

@@ -12,6 +12,29 @@ const CSS_PIXELS_PER_POINT = 96 / 72;
 const CONTENT_POLICY =
   "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
 
+const VIEWPORT_WIDTH_PATTERN = /content="width=\d+"/;
+const READING_CSS = `html, html.compact { --gap: 8pt; font-size: 15px; background: ${THEMES.light.paper}; }
+body { width: auto; padding: 12px; }
+.columns { grid-auto-flow: row; }
+main > .columns > div { min-height: 0; }
+.report-header, .control { flex-wrap: wrap; }
+.report-heading { flex-basis: 100%; }
+.report-site { max-width: none; }
+.control > div { min-width: 50%; }
+.control > div + div { border-left: 0; }
+section { margin-top: 14px; }
+.signature-lines { height: auto; gap: 32px; padding-top: 32px; }`;
+
+/** Reflows the HTML of `renderReport` into one column at the width of the screen. */
+export function reflowReport(reportHtml: string): string {
+  return reportHtml
+    .replace(
+      VIEWPORT_WIDTH_PATTERN,
+      'content="width=device-width, initial-scale=1"',
+    )
+    .replace("</head>", `<style>${READING_CSS}</style></head>`);
+}
+
 // The PDF printer finds this element by its id, and removes it on iOS.
 function renderPageRule(
   { widthPt, heightPt, marginPt }: PageLayout,
