@@ -13,6 +13,8 @@ export interface SessionPreferences {
   theme: ThemePreference;
   /** Null until the user replaces the built-in address. */
   serverUrl: string | null;
+  /** The job title that each member last signed with, by member id. */
+  signerRoles: Record<string, string>;
 }
 
 export interface SessionState {
@@ -31,6 +33,7 @@ const initialState: SessionState = {
     activeSiteId: null,
     theme: "system",
     serverUrl: null,
+    signerRoles: {},
   },
   account: null,
   isTokenUnread: false,

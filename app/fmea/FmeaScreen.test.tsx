@@ -5,6 +5,7 @@ import { exportSheetRows } from "@/testing/exportActions";
 import { createFmea, openFmea } from "@/testing/fmeaActions";
 import { renderLocalSite } from "@/testing/renderApp";
 import { fillField, pressButton, pressRadio } from "@/testing/screenActions";
+import { confirmSignature } from "@/testing/signatureActions";
 import type { NewRecord } from "@/types/records";
 
 const FMEA_ID = "00000000-0000-4000-8000-000000000001";
@@ -82,4 +83,67 @@ it("shows a viewer the ratings as text, without edit controls", async () => {
     await screen.findByText(/^8 · The main function is lost/),
   ).toBeOnTheScreen();
   expect(screen.queryByRole("radio")).toBeNull();
+});
+
+it("carries the unchanged ratings over to the revised RPN", async () => {
+  await renderLocalSite({ records: RECORDS });
+  await openFmea();
+  await pressButton(/Torque too low/);
+  await pressButton("Rate again after actions");
+
+  await pressRadio("Revised occurrence 2");
+
+  expect(await screen.findByText(/\b48\b/)).toBeOnTheScreen();
+});
+
+it("cannot be signed with an unnamed failure mode", async () => {
+  await renderLocalSite({
+    records: [
+      ...RECORDS,
+      { type: "fmea_row", parentId: FMEA_ID, data: EMPTY_FMEA_ROW },
+    ],
+  });
+
+  await openFmea();
+
+  await screen.findByText(/^Name or delete each unnamed failure mode/);
+  expect(screen.queryByRole("button", { name: "Sign" })).toBeNull();
+});
+
+it("shows two links to one record as one row, and unlinks both", async () => {
+  const otherId = "00000000-0000-4000-8000-000000000002";
+  const [ownEnd, otherEnd] = [{ id: FMEA_ID }, { id: otherId }];
+  await renderLocalSite({
+    records: [
+      ...RECORDS,
+      { type: "fmea", id: otherId, data: { title: "Paint shop", scope: "" } },
+      {
+        type: "link",
+        data: { kind: "related", source: ownEnd, target: otherEnd },
+      },
+      {
+        type: "link",
+        data: { kind: "related", source: otherEnd, target: ownEnd },
+      },
+    ],
+  });
+  await openFmea();
+
+  await pressButton("Unlink Paint shop");
+
+  await waitFor(() => expect(screen.queryByText("Paint shop")).toBeNull());
+});
+
+it("offers the role of the last signature for the next one", async () => {
+  await renderLocalSite({ records: RECORDS });
+  await openFmea();
+  await pressButton("Sign");
+  await confirmSignature();
+  await screen.findByText("Signed by Olivia Owner");
+
+  await pressButton("Sign");
+
+  expect(await screen.findByLabelText("Role")).toHaveDisplayValue(
+    "Quality engineer",
+  );
 });

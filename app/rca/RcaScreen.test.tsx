@@ -81,3 +81,11 @@ it("moves the root mark to the cause that was marked last", async () => {
     ),
   ).toBeOnTheScreen();
 });
+
+it("puts the cursor in the why that was just added", async () => {
+  await renderAnalysis({ whys: buildWhys(3) });
+
+  await pressButton("Ask why again");
+
+  expect(await screen.findByLabelText("Why 4")).toHaveProp("autoFocus", true);
+});

@@ -27,6 +27,7 @@ import { Screen } from "@/components/ui/Screen";
 import { SectionLabel } from "@/components/ui/SectionLabel";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { getRecordNumber, TOOLS } from "@/config/tools";
+import { useDoubleTapGuard } from "@/hooks/useDoubleTapGuard";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useServices } from "@/hooks/useServices";
 import { useSite } from "@/hooks/useSite";
@@ -38,22 +39,33 @@ import type { ScreenProps } from "@/types/navigation";
 import type { RecordTree, SiteRecord } from "@/types/records";
 import { joinDetails } from "@/utils/text";
 
-function AddWhyFooter({ analysis }: { analysis: SiteRecord<"rca"> }) {
+interface AddWhyFooterProps {
+  analysis: SiteRecord<"rca">;
+  onAdd(whyId: string): void;
+}
+
+function AddWhyFooter({ analysis, onAdd }: AddWhyFooterProps) {
   const { hashing } = useServices();
   const { updateRecord } = useRecordWriter();
+  const { isPressBlocked, blockPresses } = useDoubleTapGuard();
   const { whys } = analysis.data;
   const isFull = whys.length >= MAX_WHY_COUNT;
+
+  function addWhy() {
+    const id = hashing.createUuid();
+    blockPresses();
+    onAdd(id);
+    return updateRecord(analysis, { whys: [...whys, { id, text: "" }] });
+  }
+
   return (
     <Footer hint={isFull ? `A chain holds up to ${MAX_WHY_COUNT} whys.` : null}>
       <Button
         label={whys.length === 0 ? "Ask why" : "Ask why again"}
         icon={Plus}
         isDisabled={isFull}
-        onPress={() =>
-          updateRecord(analysis, {
-            whys: [...whys, { id: hashing.createUuid(), text: "" }],
-          })
-        }
+        isPressBlocked={isPressBlocked}
+        onPress={addWhy}
         className="flex-1"
       />
     </Footer>
@@ -70,6 +82,7 @@ function RcaEditor({
   const { canEdit } = useSite();
   const { updateRecord } = useRecordWriter();
   const [causeTarget, setCauseTarget] = useState<CauseTarget | null>(null);
+  const [addedWhyId, setAddedWhyId] = useState<string | null>(null);
   const { root } = tree;
   const signedUsages = usages.filter(({ signatures }) => signatures.length > 0);
   const isLocked = signedUsages.length > 0;
@@ -87,7 +100,7 @@ function RcaEditor({
       />
     </Footer>
   ) : (
-    <AddWhyFooter analysis={root} />
+    <AddWhyFooter analysis={root} onAdd={setAddedWhyId} />
   );
 
   return (
@@ -135,7 +148,11 @@ function RcaEditor({
           onEditCause={isEditable ? setCauseTarget : undefined}
         />
       ) : (
-        <WhyChain analysis={root} isEditable={isEditable} />
+        <WhyChain
+          analysis={root}
+          isEditable={isEditable}
+          addedWhyId={addedWhyId}
+        />
       )}
       <SectionLabel>Actions and evidence</SectionLabel>
       <ActionList tree={tree} />

@@ -3,6 +3,7 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import { SignatureForm } from "@/components/records/signatures/SignatureForm";
+import { useSignerRole } from "@/components/records/signatures/useSignerRole";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { IconTile } from "@/components/ui/IconTile";
 import { Screen } from "@/components/ui/Screen";
@@ -47,6 +48,7 @@ function SignRecord({ tree, params }: SignRecordProps) {
   const { memberId } = useSite().site;
   const { writeEdits } = useRecordWriter();
   const { revision } = useRecordAccess(tree).signatureStatus;
+  const { lastRole, saveRole } = useSignerRole();
   const [seenTree] = useState(tree);
   const [chosenType, setChosenType] = useState<SignatureType>("prepared");
 
@@ -89,12 +91,18 @@ function SignRecord({ tree, params }: SignRecordProps) {
       { kind: "create", record },
       ...decisions,
     ]);
-    if (isSaved) navigation.goBack();
-    return isSaved;
+    if (!isSaved) return false;
+    void saveRole(input.role);
+    navigation.goBack();
+    return true;
   }
 
   return (
-    <SignatureForm blocker={blocker} onSubmit={signRecord}>
+    <SignatureForm
+      initialRole={lastRole}
+      blocker={blocker}
+      onSubmit={signRecord}
+    >
       <View className="flex-row items-center gap-3">
         <IconTile icon={icon} tone={tone} />
         <View className="flex-1">

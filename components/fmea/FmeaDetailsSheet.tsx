@@ -54,6 +54,7 @@ export function FmeaDetailsSheet({ fmea, onClose }: FmeaDetailsSheetProps) {
         control={form.control}
         name="title"
         label="Title"
+        autoFocus={!fmea}
         placeholder="The product or process"
       />
       <FormTextField

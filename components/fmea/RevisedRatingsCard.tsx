@@ -39,6 +39,18 @@ export function RevisedRatingsCard({
     );
   }
 
+  // An action seldom changes all three ratings, so the first one carries the others over.
+  function saveRating(change: Partial<typeof row.data>) {
+    return updateRecord(row, {
+      ...(!hasRating && {
+        revisedSeverity: row.data.severity,
+        revisedOccurrence: row.data.occurrence,
+        revisedDetection: row.data.detection,
+      }),
+      ...change,
+    });
+  }
+
   function clearRatings() {
     setIsRating(false);
     return updateRecord(row, {
@@ -55,23 +67,21 @@ export function RevisedRatingsCard({
         label="Revised severity"
         value={ratings.severity}
         isEditable={isEditable}
-        onChange={(revisedSeverity) => updateRecord(row, { revisedSeverity })}
+        onChange={(revisedSeverity) => saveRating({ revisedSeverity })}
       />
       <RatingField
         scale={RATING_SCALES.occurrence}
         label="Revised occurrence"
         value={ratings.occurrence}
         isEditable={isEditable}
-        onChange={(revisedOccurrence) =>
-          updateRecord(row, { revisedOccurrence })
-        }
+        onChange={(revisedOccurrence) => saveRating({ revisedOccurrence })}
       />
       <RatingField
         scale={RATING_SCALES.detection}
         label="Revised detection"
         value={ratings.detection}
         isEditable={isEditable}
-        onChange={(revisedDetection) => updateRecord(row, { revisedDetection })}
+        onChange={(revisedDetection) => saveRating({ revisedDetection })}
       />
       {isEditable && (
         <Button

@@ -85,6 +85,7 @@ export function ProcedureStepSheet(props: ProcedureItemSheetProps) {
         control={form.control}
         name="text"
         label="What to do"
+        autoFocus={!step}
         placeholder="Open and lock isolator Q1"
         maxLength={MAX_STEP_TEXT_LENGTH}
         multiline

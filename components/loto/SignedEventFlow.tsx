@@ -2,6 +2,7 @@ import OctagonAlert from "lucide-react-native/icons/octagon-alert";
 import { useState } from "react";
 
 import { SignatureForm } from "@/components/records/signatures/SignatureForm";
+import { useSignerRole } from "@/components/records/signatures/useSignerRole";
 import { Banner } from "@/components/ui/Banner";
 import { Button } from "@/components/ui/Button";
 import { EmptyState } from "@/components/ui/EmptyState";
@@ -42,6 +43,7 @@ function SigningSteps(props: SigningStepsProps) {
   const { tree, title, items, needsReason, fields, signatureType } = props;
   const navigation = useAppNavigation();
   const { addSignedEvent } = useEventWriter(tree);
+  const { lastRole, saveRole } = useSignerRole();
   const checklist = useChecklist(items);
   const [reason, setReason] = useState("");
   const [isSigning, setIsSigning] = useState(false);
@@ -65,6 +67,7 @@ function SigningSteps(props: SigningStepsProps) {
       props.onSubmittedChange(isSaved);
     }
     if (!isSaved) return false;
+    void saveRole(input.role);
     markSaved();
     navigation.popTo("LotoRun", { id: tree.root.id });
     return true;
@@ -73,7 +76,7 @@ function SigningSteps(props: SigningStepsProps) {
   if (isSigning) {
     return (
       <Screen title={title} subtitle={subtitle} isScrollable={false}>
-        <SignatureForm onSubmit={signEvent}>
+        <SignatureForm initialRole={lastRole} onSubmit={signEvent}>
           <Text variant="title">{props.statement}</Text>
         </SignatureForm>
       </Screen>
@@ -117,13 +120,7 @@ export function SignedEventFlow(props: SignedEventFlowProps) {
   const [isSubmitted, setIsSubmitted] = useState(false);
   const blocker = canEdit ? props.blocker : "Your role is view only";
   if (blocker === null || isSubmitted) {
-    return (
-      <SigningSteps
-        {...props}
-
-        onSubmittedChange={setIsSubmitted}
-      />
-    );
+    return <SigningSteps {...props} onSubmittedChange={setIsSubmitted} />;
   }
   return (
     <Screen

@@ -75,6 +75,7 @@ export function CauseSheet({
         control={form.control}
         name="text"
         label="Possible cause"
+        autoFocus={!editedCause}
         multiline
       />
       <Controller

@@ -67,6 +67,7 @@ export function NewRcaSheet({
         control={form.control}
         name="problem"
         label="Problem"
+        autoFocus={initialProblem === ""}
         placeholder="What went wrong"
         multiline
       />

@@ -19,6 +19,8 @@ import { upsertItem } from "@/utils/upsertItem";
 interface WhyChainProps {
   analysis: SiteRecord<"rca">;
   isEditable: boolean;
+  /** The why that this phone has just added. Its field takes the focus, which scrolls it into view. */
+  addedWhyId: string | null;
 }
 
 interface WhyCardProps extends WhyChainProps {
@@ -26,7 +28,13 @@ interface WhyCardProps extends WhyChainProps {
   position: number;
 }
 
-function WhyCard({ analysis, why, position, isEditable }: WhyCardProps) {
+function WhyCard({
+  analysis,
+  why,
+  position,
+  isEditable,
+  addedWhyId,
+}: WhyCardProps) {
   const { updateRecord } = useRecordWriter();
   const updateWithUndo = useUndoableUpdate();
   const { whys, rootWhyId } = analysis.data;
@@ -91,6 +99,7 @@ function WhyCard({ analysis, why, position, isEditable }: WhyCardProps) {
         isLabelHidden
         placeholder="Because…"
         multiline
+        autoFocus={why.id === addedWhyId && why.text === ""}
         value={why.text}
         isEditable={isEditable}
         onSave={saveText}
@@ -99,7 +108,7 @@ function WhyCard({ analysis, why, position, isEditable }: WhyCardProps) {
   );
 }
 
-export function WhyChain({ analysis, isEditable }: WhyChainProps) {
+export function WhyChain({ analysis, isEditable, addedWhyId }: WhyChainProps) {
   const { whys } = analysis.data;
   if (whys.length === 0) {
     return (
@@ -122,6 +131,7 @@ export function WhyChain({ analysis, isEditable }: WhyChainProps) {
             why={why}
             position={index + 1}
             isEditable={isEditable}
+            addedWhyId={addedWhyId}
           />
         </View>
       ))}

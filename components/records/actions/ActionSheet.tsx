@@ -77,6 +77,7 @@ export function ActionSheet({
         control={form.control}
         name="text"
         label="What needs doing"
+        autoFocus={!action && initialText === ""}
         multiline
       />
       <FindingPhotos {...part} />
@@ -85,7 +86,6 @@ export function ActionSheet({
         control={form.control}
         name="due"
         label="Due date"
-
         isClearable
       />
       {action && (

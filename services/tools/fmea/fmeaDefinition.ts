@@ -26,6 +26,13 @@ export const fmeaDefinition: ToolDefinition<"fmea", FmeaAssessment> = {
     };
   },
 
+  getSigningBlocker: (tree) =>
+    listDescendants(tree, "fmea_row").some(
+      ({ data }) => data.failureMode.trim() === "",
+    )
+      ? "Name or delete each unnamed failure mode before signing."
+      : null,
+
   getSignedContent(tree) {
     const { root } = tree;
     const rows = sortById(listDescendants(tree, "fmea_row"));
