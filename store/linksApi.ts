@@ -16,7 +16,8 @@ export const { useListRelatedRecordsQuery } = localApi.injectEndpoints({
     listRelatedRecords: build.query<RelatedRecord[], string[]>({
       queryFn: createSiteQuery(listRelatedRecords),
       providesTags: (related = []) => [
-        ...getTypeTags(["link"]),
+        // A shift's title holds the name of its machine.
+        ...getTypeTags(["link", "machine"]),
         ...getRootTags(related.map(({ otherEnd }) => otherEnd.id)),
       ],
     }),

@@ -1,12 +1,14 @@
 import type { SpcSubgroup } from "@taktwell/domain";
 
 import {
+  loadSpcAlerts,
+  loadSpcDetail,
+} from "@/services/tools/spc/loadSpcAlerts";
+import {
   loadRecentSpcPoints,
   loadSpcPage,
   loadSpcPoint,
-  loadSpcSeries,
 } from "@/services/tools/spc/loadSpcSeries";
-import type { SpcSummaryDetail } from "@/services/tools/spc/spcDefinition";
 import type { Characteristic } from "@/services/tools/spc/types";
 import { isRecordOfType } from "@/utils/recordTree";
 
@@ -27,14 +29,8 @@ function getCharacteristicTags(
 const spcApi = localApi.injectEndpoints({
   endpoints: (build) => ({
     getSpcDetail: build.query({
-      queryFn: createSiteQuery(
-        async ({ summaries }, { characteristic }: SpcQuery) => {
-          const [summary] = await summaries.listSummaries<SpcSummaryDetail>({
-            types: ["characteristic"],
-            ids: [characteristic.id],
-          });
-          return summary?.detail ?? null;
-        },
+      queryFn: createSiteQuery((siteStore, query: SpcQuery) =>
+        loadSpcDetail(siteStore, query.characteristic),
       ),
       providesTags: getCharacteristicTags,
     }),
@@ -55,10 +51,9 @@ const spcApi = localApi.injectEndpoints({
     }),
 
     listSpcAlerts: build.query({
-      queryFn: createSiteQuery(async ({ records }, query: SpcQuery) => {
-        const { alerts } = await loadSpcSeries(records, query.characteristic);
-        return alerts;
-      }),
+      queryFn: createSiteQuery((siteStore, query: SpcQuery) =>
+        loadSpcAlerts(siteStore, query.characteristic),
+      ),
       providesTags: getCharacteristicTags,
     }),
 

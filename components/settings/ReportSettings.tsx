@@ -10,7 +10,10 @@ import { useAttachmentCapture } from "@/hooks/useAttachmentCapture";
 import { useRecords } from "@/hooks/useRecords";
 import { useRecordWriter } from "@/hooks/useRecordWriter";
 import { useSite } from "@/hooks/useSite";
-import { REPORT_LOGO_FIELD_KEY } from "@/services/export/buildReportContext";
+import {
+  REPORT_LOGO_FIELD_KEY,
+  REPORT_LOGO_QUERY,
+} from "@/services/export/buildReportContext";
 import { saveSiteSettings } from "@/store/siteThunks";
 
 import { ChoiceRow } from "./ChoiceRow";
@@ -24,11 +27,7 @@ const PAPER_OPTIONS = [
 function LogoRow({ isEditable }: { isEditable: boolean }) {
   const { pickPhotos } = useAttachmentCapture();
   const { writeEdits, deleteRecord } = useRecordWriter();
-  const logos = useRecords({
-    type: "attachment",
-    dataEquals: { fieldKey: REPORT_LOGO_FIELD_KEY },
-    order: "descending",
-  });
+  const logos = useRecords(REPORT_LOGO_QUERY);
   const logo = logos?.[0];
 
   async function replaceLogo() {

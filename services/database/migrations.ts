@@ -102,6 +102,19 @@ const MIGRATIONS = [
     state TEXT NOT NULL
   );
   `,
+  `
+  ALTER TABLE stale_summaries ADD COLUMN change_count INTEGER NOT NULL DEFAULT 0;
+  ALTER TABLE stale_summaries ADD COLUMN changed_from TEXT;
+
+  INSERT OR IGNORE INTO stale_summaries (site_id, type, id)
+    SELECT site_id, type, id FROM summaries WHERE type IN ('characteristic', 'shift_log');
+  DELETE FROM summaries WHERE type IN ('characteristic', 'shift_log');
+  DELETE FROM summary_links WHERE type = 'shift_log';
+
+  DROP INDEX summaries_by_update;
+  CREATE INDEX summaries_by_update
+    ON summaries (site_id, type, updated_at, parent_id, search_text);
+  `,
 ];
 
 export async function applyMigrations(sql: SqlConnection): Promise<void> {

@@ -7,7 +7,8 @@ export const NO_LIMIT = -1;
 /** Matches records that are not deleted, ordered by `getSortKey`, then by id. */
 export interface RecordQuery<Type extends RecordType = RecordType> {
   type: Type;
-  parentIds?: string[];
+  /** `[null]` matches the records without a parent. */
+  parentIds?: string[] | [null];
   /** Top-level `data` fields. These are not indexed, so bound the query too. */
   dataEquals?: Record<string, SqlValue>;
   /** Inclusive. */
@@ -47,7 +48,7 @@ export function buildQueryFilter(siteId: string, query: RecordQuery) {
     addCondition(HAS_NO_DELETED_ANCESTOR);
   } else if (query.parentIds.length === 1) {
     // An equality lets the index supply the order.
-    addCondition("record.parent_id = ?", ...query.parentIds);
+    addCondition("record.parent_id IS ?", ...query.parentIds);
   } else {
     addCondition(
       "record.parent_id IN (SELECT value FROM json_each(?))",

@@ -3,6 +3,7 @@ import type { RecordType, SiteRecord } from "@/types/records";
 
 import { getSortKey } from "./getSortKey";
 import { runForRows } from "./runForRows";
+import { markSeriesChanged } from "./summaries/markSeriesChanged";
 
 /**
  * Selects the table aliased `record` as one JSON text per row, which crosses
@@ -43,11 +44,17 @@ export function selectRecordsById(
   );
 }
 
-export function upsertRecords(
+export async function upsertRecords(
   sql: SqlConnection,
   records: SiteRecord[],
 ): Promise<void> {
-  return runForRows(
+  const subgroups = records.filter(({ type }) => type === "subgroup");
+  await markSeriesChanged(
+    sql,
+    subgroups.map(({ id }) => id),
+    subgroups,
+  );
+  await runForRows(
     sql,
     `INSERT OR REPLACE INTO records (
        site_id, id, type, parent_id, sort_key, version, created_at,
@@ -74,12 +81,13 @@ export function upsertRecords(
 }
 
 /** Erases rows permanently. Moving a record to the trash is a write. */
-export function eraseRecords(
+export async function eraseRecords(
   sql: SqlConnection,
   siteId: string,
   ids: string[],
 ): Promise<void> {
-  return runForRows(
+  await markSeriesChanged(sql, ids);
+  await runForRows(
     sql,
     "DELETE FROM records WHERE id IN (SELECT value FROM json_each(?1)) AND +site_id = ?2",
     ids,

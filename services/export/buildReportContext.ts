@@ -6,6 +6,7 @@ import {
   getStatusConfig,
   type RootType,
 } from "@/config/tools";
+import type { RecordQuery } from "@/services/database/recordQuery";
 import { getToolDefinition } from "@/services/tools";
 import { getSignatureStatus } from "@/services/tools/getSignatureStatus";
 import type { RecordTree, SiteRecord } from "@/types/records";
@@ -19,17 +20,20 @@ import type { Exportable, ExportContext } from "./types";
 /** The `fieldKey` of the parentless attachment that reports show as the logo. */
 export const REPORT_LOGO_FIELD_KEY = "report_logo";
 
+/** Newest first. Two phones can each add a logo, and reports show the newest. */
+export const REPORT_LOGO_QUERY: RecordQuery<"attachment"> = {
+  type: "attachment",
+  parentIds: [null],
+  dataEquals: { fieldKey: REPORT_LOGO_FIELD_KEY },
+  order: "descending",
+};
+
 async function loadLogo({
   records,
   loadAttachments,
 }: ExportContext): Promise<string | null> {
   const [logo] = await loadAttachments(
-    await records.listRecords({
-      type: "attachment",
-      dataEquals: { fieldKey: REPORT_LOGO_FIELD_KEY },
-      order: "descending",
-      limit: 1,
-    }),
+    await records.listRecords({ ...REPORT_LOGO_QUERY, limit: 1 }),
   );
   return logo?.kind === "photo" ? logo.dataUri : null;
 }

@@ -21,12 +21,20 @@ interface SummaryFields<Detail> {
   updatedAt?: string;
 }
 
+/** The stale summary that a new one replaces. */
+export interface PreviousSummary<Detail = unknown> {
+  detail: Detail;
+  /** The earliest sort key at which a subgroup has changed since; null if none has. */
+  changedFrom: string | null;
+}
+
 /** What the shared list, signature and action code needs to know of a root type. */
 export interface ToolDefinition<Type extends RecordType, Detail = unknown> {
   getTitle(tree: RecordTree<Type>): string;
   summarize(
     tree: RecordTree<Type>,
     reader: SiteReader,
+    previous?: PreviousSummary<Detail>,
   ): SummaryFields<Detail> | Promise<SummaryFields<Detail>>;
   /** Other roots to load as `linkedTrees`. Their changes refresh this root too. */
   getLinkedIds?(root: SiteRecord<Type>): (string | null | undefined)[];

@@ -62,7 +62,7 @@ function resolvePhase(
   return { ...phase, estimate, baselineCount: baseline.length };
 }
 
-function getSeriesStatus(
+export function getSeriesStatus(
   phases: EvaluatedPhase[],
   alertCount: number,
 ): SpcStatus {

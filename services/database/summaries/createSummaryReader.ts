@@ -8,6 +8,7 @@ import { toSearchText } from "@/utils/text";
 
 import type { Database } from "../openDatabase";
 import { NO_LIMIT } from "../recordQuery";
+import { readSummaries, type StoredSummary } from "./readSummaries";
 import { refreshSummaries } from "./refreshSummaries";
 
 export type CountsByType = Partial<Record<RootType, number>>;
@@ -45,6 +46,18 @@ const HAS_NO_DELETED_PARENT = `NOT EXISTS (
     AND parent.site_id = summaries.site_id AND parent.deleted_at IS NOT NULL
 )`;
 
+/** A shift also matches through its machine, whose name its own row does not hold. */
+const CONTAINS_WORD = `(instr(search_text, ?) > 0 OR parent_id IN (
+  SELECT id FROM summaries WHERE site_id = ? AND type = 'machine' AND instr(search_text, ?) > 0
+))`;
+
+/** Without statistics, SQLite picks an index that scans or sorts a whole type. */
+function getIndexHint({ ids, statuses, parentId }: SummaryFilter): string {
+  if (ids) return "";
+  if (statuses) return "INDEXED BY summaries_by_status";
+  return `INDEXED BY ${parentId ? "summaries_by_parent" : "summaries_by_update"}`;
+}
+
 function buildSummaryFilter(siteId: string, filter: SummaryFilter) {
   // The unary plus keeps SQLite from scanning the site's index when `ids` name the rows.
   const conditions = [
@@ -64,14 +77,11 @@ function buildSummaryFilter(siteId: string, filter: SummaryFilter) {
   if (filter.ownerId) requireOneOf("owner_id", [filter.ownerId]);
   for (const word of toSearchText(filter.searchText ?? "").match(/\S+/g) ??
     []) {
-    conditions.push("instr(search_text, ?) > 0");
-    parameters.push(word);
+    conditions.push(CONTAINS_WORD);
+    parameters.push(word, siteId, word);
   }
-  // Given several statuses, SQLite would scan the whole type to avoid sorting.
-  const indexHint =
-    filter.statuses && !filter.ids ? "INDEXED BY summaries_by_status" : "";
   return {
-    clauses: `FROM summaries ${indexHint} WHERE ${conditions.join(" AND ")}`,
+    clauses: `FROM summaries ${getIndexHint(filter)} WHERE ${conditions.join(" AND ")}`,
     parameters,
   };
 }
@@ -86,6 +96,11 @@ export function createSummaryReader(
     buildStatement: (clauses: string) => string,
   ) {
     await refreshSummaries(database, reader, refreshMutex, filter);
+    if (filter.searchText) {
+      await refreshSummaries(database, reader, refreshMutex, {
+        types: ["machine"],
+      });
+    }
     const { clauses, parameters } = buildSummaryFilter(reader.site.id, filter);
     return database.read((sql) =>
       sql.getAllAsync<Row>(buildStatement(clauses), parameters),
@@ -95,14 +110,12 @@ export function createSummaryReader(
   return {
     async listSummaries<Detail>(query: SummaryQuery) {
       const direction = query.order === "oldest" ? "ASC" : "DESC";
-      const rows = await selectRows<{ summary: string }>(
+      const rows = await selectRows<StoredSummary>(
         query,
         (clauses) =>
-          `SELECT summary ${clauses} ORDER BY updated_at ${direction} LIMIT ${query.limit ?? NO_LIMIT}`,
+          `SELECT id, summary ${clauses} ORDER BY updated_at ${direction} LIMIT ${query.limit ?? NO_LIMIT}`,
       );
-      return rows.map(
-        (row) => JSON.parse(row.summary) as RecordSummary<Detail>,
-      );
+      return (await readSummaries(reader, rows)) as RecordSummary<Detail>[];
     },
 
     async countSummaries(filter) {

@@ -1,15 +1,12 @@
 import type { Mutex } from "async-mutex";
 
-import { getRecordNumber, type RootType } from "@/config/tools";
-import { getToolDefinition } from "@/services/tools";
-import type { SiteReader } from "@/services/tools/types";
+import type { RootType } from "@/config/tools";
+import type { PreviousSummary, SiteReader } from "@/services/tools/types";
 import type { SqlConnection } from "@/services/types";
-import type { RecordSummary, RecordTree } from "@/types/records";
-import { toSearchText } from "@/utils/text";
 
+import { buildSummaryRow, type SummaryRow } from "./buildSummaryRow";
 import { deleteSummaries } from "./deleteSummaries";
 import type { Database } from "../openDatabase";
-import { getLinkedIds } from "../recordTrees";
 
 const REFRESH_BATCH_SIZE = 200;
 
@@ -18,31 +15,13 @@ interface RefreshScope {
   ids?: string[];
 }
 
-async function buildSummaryRow(tree: RecordTree<RootType>, reader: SiteReader) {
-  const { root, descendants } = tree;
-  const definition = getToolDefinition(root.type);
-  const { searchTexts, ...fields } = await definition.summarize(tree, reader);
-  const ownerId = "ownerId" in root.data ? root.data.ownerId : null;
-  const summary: RecordSummary = {
-    id: root.id,
-    type: root.type,
-    title: definition.getTitle(tree),
-    number: getRecordNumber(root),
-    ownerId: ownerId ?? root.createdBy,
-    updatedAt: descendants.reduce(
-      (latest, { updatedAt }) => (updatedAt > latest ? updatedAt : latest),
-      root.updatedAt,
-    ),
-    ...fields,
-  };
-  return {
-    summary,
-    parentId: root.parentId,
-    linkedIds: getLinkedIds(root),
-    searchText: toSearchText(
-      [summary.title, summary.number, ...searchTexts].join("\n"),
-    ),
-  };
+interface StaleMark {
+  mark: number;
+  id: string;
+  changeCount: number;
+  changedFrom: string | null;
+  /** JSON. Null when no summary is cached. */
+  previousDetail: string | null;
 }
 
 function selectStaleMarks(
@@ -51,12 +30,57 @@ function selectStaleMarks(
   { types, ids }: RefreshScope,
 ) {
   const lists = ids ? [types, ids] : [types];
-  return sql.getAllAsync<{ mark: number; id: string }>(
-    `SELECT mark, id FROM stale_summaries
+  return sql.getAllAsync<StaleMark>(
+    `SELECT mark, id, change_count AS changeCount, changed_from AS changedFrom, (
+       SELECT summary -> 'detail' FROM summaries WHERE id = stale.id AND site_id = stale.site_id
+     ) AS previousDetail
+     FROM stale_summaries AS stale
      WHERE site_id = ? AND type IN (SELECT value FROM json_each(?))
        ${ids ? "AND id IN (SELECT value FROM json_each(?))" : ""}
      LIMIT ${REFRESH_BATCH_SIZE}`,
     [siteId, ...lists.map((list) => JSON.stringify(list))],
+  );
+}
+
+function toPreviousSummary({
+  previousDetail,
+  changedFrom,
+}: StaleMark): PreviousSummary | undefined {
+  if (previousDetail === null) return undefined;
+  return { detail: JSON.parse(previousDetail), changedFrom };
+}
+
+async function replaceSummaries(
+  sql: SqlConnection,
+  siteId: string,
+  marks: StaleMark[],
+  rows: SummaryRow[],
+): Promise<void> {
+  await deleteSummaries(
+    sql,
+    siteId,
+    marks.map(({ id }) => id),
+  );
+  await sql.runAsync(
+    `INSERT INTO summaries (site_id, id, type, parent_id, status, owner_id, updated_at, search_text, summary)
+     SELECT ?, value ->> 'id', value ->> 'type', value ->> 'parentId', value ->> 'status',
+       value ->> 'ownerId', value ->> 'updatedAt', value ->> 'searchText', value -> 'summary'
+     FROM json_each(?)`,
+    [siteId, JSON.stringify(rows)],
+  );
+  // A link that no longer exists may remain; it only causes an extra recalculation.
+  const links = rows.flatMap(({ id, type, linkedIds }) =>
+    linkedIds.map((linkedId) => [linkedId, id, type]),
+  );
+  await sql.runAsync(
+    `INSERT OR IGNORE INTO summary_links (site_id, linked_id, id, type)
+     SELECT ?, value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`,
+    [siteId, JSON.stringify(links)],
+  );
+  await sql.runAsync(
+    `DELETE FROM stale_summaries
+     WHERE (mark, change_count) IN (SELECT value ->> 0, value ->> 1 FROM json_each(?))`,
+    [JSON.stringify(marks.map(({ mark, changeCount }) => [mark, changeCount]))],
   );
 }
 
@@ -72,38 +96,17 @@ async function refreshBatch(
   );
   if (marks.length === 0) return false;
 
-  const ids = marks.map(({ id }) => id);
-  const rows: Awaited<ReturnType<typeof buildSummaryRow>>[] = [];
-  // One at a time, because a control chart's summary holds its whole series in memory.
-  for (const tree of await reader.records.loadTrees(ids)) {
-    if (tree.root.deletedAt === null)
-      rows.push(await buildSummaryRow(tree, reader));
+  const previousById = new Map(
+    marks.map((mark) => [mark.id, toPreviousSummary(mark)]),
+  );
+  const rows: SummaryRow[] = [];
+  // One at a time, because a control chart's first summary holds its whole series in memory.
+  for (const tree of await reader.records.loadTrees([...previousById.keys()])) {
+    if (tree.root.deletedAt !== null) continue;
+    const previous = previousById.get(tree.root.id);
+    rows.push(await buildSummaryRow(tree, reader, previous));
   }
-
-  await database.transact(async (sql) => {
-    await deleteSummaries(sql, siteId, ids);
-    await sql.runAsync(
-      `INSERT INTO summaries (site_id, id, type, parent_id, status, owner_id, updated_at, search_text, summary)
-         SELECT ?, value ->> '$.summary.id', value ->> '$.summary.type', value ->> 'parentId',
-           value ->> '$.summary.status', value ->> '$.summary.ownerId',
-           value ->> '$.summary.updatedAt', value ->> 'searchText', value -> 'summary'
-         FROM json_each(?)`,
-      [siteId, JSON.stringify(rows)],
-    );
-    // A link that no longer exists may remain; it only causes an extra recalculation.
-    const links = rows.flatMap(({ summary, linkedIds }) =>
-      linkedIds.map((linkedId) => [linkedId, summary.id, summary.type]),
-    );
-    await sql.runAsync(
-      `INSERT OR IGNORE INTO summary_links (site_id, linked_id, id, type)
-         SELECT ?, value ->> 0, value ->> 1, value ->> 2 FROM json_each(?)`,
-      [siteId, JSON.stringify(links)],
-    );
-    await sql.runAsync(
-      "DELETE FROM stale_summaries WHERE mark IN (SELECT value FROM json_each(?))",
-      [JSON.stringify(marks.map(({ mark }) => mark))],
-    );
-  });
+  await database.transact((sql) => replaceSummaries(sql, siteId, marks, rows));
   return true;
 }
 

@@ -40,13 +40,16 @@ export async function markSummariesStale(
   records: Pick<SiteRecord, "id" | "type" | "parentId">[],
 ): Promise<RecordsChange> {
   const typeByRootId = await findAffectedRoots(sql, siteId, records);
-  // REPLACE assigns a new mark, so a recalculation in progress does not clear it.
+  // A recalculation in progress does not clear a mark whose change_count has risen.
   await sql.runAsync(
-    `INSERT OR REPLACE INTO stale_summaries (site_id, id, type)
-     SELECT ?, value ->> 0, value ->> 1 FROM json_each(?)`,
+    `INSERT INTO stale_summaries (site_id, id, type)
+     SELECT ?, value ->> 0, value ->> 1 FROM json_each(?) WHERE true
+     ON CONFLICT DO UPDATE SET change_count = change_count + 1`,
     [siteId, JSON.stringify([...typeByRootId])],
   );
   const types = [...records.map(({ type }) => type), ...typeByRootId.values()];
+  // Shift summaries show their machine, and are built on read.
+  if (types.includes("machine")) types.push("shift_log");
   return {
     siteId,
     types: [...new Set(types)],

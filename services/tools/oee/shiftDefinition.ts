@@ -38,10 +38,10 @@ export const shiftDefinition: ToolDefinition<"shift_log", ShiftDetail> = {
       : null;
     return {
       status: getShiftState(shift),
-      searchTexts: stops.flatMap(({ reason, note }) => [
-        getReasonLabel(reason),
-        note,
-      ]),
+      searchTexts: [
+        tree.root.data.product ?? "",
+        ...stops.flatMap(({ reason, note }) => [getReasonLabel(reason), note]),
+      ],
       detail: { start, end, totalCount, goodCount, result },
     };
   },

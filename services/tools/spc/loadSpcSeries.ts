@@ -36,7 +36,7 @@ async function evaluateWindow(
   subgroups: Subgroup[],
   lookBack: Subgroup[],
 ) {
-  const { phases, points } = evaluateSpcSeries(
+  const { phases, points, incompleteSubgroups } = evaluateSpcSeries(
     characteristic.data,
     [...lookBack, ...subgroups],
     await listTrialBaselines(records, characteristic),
@@ -45,7 +45,20 @@ async function evaluateWindow(
   return {
     phases,
     points: points.filter(({ subgroup }) => ids.has(subgroup.id)),
+    incompleteSubgroups,
   };
+}
+
+export async function loadSpcRange(
+  records: RecordReader,
+  characteristic: Characteristic,
+  bounds: { sortKeyFrom: string; sortKeyBefore?: string },
+) {
+  const subgroups = await listSubgroups(records, characteristic, bounds);
+  const lookBack = await listLookBack(records, characteristic, {
+    sortKeyBefore: bounds.sortKeyFrom,
+  });
+  return evaluateWindow(records, characteristic, subgroups, lookBack);
 }
 
 export type SpcPage = Awaited<ReturnType<typeof loadSpcPage>>;

@@ -1,33 +1,44 @@
 import {
   assessCapability,
+  getSeriesStatus,
   getSpcChartType,
   type SpcChartType,
 } from "@taktwell/domain";
 
 import type { RecordTree } from "@/types/records";
 import type { SparklinePoint } from "@/utils/charts/controlSparkline";
+import { getLatestUpdate } from "@/utils/getLatestUpdate";
 import { findLinkedTree } from "@/utils/recordTree";
 
 import { sortById } from "../signedContent";
-import type { ToolDefinition } from "../types";
+import type { PreviousSummary, ToolDefinition } from "../types";
 import { listCapabilityIndices } from "./capabilityText";
-import { CHART_PAGE_SIZE, loadSpcSeries } from "./loadSpcSeries";
-import { describeViolations } from "./spcText";
+import {
+  loadSeriesTotals,
+  type SeriesCheckpoint,
+  type SeriesTotals,
+} from "./loadSeriesTotals";
+import { CHART_PAGE_SIZE, loadRecentSpcPoints } from "./loadSpcSeries";
 
-export interface SpcSummaryDetail {
+export interface SpcSummaryDetail extends SeriesTotals {
   chartType: SpcChartType;
   machineName: string | null;
-  subgroupCount: number;
   /** Null once the current phase has limits. */
   baselineCount: number | null;
-  alertCount: number;
-  latestAlert: { subgroupId: string; takenAt: string; message: string } | null;
-  /** Subgroups that do not fit the chart and need correcting. */
-  incompleteCount: number;
-  firstIncompleteId: string | null;
   /** Cpk, or the one-sided index. */
   capabilityIndex: { label: string; value: string } | null;
   sparkline: SparklinePoint[];
+  checkpoint: SeriesCheckpoint;
+}
+
+function findValidCheckpoint(
+  previous: PreviousSummary<SpcSummaryDetail> | undefined,
+): SeriesCheckpoint | null {
+  if (!previous) return null;
+  const { detail, changedFrom } = previous;
+  return changedFrom === null || changedFrom >= detail.checkpoint.sortKey
+    ? detail.checkpoint
+    : null;
 }
 
 export function getMachineName(
@@ -45,49 +56,35 @@ export const spcDefinition: ToolDefinition<"characteristic", SpcSummaryDetail> =
 
     getLinkedIds: ({ data }) => [data.machineId],
 
-    // The whole series is read, because an alert stays open at any age. The result is cached.
-    async summarize(tree, { records }) {
+    async summarize(tree, { records }, previous) {
       const { root, descendants } = tree;
-      const { status, phases, points, alerts, incompleteSubgroups } =
-        await loadSpcSeries(records, root);
-      const chartType = getSpcChartType(root.data);
+      const { totals, checkpoint } = await loadSeriesTotals(
+        records,
+        root,
+        findValidCheckpoint(previous),
+      );
+      const { phases, points } = await loadRecentSpcPoints(records, root);
       const machineName = getMachineName(tree);
       const currentPhase = phases.at(-1);
-      const latestAlert = alerts.at(-1);
       const recentPoints = points.slice(-CHART_PAGE_SIZE);
       const study = assessCapability(root.data, points);
       const indices = study ? listCapabilityIndices(study) : [];
       return {
-        status,
+        status: getSeriesStatus(phases, totals.alertCount),
         searchTexts: [
           machineName ?? "",
           ...recentPoints.map(({ subgroup }) => subgroup.data.lot ?? ""),
         ],
-        updatedAt: [
-          ...descendants,
-          ...points.map(({ subgroup }) => subgroup),
-        ].reduce(
-          (latest, { updatedAt }) => (updatedAt > latest ? updatedAt : latest),
-          root.updatedAt,
-        ),
+        updatedAt: getLatestUpdate([root, ...descendants, totals]),
         detail: {
-          chartType,
+          ...totals,
+          checkpoint,
+          chartType: getSpcChartType(root.data),
           machineName,
-          subgroupCount: points.length,
           baselineCount:
             currentPhase && !currentPhase.estimate
               ? currentPhase.baselineCount
               : null,
-          alertCount: alerts.length,
-          latestAlert: latestAlert
-            ? {
-                subgroupId: latestAlert.subgroup.id,
-                takenAt: latestAlert.subgroup.data.takenAt,
-                message: describeViolations(chartType, latestAlert.violations),
-              }
-            : null,
-          incompleteCount: incompleteSubgroups.length,
-          firstIncompleteId: incompleteSubgroups[0]?.id ?? null,
           capabilityIndex:
             indices.find(({ label }) => label === "Cpk") ?? indices[0] ?? null,
           sparkline: recentPoints.map(({ location, violations }) => ({
