@@ -19,6 +19,9 @@ export const localApi = createApi({
   baseQuery: fakeBaseQuery(),
   tagTypes: ["Type", "Root"],
   keepUnusedDataFor: 0,
+  // By default one slow query delays every refetch. A query that is running when
+  // its tags are invalidated is repeated after it ends.
+  invalidationBehavior: "immediately",
   endpoints: () => ({}),
 });
 
