@@ -3,6 +3,7 @@ import Search from "lucide-react-native/icons/search";
 import SearchX from "lucide-react-native/icons/search-x";
 import { FlatList } from "react-native";
 
+import { CARD_LIST_WINDOW } from "@/components/records/list/cardListWindow";
 import { SummaryCard } from "@/components/records/list/SummaryCard";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ErrorState } from "@/components/ui/ErrorState";
@@ -59,6 +60,7 @@ export function SearchResults({ searchText, type }: SearchResultsProps) {
 
   return (
     <FlatList
+      {...CARD_LIST_WINDOW}
       data={summaries}
       keyExtractor={({ id }) => id}
       renderItem={({ item }) => (

@@ -14,10 +14,12 @@ import { Screen } from "@/components/ui/Screen";
 import { useContentStyle } from "@/components/ui/ScrollContent";
 import { Skeleton } from "@/components/ui/Skeleton";
 import { type RootType, TOOLS } from "@/config/tools";
+import { usePageLimit } from "@/hooks/usePageLimit";
 import { useSite } from "@/hooks/useSite";
 import { useListSummariesQuery } from "@/store/recordsApi";
 import type { RecordSummary } from "@/types/records";
 
+import { CARD_LIST_WINDOW } from "./cardListWindow";
 import { ListExportSheet } from "./ListExportSheet";
 import { ListFilterBar } from "./ListFilterBar";
 import { createListFilters, isFiltered, toSummaryQuery } from "./listFilters";
@@ -58,7 +60,7 @@ export function ToolListScreen<Detail>(props: ToolListScreenProps<Detail>) {
     createListFilters(props.initialStatus),
   );
   const [isExporting, setIsExporting] = useState(false);
-  const [limit, setLimit] = useState(PAGE_SIZE);
+  const { limit, addPage } = usePageLimit(PAGE_SIZE, filters);
 
   const query = toSummaryQuery(type, filters);
   // Skipped while an editor covers the list, so that typing does not reload it.
@@ -66,6 +68,7 @@ export function ToolListScreen<Detail>(props: ToolListScreenProps<Detail>) {
     { ...query, limit },
     { skip: !useIsFocused() },
   );
+  // The cache holds every tool's summaries; `type` decides which detail these have.
   const summaries = (data ?? []) as RecordSummary<Detail>[];
   const [hasUsedFilters, setHasUsedFilters] = useState(isFiltered(filters));
   const hasNoRecords = data?.length === 0 && !hasUsedFilters;
@@ -73,7 +76,6 @@ export function ToolListScreen<Detail>(props: ToolListScreenProps<Detail>) {
 
   function changeFilters(nextFilters: typeof filters) {
     setFilters(nextFilters);
-    setLimit(PAGE_SIZE);
     setHasUsedFilters(true);
   }
 
@@ -114,6 +116,7 @@ export function ToolListScreen<Detail>(props: ToolListScreenProps<Detail>) {
       isScrollable={false}
     >
       <FlatList
+        {...CARD_LIST_WINDOW}
         data={summaries}
         keyExtractor={({ id }) => id}
         renderItem={({ item }) => renderCard(item)}
@@ -122,9 +125,7 @@ export function ToolListScreen<Detail>(props: ToolListScreenProps<Detail>) {
           contentStyle,
           { paddingBottom: FLOATING_BUTTON_CLEARANCE },
         ]}
-        onEndReached={() =>
-          summaries.length === limit && setLimit(limit + PAGE_SIZE)
-        }
+        onEndReached={() => summaries.length === limit && addPage()}
         ListHeaderComponentStyle={{ gap: 12 }}
         ListHeaderComponent={
           hasNoRecords ? null : (
