@@ -12,6 +12,7 @@ export function HtmlViewer({ html, accessibilityLabel }: HtmlViewerProps) {
       originWhitelist={["*"]}
       onShouldStartLoadWithRequest={({ url }) => url === "about:blank"}
       javaScriptEnabled={false}
+      textZoom={100}
       dataDetectorTypes={["none"]}
       style={{ flex: 1, backgroundColor: THEMES.light.paper }}
     />

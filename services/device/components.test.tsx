@@ -181,3 +181,9 @@ it("shows a report with scripts disabled", () => {
     false,
   );
 });
+
+it("shows a report at its printed text size, whatever the user's font size", () => {
+  render(<HtmlViewer html="<p>A3</p>" accessibilityLabel="A3 preview" />);
+
+  expect(screen.getByLabelText("A3 preview")).toHaveProp("textZoom", 100);
+});

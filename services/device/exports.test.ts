@@ -56,6 +56,20 @@ describe("pdfPrinter", () => {
       }),
     );
   });
+
+  it("lays the page out at its printable width on iOS", async () => {
+    const options = await printLandscapeReport();
+
+    expect(options?.html?.includes("body { min-width: 770pt; }")).toBe(
+      Platform.OS === "ios",
+    );
+  });
+
+  it("ignores the user's font size on Android", async () => {
+    const options = await printLandscapeReport();
+
+    expect(options?.textZoom).toBe(Platform.select({ android: 100 }));
+  });
 });
 
 describe("sharing", () => {
