@@ -1,5 +1,6 @@
 import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { SafeAreaView } from "react-native-safe-area-context";
 
 import { ReminderEffects } from "@/components/reminders/ReminderEffects";
 import { ScreenErrorBoundary } from "@/components/shell/ScreenErrorBoundary";
@@ -24,6 +25,12 @@ import { JoinScreen } from "../sites/JoinScreen";
 import { SitePickerScreen } from "../sites/SitePickerScreen";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
+
+const SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26, any rightward drag would go back, including a signature's stroke.
+  fullScreenGestureEnabled: false,
+};
 
 function renderRoute<Name extends RouteName>({ name, component }: Route<Name>) {
   return <Stack.Screen key={name} name={name} component={component} />;
@@ -54,47 +61,53 @@ export function RootNavigator() {
       documentTitle={{ enabled: false }}
     >
       <SiteContext value={activeSite}>
-        <OverlayProvider>
-          <Stack.Navigator
-            screenOptions={{ headerShown: false }}
-            screenLayout={({ children }) => (
-              <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
-            )}
-          >
-            {/* A new key removes its screens; an empty stack opens the first screen listed. */}
-            <Stack.Group navigationKey={siteKey}>
-              {activeSite && (
-                <>
-                  <Stack.Screen name="Tabs" component={TabNavigator} />
-                  {SITE_ROUTES.map(renderRoute)}
-                </>
+        {/* In landscape, the notch and the navigation bar are at the sides. */}
+        <SafeAreaView edges={["left", "right"]} style={{ flex: 1 }}>
+          <OverlayProvider>
+            <Stack.Navigator
+              screenOptions={SCREEN_OPTIONS}
+              screenLayout={({ children }) => (
+                <ScreenErrorBoundary>{children}</ScreenErrorBoundary>
               )}
-              {(account !== null || preferences.isOfflineMode) && (
-                <Stack.Screen name="SitePicker" component={SitePickerScreen} />
-              )}
-              {account && (
-                <Stack.Screen name="Account" component={AccountScreen} />
-              )}
-            </Stack.Group>
-            <Stack.Screen
-              name="SignIn"
-              component={SignInScreen}
-              navigationKey={`${account?.signedInAt} ${preferences.isOfflineMode}`}
-            />
-            <Stack.Screen
-              name="Join"
-              component={JoinScreen}
-              navigationKey={siteKey}
-            />
-            <Stack.Screen
-              name="RecordLink"
-              component={RecordLinkScreen}
-              options={{ animation: "none" }}
-            />
-          </Stack.Navigator>
-          <ReminderEffects />
-          <SyncNotices />
-        </OverlayProvider>
+            >
+              {/* A new key removes its screens; an empty stack opens the first screen listed. */}
+              <Stack.Group navigationKey={siteKey}>
+                {activeSite && (
+                  <>
+                    <Stack.Screen name="Tabs" component={TabNavigator} />
+                    {SITE_ROUTES.map(renderRoute)}
+                  </>
+                )}
+                {(account !== null || preferences.isOfflineMode) && (
+                  <Stack.Screen
+                    name="SitePicker"
+                    component={SitePickerScreen}
+                  />
+                )}
+                {account && (
+                  <Stack.Screen name="Account" component={AccountScreen} />
+                )}
+              </Stack.Group>
+              <Stack.Screen
+                name="SignIn"
+                component={SignInScreen}
+                navigationKey={`${account?.signedInAt} ${preferences.isOfflineMode}`}
+              />
+              <Stack.Screen
+                name="Join"
+                component={JoinScreen}
+                navigationKey={siteKey}
+              />
+              <Stack.Screen
+                name="RecordLink"
+                component={RecordLinkScreen}
+                options={{ animation: "none" }}
+              />
+            </Stack.Navigator>
+            <ReminderEffects />
+            <SyncNotices />
+          </OverlayProvider>
+        </SafeAreaView>
       </SiteContext>
     </NavigationContainer>
   );
