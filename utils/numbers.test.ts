@@ -7,6 +7,8 @@ describe("parseDecimal", () => {
     [" -0,5 ", -0.5],
     ["\u22122", -2],
     [",5", 0.5],
+    ["\u0661\u066b\u0661\u0665", 1.15],
+    ["\u06f9\u06f0", 90],
     ["0", 0],
   ])("reads %j as %d", (text, expected) => {
     expect(parseDecimal(text)).toBe(expected);

@@ -1,12 +1,22 @@
 const DECIMAL_PATTERN = /^[+-]?(\d+[.,]?\d*|[.,]\d+)$/;
 const NO_VALUE = "—";
 
+const ARABIC_DIGIT_PATTERN = /[\u0660-\u0669\u06f0-\u06f9]/g;
+
+/** The number pad of an Arabic or Persian keyboard types its own digits and separator. */
+function toAsciiNumberText(text: string): string {
+  return text
+    .replace(ARABIC_DIGIT_PATTERN, (digit) => String(digit.charCodeAt(0) % 16))
+    .replace("\u066b", ".")
+    .replace("\u2212", "-");
+}
+
 /**
  * Reads typed text with a comma or a point and no grouping. Returns null for
  * empty or invalid text, so a blank is never 0.
  */
 export function parseDecimal(text: string): number | null {
-  const normalizedText = text.trim().replace("\u2212", "-");
+  const normalizedText = toAsciiNumberText(text.trim());
   if (!DECIMAL_PATTERN.test(normalizedText)) return null;
   // Adding 0 turns -0 into 0.
   return Number(normalizedText.replace(",", ".")) + 0;
@@ -29,7 +39,10 @@ export function getNumberError(
   const value = parseDecimal(text);
   if (value === null) return "Enter a number.";
   // "1,000" typed as a count would otherwise be stored as 1.
-  if (isInteger && (/[.,]/.test(text) || !Number.isSafeInteger(value))) {
+  if (
+    isInteger &&
+    (/[.,]/.test(toAsciiNumberText(text)) || !Number.isSafeInteger(value))
+  ) {
     return "Enter a whole number, digits only.";
   }
   if (isPositive && value <= 0) return "Enter a number above 0.";
@@ -70,13 +83,15 @@ export function formatPercent(
   return `${formatNumber(ratio * 100, decimalCount)}%`;
 }
 
+const INPUT_FORMATTER = new Intl.NumberFormat("en-US", {
+  useGrouping: false,
+  maximumSignificantDigits: 15,
+});
+
 /** Returns text that `parseDecimal` reads back, with the phone's decimal separator. */
 export function formatNumberInput(value: number | null | undefined): string {
   if (value === null || value === undefined) return "";
-  const text = value.toLocaleString("en-US", {
-    useGrouping: false,
-    maximumSignificantDigits: 15,
-  });
+  const text = INPUT_FORMATTER.format(value);
   return formatNumber(0.5).includes(",") ? text.replace(".", ",") : text;
 }
 
