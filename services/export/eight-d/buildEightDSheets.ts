@@ -24,6 +24,7 @@ import { buildFieldSheet } from "../excel/buildFieldSheet";
 import type { Sheet } from "../excel/types";
 import { buildAnalysisSheet } from "../rca/analysisItems";
 import type { ExportContext } from "../types";
+import { buildProofSheets } from "./buildProofSheets";
 
 type EightDTree = RecordTree<"report_8d">;
 
@@ -100,11 +101,11 @@ function buildStockSheet({ stock = [] }: RecordData<"report_8d">): Sheet {
   };
 }
 
-export function buildEightDSheets(
+export async function buildEightDSheets(
   tree: EightDTree,
   context: ExportContext,
   stepKeys: readonly EightDStepKey[] = EIGHT_D_STEP_KEYS,
-): Sheet[] {
+): Promise<Sheet[]> {
   const { id, data } = tree.root;
   const analysisSheets = EIGHT_D_ANALYSES.flatMap(({ field, label }) => {
     const analysisTree = findLinkedTree(tree, "rca", data[field]);
@@ -120,6 +121,7 @@ export function buildEightDSheets(
     buildStepsSheet(data, stepKeys, context),
     buildStockSheet(data),
     ...(stepKeys.includes("D4") ? analysisSheets : []),
+    ...(stepKeys.includes("D6") ? await buildProofSheets(tree, context) : []),
     buildActionsSheet(actions, context, (action) =>
       eightDDefinition.getPartLabel?.(tree, action.id),
     ),

@@ -2,6 +2,11 @@ import { assessKaizen, DEFAULT_KAIZEN_DIRECTION } from "@taktwell/domain";
 
 import { KAIZEN_STATUS_CONFIGS } from "@/config/tools/kaizen";
 import {
+  type KaizenLoss,
+  loadLossResult,
+  LOSS_UNIT,
+} from "@/services/proof/loadLossResult";
+import {
   describeKaizenChange,
   DIRECTION_LABELS,
 } from "@/services/tools/kaizen/kaizenText";
@@ -9,6 +14,7 @@ import type { RecordTree } from "@/types/records";
 import { listDescendants } from "@/utils/recordTree";
 
 import { buildActionsSheet } from "../actionExports";
+import { buildFieldSheet } from "../excel/buildFieldSheet";
 import type { Sheet, SheetColumn } from "../excel/types";
 import type { ExportContext } from "../types";
 
@@ -29,10 +35,23 @@ const COLUMNS: SheetColumn[] = [
   { header: "Yearly saving", width: 13, type: "number" },
 ];
 
-export function buildKaizenSheets(
+async function buildLossSheet(
+  loss: KaizenLoss,
+  { records }: ExportContext,
+): Promise<Sheet> {
+  const result = await loadLossResult(records, loss);
+  return buildFieldSheet("From the shift logs", [
+    ["Shifts before the change", loss.beforeShiftCount],
+    ["Change made", { type: "datetime", value: loss.changedAt }],
+    ["Shifts since the change", result?.shiftCount ?? 0],
+    [`Loss since (${LOSS_UNIT})`, result?.minPerShift],
+  ]);
+}
+
+export async function buildKaizenSheets(
   tree: RecordTree<"kaizen">,
   context: ExportContext,
-): Sheet[] {
+): Promise<Sheet[]> {
   const { data, createdBy } = tree.root;
   const { change } = assessKaizen(data);
   const row = [
@@ -53,6 +72,7 @@ export function buildKaizenSheets(
   ];
   return [
     { name: "Kaizen", columns: COLUMNS, rows: [row] },
+    ...(data.loss ? [await buildLossSheet(data.loss, context)] : []),
     buildActionsSheet(listDescendants(tree, "action"), context),
   ];
 }

@@ -92,7 +92,10 @@ function listChartColumns(
 /** One row per subgroup, oldest first; those that do not fit the chart follow. */
 export function buildSubgroupSheet(
   characteristic: Characteristic,
-  { points, incompleteSubgroups }: SpcSeries<Subgroup>,
+  {
+    points,
+    incompleteSubgroups,
+  }: Pick<SpcSeries<Subgroup>, "points" | "incompleteSubgroups">,
 ): Sheet {
   const chartType = getSpcChartType(characteristic.data);
   const columns: SubgroupColumn[] = [
