@@ -113,6 +113,20 @@ function addLatestAudit(demo: DemoBuilder): void {
   }
 }
 
+/** The paint shop's audit is overdue, so that Work lists one. */
+function addSchedules(demo: DemoBuilder): void {
+  const schedules = [
+    { area: "Line 2", intervalDays: 28, ownerId: DEMO_MEMBER_IDS.editor },
+    { area: "Paint shop", intervalDays: 7, ownerId: DEMO_MEMBER_IDS.owner },
+  ];
+  for (const data of schedules) {
+    demo.addRecord(
+      { type: "five_s_schedule", data },
+      { daysAgo: 12, author: "editor" },
+    );
+  }
+}
+
 export function addDemoAudits(demo: DemoBuilder): void {
   for (const audit of SIGNED_AUDITS) {
     addDemoSignature(
@@ -128,6 +142,7 @@ export function addDemoAudits(demo: DemoBuilder): void {
     );
   }
   addLatestAudit(demo);
+  addSchedules(demo);
   addAudit(demo, {
     key: "audit-goods-in",
     area: "Goods in",
