@@ -9,6 +9,35 @@ const APP_IDENTIFIER = "com.taktwell.app";
 const CAMERA_PERMISSION =
   "Taktwell uses the camera to photograph evidence and to scan machine labels.";
 
+// Gradle merges these from the template, the libraries and their own dependencies.
+const UNUSED_ANDROID_PERMISSIONS = [
+  "android.permission.READ_EXTERNAL_STORAGE",
+  "android.permission.RECORD_AUDIO",
+  "android.permission.SYSTEM_ALERT_WINDOW",
+  // expo-secure-store: biometric prompts.
+  "android.permission.USE_BIOMETRIC",
+  "android.permission.USE_FINGERPRINT",
+  // expo-notifications: push messages, the install referrer and launcher badges.
+  "com.google.android.c2dm.permission.RECEIVE",
+  "com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE",
+  "android.permission.READ_APP_BADGE",
+  "com.anddoes.launcher.permission.UPDATE_COUNT",
+  "com.htc.launcher.permission.READ_SETTINGS",
+  "com.htc.launcher.permission.UPDATE_SHORTCUT",
+  "com.huawei.android.launcher.permission.CHANGE_BADGE",
+  "com.huawei.android.launcher.permission.READ_SETTINGS",
+  "com.huawei.android.launcher.permission.WRITE_SETTINGS",
+  "com.majeur.launcher.permission.UPDATE_BADGE",
+  "com.oppo.launcher.permission.READ_SETTINGS",
+  "com.oppo.launcher.permission.WRITE_SETTINGS",
+  "com.sec.android.provider.badge.permission.READ",
+  "com.sec.android.provider.badge.permission.WRITE",
+  "com.sonyericsson.home.permission.BROADCAST_BADGE",
+  "com.sonymobile.home.permission.PROVIDER_INSERT_BADGE",
+  "me.everything.badger.permission.BADGE_COUNT_READ",
+  "me.everything.badger.permission.BADGE_COUNT_WRITE",
+];
+
 // Absolute, because dev/ is a second project root that reuses this file.
 function resolveAsset(fileName) {
   return path.join(__dirname, "assets", fileName);
@@ -40,12 +69,7 @@ module.exports = {
       monochromeImage: resolveAsset("adaptive-icon.png"),
       backgroundColor: BRAND_COLOR,
     },
-    // Libraries and the project template declare these; the app uses none.
-    blockedPermissions: [
-      "android.permission.RECORD_AUDIO",
-      "android.permission.READ_EXTERNAL_STORAGE",
-      "android.permission.SYSTEM_ALERT_WINDOW",
-    ],
+    blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
   },
   plugins: [
     "@react-native-community/datetimepicker",

@@ -45,9 +45,12 @@ const entryZones = [
   { target: "./server/src", from: ["./dev", "./server/dev", "./server/test"] },
 ];
 
+// A prop, an object key or a variable that holds classes.
+const CLASS_NAME_OWNER =
+  ":matches(JSXAttribute[name.name=/[cC]lassName$/], Property[key.name='className'], VariableDeclarator[id.name=/ClassName$|CLASS_NAME/])";
 // These work in the browser preview and fail on a phone.
 const BROWSER_ONLY_CLASSES =
-  "(^|\\s)(grid|grid-cols-\\S+|block|inline|inline-\\S+|fixed|sticky|space-[xy]-\\S+|divide-\\S+|ring-\\S+|outline-\\S+|bg-gradient-\\S+|backdrop-\\S+|object-\\S+|order-\\S+|overflow-(auto|x-\\S+|y-\\S+)|truncate|whitespace-\\S+|break-\\S+|[wh]-fit|border-none|shadow-inner|hover:\\S+)(\\s|$)";
+  "(^|\\s)(grid|grid-cols-\\S+|block|inline|inline-\\S+|table|table-\\S+|static|fixed|sticky|tabular-nums|space-[xy]-\\S+|divide-\\S+|ring-\\S+|outline-\\S+|bg-gradient-\\S+|backdrop-\\S+|object-\\S+|order-\\S+|overflow-(auto|x-\\S+|y-\\S+)|truncate|whitespace-\\S+|break-\\S+|[wh]-fit|border-none|shadow-inner|hover:\\S+)(\\s|$)";
 const REMOUNTING_CLASSES =
   "(^|\\s)-?(active:|shadow|transition|animate-|scale-|rotate-|translate-)";
 const HERMES_MESSAGE = "Hermes does not provide this on every supported phone.";
@@ -68,12 +71,14 @@ const MISSING_IN_HERMES = [
   { property: "formatToParts" },
   { property: "formatRange" },
   { property: "throwIfAborted" },
-  { property: "isSubsetOf" },
-  { property: "isSupersetOf" },
-  { property: "symmetricDifference" },
+  { object: "RegExp", property: "escape" },
+  { object: "Uint8Array", property: "fromBase64" },
+  { property: "toBase64" },
 ];
 const MISSING_GLOBALS = [
   "Temporal",
+  "Iterator",
+  "FinalizationRegistry",
   "Buffer",
   "document",
   "localStorage",
@@ -157,7 +162,7 @@ module.exports = defineConfig([
       "no-restricted-syntax": [
         "error",
         {
-          selector: `JSXAttribute[name.name=/[cC]lassName$/] :matches(Literal[value=/${BROWSER_ONLY_CLASSES}/], TemplateElement[value.raw=/${BROWSER_ONLY_CLASSES}/])`,
+          selector: `${CLASS_NAME_OWNER} :matches(Literal[value=/${BROWSER_ONLY_CLASSES}/], TemplateElement[value.raw=/${BROWSER_ONLY_CLASSES}/])`,
           message: "NativeWind does not support this class on a phone.",
         },
         {
@@ -172,7 +177,7 @@ module.exports = defineConfig([
           message: HERMES_MESSAGE,
         },
         {
-          selector: `JSXAttribute[name.name="className"] ConditionalExpression :matches(Literal[value=/${REMOUNTING_CLASSES}/], TemplateElement[value.raw=/${REMOUNTING_CLASSES}/])`,
+          selector: `${CLASS_NAME_OWNER} :matches(ConditionalExpression, LogicalExpression) :matches(Literal[value=/${REMOUNTING_CLASSES}/], TemplateElement[value.raw=/${REMOUNTING_CLASSES}/])`,
           message:
             "NativeWind remounts a component that gains or loses this class. Keep it constant.",
         },
