@@ -98,6 +98,16 @@ export const SCORE_COLORS = [
   { background: "#D1FAE5", border: "#059669", text: "#065F46" },
 ] as const;
 
+/** For score badges in the dark theme, where a grid of pastels would glare. */
+export const DARK_SCORE_COLORS = [
+  { background: "#4A1A1E", border: "#DC2626", text: "#FECACA" },
+  { background: "#4A2410", border: "#EA580C", text: "#FED7AA" },
+  { background: "#42340B", border: "#CA8A04", text: "#FEF08A" },
+  { background: "#2A3B10", border: "#65A30D", text: "#D9F99D" },
+  { background: "#11391F", border: "#16A34A", text: "#BBF7D0" },
+  { background: "#0A4536", border: "#34D399", text: "#A7F3D0" },
+] as const;
+
 /** One family per weight, because Android does not select weights within a loaded family. */
 export const FONT_FAMILIES = {
   regular: "Inter_400Regular",

@@ -12,6 +12,9 @@ import { StockRowSheet } from "./StockRowSheet";
 
 const COUNT_CLASS_NAME = "min-w-[76px] text-right";
 
+/** "Rejected" in upper case fills its column at this font scale. */
+const MAX_HEADER_SCALE = 1.2;
+
 interface StockRowProps {
   location: string;
   checkedCount: number | null;
@@ -92,21 +95,21 @@ export function StockTable({ report, isEditable }: StockTableProps) {
           <View className="flex-row gap-1 px-4 py-3">
             <Text
               variant="overline"
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              maxFontSizeMultiplier={MAX_HEADER_SCALE}
               className="flex-1"
             >
               Stock
             </Text>
             <Text
               variant="overline"
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              maxFontSizeMultiplier={MAX_HEADER_SCALE}
               className={COUNT_CLASS_NAME}
             >
               Checked
             </Text>
             <Text
               variant="overline"
-              maxFontSizeMultiplier={MAX_LABEL_SCALE}
+              maxFontSizeMultiplier={MAX_HEADER_SCALE}
               className={COUNT_CLASS_NAME}
             >
               Rejected

@@ -45,7 +45,7 @@ export function FmeaRowCard({ entry, onOpen }: FmeaRowProps) {
       <View className="flex-row gap-3">
         <View className="flex-1 gap-0.5">
           {row.data.item !== "" && (
-            <Text variant="caption" numberOfLines={1}>
+            <Text variant="caption" numberOfLines={2}>
               {row.data.item}
             </Text>
           )}

@@ -34,7 +34,7 @@ export function EmptyState({
           <View className="h-2 w-10 rounded-full bg-border" />
         </View>
         <View
-          className={`absolute right-0 top-0 h-[104px] w-[104px] rotate-6 items-center justify-center rounded-2xl ${className}`}
+          className={`absolute right-0 top-0 h-[104px] w-[104px] rotate-6 items-center justify-center rounded-2xl border border-border ${className}`}
         >
           <Icon icon={icon} color={text} size={44} />
         </View>

@@ -17,7 +17,7 @@ export function Metric({ label, value, color }: MetricProps) {
       accessible
       role="group"
       aria-label={`${label} ${value}`}
-      className="min-w-14 grow"
+      className="min-w-12 grow"
     >
       <Text variant="caption">{label}</Text>
       <Text variant="heading" color={color}>

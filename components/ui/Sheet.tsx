@@ -52,7 +52,7 @@ export function Sheet({
           <View
             role="dialog"
             aria-label={title}
-            className="shrink rounded-t-3xl bg-surface"
+            className="shrink rounded-t-3xl border border-b-0 border-border bg-surface"
             style={{ paddingBottom: insets.bottom + 12 }}
           >
             <View className="flex-row items-center pl-4 pr-1 pt-2">

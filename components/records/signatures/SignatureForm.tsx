@@ -98,7 +98,7 @@ export function SignatureForm({
             </Text>
           )}
         </ScrollView>
-        <View className="max-h-[340px] min-h-[164px] flex-1 gap-1.5 px-4 pb-3">
+        <View className="max-h-[340px] min-h-[220px] flex-1 gap-1.5 px-4 pb-3">
           <Text
             role={padError ? "alert" : undefined}
             variant="label"

@@ -56,7 +56,7 @@ export function PickerField({
             variant="input"
             color={text ? "textPrimary" : "textSecondary"}
             numberOfLines={2}
-            className="flex-1"
+            className="flex-1 py-0.5"
           >
             {text || placeholder}
           </Text>

@@ -70,6 +70,8 @@ thead { display: table-header-group; }
 tr { break-inside: avoid; }
 /* The last three rows of a longer table stay on one page. */
 tbody tr:nth-child(n + 4):nth-last-child(-n + 2) { break-before: avoid; }
+/* A table of up to six rows stays whole, unless that would strand its heading. */
+:not(.section-heading, h3) + table:not(:has(tr:nth-child(7))) { break-inside: avoid; }
 /* Print engines ignore break-after before a table, so the heading reserves space for the first row. */
 .section-heading:has(+ table) { break-inside: avoid; padding-bottom: 4.5rem; margin-bottom: -4.5rem; }
 th, td { padding: 0.45em 0.55em; border-bottom: ${HAIRLINE}; text-align: start; vertical-align: baseline; }
