@@ -1,7 +1,13 @@
 import type { Page } from "@playwright/test";
 
 import { readExportedPdf, readExportedWorkbook } from "./support/exports";
-import { getField, getText, openTool, pressButton } from "./support/screen";
+import {
+  getField,
+  getText,
+  openTool,
+  pressButton,
+  pressTab,
+} from "./support/screen";
 import { startOfflineSite } from "./support/session";
 import { confirmSignature } from "./support/signatures";
 import { expect, test } from "./support/test";
@@ -36,6 +42,7 @@ test("a signed A3 with an action prints on one page, as previewed", async ({
   await confirmSignature(phone);
 
   await pressButton(phone, "Preview page");
+  await pressTab(phone, "Whole page");
   const previewHtml = await phone
     .getByTitle("Report preview")
     .getAttribute("srcdoc");
