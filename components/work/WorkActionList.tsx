@@ -64,7 +64,12 @@ export function WorkActionList({
 
   function renderEmptyList() {
     if (isError) return <ErrorState onRetry={refetch} />;
-    if (!data) return <Skeleton />;
+    if (!data)
+      return (
+        <View className="pt-3">
+          <Skeleton />
+        </View>
+      );
     return <NoActionsState filter={filter} onClearFilters={onClearFilters} />;
   }
 
