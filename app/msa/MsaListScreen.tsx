@@ -1,4 +1,8 @@
-import { resizeGageGrid } from "@taktwell/domain";
+import {
+  GAGE_STUDY_RANGES,
+  listIndices,
+  resizeGageGrid,
+} from "@taktwell/domain";
 
 import { SummaryCard } from "@/components/records/list/SummaryCard";
 import { ToolListScreen } from "@/components/records/list/ToolListScreen";
@@ -46,6 +50,8 @@ export function MsaListScreen({ route, navigation }: ScreenProps<"MsaList">) {
       ...DEFAULT_SIZE,
       gauge: "",
       unit: DEFAULT_UNITS[site.units],
+      // Lists of equal length merge by index, so two names saved at once both stay.
+      operatorNames: listIndices(GAGE_STUDY_RANGES.operators.max).map(() => ""),
       readings,
     };
     await createRoot({ type: "msa_study", data });

@@ -3,8 +3,11 @@ import { isJsonEqual, isJsonObject, type JsonObject } from "../records";
 /** The last path segment that addresses the order of a list's item ids. */
 export const LIST_ORDER_KEY = "#order";
 
-const GRID_FIELD = "readings";
-const GRID_DIMENSION_COUNT = 3;
+/** The MSA fields whose cells are edited separately, and their dimension counts. */
+const GRID_DIMENSION_COUNTS = new Map([
+  ["readings", 3],
+  ["operatorNames", 1],
+]);
 
 export type ListItem = JsonObject & { id: string };
 
@@ -61,15 +64,14 @@ function describeShape(value: unknown, dimensionCount: number): unknown {
   return value.map((member) => describeShape(member, dimensionCount - 1));
 }
 
-/** True if `path` is in the MSA grid, above its cells, and `values` have one shape. */
+/** True if `path` is in a grid field, above its cells, and `values` have one shape. */
 export function isAlignedGrid(
   path: string[],
   values: unknown[],
 ): values is unknown[][] {
-  if (path[0] !== GRID_FIELD || path.length > GRID_DIMENSION_COUNT) {
-    return false;
-  }
-  const dimensionCount = GRID_DIMENSION_COUNT + 1 - path.length;
+  const gridDimensionCount = GRID_DIMENSION_COUNTS.get(path[0] ?? "");
+  if (!gridDimensionCount || path.length > gridDimensionCount) return false;
+  const dimensionCount = gridDimensionCount + 1 - path.length;
   const shapes = values.map((value) =>
     JSON.stringify(describeShape(value, dimensionCount)),
   );
