@@ -1,4 +1,8 @@
-import { MAX_ENERGY_SOURCE_COUNT, MAX_LOTO_STEP_COUNT } from "@taktwell/domain";
+import {
+  listUnlinkedSourceIds,
+  MAX_ENERGY_SOURCE_COUNT,
+  MAX_LOTO_STEP_COUNT,
+} from "@taktwell/domain";
 import { useState } from "react";
 
 import { AttachmentImage } from "@/components/records/attachments/AttachmentImage";
@@ -44,7 +48,9 @@ function useItemEditor(tree: ProcedureTree, count: number, maxCount: number) {
 }
 
 export function EnergySourceList({ tree }: { tree: ProcedureTree }) {
-  const { energySources } = tree.root.data;
+  const { energySources, steps } = tree.root.data;
+  const unlinkedIds =
+    steps.length > 0 ? listUnlinkedSourceIds(tree.root.data) : [];
   const { isEditable, sheetProps, openItem, addItem } = useItemEditor(
     tree,
     energySources.length,
@@ -61,7 +67,11 @@ export function EnergySourceList({ tree }: { tree: ProcedureTree }) {
             icon={ENERGY_ICONS[source.type]}
             tone="warning"
             title={formatEnergy(source)}
-            subtitle={source.isolationPoint}
+            subtitle={joinDetails(
+              source.isolationPoint,
+              unlinkedIds.includes(source.id) &&
+                "No step is linked to this source",
+            )}
             onPress={isEditable ? () => openItem(source.id) : undefined}
           />
         ))}

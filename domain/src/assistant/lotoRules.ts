@@ -1,6 +1,7 @@
 import {
   getProcedureReviewDate,
   isLockoutActive,
+  listUnlinkedSourceIds,
   type LockoutState,
 } from "../loto";
 import { countDaysBetween, getSiteDate, MS_PER_HOUR } from "../records";
@@ -44,9 +45,7 @@ function findUnlinkedSources({ procedure: { data } }: LotoSubject): RuleResult {
   if (data.energySources.length === 0) {
     return reportInsufficientData("The procedure lists no energy sources yet.");
   }
-  const unlinkedCount = data.energySources.filter(
-    ({ id }) => !data.steps.some(({ energySourceId }) => energySourceId === id),
-  ).length;
+  const unlinkedCount = listUnlinkedSourceIds(data).length;
   if (unlinkedCount === 0) return [];
   return {
     rule: "loto_unlinked_sources",

@@ -1,4 +1,4 @@
-import { getProcedureReviewDate } from "./procedures";
+import { getProcedureReviewDate, listUnlinkedSourceIds } from "./procedures";
 
 const PROCEDURE = { createdAt: "2024-02-29T12:00:00.000Z" };
 
@@ -22,4 +22,13 @@ describe("getProcedureReviewDate", () => {
   it("is 28 February for an unapproved procedure created on a leap day", () => {
     expect(getProcedureReviewDate(PROCEDURE, [], "UTC")).toBe("2025-02-28");
   });
+});
+
+it("lists the energy sources that no step names", () => {
+  const procedure = {
+    energySources: [{ id: "mains" }, { id: "air" }],
+    steps: [{ energySourceId: "mains" }, { energySourceId: null }],
+  };
+
+  expect(listUnlinkedSourceIds(procedure)).toEqual(["air"]);
 });

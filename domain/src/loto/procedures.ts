@@ -39,3 +39,13 @@ export function getProcedureReviewDate(
   const monthAndDay = lastDate.slice(5).replace("02-29", "02-28");
   return `${Number(lastDate.slice(0, 4)) + 1}-${monthAndDay}`;
 }
+
+export function listUnlinkedSourceIds(procedure: {
+  energySources: { id: string }[];
+  steps: { energySourceId?: string | null }[];
+}): string[] {
+  const linkedIds = procedure.steps.map(({ energySourceId }) => energySourceId);
+  return procedure.energySources
+    .map(({ id }) => id)
+    .filter((id) => !linkedIds.includes(id));
+}
