@@ -78,9 +78,12 @@ export function restoreSession(): AppThunk {
   };
 }
 
-/** Stops sync and releases the account's database. The account stays signed in. */
+/** Stops sync and the query cache's timers, and releases the account's database. The account stays signed in. */
 export function closeSession(): AppThunk {
-  return (_dispatch, _getState, { workspaces }) => workspaces.closeAccount();
+  return (dispatch, _getState, { workspaces }) => {
+    dispatch(localApi.util.resetApiState());
+    return workspaces.closeAccount();
+  };
 }
 
 export function savePreferences(patch: Partial<SessionPreferences>): AppThunk {
