@@ -5,7 +5,7 @@ import { isRecordOfType } from "@/utils/recordTree";
 import { addDemoConnectedTools } from "./addDemoConnectedTools";
 import { createDemoBuilder } from "./createDemoBuilder";
 
-function buildStory() {
+function buildProofInput() {
   const demo = createDemoBuilder(Date.UTC(2024, 2, 1));
   addDemoConnectedTools(demo);
   const plan = demo.records.find((record) =>
@@ -25,9 +25,9 @@ function buildStory() {
   };
 }
 
-describe("the demo's connected story", () => {
+describe("the demo's 8D that starts from an alert", () => {
   it("has a proved fix", () => {
-    const { characteristic, subgroups, plan } = buildStory();
+    const { characteristic, subgroups, plan } = buildProofInput();
 
     expect(assessFixProof(characteristic, subgroups, plan).status).toBe(
       "proved",
@@ -35,7 +35,7 @@ describe("the demo's connected story", () => {
   });
 
   it("has alerts only in the lots that the 8D names", () => {
-    const { characteristic, subgroups } = buildStory();
+    const { characteristic, subgroups } = buildProofInput();
 
     const { points } = evaluateSpcSeries(characteristic, subgroups);
 

@@ -6,8 +6,9 @@ import { eightDDefinition } from "@/services/tools/eight-d/eightDDefinition";
 import { buildKaizen } from "@/services/tools/kaizen/buildKaizen";
 import { buildRca } from "@/services/tools/rca/buildRca";
 
+import { addDemoChart } from "./addDemoChart";
 import { addDemoSignature } from "./addDemoSignature";
-import { addChart, buildReadings, repeatValue } from "./addDemoSpc";
+import { buildReadings, repeatValue } from "./buildReadings";
 import { type DemoBuilder, getDemoId } from "./createDemoBuilder";
 import { DEMO_MEMBER_IDS } from "./demoPlant";
 
@@ -37,7 +38,7 @@ const STEP_TEXTS = [
 ];
 
 function addJournalChart(demo: DemoBuilder): string {
-  return addChart(demo, {
+  return addDemoChart(demo, {
     key: "journal",
     data: {
       name: "Seal journal diameter",

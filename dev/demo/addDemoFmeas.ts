@@ -5,130 +5,102 @@ import { addDemoSignature } from "./addDemoSignature";
 import { type DemoBuilder, getDemoId } from "./createDemoBuilder";
 import { DEMO_MEMBER_IDS } from "./demoPlant";
 
-type RowValues = [
-  item: string,
-  failureMode: string,
-  effect: string,
-  severity: number,
-  cause: string,
-  occurrence: number,
-  control: string,
-  detection: number,
+type RowData = RecordData<"fmea_row">;
+
+const GEARBOX_ROWS: RowData[] = [
+  {
+    item: "Ream bearing bore",
+    failureMode: "Bore oversize",
+    effect: "Bearing spins in the housing",
+    severity: 7,
+    cause: "Reamer worn past its life",
+    occurrence: 4,
+    control: "Plug gauge, 5 parts an hour",
+    detection: 6,
+    revisedSeverity: 7,
+    revisedOccurrence: 2,
+    revisedDetection: 3,
+  },
+  {
+    item: "Tighten cover bolts",
+    failureMode: "Torque too low",
+    effect: "Oil leaks at the cover",
+    severity: 8,
+    cause: "Wrench out of adjustment",
+    occurrence: 5,
+    control: "Torque monitor on the spindle",
+    detection: 3,
+  },
+  {
+    item: "Press shaft seal",
+    failureMode: "Seal lip folded",
+    effect: "Slow leak in service",
+    severity: 6,
+    cause: "Seal pressed in dry",
+    occurrence: 3,
+    control: "Air leak test at end of line",
+    detection: 4,
+  },
+  {
+    item: "Fit brake spring",
+    failureMode: "Spring missing",
+    effect: "Brake does not hold the load",
+    severity: 9,
+    cause: "Two springs stuck together in the feeder",
+    occurrence: 2,
+    control: "Presence sensor stops the press",
+    detection: 2,
+  },
+  {
+    item: "Fill with oil",
+    failureMode: "Oil level low",
+    effect: "Gears run hot and wear early",
+    severity: 7,
+    cause: "Air in the dosing line",
+    occurrence: 2,
+    control: "Weight check after filling",
+    detection: 3,
+  },
 ];
 
-const GEARBOX_ROWS: RowValues[] = [
-  [
-    "Ream bearing bore",
-    "Bore oversize",
-    "Bearing spins in the housing",
-    7,
-    "Reamer worn past its life",
-    4,
-    "Plug gauge, 5 parts an hour",
-    6,
-  ],
-  [
-    "Tighten cover bolts",
-    "Torque too low",
-    "Oil leaks at the cover",
-    8,
-    "Wrench out of adjustment",
-    5,
-    "Torque monitor on the spindle",
-    3,
-  ],
-  [
-    "Press shaft seal",
-    "Seal lip folded",
-    "Slow leak in service",
-    6,
-    "Seal pressed in dry",
-    3,
-    "Air leak test at end of line",
-    4,
-  ],
-  [
-    "Fit brake spring",
-    "Spring missing",
-    "Brake does not hold the load",
-    9,
-    "Two springs stuck together in the feeder",
-    2,
-    "Presence sensor stops the press",
-    2,
-  ],
-  [
-    "Fill with oil",
-    "Oil level low",
-    "Gears run hot and wear early",
-    7,
-    "Air in the dosing line",
-    2,
-    "Weight check after filling",
-    3,
-  ],
+const PAINT_ROWS: RowData[] = [
+  {
+    item: "Degrease",
+    failureMode: "Oil film left",
+    effect: "Paint lifts after curing",
+    severity: 6,
+    cause: "Bath concentration low",
+    occurrence: 3,
+    control: "Titration once a shift",
+    detection: 5,
+  },
+  {
+    item: "Cure in oven 2",
+    failureMode: "Under-cured",
+    effect: "Coating marks in transport",
+    severity: 5,
+    cause: "Conveyor too fast",
+    occurrence: 2,
+    control: "Oven logger with alarm",
+    detection: 3,
+  },
 ];
-
-const PAINT_ROWS: RowValues[] = [
-  [
-    "Degrease",
-    "Oil film left",
-    "Paint lifts after curing",
-    6,
-    "Bath concentration low",
-    3,
-    "Titration once a shift",
-    5,
-  ],
-  [
-    "Cure in oven 2",
-    "Under-cured",
-    "Coating marks in transport",
-    5,
-    "Conveyor too fast",
-    2,
-    "Oven logger with alarm",
-    3,
-  ],
-];
-
-function toRowData(
-  values: RowValues,
-  position: number,
-): RecordData<"fmea_row"> {
-  const [
-    item,
-    failureMode,
-    effect,
-    severity,
-    cause,
-    occurrence,
-    control,
-    detection,
-  ] = values;
-  return {
-    item,
-    failureMode,
-    effect,
-    severity,
-    cause,
-    occurrence,
-    control,
-    detection,
-    position,
-  };
-}
 
 function addRows(
   demo: DemoBuilder,
   fmeaKey: string,
-  rows: RecordData<"fmea_row">[],
+  rows: RowData[],
   daysAgo: number,
 ) {
-  for (const data of rows) {
-    const id = getDemoId(`${fmeaKey}-row-${data.position}`);
+  for (const [position, row] of rows.entries()) {
+    const id = getDemoId(`${fmeaKey}-row-${position}`);
     demo.addRecord(
-      { type: "fmea_row", id, parentId: getDemoId(fmeaKey), data },
+      {
+        type: "fmea_row",
+        id,
+        parentId: getDemoId(fmeaKey),
+        data: { ...row, position },
+      },
       { daysAgo },
     );
   }
@@ -144,15 +116,7 @@ function addGearboxFmea(demo: DemoBuilder) {
     { type: "fmea", id: getDemoId("fmea-gearbox"), data },
     { daysAgo: 60 },
   );
-  const revision = {
-    revisedSeverity: 7,
-    revisedOccurrence: 2,
-    revisedDetection: 3,
-  };
-  const rows = GEARBOX_ROWS.map(toRowData).map((row) =>
-    row.position === 0 ? { ...row, ...revision } : row,
-  );
-  addRows(demo, "fmea-gearbox", rows, 60);
+  addRows(demo, "fmea-gearbox", GEARBOX_ROWS, 60);
 
   demo.addRecord(
     {
@@ -206,7 +170,7 @@ export function addDemoFmeas(demo: DemoBuilder): void {
     { type: "fmea", id: getDemoId("fmea-paint"), data },
     { daysAgo: 90, author: "editor" },
   );
-  addRows(demo, "fmea-paint", PAINT_ROWS.map(toRowData), 90);
+  addRows(demo, "fmea-paint", PAINT_ROWS, 90);
   const paintFmea = {
     type: "fmea",
     id: getDemoId("fmea-paint"),

@@ -26,7 +26,7 @@ function buildReadings(nominalMm: number, trialCount: number) {
 }
 
 export function addDemoGageStudies(demo: DemoBuilder): void {
-  const shared = {
+  const commonFields = {
     ...SIZE,
     unit: "mm",
     operatorNames: ["Marek", "Tom", "Priya"],
@@ -36,7 +36,7 @@ export function addDemoGageStudies(demo: DemoBuilder): void {
       type: "msa_study",
       id: getDemoId("msa-bore"),
       data: {
-        ...shared,
+        ...commonFields,
         gauge: "Bore gauge BG-07",
         feature: "Housing bore",
         tolerance: 0.08,
@@ -50,7 +50,7 @@ export function addDemoGageStudies(demo: DemoBuilder): void {
       type: "msa_study",
       id: getDemoId("msa-shaft"),
       data: {
-        ...shared,
+        ...commonFields,
         gauge: "Micrometer MC-12",
         feature: "Output shaft",
         tolerance: 0.2,

@@ -14,7 +14,7 @@ import { DEMO_PROCEDURES } from "./demoProcedures";
 type ProcedureKey = keyof typeof DEMO_PROCEDURES;
 type Author = "owner" | "editor";
 
-const MINUTE_IN_DAYS = 1 / (24 * 60);
+const DAYS_PER_MINUTE = 1 / (24 * 60);
 
 function getPhotoName(step: RecordData<"loto_procedure">["steps"][number]) {
   return step.energySourceId === "electric" ? "isolator-lock" : "valve-lock";
@@ -59,7 +59,7 @@ function addVerifiedRun(
   const seenIds: string[] = [];
   const getStamp = (author: Author = "editor") => ({
     author,
-    daysAgo: startDaysAgo - (seenIds.length + 1) * 3 * MINUTE_IN_DAYS,
+    daysAgo: startDaysAgo - (seenIds.length + 1) * 3 * DAYS_PER_MINUTE,
   });
 
   function addEvent(fields: EventFields, author: Author = "editor") {
@@ -139,7 +139,7 @@ export function addDemoLockouts(demo: DemoBuilder): void {
     demo,
     "loto-run-press-3",
     press,
-    50 * MINUTE_IN_DAYS,
+    50 * DAYS_PER_MINUTE,
   );
   activeRun.addEvent({ kind: "lock_added" }, "owner");
 }

@@ -62,42 +62,42 @@ const PRODUCTIONS: Production[] = [
 const STOP_KINDS: {
   reason: DowntimeReason;
   note: string;
-  chance: number;
+  probability: number;
   earliestMin: number;
   maxMin: number;
 }[] = [
   {
     reason: "setup",
     note: "Tool change and first-off check",
-    chance: 0.5,
+    probability: 0.5,
     earliestMin: 10,
     maxMin: 32,
   },
   {
     reason: "minor_stop",
     note: "Part not seated",
-    chance: 0.45,
+    probability: 0.45,
     earliestMin: 100,
     maxMin: 9,
   },
   {
     reason: "breakdown",
     note: "Drive tripped on overload",
-    chance: 0.32,
+    probability: 0.32,
     earliestMin: 170,
     maxMin: 95,
   },
   {
     reason: "material",
     note: "Waiting for the next pallet",
-    chance: 0.3,
+    probability: 0.3,
     earliestMin: 330,
     maxMin: 30,
   },
   {
     reason: "other",
     note: "Team briefing",
-    chance: 0.08,
+    probability: 0.08,
     earliestMin: 420,
     maxMin: 14,
   },
@@ -109,11 +109,11 @@ function getRandomRatio(key: string): number {
 }
 
 function listStops(shiftKey: string, elapsedMin: number) {
-  // A live shift has every kind of stop, so that its screen is never bare.
+  // A live shift has every kind of stop, so that its screen is never empty.
   const isLive = elapsedMin < SHIFT_MIN;
   return STOP_KINDS.filter(
-    ({ reason, chance }) =>
-      isLive || getRandomRatio(`${shiftKey}-${reason}`) < chance,
+    ({ reason, probability }) =>
+      isLive || getRandomRatio(`${shiftKey}-${reason}`) < probability,
   )
     .map(({ reason, note, earliestMin, maxMin }) => ({
       reason,
@@ -187,23 +187,18 @@ function addShift(
 
 /** The id of a shift is `getDemoId("shift-<machine key>-<days ago>-<start hour>")`. */
 export function addDemoShifts(demo: DemoBuilder): void {
+  // Every day has 24 hours here, so that a clock change leaves no gap between shifts.
+  const todayStart = getSiteDayStart(demo.getDate(0), DEMO_SITE.timezone);
   for (const production of PRODUCTIONS) {
-    for (
-      let daysAgo = DAY_COUNT - 1;
-      daysAgo >= production.lastDaysAgo;
-      daysAgo -= 1
-    ) {
-      const dayStart = getSiteDayStart(
-        demo.getDate(-daysAgo),
-        DEMO_SITE.timezone,
-      );
-      for (const hour of production.startHours) {
-        const shiftKey = `shift-${production.machineKey}-${daysAgo}-${hour}`;
+    const { machineKey, startHours, lastDaysAgo } = production;
+    for (let daysAgo = DAY_COUNT - 1; daysAgo >= lastDaysAgo; daysAgo -= 1) {
+      for (const hour of startHours) {
+        const offsetMin = (hour - 24 * daysAgo) * 60;
         addShift(
           demo,
           production,
-          shiftKey,
-          addMinutesToInstant(dayStart, hour * 60),
+          `shift-${machineKey}-${daysAgo}-${hour}`,
+          addMinutesToInstant(todayStart, offsetMin),
         );
       }
     }

@@ -1,113 +1,7 @@
-import {
-  BASELINE_SUBGROUP_COUNT,
-  changeLimitPhases,
-  estimateControlLimits,
-  evaluateSpcSeries,
-  getViolationKey,
-  MS_PER_DAY,
-  type SpcMeasurement,
-} from "@taktwell/domain";
-
-import type { RecordData } from "@/types/records";
-
+import { addDemoChart } from "./addDemoChart";
+import { buildReadings, repeatValue } from "./buildReadings";
 import { type DemoBuilder, getDemoId } from "./createDemoBuilder";
 import { DEMO_MEMBER_IDS } from "./demoPlant";
-
-/** Returns a generator of approximately standard normal values, the same for the same seed. */
-function createNoise(seed: number): () => number {
-  let state = seed;
-  const getUniform = () => {
-    state = (state * 48_271) % 2_147_483_647;
-    return state / 2_147_483_647;
-  };
-  return () =>
-    Array.from({ length: 12 }, getUniform).reduce(
-      (sum, value) => sum + value,
-      -6,
-    );
-}
-
-export function buildReadings(
-  seed: number,
-  size: number,
-  sigma: number,
-  decimalCount: number,
-  means: number[],
-): SpcMeasurement[] {
-  const getNoise = createNoise(seed);
-  return means.map((mean) => ({
-    values: Array.from({ length: size }, () =>
-      Number((mean + sigma * getNoise()).toFixed(decimalCount)),
-    ),
-  }));
-}
-
-export const repeatValue = (value: number, count: number) =>
-  Array.from({ length: count }, () => value);
-
-interface DemoChart {
-  key: string;
-  data: RecordData<"characteristic">;
-  measurements: SpcMeasurement[];
-  intervalDays: number;
-  isFrozen?: boolean;
-  /** Acknowledges every alert. */
-  cause?: string;
-}
-
-export function addChart(demo: DemoBuilder, chart: DemoChart): string {
-  const { key, data, measurements, intervalDays, cause } = chart;
-  const id = getDemoId(`characteristic-${key}`);
-  const getDaysAgo = (index: number) =>
-    (measurements.length - index - 0.8) * intervalDays;
-  const subgroups = measurements.map((measurement, index) => ({
-    id: getDemoId(`subgroup-${key}-${index}`),
-    daysAgo: getDaysAgo(index),
-    data: {
-      ...measurement,
-      takenAt: demo.getInstant(getDaysAgo(index)),
-      lot: `L${2280 + Math.floor(index / 4)}`,
-    },
-  }));
-  const frozenLimits = chart.isFrozen
-    ? changeLimitPhases(data, {
-        id: getDemoId(`phase-${key}`),
-        nowMs: demo.nowMs - getDaysAgo(BASELINE_SUBGROUP_COUNT) * MS_PER_DAY,
-        lastTakenAt: null,
-        estimate: estimateControlLimits(
-          data,
-          subgroups.slice(0, BASELINE_SUBGROUP_COUNT),
-        ),
-      })
-    : [];
-  demo.addRecord(
-    { type: "characteristic", id, data: { ...data, frozenLimits } },
-    { daysAgo: getDaysAgo(-1) },
-  );
-
-  for (const { subgroup, violations } of evaluateSpcSeries(data, subgroups)
-    .points) {
-    const acknowledgement =
-      cause && violations.length > 0
-        ? {
-            cause,
-            memberId: DEMO_MEMBER_IDS.editor,
-            acknowledgedAt: subgroup.data.takenAt,
-            violationKeys: violations.map(getViolationKey),
-          }
-        : null;
-    demo.addRecord(
-      {
-        type: "subgroup",
-        id: subgroup.id,
-        parentId: id,
-        data: { ...subgroup.data, acknowledgement },
-      },
-      { daysAgo: subgroup.daysAgo, author: "editor" },
-    );
-  }
-  return id;
-}
 
 const LEAK_COUNTS = [
   3, 5, 2, 4, 6, 3, 2, 5, 4, 3, 6, 2, 4, 5, 3, 4, 2, 6, 3, 5, 4, 14, 5, 3, 4, 2,
@@ -115,7 +9,7 @@ const LEAK_COUNTS = [
 const PAINT_COUNTS = [7, 4, 9, 6, 5, 8, 6, 3, 7, 9, 5, 6];
 
 export function addDemoSpc(demo: DemoBuilder): void {
-  const boreId = addChart(demo, {
+  const boreId = addDemoChart(demo, {
     key: "bore",
     data: {
       name: "Bore diameter",
@@ -147,7 +41,7 @@ export function addDemoSpc(demo: DemoBuilder): void {
       status: "open",
     },
   });
-  addChart(demo, {
+  addDemoChart(demo, {
     key: "runout",
     data: {
       name: "Output shaft runout",
@@ -161,7 +55,7 @@ export function addDemoSpc(demo: DemoBuilder): void {
     intervalDays: 0.5,
     cause: "Chips under the chuck jaw; cleaned",
   });
-  addChart(demo, {
+  addDemoChart(demo, {
     key: "hardness",
     data: {
       name: "Gear case hardness",
@@ -177,7 +71,7 @@ export function addDemoSpc(demo: DemoBuilder): void {
     isFrozen: true,
     cause: "Quench oil ran warm; cooler serviced",
   });
-  addChart(demo, {
+  addDemoChart(demo, {
     key: "leaks",
     data: {
       name: "Leak test rejects",
@@ -194,7 +88,7 @@ export function addDemoSpc(demo: DemoBuilder): void {
     isFrozen: true,
     cause: "Seal batch 7741 had flash on the lip; returned to the supplier",
   });
-  addChart(demo, {
+  addDemoChart(demo, {
     key: "paint",
     data: {
       name: "Paint flaws per housing",
