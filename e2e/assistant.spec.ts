@@ -1,8 +1,10 @@
-import { randomUUID } from "node:crypto";
+import {
+  buildFmeaRecords,
+  FLAGGED_RATINGS,
+  FMEA_ID,
+} from "@/testing/fmeaRecords";
 
-import { EMPTY_FMEA_ROW } from "@/services/tools/fmea/emptyFmeaRow";
-
-import { createSharedSite, seedRecords } from "./support/api";
+import { createSharedSite } from "./support/api";
 import { getButton, getText, openTool, pressButton } from "./support/screen";
 import { signIn } from "./support/session";
 import { expect, test } from "./support/test";
@@ -16,22 +18,7 @@ const KIND_LABELS = [
 test("check 11: offline the buttons are disabled; online a risk assessment of an FMEA is saved as a note", async ({
   openPhone,
 }) => {
-  const site = await createSharedSite();
-  const id = randomUUID();
-  await seedRecords(site, [
-    { type: "fmea", id, data: { title: "Gearbox assembly", scope: "" } },
-    {
-      type: "fmea_row",
-      parentId: id,
-      data: {
-        ...EMPTY_FMEA_ROW,
-        failureMode: "Torque too low",
-        severity: 8,
-        occurrence: 5,
-        detection: 3,
-      },
-    },
-  ]);
+  const site = await createSharedSite(buildFmeaRecords(FLAGGED_RATINGS));
   const phone = await openPhone();
   await signIn(phone, site.owner);
   await openTool(phone, "FMEA");
@@ -59,11 +46,11 @@ test("check 11: offline the buttons are disabled; online a risk assessment of an
     .toContainEqual(
       expect.objectContaining({
         type: "ai_note",
-        parentId: id,
+        parentId: FMEA_ID,
         data: expect.objectContaining({ kind: "risk" }),
       }),
     );
-  await phone.goto(`/fmea/${id}`);
+  await phone.goto(`/fmea/${FMEA_ID}`);
   await expect(getText(phone, "Assistant notes")).toBeVisible();
   await pressButton(phone, /^Risk assessment/);
   await expect(getText(phone, /“Torque too low” has RPN 120/)).toBeVisible();

@@ -10,7 +10,7 @@ import {
   STABLE_READINGS,
 } from "@/testing/spcBuilders";
 
-import { addMember, createSharedSite, seedRecords } from "./support/api";
+import { addMember, createSharedSite } from "./support/api";
 import { readExportedPdf, readExportedWorkbook } from "./support/exports";
 import {
   getButton,
@@ -23,33 +23,25 @@ import {
 } from "./support/screen";
 import { signIn } from "./support/session";
 import { confirmSignature } from "./support/signatures";
+import { fillReadings } from "./support/spc";
 import { expect, test } from "./support/test";
 
-async function createSiteWithAlert() {
-  const site = await createSharedSite();
-  const id = randomUUID();
-  await seedRecords(site, [
-    buildCharacteristic({}, id),
-    ...buildSubgroups(
-      21,
-      (hour) => ({
-        lot: `L${hour}`,
-        ...(hour === 20 && { values: HIGH_READINGS }),
-      }),
-      id,
-    ),
+function createSiteWithAlert() {
+  return createSharedSite([
+    buildCharacteristic(),
+    ...buildSubgroups(21, (hour) => ({
+      lot: `L${hour}`,
+      ...(hour === 20 && { values: HIGH_READINGS }),
+    })),
     { type: "fmea", data: { title: "Gearbox housing", scope: "" } },
   ]);
-  return site;
 }
 
 /** Goes from D6 to the chart, adds the subgroup, and returns. */
 async function addSubgroup(phone: Page, readings: number[]) {
   await pressButton(phone, "Open chart");
   await pressButton(phone, "Add subgroup");
-  for (const [index, reading] of readings.entries()) {
-    await getField(phone, `Reading ${index + 1}`).fill(String(reading));
-  }
+  await fillReadings(phone, readings);
   await pressButton(phone, "Save");
   await expect(getButton(phone, "Add subgroup")).toBeVisible();
   await pressButton(phone, "Go back");
@@ -155,11 +147,10 @@ async function scanCode(phone: Page, text: string) {
 test("a scanned label leads to a new subgroup, offline", async ({
   openPhone,
 }) => {
-  const site = await createSharedSite();
   const machineId = randomUUID();
-  await seedRecords(site, [
+  const site = await createSharedSite([
     buildMachine(machineId, "Mill 2"),
-    buildCharacteristic({ machineId }, randomUUID()),
+    buildCharacteristic({ machineId }),
   ]);
   const phone = await openPhone();
   await signIn(phone, site.owner);
@@ -173,9 +164,7 @@ test("a scanned label leads to a new subgroup, offline", async ({
   await expect(getText(phone, "This is not a Taktwell label")).toBeVisible();
   await scanCode(phone, String(labels?.[0]?.["QR code text"]));
   await pressButton(phone, "Add subgroup to Bore diameter");
-  for (const [index, reading] of STABLE_READINGS.entries()) {
-    await getField(phone, `Reading ${index + 1}`).fill(String(reading));
-  }
+  await fillReadings(phone, STABLE_READINGS);
   await pressButton(phone, "Save");
 
   await expect(getButton(phone, "Start shift")).toBeVisible();

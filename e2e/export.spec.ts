@@ -20,10 +20,12 @@ const LITERAL_TEXTS = [
   "Ölpumpe Ржавчина",
 ];
 
-async function openFmea(phone: Page, rows: Partial<RecordData<"fmea_row">>[]) {
-  const site = await createSharedSite();
+async function seedAndOpenFmea(
+  phone: Page,
+  rows: Partial<RecordData<"fmea_row">>[],
+) {
   const id = randomUUID();
-  await seedRecords(site, [
+  const site = await createSharedSite([
     { type: "fmea", id, data: { title: "Gearbox assembly", scope: "Line 1" } },
   ]);
   await seedRecords(
@@ -44,7 +46,7 @@ test("a 200-row FMEA prints every row, with the header on every page", async ({
   openPhone,
 }) => {
   const phone = await openPhone();
-  await openFmea(
+  await seedAndOpenFmea(
     phone,
     Array.from({ length: ROW_COUNT }, (_, index) => ({
       item: "Tighten cover bolts",
@@ -70,7 +72,7 @@ test("a signed report prints offline with its signer and hash", async ({
   openPhone,
 }) => {
   const phone = await openPhone();
-  await openFmea(phone, [{ failureMode: "Torque too low" }]);
+  await seedAndOpenFmea(phone, [{ failureMode: "Torque too low" }]);
   await phone.context().setOffline(true);
   await pressButton(phone, "Sign");
   await confirmSignature(phone, "Quality manager");
@@ -88,7 +90,7 @@ test("formulas, markup and leading zeros stay text in both formats", async ({
   openPhone,
 }) => {
   const phone = await openPhone();
-  await openFmea(
+  await seedAndOpenFmea(
     phone,
     LITERAL_TEXTS.map((failureMode) => ({ failureMode })),
   );

@@ -11,9 +11,9 @@ import {
   buildSubgroups,
   HIGH_READINGS,
 } from "@/testing/spcBuilders";
-import type { ApiSchemas, NewRecord } from "@/types/records";
+import type { NewRecord } from "@/types/records";
 
-import { createSharedSite, seedRecords, type TestSite } from "./support/api";
+import { createSharedSite, seedRecords } from "./support/api";
 import {
   getButton,
   getField,
@@ -23,14 +23,8 @@ import {
   pressTab,
 } from "./support/screen";
 import { signIn, startOfflineSite } from "./support/session";
+import { fillReadings } from "./support/spc";
 import { expect, test } from "./support/test";
-
-async function fetchOwnerMemberId({ owner }: TestSite) {
-  const { data } = await owner.client.get<{ sites: ApiSchemas["Site"][] }>(
-    "/sites",
-  );
-  return String(data.sites[0]?.memberId);
-}
 
 function buildReport(id: string, title: string): NewRecord {
   return { type: "report_8d", id, data: buildEightD({ title }) };
@@ -39,11 +33,9 @@ function buildReport(id: string, title: string): NewRecord {
 test("check 3: a mean above the frozen limit raises an alert on Home, which opens the chart", async ({
   openPhone,
 }) => {
-  const site = await createSharedSite();
-  const id = randomUUID();
-  await seedRecords(site, [
-    buildCharacteristic({}, id),
-    ...buildSubgroups(20, undefined, id),
+  const site = await createSharedSite([
+    buildCharacteristic(),
+    ...buildSubgroups(20),
   ]);
   const phone = await openPhone();
   await signIn(phone, site.owner);
@@ -53,9 +45,7 @@ test("check 3: a mean above the frozen limit raises an alert on Home, which open
   await pressButton(phone, /Bore diameter/);
   await pressButton(phone, "Freeze limits");
   await pressButton(phone, "Add subgroup");
-  for (const [index, reading] of HIGH_READINGS.entries()) {
-    await getField(phone, `Reading ${index + 1}`).fill(String(reading));
-  }
+  await fillReadings(phone, HIGH_READINGS);
   await pressButton(phone, "Save");
   await expect(getButton(phone, /^Out of control/)).toBeVisible();
   await pressButton(phone, "Go back");
@@ -100,7 +90,7 @@ test("each card counts the known records, opens them, and follows a colleague's 
       type: "approval",
       parentId: reportId,
       data: {
-        approverId: await fetchOwnerMemberId(site),
+        approverId: site.owner.memberId,
         signedSections: null,
         message: "Please check the containment",
         status: "pending",

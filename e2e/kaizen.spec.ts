@@ -1,10 +1,12 @@
-import { join } from "node:path";
-
 import type { Page } from "@playwright/test";
 
 import { createSharedSite } from "./support/api";
 import { readExportedPdf, readExportedWorkbook } from "./support/exports";
-import { chooseFile, waitUntilImageLoaded } from "./support/files";
+import {
+  chooseFile,
+  getDemoPhotoPath,
+  waitUntilImageLoaded,
+} from "./support/files";
 import { getField, getText, openTool, pressButton } from "./support/screen";
 import { signInOwnerAndEditor, startOfflineSite } from "./support/session";
 import { expect, test } from "./support/test";
@@ -20,7 +22,7 @@ async function takePhoto(phone: Page, phase: "before" | "after") {
   await chooseFile(
     phone,
     `Take ${phase} photo`,
-    join(__dirname, `../dev/demo/photos/bench-${phase}.jpg`),
+    getDemoPhotoPath(`bench-${phase}`),
   );
 }
 

@@ -1,24 +1,21 @@
-import { join } from "node:path";
-
 import type { Page } from "@playwright/test";
 
 import { BROWSER_STORAGE_KEYS } from "@/dev/browser/browserSettings";
 import { LOTO_PROCEDURE, LOTO_PROCEDURE_ID } from "@/testing/lotoRecords";
 
-import { addMember, createSharedSite } from "./support/api";
+import { createSharedSite } from "./support/api";
 import { readExportedPdf, readExportedWorkbook } from "./support/exports";
-import { chooseFile } from "./support/files";
+import { chooseFile, getDemoPhotoPath } from "./support/files";
 import { getButton, getText, openTool, pressButton } from "./support/screen";
-import { signIn } from "./support/session";
+import { signIn, signInOwnerAndEditor } from "./support/session";
 import { confirmSignature } from "./support/signatures";
 import { expect, test } from "./support/test";
 
-const PHOTO_PATH = join(__dirname, "../dev/demo/photos/isolator-lock.jpg");
+const PHOTO_PATH = getDemoPhotoPath("isolator-lock");
 
 async function signInToNewSite(phone: Page) {
   const site = await createSharedSite([LOTO_PROCEDURE]);
   await signIn(phone, site.owner);
-  return site;
 }
 
 async function startLockout(phone: Page) {
@@ -132,12 +129,8 @@ test("a run ends with both signatures valid and exports, as does its procedure",
 test("group lockout: a colleague's lock blocks the release, and a late one locks the run again", async ({
   openPhone,
 }) => {
-  const [ownerPhone, editorPhone] = await Promise.all([
-    openPhone(),
-    openPhone(),
-  ]);
-  const site = await signInToNewSite(ownerPhone);
-  await signIn(editorPhone, await addMember(site, "Eddie Editor", "editor"));
+  const site = await createSharedSite([LOTO_PROCEDURE]);
+  const [ownerPhone, editorPhone] = await signInOwnerAndEditor(openPhone, site);
   await lockAndVerify(ownerPhone);
 
   await openTool(editorPhone, "LOTO");

@@ -9,10 +9,8 @@ import { signIn } from "./support/session";
 import { expect, test } from "./support/test";
 
 test("the label sheet holds six machines a page", async ({ openPhone }) => {
-  const site = await createSharedSite();
   const names = Array.from({ length: 12 }, (_, index) => `Press ${index + 10}`);
-  await seedRecords(
-    site,
+  const site = await createSharedSite(
     names.map((name) => buildMachine(randomUUID(), name)),
   );
   const phone = await openPhone();

@@ -2,6 +2,8 @@ import { randomUUID } from "node:crypto";
 
 import type { Page } from "@playwright/test";
 
+import { buildMachine } from "@/testing/homeRecords";
+
 import { createSharedSite } from "./support/api";
 import { readExportedPdf, readExportedWorkbook } from "./support/exports";
 import {
@@ -104,13 +106,7 @@ test("a live shift's stop survives a restart, and Run closes it", async ({
 test("two phones that each start a shift offline are asked which to keep, then share it live", async ({
   openPhone,
 }) => {
-  const site = await createSharedSite([
-    {
-      type: "machine",
-      id: randomUUID(),
-      data: { name: "Mill 2", idealCycleSec: 30 },
-    },
-  ]);
+  const site = await createSharedSite([buildMachine(randomUUID(), "Mill 2")]);
   const [firstPhone, secondPhone] = await signInOwnerAndEditor(openPhone, site);
   for (const phone of [firstPhone, secondPhone]) {
     await pressTab(phone, "Machines");

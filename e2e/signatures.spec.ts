@@ -1,5 +1,6 @@
-import { addMember, createSharedSite } from "./support/api";
-import { buildFmeaRecords } from "./support/fmea";
+import { buildFmeaRecords } from "@/testing/fmeaRecords";
+
+import { createSharedSite } from "./support/api";
 import {
   getButton,
   getField,
@@ -9,19 +10,15 @@ import {
   pressRadio,
   pressTab,
 } from "./support/screen";
-import { signIn } from "./support/session";
+import { signInOwnerAndEditor } from "./support/session";
 import { confirmSignature } from "./support/signatures";
 import { expect, test } from "./support/test";
 
 test("an FMEA is sent for approval, sent back, signed and voided", async ({
   openPhone,
 }) => {
-  const site = await createSharedSite(
-    buildFmeaRecords({ failureMode: "Torque too low", severity: 8 }),
-  );
-  const editor = await addMember(site, "Eddie Editor", "editor");
-  const [requester, approver] = [await openPhone(), await openPhone()];
-  await Promise.all([signIn(requester, editor), signIn(approver, site.owner)]);
+  const site = await createSharedSite(buildFmeaRecords({ severity: 8 }));
+  const [approver, requester] = await signInOwnerAndEditor(openPhone, site);
 
   await test.step("the request reaches the approver's Work tab", async () => {
     await openTool(requester, "FMEA");

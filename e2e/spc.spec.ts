@@ -20,6 +20,7 @@ import {
   pressButton,
 } from "./support/screen";
 import { signIn, startOfflineSite, waitUntilSynced } from "./support/session";
+import { fillReadings } from "./support/spc";
 import { expect, test } from "./support/test";
 
 async function seedChart(
@@ -33,12 +34,6 @@ async function seedChart(
     buildCharacteristic(data, id),
     ...buildSubgroups(subgroupCount, getData, id),
   ]);
-}
-
-async function fillReadings(phone: Page, readings: (number | string)[]) {
-  for (const [index, reading] of readings.entries()) {
-    await getField(phone, `Reading ${index + 1}`).fill(String(reading));
-  }
 }
 
 const openChart = (phone: Page, name: string) =>

@@ -2,14 +2,14 @@ import type { SiteStore } from "@/services/workspace/types";
 
 import type { FakeServices } from "./createFakeServices";
 
-/** Attaches a photo with unique content. Resolves to the attachment's id. */
+/** Attaches a photo, whose content is unique unless `bytes` is given. Resolves to the attachment's id. */
 export async function addPhoto(
   services: FakeServices,
   siteStore: SiteStore,
   parentId: string,
-  fieldKey?: string,
+  { fieldKey, bytes }: { fieldKey?: string; bytes?: Uint8Array } = {},
 ): Promise<string> {
-  const photo = services.photoPicker.createPhoto();
+  const photo = services.photoPicker.createPhoto(bytes);
   const uris = photo.status === "picked" ? photo.uris : [];
   const [id] = await siteStore.addAttachments(
     { parentId, fieldKey },

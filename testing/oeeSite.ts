@@ -1,17 +1,14 @@
 import type { NewRecord, RecordData } from "@/types/records";
 
 import { createFakeServices } from "./createFakeServices";
+import { buildMachine } from "./homeRecords";
 import { renderLocalSite } from "./renderApp";
 import { pressButton, pressTab } from "./screenActions";
 
 export const MACHINE_ID = "00000000-0000-4000-8000-000000000001";
 const SHIFT_ID = "00000000-0000-4000-8000-000000000002";
 
-const MACHINE: NewRecord = {
-  type: "machine",
-  id: MACHINE_ID,
-  data: { name: "Mill 2", idealCycleSec: 30 },
-};
+const MACHINE = buildMachine(MACHINE_ID, "Mill 2");
 
 /** Returns the instant of `time` (HH:mm, UTC) on the tests' day. */
 export function getTestInstant(time: string): string {

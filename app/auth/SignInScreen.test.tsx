@@ -35,7 +35,7 @@ async function signInByCode(email: string, code = TEST_SIGN_IN_CODE) {
   await fillField("6-digit code", code);
 }
 
-const findHome = () => screen.findByRole("tab", { name: "Home" });
+const findHomeTab = () => screen.findByRole("tab", { name: "Home" });
 
 describe("signing in", () => {
   it("opens the only site after a pasted code, whatever the e-mail's case and spaces", async () => {
@@ -43,7 +43,7 @@ describe("signing in", () => {
 
     await signInByCode(" Dana@Harbour.test ", "123 456");
 
-    expect(await findHome()).toBeOnTheScreen();
+    expect(await findHomeTab()).toBeOnTheScreen();
   });
 
   it("shows a wrong code beside its field", async () => {
@@ -155,7 +155,7 @@ describe("the stored session", () => {
 
     renderApp(services);
 
-    expect(await findHome()).toBeOnTheScreen();
+    expect(await findHomeTab()).toBeOnTheScreen();
   });
 
   it("survives a token read error, and syncs on return to the foreground", async () => {
@@ -166,7 +166,7 @@ describe("the stored session", () => {
       .spyOn(services.tokenStore, "getToken")
       .mockRejectedValueOnce(new Error("the keychain is locked"));
     renderApp(services);
-    await findHome();
+    await findHomeTab();
 
     await act(async () => services.connectivity.setInForeground(true));
 

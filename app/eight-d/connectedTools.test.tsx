@@ -4,6 +4,7 @@ import { EMPTY_FMEA_ROW } from "@/services/tools/fmea/emptyFmeaRow";
 import { addPhoto } from "@/testing/addPhoto";
 import { buildAuditRecord } from "@/testing/auditRecords";
 import { createFakeServices } from "@/testing/createFakeServices";
+import { buildMachine } from "@/testing/homeRecords";
 import {
   ANALYSIS,
   buildProofRecords,
@@ -186,7 +187,9 @@ describe("a low 5S score with a photo", () => {
     const { services, siteStore } = await renderLocalSite({
       records: [{ ...audit, id: AUDIT_ID }],
     });
-    await addPhoto(services, siteStore, AUDIT_ID, audit.data.scores[0]?.id);
+    await addPhoto(services, siteStore, AUDIT_ID, {
+      fieldKey: audit.data.scores[0]?.id,
+    });
     await openTool("5S");
     await pressButton("Assembly");
     return siteStore;
@@ -236,11 +239,7 @@ describe("a Kaizen from a Pareto bar", () => {
     const { siteStore } = await renderLocalSite({
       services,
       records: [
-        {
-          type: "machine",
-          id: MACHINE_ID,
-          data: { name: "Mill 2", idealCycleSec: 30 },
-        },
+        buildMachine(MACHINE_ID, "Mill 2"),
         buildShiftLog(),
         buildBreakdown("08:00", "09:00"),
       ],

@@ -2,6 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { EMPTY_FMEA_ROW } from "@/services/tools/fmea/emptyFmeaRow";
 import { openFmea } from "@/testing/fmeaActions";
+import { buildFmeaRecords, FMEA_ID } from "@/testing/fmeaRecords";
 import { renderLocalSite } from "@/testing/renderApp";
 import {
   renderSharedSite,
@@ -16,15 +17,7 @@ import {
 import { confirmSignature, drawSignature } from "@/testing/signatureActions";
 import type { NewRecord } from "@/types/records";
 
-const FMEA_ID = "00000000-0000-4000-8000-0000000000f1";
-const RECORDS: NewRecord[] = [
-  { type: "fmea", id: FMEA_ID, data: { title: "Gearbox assembly", scope: "" } },
-  {
-    type: "fmea_row",
-    parentId: FMEA_ID,
-    data: { ...EMPTY_FMEA_ROW, failureMode: "Torque too low", severity: 8 },
-  },
-];
+const RECORDS = buildFmeaRecords({ severity: 8 });
 const RECORDS_WITH_REQUEST: NewRecord[] = [
   ...RECORDS,
   {

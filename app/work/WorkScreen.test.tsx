@@ -1,7 +1,8 @@
 import { screen, waitFor } from "@testing-library/react-native";
 
-import { EMPTY_FMEA_ROW } from "@/services/tools/fmea/emptyFmeaRow";
 import { exportReportHtml } from "@/testing/exportActions";
+import { buildFmeaRecords, FMEA_ROW_ID } from "@/testing/fmeaRecords";
+import { buildOpenAction } from "@/testing/homeRecords";
 import { renderLocalSite } from "@/testing/renderApp";
 import {
   fillField,
@@ -9,28 +10,14 @@ import {
   pressCheckbox,
   pressTab,
 } from "@/testing/screenActions";
-import type { NewRecord } from "@/types/records";
 
-const FMEA_ID = "00000000-0000-4000-8000-000000000001";
-const ROW_ID = "00000000-0000-4000-8000-000000000002";
-const RECORDS: NewRecord[] = [
-  { type: "fmea", id: FMEA_ID, data: { title: "Gearbox", scope: "" } },
-  {
-    type: "fmea_row",
-    id: ROW_ID,
-    parentId: FMEA_ID,
-    data: { ...EMPTY_FMEA_ROW, failureMode: "Torque too low" },
-  },
-  {
-    type: "action",
-    parentId: ROW_ID,
-    data: { text: "Add a torque check", status: "open", due: "2001-01-01" },
-  },
-  {
-    type: "action",
-    parentId: ROW_ID,
-    data: { text: "Order a wrench", status: "open", due: "2999-01-01" },
-  },
+const RECORDS = [
+  ...buildFmeaRecords(),
+  buildOpenAction(FMEA_ROW_ID, {
+    text: "Add a torque check",
+    due: "2001-01-01",
+  }),
+  buildOpenAction(FMEA_ROW_ID, { text: "Order a wrench", due: "2999-01-01" }),
 ];
 
 async function openWork(
@@ -42,7 +29,7 @@ async function openWork(
 }
 
 async function openActionAtSource() {
-  await screen.findAllByText("FMEA · Gearbox · Torque too low");
+  await screen.findAllByText("FMEA · Gearbox assembly · Torque too low");
   await pressButton(/Add a torque check/);
   await screen.findByRole("button", { name: "Go back" });
   await pressButton(/Add a torque check/);
@@ -111,6 +98,6 @@ it("exports the list as it is filtered", async () => {
 
   const html = await exportReportHtml(services);
 
-  expect(html).toContain("FMEA · Gearbox · Torque too low");
+  expect(html).toContain("FMEA · Gearbox assembly · Torque too low");
   expect(html).not.toContain("Order a wrench");
 });

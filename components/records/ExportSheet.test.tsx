@@ -1,6 +1,5 @@
 import { act, screen } from "@testing-library/react-native";
 
-import { EMPTY_FMEA_ROW } from "@/services/tools/fmea/emptyFmeaRow";
 import { addPhoto } from "@/testing/addPhoto";
 import {
   createFakeServices,
@@ -9,6 +8,7 @@ import {
 import { exportReportHtml } from "@/testing/exportActions";
 import { FAKE_SIGNATURE_IMAGE } from "@/testing/fakes/fakeComponents";
 import { openFmea } from "@/testing/fmeaActions";
+import { buildFmeaRecords, FMEA_ID, FMEA_ROW_ID } from "@/testing/fmeaRecords";
 import { renderApp } from "@/testing/renderApp";
 import { renderSharedSite } from "@/testing/renderSharedSite";
 import { seedLocalSite } from "@/testing/seedLocalSite";
@@ -16,12 +16,7 @@ import { signRecord } from "@/testing/signRecord";
 import type { NewRecord } from "@/types/records";
 
 const PHOTO_COUNT = 20;
-const FMEA_ID = "00000000-0000-4000-8000-0000000000f1";
-const ROW_ID = "00000000-0000-4000-8000-0000000000f2";
-const RECORDS: NewRecord[] = [
-  { type: "fmea", id: FMEA_ID, data: { title: "Gearbox assembly", scope: "" } },
-  { type: "fmea_row", id: ROW_ID, parentId: FMEA_ID, data: EMPTY_FMEA_ROW },
-];
+const RECORDS = buildFmeaRecords({ failureMode: "" });
 
 async function exportPdf(services: FakeServices): Promise<string> {
   await openFmea();
@@ -33,7 +28,7 @@ it("embeds every image of a signed report with 20 photos, offline", async () => 
   const services = createFakeServices();
   const siteStore = await seedLocalSite(services, RECORDS);
   for (let index = 0; index < PHOTO_COUNT; index += 1) {
-    await addPhoto(services, siteStore, ROW_ID);
+    await addPhoto(services, siteStore, FMEA_ROW_ID);
   }
   await signRecord(services, siteStore, FMEA_ID);
   renderApp(services);
@@ -53,7 +48,7 @@ it("embeds every image of a signed report with 20 photos, offline", async () => 
 it("names a photo as missing in a viewer's offline report", async () => {
   const photo: NewRecord = {
     type: "attachment",
-    parentId: ROW_ID,
+    parentId: FMEA_ROW_ID,
     data: {
       mimeType: "image/jpeg",
       contentHash: "a".repeat(64),

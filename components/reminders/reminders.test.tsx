@@ -25,13 +25,14 @@ const MACHINE_ID = getTestId(11);
 const MACHINE = buildMachine(MACHINE_ID, "Mill 2");
 const OPT_IN_LABEL = "Remind me on this phone";
 
-function createPhone() {
+/** The clock starts at noon on 2 March 2026. */
+function createDatedServices() {
   const services = createFakeServices();
   services.clock.setTime("2026-03-02T12:00:00.000Z");
   return services;
 }
 
-function buildMyAction(due: string) {
+function buildOwnAction(due: string) {
   const ownerId = SHARED_SITE_MEMBER_IDS.owner;
   return buildOpenAction(MACHINE_ID, { ownerId, due });
 }
@@ -50,8 +51,8 @@ function waitForTriggerDates(
 /** Opts in on a shared site where my one action is due on 4 March. */
 async function renderWithReminders() {
   const site = await renderSharedSite({
-    services: createPhone(),
-    records: [MACHINE, buildMyAction("2026-03-04")],
+    services: createDatedServices(),
+    records: [MACHINE, buildOwnAction("2026-03-04")],
   });
   await pressTab("Settings");
   await pressCheckbox(OPT_IN_LABEL);
@@ -63,7 +64,7 @@ describe("scheduled reminders", () => {
   it("are replaced when a sync delivers another action of mine", async () => {
     const { services, pushRecords } = await renderWithReminders();
 
-    await act(() => pushRecords([buildMyAction("2026-03-10")], "editor"));
+    await act(() => pushRecords([buildOwnAction("2026-03-10")], "editor"));
 
     await waitForTriggerDates(services, [
       "2026-03-04",
@@ -136,7 +137,7 @@ describe("a tapped reminder", () => {
   }
 
   it("opens its record in another of my sites, above that site's Home", async () => {
-    const services = createPhone();
+    const services = createDatedServices();
     const url = await seedLinkedSite(services);
     await renderLocalSite({ services });
 
@@ -148,7 +149,7 @@ describe("a tapped reminder", () => {
   });
 
   it("opens its record when the tap launched the app", async () => {
-    const services = createPhone();
+    const services = createDatedServices();
     const url = await seedLinkedSite(services);
     await seedLocalSite(services);
     services.notifications.subscribeToTaps = (onTap) => {
@@ -167,7 +168,7 @@ describe("a tapped reminder", () => {
 describe("a repeating 5S audit", () => {
   async function scheduleWeeklyAudit(lastAuditDate: string) {
     const site = await renderLocalSite({
-      services: createPhone(),
+      services: createDatedServices(),
       records: [buildAuditRecord("Line 2", lastAuditDate, () => 4)],
     });
     await openTool("5S");

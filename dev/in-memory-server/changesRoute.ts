@@ -60,9 +60,9 @@ function waitForChange(
   return new Promise((resolve) => {
     const handleChange = () => finishWait(true);
     const handleEnd = () => finishWait(false);
-    const timer = setTimeout(handleEnd, timeoutMs).unref();
+    const timeoutId = setTimeout(handleEnd, timeoutMs).unref();
     function finishWait(hasChanged: boolean) {
-      clearTimeout(timer);
+      clearTimeout(timeoutId);
       state.changeListeners.delete(handleChange);
       signal?.removeEventListener?.("abort", handleEnd);
       resolve(hasChanged);

@@ -42,7 +42,7 @@ function startServer() {
   };
 }
 
-it("wakes a long poll with a pushed record", async () => {
+it("answers a long poll with a pushed record", async () => {
   const { write, pushWrite, pullChanges } = startServer();
   const poll = pullChanges({
     since: (await pullChanges()).cursor,

@@ -1,10 +1,10 @@
 import { randomUUID } from "node:crypto";
 
-import { type Role } from "@taktwell/domain";
+import type { Role } from "@taktwell/domain";
 import axios, { type AxiosInstance } from "axios";
 
 import { TEST_SIGN_IN_CODE } from "@/dev/testLogins";
-import type { NewRecord } from "@/types/records";
+import type { ApiSchemas, NewRecord } from "@/types/records";
 
 import { API_URL } from "./settings";
 import { expect } from "./test";
@@ -15,10 +15,14 @@ export interface TestAccount {
   client: AxiosInstance;
 }
 
+interface TestMember extends TestAccount {
+  memberId: string;
+}
+
 export interface TestSite {
   id: string;
   name: string;
-  owner: TestAccount;
+  owner: TestMember;
 }
 
 const anonymousClient = axios.create({ baseURL: API_URL, proxy: false });
@@ -46,8 +50,11 @@ export async function createSharedSite(
 ): Promise<TestSite> {
   const owner = await createAccount("Olivia Owner");
   const fields = { id: randomUUID(), name: "Harbour works" };
-  await owner.client.post("/sites", { ...fields, timezone: "Europe/London" });
-  const site = { ...fields, owner };
+  const { data } = await owner.client.post<{ site: ApiSchemas["Site"] }>(
+    "/sites",
+    { ...fields, timezone: "Europe/London" },
+  );
+  const site = { ...fields, owner: { ...owner, memberId: data.site.memberId } };
   if (records.length > 0) await seedRecords(site, records);
   return site;
 }
@@ -73,16 +80,17 @@ export async function addMember(
   site: TestSite,
   name: string,
   role: Role,
-): Promise<TestAccount> {
+): Promise<TestMember> {
   const account = await createAccount(name);
-  await site.owner.client.post(`/sites/${site.id}/invites`, {
-    email: account.email,
-    role,
-  });
-  await account.client.post("/invites/accept", {
-    code: await readInviteCode(account.email),
-  });
-  return account;
+  const invitation = await site.owner.client.post<{ invite: { code: string } }>(
+    `/sites/${site.id}/invites`,
+    { email: account.email, role },
+  );
+  const { data } = await account.client.post<{ site: ApiSchemas["Site"] }>(
+    "/invites/accept",
+    { code: invitation.data.invite.code },
+  );
+  return { ...account, memberId: data.site.memberId };
 }
 
 /** Writes up to 200 records as the site's owner, as the starting point of a test. */

@@ -1,7 +1,13 @@
+import { join } from "node:path";
+
 import type { FileChooser, Locator, Page } from "@playwright/test";
 
 import { pressButton } from "./screen";
 import { expect } from "./test";
+
+export function getDemoPhotoPath(name: string): string {
+  return join(__dirname, "../../dev/demo/photos", `${name}.jpg`);
+}
 
 /** Presses a button that opens the camera or a picker, and answers with `file`. */
 export async function chooseFile(

@@ -118,12 +118,12 @@ describe("loadFmeaUpdates", () => {
 });
 
 describe("buildAlertFollowUp", () => {
-  async function buildFromLastSubgroup(
+  async function buildFollowUpData(
     type: "report_8d" | "rca",
     values: number[],
-    count: number,
+    alertCount: number,
   ) {
-    const subgroups = buildSubgroups(21 + count, (hour) => ({
+    const subgroups = buildSubgroups(21 + alertCount, (hour) => ({
       lot: `L${hour}`,
       ...(hour > 20 && { values }),
     })).map((subgroup, index) => ({ ...subgroup, id: getTestId(index) }));
@@ -133,31 +133,27 @@ describe("buildAlertFollowUp", () => {
     ]);
     const alert = {
       characteristicId: CHARACTERISTIC_ID,
-      subgroupId: getTestId(20 + count),
+      subgroupId: getTestId(20 + alertCount),
     };
     return (await buildAlertFollowUp(siteStore, type, alert)).data;
   }
 
   it("lists the lots since the last in-control subgroup", async () => {
     expect(
-      await buildFromLastSubgroup("report_8d", HIGH_READINGS, 2),
+      await buildFollowUpData("report_8d", HIGH_READINGS, 2),
     ).toMatchObject({ lots: "L21, L22" });
   });
 
   it("lists the lots of a whole run", async () => {
     expect(
-      await buildFromLastSubgroup(
-        "report_8d",
-        [9.5, 10.5, 11.5, 10.5, 10.5],
-        8,
-      ),
+      await buildFollowUpData("report_8d", [9.5, 10.5, 11.5, 10.5, 10.5], 8),
     ).toMatchObject({
       lots: "L21, L22, L23, L24, L25, L26, L27, L28",
     });
   });
 
   it("states the characteristic, rule, readings and lots in an analysis", async () => {
-    expect(await buildFromLastSubgroup("rca", HIGH_READINGS, 1)).toMatchObject({
+    expect(await buildFollowUpData("rca", HIGH_READINGS, 1)).toMatchObject({
       problem: [
         "Bore diameter out of control",
         "Mean is above the upper control limit.",

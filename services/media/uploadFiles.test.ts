@@ -12,29 +12,41 @@ async function openFirstPhoto(phone: TestPhone) {
   return { attachment, media };
 }
 
-it("delivers 25 photos when the connection is cut at the 12th, and reports nothing unsent only then", async () => {
-  const { editorPhone, id, server, siteId } =
-    await startTwoPhones(createInMemoryTeam());
-  const { network } = editorPhone;
-  network.isOffline = true;
-  for (let index = 0; index < 25; index++) await editorPhone.addPhoto(id);
-  await editorPhone.syncNow();
-  network.isOffline = false;
-  network.intercept = ({ url }) =>
-    url === "/media" && server.listMediaIds(siteId).length === 11
-      ? { status: 502, body: "" }
-      : undefined;
-  await editorPhone.syncNow();
-  expect(editorPhone.getStatus()).toMatchObject({
-    waitingCount: 0,
-    unsentCount: 14,
+describe("when the connection fails at the 12th of 25 photos", () => {
+  async function interruptUploads() {
+    const team = await startTwoPhones(createInMemoryTeam());
+    const { editorPhone, id, server, siteId } = team;
+    const { network } = editorPhone;
+    network.isOffline = true;
+    for (let index = 0; index < 25; index++) await editorPhone.addPhoto(id);
+    await editorPhone.syncNow();
+    network.isOffline = false;
+    network.intercept = ({ url }) =>
+      url === "/media" && server.listMediaIds(siteId).length === 11
+        ? { status: 502, body: "" }
+        : undefined;
+    await editorPhone.syncNow();
+    return team;
+  }
+
+  it("the other 14 count as unsent although every record is sent", async () => {
+    const { editorPhone } = await interruptUploads();
+
+    expect(editorPhone.getStatus()).toMatchObject({
+      waitingCount: 0,
+      unsentCount: 14,
+    });
   });
 
-  network.intercept = undefined;
-  await editorPhone.syncNow();
+  it("the next sync delivers them", async () => {
+    const { editorPhone, server, siteId } = await interruptUploads();
 
-  expect(server.listMediaIds(siteId)).toHaveLength(25);
-  expect(editorPhone.getStatus()?.unsentCount).toBe(0);
+    editorPhone.network.intercept = undefined;
+    await editorPhone.syncNow();
+
+    expect(server.listMediaIds(siteId)).toHaveLength(25);
+    expect(editorPhone.getStatus()?.unsentCount).toBe(0);
+  });
 });
 
 it("leaves one record and one photo when the replies are lost", async () => {

@@ -1,6 +1,5 @@
 import { EMPTY_FMEA_ROW } from "@/services/tools/fmea/emptyFmeaRow";
 import { buildLocalSite } from "@/services/workspace/buildLocalSite";
-import { addPhoto } from "@/testing/addPhoto";
 import { countSignatures, signRecord } from "@/testing/signRecord";
 import {
   startTestPhone,
@@ -11,19 +10,16 @@ import {
   createInMemoryTeam,
   listServerRecords,
   startTwoPhones,
+  syncInOrder,
 } from "@/testing/sync/testTeams";
 
-const VALID = { valid: 1, void: 0 };
-const VOID = { valid: 0, void: 1 };
+const ONE_VALID = { valid: 1, void: 0 };
+const ONE_VOID = { valid: 0, void: 1 };
 
 afterEach(stopTestPhones);
 
-async function syncPhones(...phones: TestPhone[]) {
-  for (const phone of phones) await phone.syncNow();
-}
-
 /** Both phones have an FMEA with a row, a photo and an action. It is not signed yet. */
-async function startWithFmea() {
+async function startPhonesWithFmea() {
   const team = await startTwoPhones(createInMemoryTeam());
   const { ownerPhone, editorPhone, id } = team;
   const ownerStore = await ownerPhone.openSite();
@@ -37,8 +33,8 @@ async function startWithFmea() {
     parentId: rowId,
     data: { text: "Add a torque check", status: "open" },
   });
-  const photoId = await addPhoto(ownerPhone.device, ownerStore, rowId);
-  await syncPhones(ownerPhone, editorPhone);
+  const photoId = await ownerPhone.addPhoto(rowId);
+  await syncInOrder(ownerPhone, editorPhone);
   return {
     ...team,
     ownerStore,
@@ -46,42 +42,42 @@ async function startWithFmea() {
     actionId,
     photoId,
     signFmea: () => signRecord(ownerPhone.device, ownerStore, id),
-    countOn: async (phone: TestPhone) =>
+    countSignaturesOn: async (phone: TestPhone) =>
       countSignatures(await phone.openSite(), id),
   };
 }
 
 describe("a signature stays valid", () => {
   it("after sync to a second phone", async () => {
-    const { ownerPhone, editorPhone, signFmea, countOn } =
-      await startWithFmea();
+    const { ownerPhone, editorPhone, signFmea, countSignaturesOn } =
+      await startPhonesWithFmea();
 
     await signFmea();
-    await syncPhones(ownerPhone, editorPhone);
+    await syncInOrder(ownerPhone, editorPhone);
 
-    expect(await countOn(editorPhone)).toEqual(VALID);
+    expect(await countSignaturesOn(editorPhone)).toEqual(ONE_VALID);
   });
 
   it("when the content holds characters that the server cannot store", async () => {
-    const { ownerPhone, editorPhone, id, signFmea, countOn } =
-      await startWithFmea();
+    const { ownerPhone, editorPhone, id, signFmea, countSignaturesOn } =
+      await startPhonesWithFmea();
     await ownerPhone.updateRecord(id, { scope: "Line\u0000 1 \uD83D" });
 
     await signFmea();
-    await syncPhones(ownerPhone, editorPhone);
+    await syncInOrder(ownerPhone, editorPhone);
 
-    expect(await countOn(editorPhone)).toEqual(VALID);
+    expect(await countSignaturesOn(editorPhone)).toEqual(ONE_VALID);
   });
 
   it("after a photo that it covers is uploaded", async () => {
-    const { ownerPhone, editorPhone, ownerStore, rowId, signFmea, countOn } =
-      await startWithFmea();
+    const { ownerPhone, editorPhone, rowId, signFmea, countSignaturesOn } =
+      await startPhonesWithFmea();
     ownerPhone.network.isOffline = true;
-    await addPhoto(ownerPhone.device, ownerStore, rowId);
+    await ownerPhone.addPhoto(rowId);
     await signFmea();
 
     ownerPhone.network.isOffline = false;
-    await syncPhones(ownerPhone, editorPhone);
+    await syncInOrder(ownerPhone, editorPhone);
 
     const { records, media } = await editorPhone.openSite();
     const photos = await records.listRecords({ type: "attachment" });
@@ -89,21 +85,21 @@ describe("a signature stays valid", () => {
       expect.any(String),
       expect.any(String),
     ]);
-    expect(await countOn(ownerPhone)).toEqual(VALID);
+    expect(await countSignaturesOn(ownerPhone)).toEqual(ONE_VALID);
   });
 
   it("after an action is finished with a note and a photo", async () => {
-    const { ownerPhone, ownerStore, actionId, signFmea, countOn } =
-      await startWithFmea();
+    const { ownerPhone, actionId, signFmea, countSignaturesOn } =
+      await startPhonesWithFmea();
     await signFmea();
 
     await ownerPhone.updateRecord(actionId, {
       status: "done",
       doneNote: "Fitted",
     });
-    await addPhoto(ownerPhone.device, ownerStore, actionId);
+    await ownerPhone.addPhoto(actionId);
 
-    expect(await countOn(ownerPhone)).toEqual(VALID);
+    expect(await countSignaturesOn(ownerPhone)).toEqual(ONE_VALID);
   });
 
   it("after its local site is published", async () => {
@@ -135,7 +131,7 @@ describe("a signature stays valid", () => {
       team.members[0],
     );
     expect(await countSignatures(await secondPhone.openSite(), id)).toEqual(
-      VALID,
+      ONE_VALID,
     );
   });
 
@@ -146,9 +142,9 @@ describe("a signature stays valid", () => {
       ownerStore,
       rowId,
       actionId,
-      countOn,
+      countSignaturesOn,
       id,
-    } = await startWithFmea();
+    } = await startPhonesWithFmea();
     ownerPhone.network.isOffline = true;
     await ownerPhone.updateRecord(rowId, { severity: 9 });
     const editorStore = await editorPhone.openSite();
@@ -161,56 +157,58 @@ describe("a signature stays valid", () => {
     await editorPhone.updateRecord(actionId, { status: "done" });
 
     ownerPhone.network.isOffline = false;
-    await syncPhones(ownerPhone, editorPhone);
+    await syncInOrder(ownerPhone, editorPhone);
 
-    expect(await countOn(editorPhone)).toEqual(VALID);
+    expect(await countSignaturesOn(editorPhone)).toEqual(ONE_VALID);
   });
 });
 
 describe("a signature turns void", () => {
   it("after an edit", async () => {
-    const { ownerPhone, id, signFmea, countOn } = await startWithFmea();
+    const { ownerPhone, id, signFmea, countSignaturesOn } =
+      await startPhonesWithFmea();
     await signFmea();
 
     await ownerPhone.updateRecord(id, { scope: "Line 2" });
 
-    expect(await countOn(ownerPhone)).toEqual(VOID);
+    expect(await countSignaturesOn(ownerPhone)).toEqual(ONE_VOID);
   });
 
   it("after an FMEA row's edit", async () => {
-    const { ownerPhone, rowId, signFmea, countOn } = await startWithFmea();
+    const { ownerPhone, rowId, signFmea, countSignaturesOn } =
+      await startPhonesWithFmea();
     await signFmea();
 
     await ownerPhone.updateRecord(rowId, { severity: 3 });
 
-    expect(await countOn(ownerPhone)).toEqual(VOID);
+    expect(await countSignaturesOn(ownerPhone)).toEqual(ONE_VOID);
   });
 
   it("after a photo is replaced", async () => {
-    const { ownerPhone, ownerStore, rowId, photoId, signFmea, countOn } =
-      await startWithFmea();
+    const { ownerPhone, rowId, photoId, signFmea, countSignaturesOn } =
+      await startPhonesWithFmea();
     await signFmea();
 
     await ownerPhone.writeRecords([{ kind: "delete", id: photoId }]);
-    await addPhoto(ownerPhone.device, ownerStore, rowId);
+    await ownerPhone.addPhoto(rowId);
 
-    expect(await countOn(ownerPhone)).toEqual(VOID);
+    expect(await countSignaturesOn(ownerPhone)).toEqual(ONE_VOID);
   });
 
   it("on every phone after an edit that is then undone", async () => {
-    const { ownerPhone, editorPhone, rowId, signFmea, countOn } =
-      await startWithFmea();
+    const { ownerPhone, editorPhone, rowId, signFmea, countSignaturesOn } =
+      await startPhonesWithFmea();
     await signFmea();
 
     await ownerPhone.updateRecord(rowId, { severity: 3 });
     await ownerPhone.updateRecord(rowId, { severity: 8 });
-    await syncPhones(ownerPhone, editorPhone);
+    await syncInOrder(ownerPhone, editorPhone);
 
-    expect(await countOn(editorPhone)).toEqual(VOID);
+    expect(await countSignaturesOn(editorPhone)).toEqual(ONE_VOID);
   });
 
   it("with one void record, however many edits follow", async () => {
-    const team = await startWithFmea();
+    const team = await startPhonesWithFmea();
     await team.signFmea();
 
     await team.ownerPhone.updateRecord(team.rowId, { severity: 3 });
@@ -226,30 +224,30 @@ describe("a signature turns void", () => {
 
 describe("a colleague's offline edit", () => {
   async function signDuringOfflineEdit() {
-    const team = await startWithFmea();
+    const team = await startPhonesWithFmea();
     const { ownerPhone, editorPhone, rowId } = team;
     editorPhone.network.isOffline = true;
     await editorPhone.updateRecord(rowId, { severity: 3 });
     await team.signFmea();
     await ownerPhone.syncNow();
     editorPhone.network.isOffline = false;
-    await syncPhones(editorPhone, ownerPhone);
+    await syncInOrder(editorPhone, ownerPhone);
     return team;
   }
 
   it("voids the signature once it syncs", async () => {
-    const { ownerPhone, countOn } = await signDuringOfflineEdit();
+    const { ownerPhone, countSignaturesOn } = await signDuringOfflineEdit();
 
-    expect(await countOn(ownerPhone)).toEqual(VOID);
+    expect(await countSignaturesOn(ownerPhone)).toEqual(ONE_VOID);
   });
 
   it("does not revive the signature when it is undone", async () => {
-    const { ownerPhone, editorPhone, rowId, countOn } =
+    const { ownerPhone, editorPhone, rowId, countSignaturesOn } =
       await signDuringOfflineEdit();
 
     await editorPhone.updateRecord(rowId, { severity: 8 });
-    await syncPhones(editorPhone, ownerPhone);
+    await syncInOrder(editorPhone, ownerPhone);
 
-    expect(await countOn(ownerPhone)).toEqual(VOID);
+    expect(await countSignaturesOn(ownerPhone)).toEqual(ONE_VOID);
   });
 });

@@ -1,5 +1,4 @@
 import { EMPTY_FMEA_ROW } from "@/services/tools/fmea/emptyFmeaRow";
-import { addPhoto } from "@/testing/addPhoto";
 import { loadTree, signRecord } from "@/testing/signRecord";
 import { stopTestPhones } from "@/testing/sync/startTestPhone";
 import { createInMemoryTeam, startTwoPhones } from "@/testing/sync/testTeams";
@@ -12,7 +11,7 @@ const TEXT_CONTEXT = { timeZone: "UTC", members: [] };
 
 afterEach(stopTestPhones);
 
-async function startWithSignedFmea() {
+async function startPhonesWithSignedFmea() {
   const team = await startTwoPhones(createInMemoryTeam());
   const { ownerPhone, id } = team;
   const store = await ownerPhone.openSite();
@@ -37,7 +36,7 @@ async function startWithSignedFmea() {
 
 it("names a changed field by its part and its label", async () => {
   const { ownerPhone, rowId, signature, loadFmea } =
-    await startWithSignedFmea();
+    await startPhonesWithSignedFmea();
 
   await ownerPhone.updateRecord(rowId, { severity: 3 });
 
@@ -54,10 +53,10 @@ it("names a changed field by its part and its label", async () => {
 });
 
 it("lists an added photo without its hash", async () => {
-  const { ownerPhone, store, rowId, signature, loadFmea } =
-    await startWithSignedFmea();
+  const { ownerPhone, rowId, signature, loadFmea } =
+    await startPhonesWithSignedFmea();
 
-  await addPhoto(ownerPhone.device, store, rowId);
+  await ownerPhone.addPhoto(rowId);
 
   expect(
     listSignedChanges(await loadFmea(), signature, TEXT_CONTEXT),
@@ -66,7 +65,7 @@ it("lists an added photo without its hash", async () => {
 
 it("still shows a row that was deleted after signing", async () => {
   const { ownerPhone, rowId, signature, loadFmea } =
-    await startWithSignedFmea();
+    await startPhonesWithSignedFmea();
 
   await ownerPhone.writeRecords([{ kind: "delete", id: rowId }]);
 
@@ -80,7 +79,7 @@ it("still shows a row that was deleted after signing", async () => {
 
 it("counts a colleague's edit as unseen by the signer", async () => {
   const { ownerPhone, editorPhone, id, store, signedTree, loadFmea } =
-    await startWithSignedFmea();
+    await startPhonesWithSignedFmea();
 
   await editorPhone.updateRecord(id, { scope: "Line 2" });
   await editorPhone.syncNow();
@@ -93,7 +92,7 @@ it("counts a colleague's edit as unseen by the signer", async () => {
 
 it("counts the signer's own late autosave as seen", async () => {
   const { ownerPhone, id, store, signedTree, loadFmea } =
-    await startWithSignedFmea();
+    await startPhonesWithSignedFmea();
 
   await ownerPhone.updateRecord(id, { scope: "Line 2" });
 

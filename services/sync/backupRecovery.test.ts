@@ -1,12 +1,12 @@
 import { republishSite } from "@/services/workspace/siteList";
 import { stopTestPhones, type TestPhone } from "@/testing/sync/startTestPhone";
-import { createInMemoryTeam, startTwoPhones } from "@/testing/sync/testTeams";
+import {
+  createInMemoryTeam,
+  startTwoPhones,
+  syncInOrder,
+} from "@/testing/sync/testTeams";
 
 afterEach(stopTestPhones);
-
-async function syncInOrder(...phones: TestPhone[]) {
-  for (const phone of phones) await phone.syncNow();
-}
 
 describe("after a backup is restored", () => {
   it("phones resend the records, edits and files that the server lost", async () => {
@@ -56,7 +56,8 @@ describe("after a backup is restored", () => {
     await editorPhone.updateRecord(id, { title: "Pump" });
     await editorPhone.syncNow();
 
-    server.createBackup(siteId)();
+    const restoreBackup = server.createBackup(siteId);
+    restoreBackup();
     ownerPhone.network.isOffline = false;
     await ownerPhone.syncNow();
 
@@ -67,7 +68,7 @@ describe("after a backup is restored", () => {
 });
 
 describe("when a colleague's edit reaches the restored server before a lost edit", () => {
-  async function listTitles(phone: TestPhone, id: string) {
+  async function readTitleAndConflicts(phone: TestPhone, id: string) {
     const { records } = await phone.openSite();
     const conflicts = await records.listRecords({
       type: "conflict",
@@ -96,7 +97,7 @@ describe("when a colleague's edit reaches the restored server before a lost edit
     editorPhone.network.isOffline = false;
     await editorPhone.syncNow();
 
-    expect(await listTitles(editorPhone, id)).toEqual({
+    expect(await readTitleAndConflicts(editorPhone, id)).toEqual({
       title: "Valve",
       replacedTitles: ["Pump"],
     });
@@ -120,7 +121,7 @@ describe("when a colleague's edit reaches the restored server before a lost edit
     editorPhone.network.isOffline = false;
     await editorPhone.syncNow();
 
-    expect(await listTitles(editorPhone, id)).toEqual({
+    expect(await readTitleAndConflicts(editorPhone, id)).toEqual({
       title: "Pump",
       replacedTitles: ["Valve"],
     });

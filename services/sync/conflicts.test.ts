@@ -1,7 +1,11 @@
-import { MS_PER_HOUR } from "@taktwell/domain";
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_MINUTE } from "@taktwell/domain";
 
-import { stopTestPhones } from "@/testing/sync/startTestPhone";
-import { createInMemoryTeam, startTwoPhones } from "@/testing/sync/testTeams";
+import { stopTestPhones, type TestPhone } from "@/testing/sync/startTestPhone";
+import {
+  createInMemoryTeam,
+  startTwoPhones,
+  syncInOrder,
+} from "@/testing/sync/testTeams";
 
 afterEach(stopTestPhones);
 
@@ -29,6 +33,12 @@ async function editConcurrently(
   return setup;
 }
 
+async function listReplacedValues(phone: TestPhone) {
+  const { records } = await phone.openSite();
+  const conflicts = await records.listRecords({ type: "conflict" });
+  return conflicts.map(({ data }) => data.replacedValue);
+}
+
 it("keeps both people's work when they edit different fields", async () => {
   const { ownerPhone, editorPhone, id } = await editConcurrently(
     { scope: "Line 2" },
@@ -54,14 +64,8 @@ it("keeps the later value of one field, and gives both people the replaced one",
   expect((await editorPhone.getRecord(id))?.data).toMatchObject({
     title: "Later",
   });
-  for (const phone of [ownerPhone, editorPhone]) {
-    const conflicts = await (
-      await phone.openSite()
-    ).records.listRecords({ type: "conflict" });
-    expect(conflicts.map(({ data }) => data.replacedValue)).toEqual([
-      "Earlier",
-    ]);
-  }
+  expect(await listReplacedValues(ownerPhone)).toEqual(["Earlier"]);
+  expect(await listReplacedValues(editorPhone)).toEqual(["Earlier"]);
 });
 
 it("tells the person whose write lost", async () => {
@@ -92,10 +96,7 @@ it("reports a conflict when a form saves over a pulled value that it did not sho
   await editorPhone.syncNow();
   await ownerPhone.syncNow();
 
-  const conflicts = await (
-    await ownerPhone.openSite()
-  ).records.listRecords({ type: "conflict" });
-  expect(conflicts.map(({ data }) => data.replacedValue)).toEqual(["Pump"]);
+  expect(await listReplacedValues(ownerPhone)).toEqual(["Pump"]);
   expect(ownerPhone.events.notices).toEqual([{ kind: "conflict", siteId }]);
 });
 
@@ -132,29 +133,40 @@ it("counts a colleague's deletion of an edited record as a problem", async () =>
   });
 });
 
-it("keeps the edits of a phone an hour slow and one a year fast, and lets later edits win", async () => {
-  const { ownerPhone, editorPhone, id } =
-    await startTwoPhones(createInMemoryTeam());
-  ownerPhone.device.clock.advanceTime(-MS_PER_HOUR);
-  editorPhone.device.clock.advanceTime(365 * 24 * MS_PER_HOUR);
-  await editorPhone.updateRecord(id, { scope: "Fast phone" });
-  await ownerPhone.updateRecord(id, { title: "Slow phone" });
-  for (const phone of [editorPhone, ownerPhone, editorPhone])
-    await phone.syncNow();
-  expect((await editorPhone.getRecord(id))?.data).toEqual({
-    title: "Slow phone",
-    scope: "Fast phone",
+describe("with one phone an hour slow and one a year fast", () => {
+  async function editWithSkewedClocks() {
+    const team = await startTwoPhones(createInMemoryTeam());
+    const { ownerPhone, editorPhone, id } = team;
+    ownerPhone.device.clock.advanceTime(-MS_PER_HOUR);
+    editorPhone.device.clock.advanceTime(365 * MS_PER_DAY);
+    await editorPhone.updateRecord(id, { scope: "Fast phone" });
+    await ownerPhone.updateRecord(id, { title: "Slow phone" });
+    await syncInOrder(editorPhone, ownerPhone, editorPhone);
+    return team;
+  }
+
+  it("the edits of both are kept", async () => {
+    const { editorPhone, id } = await editWithSkewedClocks();
+
+    expect((await editorPhone.getRecord(id))?.data).toEqual({
+      title: "Slow phone",
+      scope: "Fast phone",
+    });
   });
 
-  ownerPhone.network.isOffline = true;
-  await editorPhone.updateRecord(id, { title: "First" });
-  await editorPhone.syncNow();
-  ownerPhone.device.clock.advanceTime(60_000);
-  await ownerPhone.updateRecord(id, { title: "A minute later" });
-  ownerPhone.network.isOffline = false;
-  await ownerPhone.syncNow();
+  it("the slow phone's later edit wins", async () => {
+    const { ownerPhone, editorPhone, id } = await editWithSkewedClocks();
+    ownerPhone.network.isOffline = true;
+    await editorPhone.updateRecord(id, { title: "First" });
+    await editorPhone.syncNow();
 
-  expect((await ownerPhone.getRecord(id))?.data).toMatchObject({
-    title: "A minute later",
+    ownerPhone.device.clock.advanceTime(MS_PER_MINUTE);
+    await ownerPhone.updateRecord(id, { title: "A minute later" });
+    ownerPhone.network.isOffline = false;
+    await ownerPhone.syncNow();
+
+    expect((await ownerPhone.getRecord(id))?.data).toMatchObject({
+      title: "A minute later",
+    });
   });
 });

@@ -2,8 +2,13 @@ import { randomUUID } from "node:crypto";
 
 import { buildFmeaEdits } from "@/testing/sync/buildFmeaEdits";
 import { startTestPhone, stopTestPhones } from "@/testing/sync/startTestPhone";
-import { createInMemoryTeam, startTwoPhones } from "@/testing/sync/testTeams";
+import {
+  createInMemoryTeam,
+  startTwoPhones,
+  syncInOrder,
+} from "@/testing/sync/testTeams";
 import { waitUntil } from "@/testing/sync/waitUntil";
+import { getCurrentInstant } from "@/utils/dates";
 
 import { shareRejectedWrites } from "./rejectedWriteActions";
 
@@ -69,13 +74,13 @@ it("reports the progress of a first sync", async () => {
 
 it("calls a record confirmed only after a complete pull has followed its acknowledgement", async () => {
   const { editorPhone, id } = await startTwoPhones(createInMemoryTeam());
-  const getState = async () =>
+  const getSyncState = async () =>
     (await (await editorPhone.openSite()).getSyncStates([id]))[id];
   editorPhone.getApp().services.connectivity.setInForeground(false);
   editorPhone.network.isOffline = true;
   await editorPhone.updateRecord(id, { title: "Pump" });
   await editorPhone.syncNow();
-  expect(await getState()).toBe("waiting");
+  expect(await getSyncState()).toBe("waiting");
 
   let hasPushed = false;
   editorPhone.network.isOffline = false;
@@ -86,49 +91,55 @@ it("calls a record confirmed only after a complete pull has followed its acknowl
       : undefined;
   };
   await editorPhone.syncNow();
-  expect(await getState()).toBe("acknowledged");
+  expect(await getSyncState()).toBe("acknowledged");
 
   editorPhone.network.intercept = undefined;
   await editorPhone.syncNow();
-  expect(await getState()).toBe("confirmed");
+  expect(await getSyncState()).toBe("confirmed");
 });
 
-it("keeps a record type and a field of a later release", async () => {
+it("stores a record type of a later release", async () => {
+  const { ownerPhone, editorPhone, id, siteId, serverClock } =
+    await startTwoPhones(createInMemoryTeam());
+  const { client } = ownerPhone.getApp().workspaces.getAccount();
+  const now = getCurrentInstant(serverClock);
+  const planId = randomUUID();
+  await client.put(`/records/control_plan/${planId}`, {
+    siteId,
+    parentId: id,
+    writeId: randomUUID(),
+    base: null,
+    createdAt: now,
+    updatedAt: now,
+    deletedAt: null,
+    data: { gauge: "BG-07" },
+  });
+
+  await editorPhone.syncNow();
+
+  expect(await editorPhone.getRecord(planId)).toMatchObject({
+    type: "control_plan",
+    data: { gauge: "BG-07" },
+  });
+});
+
+it("keeps a field of a later release through an edit", async () => {
   const { ownerPhone, editorPhone, id, siteId, server } =
     await startTwoPhones(createInMemoryTeam());
-  const now = new Date().toISOString();
-  const laterId = randomUUID();
-  await ownerPhone
-    .getApp()
-    .workspaces.getAccount()
-    .client.put(`/records/control_plan/${laterId}`, {
-      siteId,
-      parentId: id,
-      writeId: randomUUID(),
-      base: null,
-      createdAt: now,
-      updatedAt: now,
-      deletedAt: null,
-      data: { gauge: "BG-07" },
-    });
   await ownerPhone.updateRecord(id, { laterField: 7 });
-  await ownerPhone.syncNow();
-  await editorPhone.syncNow();
+  await syncInOrder(ownerPhone, editorPhone);
 
   await editorPhone.updateRecord(id, { title: "Pump" });
   await editorPhone.syncNow();
 
-  expect(await editorPhone.getRecord(laterId)).toMatchObject({
-    type: "control_plan",
-    data: { gauge: "BG-07" },
-  });
-  expect(
-    server.listRecords(siteId).find((record) => record.id === id)?.data,
-  ).toMatchObject({ laterField: 7 });
+  expect(server.listRecords(siteId)).toMatchObject([
+    { data: { title: "Pump", laterField: 7 } },
+  ]);
 });
 
 it("erases a tombstone's record and file", async () => {
-  const { editorPhone, id } = await startTwoPhones(createInMemoryTeam());
+  const { editorPhone, id, serverClock } =
+    await startTwoPhones(createInMemoryTeam());
   const photoId = await editorPhone.addPhoto(id);
   await editorPhone.syncNow();
   const tombstone = {
@@ -140,7 +151,7 @@ it("erases a tombstone's record and file", async () => {
     records: [tombstone],
     cursor: "next",
     hasMore: false,
-    serverTime: new Date().toISOString(),
+    serverTime: getCurrentInstant(serverClock),
   };
   editorPhone.getApp().services.connectivity.setInForeground(false);
   editorPhone.network.intercept = () => ({ status: 200, body });
@@ -151,33 +162,44 @@ it("erases a tombstone's record and file", async () => {
   expect(editorPhone.device.fileStore.files.size).toBe(0);
 });
 
-it("drops a removed member's site, and keeps the unsent work shareable", async () => {
-  const { editorPhone, id, server, siteId, members } =
-    await startTwoPhones(createInMemoryTeam());
-  editorPhone.network.isOffline = true;
-  await editorPhone.updateRecord(id, { title: "Pump" });
-  await editorPhone.addPhoto(id);
-  server.removeMember(siteId, members[1].memberId);
+describe("after a member with unsent work is removed", () => {
+  async function removeEditor() {
+    const { editorPhone, id, server, siteId, members } =
+      await startTwoPhones(createInMemoryTeam());
+    editorPhone.network.isOffline = true;
+    await editorPhone.updateRecord(id, { title: "Pump" });
+    await editorPhone.addPhoto(id);
+    server.removeMember(siteId, members[1].memberId);
+    editorPhone.network.isOffline = false;
+    await editorPhone.syncNow();
+    return { editorPhone, siteId, workspaces: editorPhone.getApp().workspaces };
+  }
 
-  editorPhone.network.isOffline = false;
-  await editorPhone.syncNow();
+  it("the phone drops the site and lists it as removed", async () => {
+    const { editorPhone, siteId, workspaces } = await removeEditor();
 
-  const { workspaces } = editorPhone.getApp();
-  expect(await workspaces.listSites()).toEqual([]);
-  expect(await editorPhone.listRecords()).toEqual([]);
-  expect(await workspaces.listRemovedSites()).toEqual([
-    { siteId, siteName: "Harbour works", unsentCount: 2 },
-  ]);
-  const shareFile = jest.fn();
-  await shareRejectedWrites(
-    workspaces.getAccount(),
-    { shareFile },
-    await editorPhone.listRejectedWrites(),
-  );
-  expect(JSON.parse(shareFile.mock.calls[0][0].content.text)).toMatchObject([
-    { record: { data: { title: "Pump" } } },
-    { file: expect.stringMatching(/^data:image\/jpeg;base64,/) },
-  ]);
+    expect(await workspaces.listSites()).toEqual([]);
+    expect(await editorPhone.listRecords()).toEqual([]);
+    expect(await workspaces.listRemovedSites()).toEqual([
+      { siteId, siteName: "Harbour works", unsentCount: 2 },
+    ]);
+  });
+
+  it("the unsent work can be shared as a file", async () => {
+    const { editorPhone, workspaces } = await removeEditor();
+    const shareFile = jest.fn();
+
+    await shareRejectedWrites(
+      workspaces.getAccount(),
+      { shareFile },
+      await editorPhone.listRejectedWrites(),
+    );
+
+    expect(JSON.parse(shareFile.mock.calls[0][0].content.text)).toMatchObject([
+      { record: { data: { title: "Pump" } } },
+      { file: expect.stringMatching(/^data:image\/jpeg;base64,/) },
+    ]);
+  });
 });
 
 it("drops a site that its owner has deleted", async () => {

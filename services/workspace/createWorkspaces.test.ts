@@ -1,5 +1,6 @@
 import { MS_PER_DAY } from "@taktwell/domain";
 
+import { addPhoto } from "@/testing/addPhoto";
 import { buildFmeaEdits } from "@/testing/sync/buildFmeaEdits";
 import { startTestPhone, stopTestPhones } from "@/testing/sync/startTestPhone";
 import { createInMemoryTeam, startTwoPhones } from "@/testing/sync/testTeams";
@@ -9,7 +10,7 @@ import { buildLocalSite } from "./buildLocalSite";
 afterEach(stopTestPhones);
 
 /** A signed-in phone with a local-only site that holds an FMEA and its photo. */
-async function startWithLocalSite() {
+async function startPhoneWithLocalSite() {
   const team = createInMemoryTeam();
   const phone = await startTestPhone(team, team.members[0]);
   const stored = buildLocalSite(phone.device, {
@@ -29,19 +30,14 @@ async function startWithLocalSite() {
       record: { type: "fmea", id, data: { title: "Gearbox", scope: "" } },
     },
   ]);
-  phone.device.fileStore.temporaryFiles.set(
-    "file:///photo",
-    Uint8Array.from([0xff, 0xd8, 0xff]),
-  );
-  const [photoId] = await store.addAttachments({ parentId: id }, [
-    { uri: "file:///photo", mimeType: "image/jpeg" },
-  ]);
+  const photoId = await addPhoto(phone.device, store, id);
   return { server: team.server, phone, site, store, id, photoId };
 }
 
 describe("publishing a local-only site", () => {
   it("keeps its records, ids, settings and photos", async () => {
-    const { server, phone, site, id, photoId } = await startWithLocalSite();
+    const { server, phone, site, id, photoId } =
+      await startPhoneWithLocalSite();
     const { workspaces } = phone.getApp();
 
     await workspaces.publishSite(site.id);
@@ -67,7 +63,7 @@ describe("publishing a local-only site", () => {
   });
 
   it("loses no edit that is made meanwhile", async () => {
-    const { server, phone, site, store } = await startWithLocalSite();
+    const { server, phone, site, store } = await startPhoneWithLocalSite();
     const { workspaces } = phone.getApp();
 
     const publication = workspaces.publishSite(site.id);
@@ -79,8 +75,8 @@ describe("publishing a local-only site", () => {
     expect(server.listRecords(site.id)).toHaveLength(33);
   });
 
-  it("leaves the site local when the server is out of reach", async () => {
-    const { phone, site } = await startWithLocalSite();
+  it("leaves the site local when the server is unreachable", async () => {
+    const { phone, site } = await startPhoneWithLocalSite();
     phone.network.isOffline = true;
 
     await expect(
@@ -92,7 +88,7 @@ describe("publishing a local-only site", () => {
   it.each([0, 3, 6, 7, 8, 12, 16, 20])(
     "resumes after a crash at storage write %i",
     async (writeCount) => {
-      const { server, phone, site, photoId } = await startWithLocalSite();
+      const { server, phone, site, photoId } = await startPhoneWithLocalSite();
       const app = phone.getApp();
       app.crashAfterWrites(writeCount);
       void app.workspaces.publishSite(site.id);
@@ -114,7 +110,7 @@ describe("publishing a local-only site", () => {
 
 describe("the trash of a local-only site", () => {
   async function restartAfterDeletion(dayCount: number) {
-    const { phone, site, store, id } = await startWithLocalSite();
+    const { phone, site, store, id } = await startPhoneWithLocalSite();
     await store.writeRecords([{ kind: "delete", id }]);
     phone.device.clock.advanceTime(dayCount * MS_PER_DAY);
     await phone.restartApp();

@@ -20,7 +20,7 @@ import { listServerRecords, setMemberRole } from "./testTeams";
 const ITEM_PREFIX = "item-";
 
 /** What the users did. Every saved value is a unique text. */
-interface Ledger {
+interface EditLog {
   recordIds: string[];
   /** By phone, record and field. */
   lastSavedValues: Map<string, string | undefined>;
@@ -46,9 +46,10 @@ function getField(data: JsonObject, field: Field): unknown {
 async function runRecordStep(
   step: Extract<Step, { recordIndex: number }>,
   phone: TestPhone,
-  ledger: Ledger,
+  editLog: EditLog,
 ): Promise<void> {
-  const id = ledger.recordIds[step.recordIndex % ledger.recordIds.length] ?? "";
+  const id =
+    editLog.recordIds[step.recordIndex % editLog.recordIds.length] ?? "";
   const { site, records, writeRecords } = await phone.openSite();
   const [record] = await records.getRecords([id]);
   if (!record || site.role === "viewer") return;
@@ -64,14 +65,14 @@ async function runRecordStep(
       items: [],
       first: randomUUID(),
     };
-    ledger.recordIds.push(childId);
+    editLog.recordIds.push(childId);
     await writeRecords([
       {
         kind: "create",
         record: { type: "action", id: childId, parentId: id, data },
       },
     ]);
-    ledger.lastSavedValues.set(
+    editLog.lastSavedValues.set(
       `${step.phoneIndex} ${childId} first`,
       data.first,
     );
@@ -83,21 +84,21 @@ async function runRecordStep(
   const value = isEdit ? randomUUID() : undefined;
   const viewKey = `${step.phoneIndex} ${id}`;
   const seenData =
-    (isEdit && step.isStale && ledger.openedData.get(viewKey)) || record.data;
+    (isEdit && step.isStale && editLog.openedData.get(viewKey)) || record.data;
   // If the app crashes during the save, either value may be the one that is stored.
-  ledger.replacedValues.add(getField(seenData, field));
-  ledger.lastSavedValues.delete(`${viewKey} ${field}`);
+  editLog.replacedValues.add(getField(seenData, field));
+  editLog.lastSavedValues.delete(`${viewKey} ${field}`);
   const editedData = setField(seenData, field, value);
   await writeRecords([{ kind: "update", id, seenData, editedData }]);
-  ledger.openedData.set(viewKey, editedData);
-  ledger.lastSavedValues.set(`${viewKey} ${field}`, value);
+  editLog.openedData.set(viewKey, editedData);
+  editLog.lastSavedValues.set(`${viewKey} ${field}`, value);
 }
 
 async function runStep(
   step: Step,
   phone: TestPhone,
   team: TestTeam,
-  ledger: Ledger,
+  editLog: EditLog,
 ) {
   switch (step.kind) {
     case "sync":
@@ -116,7 +117,7 @@ async function runStep(
     case "crash":
       return phone.getApp().crashAfterWrites(step.writeCount);
     default:
-      return runRecordStep(step, phone, ledger);
+      return runRecordStep(step, phone, editLog);
   }
 }
 
@@ -125,7 +126,7 @@ function getKeptContent({ type, data }: ServerRecord): unknown {
   return type === "conflict" ? data?.replacedValue : data;
 }
 
-async function settlePhones(phones: TestPhone[]): Promise<void> {
+async function reconnectAndSyncPhones(phones: TestPhone[]): Promise<void> {
   for (const phone of phones) {
     Object.assign(phone.network, { isOffline: false, lostReplyCount: 0 });
     await phone.restartApp();
@@ -155,7 +156,7 @@ export async function runScenario(
       phones.push(phone);
     }
 
-    const ledger: Ledger = {
+    const editLog: EditLog = {
       recordIds: [rootId],
       lastSavedValues: new Map(),
       replacedValues: new Set(),
@@ -167,11 +168,11 @@ export async function runScenario(
         throw new Error(`phoneIndex ${step.phoneIndex} is out of range`);
       if (phone.getApp().hasCrashed()) await phone.restartApp();
       await Promise.race([
-        runStep(step, phone, team, ledger),
+        runStep(step, phone, team, editLog),
         phone.getApp().crash,
       ]);
     }
-    await settlePhones(phones);
+    await reconnectAndSyncPhones(phones);
 
     const serverRecords = await listServerRecords(team);
     const keptContent = serverRecords.map(getKeptContent);
@@ -182,9 +183,11 @@ export async function runScenario(
       );
     }
     const keptText = JSON.stringify(keptContent);
-    const lostValues = [...ledger.lastSavedValues].filter(
+    const lostValues = [...editLog.lastSavedValues].filter(
       ([, value]) =>
-        value && !ledger.replacedValues.has(value) && !keptText.includes(value),
+        value &&
+        !editLog.replacedValues.has(value) &&
+        !keptText.includes(value),
     );
     expect(lostValues).toEqual([]);
   } finally {

@@ -1,7 +1,7 @@
-import { MS_PER_HOUR } from "@taktwell/domain";
+import { MS_PER_DAY, MS_PER_HOUR } from "@taktwell/domain";
 import fc from "fast-check";
 
-const YEAR_MS = 365 * 24 * MS_PER_HOUR;
+const MS_PER_YEAR = 365 * MS_PER_DAY;
 
 /** Two object keys, and two items of a list. */
 const FIELDS = ["first", "second", "item-1", "item-2"] as const;
@@ -45,7 +45,7 @@ const crashStep = fc.record({
 });
 
 export const scenarioArbitrary = fc.record({
-  clockSkewsMs: fc.array(fc.constantFrom(0, -MS_PER_HOUR, YEAR_MS), {
+  clockSkewsMs: fc.array(fc.constantFrom(0, -MS_PER_HOUR, MS_PER_YEAR), {
     minLength: 3,
     maxLength: 3,
   }),

@@ -25,7 +25,7 @@ async function findFreePort(): Promise<number> {
   const address = server.address();
   await once(server.close(), "close");
   if (!address || typeof address === "string")
-    throw new Error("the socket has no port");
+    throw new Error(`address must be a TCP address, received ${address}`);
   return address.port;
 }
 

@@ -11,6 +11,7 @@ import type { NewRecord, SiteRecord } from "@/types/records";
 
 import { createCrashableServices } from "./createCrashableServices";
 import { createTestNetwork } from "./createTestNetwork";
+import { addPhoto } from "../addPhoto";
 import { createFakeServices } from "../createFakeServices";
 
 export interface TestMember extends AccountCredentials {
@@ -96,17 +97,8 @@ export async function startTestPhone(
       return id;
     },
 
-    async addPhoto(parentId: string, bytes?: Uint8Array): Promise<string> {
-      const photo = device.photoPicker.createPhoto(bytes);
-      const uris = photo.status === "picked" ? photo.uris : [];
-      const [id = ""] = await (
-        await openSite()
-      ).addAttachments(
-        { parentId },
-        uris.map((uri) => ({ uri, mimeType: "image/jpeg" })),
-      );
-      return id;
-    },
+    addPhoto: async (parentId: string, bytes?: Uint8Array) =>
+      addPhoto(device, await openSite(), parentId, { bytes }),
 
     async getRecord(id: string): Promise<SiteRecord | undefined> {
       const [record] = await (await openSite()).records.getRecords([id]);

@@ -8,6 +8,7 @@ import type { ServerRecord } from "@/services/sync/pendingWriteRows";
 import {
   startTestPhone,
   type TestMember,
+  type TestPhone,
   type TestTeam,
 } from "./startTestPhone";
 import { createFakeClock } from "../fakes/fakeEnvironment";
@@ -49,6 +50,10 @@ export async function startTwoPhones<Team extends TestTeam>(team: Team) {
   await ownerPhone.syncNow();
   const editorPhone = await startTestPhone(team, team.members[1]);
   return { ...team, ownerPhone, editorPhone, id };
+}
+
+export async function syncInOrder(...phones: TestPhone[]): Promise<void> {
+  for (const phone of phones) await phone.syncNow();
 }
 
 function createOwnerClient({ httpAdapter, members: [owner] }: TestTeam) {

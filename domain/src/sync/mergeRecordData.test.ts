@@ -1,5 +1,6 @@
 import fc from "fast-check";
 
+import type { JsonObject } from "../records";
 import { listFieldChanges } from "./listFieldChanges";
 import { mergeRecordData } from "./mergeRecordData";
 import { getValueAtPath } from "./valuePaths";
@@ -195,6 +196,35 @@ describe("the MSA grid", () => {
   });
 });
 
+/** An added item counts as one change for each of its texts. */
+function listTextChanges(base: JsonObject, edited: JsonObject) {
+  return listFieldChanges(base, edited)
+    .flatMap(({ path, newValue }) =>
+      typeof newValue === "string"
+        ? [{ path, newValue }]
+        : listFieldChanges({}, Object(newValue), path),
+    )
+    .filter(({ newValue }) => typeof newValue === "string");
+}
+
+/** The merged value at `path`, and each replaced value that a conflict holds for it. */
+function listKeptValues(
+  { data, conflicts }: ReturnType<typeof mergeRecordData>,
+  path: string[],
+): unknown[] {
+  const replacedValues = conflicts
+    .filter((conflict) =>
+      conflict.path.every((segment, index) => segment === path[index]),
+    )
+    .map((conflict) =>
+      getValueAtPath({ value: conflict.replacedValue }, [
+        "value",
+        ...path.slice(conflict.path.length),
+      ]),
+    );
+  return [getValueAtPath(data, path), ...replacedValues];
+}
+
 it("keeps every value that either side entered, in the data or in a conflict", () => {
   const text = fc.constantFrom("A", "B", "C");
   const item = fc.record({
@@ -211,31 +241,13 @@ it("keeps every value that either side entered, in the data or in a conflict", (
   fc.assert(
     fc.property(data, data, data, winner, (base, incoming, stored, side) => {
       const result = mergeRecordData(base, incoming, stored, side);
+
       const lostChanges = [incoming, stored]
-        .flatMap((edited) => listFieldChanges(base, edited))
-        .flatMap(({ path, newValue }) =>
-          typeof newValue === "string"
-            ? [{ path, newValue }]
-            : listFieldChanges({}, Object(newValue), path),
-        )
-        .filter(({ path, newValue }) => {
-          const replacedValues = result.conflicts
-            .filter((conflict) =>
-              conflict.path.every((segment, index) => segment === path[index]),
-            )
-            .map((conflict) =>
-              getValueAtPath({ value: conflict.replacedValue }, [
-                "value",
-                ...path.slice(conflict.path.length),
-              ]),
-            );
-          return (
-            typeof newValue === "string" &&
-            ![getValueAtPath(result.data, path), ...replacedValues].includes(
-              newValue,
-            )
-          );
-        });
+        .flatMap((edited) => listTextChanges(base, edited))
+        .filter(
+          ({ path, newValue }) =>
+            !listKeptValues(result, path).includes(newValue),
+        );
 
       expect(lostChanges).toEqual([]);
     }),
