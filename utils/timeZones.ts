@@ -1,4 +1,4 @@
-import rawTimeZones from "@vvo/tzdb/raw-time-zones.json";
+import timeZoneDescriptions from "@/config/timeZones.json";
 
 /** "America/Los_Angeles" gives "Los Angeles". */
 function getTimeZoneLabel(timeZone: string): string {
@@ -10,12 +10,7 @@ function getTimeZoneLabel(timeZone: string): string {
  * `currentTimeZone` comes first, also when it is an alias that the list lacks.
  */
 export function listTimeZoneOptions(currentTimeZone: string) {
-  const descriptionByZone = new Map(
-    rawTimeZones.map(({ name, countryName, alternativeName, mainCities }) => [
-      name,
-      `${countryName} · ${alternativeName} · ${mainCities.join(", ")}`,
-    ]),
-  );
+  const descriptionByZone = new Map(Object.entries(timeZoneDescriptions));
   const otherZones = [...new Set([...descriptionByZone.keys(), "UTC"])]
     .filter((zone) => zone !== currentTimeZone)
     .sort((first, second) =>
