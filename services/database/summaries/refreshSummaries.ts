@@ -106,7 +106,10 @@ async function refreshBatch(
     const previous = previousById.get(tree.root.id);
     rows.push(await buildSummaryRow(tree, reader, previous));
   }
-  await database.transact((sql) => replaceSummaries(sql, siteId, marks, rows));
+  // A power loss restores the marks together with the old summaries.
+  await database.transactWithoutFsync((sql) =>
+    replaceSummaries(sql, siteId, marks, rows),
+  );
   return true;
 }
 
