@@ -85,11 +85,20 @@ it("reads a large file through the spreadsheet parser", async () => {
 
 it("cancels the reading of a large file", async () => {
   const { services } = await startImport("FMEA");
-  services.SpreadsheetParser = () => null;
+  services.SpreadsheetParser = jest.fn(() => null);
   services.documentPicker.queueDocument("sample.csv", LARGE_FMEA_CSV);
   await pressButton("Choose a file");
 
   await pressButton("Cancel");
 
   expect(await screen.findByText("Bring in a spreadsheet")).toBeOnTheScreen();
+});
+
+it("leads from a refused preview back to the columns", async () => {
+  const { previewFile } = await startImport("FMEA");
+  await previewFile("Unknown;S\nTorque too low;8");
+
+  await pressButton("Back to the columns");
+
+  expect(await screen.findByText("Where the table is")).toBeOnTheScreen();
 });

@@ -137,33 +137,44 @@ function ImportFlow({ type, target }: ImportFlowProps) {
 
     case "preview": {
       const { file, settings, plan } = step;
+      const showColumns = () => showStep({ name: "columns", file, settings });
       return (
         <Screen
           {...titles}
           isScrollable={false}
           footer={
-            <Footer
-              hint={
-                errorMessage ??
-                (plan.status === "ready"
-                  ? "Nothing is saved until you import."
-                  : "Settle the point above first.")
-              }
-            >
-              <Button
-                label="Back"
-                variant="secondary"
-                onPress={() => showStep({ name: "columns", file, settings })}
-              />
-              <Button
-                label="Import"
-                isDisabled={plan.status !== "ready"}
-                onPress={() =>
-                  plan.status === "ready" && confirmImport(step, plan)
+            plan.status === "refused" ? (
+              <Footer>
+                <Button
+                  label="Back to the columns"
+                  onPress={showColumns}
+                  className="flex-1"
+                />
+              </Footer>
+            ) : (
+              <Footer
+                hint={
+                  errorMessage ??
+                  (plan.status === "ready"
+                    ? "Nothing is saved until you import."
+                    : "Answer the question above first.")
                 }
-                className="flex-1"
-              />
-            </Footer>
+              >
+                <Button
+                  label="Back"
+                  variant="secondary"
+                  onPress={showColumns}
+                />
+                <Button
+                  label="Import"
+                  isDisabled={plan.status !== "ready"}
+                  onPress={() =>
+                    plan.status === "ready" && confirmImport(step, plan)
+                  }
+                  className="flex-1"
+                />
+              </Footer>
+            )
           }
         >
           <ImportPreview

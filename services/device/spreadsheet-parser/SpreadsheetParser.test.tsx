@@ -1,8 +1,8 @@
 import { act, render, screen } from "@testing-library/react-native";
 
-import { SpreadsheetParser, LOAD_TIMEOUT_MS } from "./SpreadsheetParser";
 import ParserPage from "./ParserPage";
 import { runParseJob } from "./runParseJob";
+import { SpreadsheetParser, LOAD_TIMEOUT_MS } from "./SpreadsheetParser";
 
 const mockReadBase64 = jest.fn();
 
