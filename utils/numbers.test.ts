@@ -1,4 +1,9 @@
-import { formatNumberInput, getNumberError, parseDecimal } from "./numbers";
+import {
+  formatNumber,
+  formatNumberInput,
+  getNumberError,
+  parseDecimal,
+} from "./numbers";
 
 describe("parseDecimal", () => {
   it.each([
@@ -36,4 +41,14 @@ describe("getNumberError", () => {
 
 it("formats a small number without an exponent", () => {
   expect(parseDecimal(formatNumberInput(1e-7))).toBe(1e-7);
+});
+
+it.each([
+  [62.5, 0, "63"],
+  [-62.5, 0, "-63"],
+  [1.005, 2, "1.01"],
+  [0.0725 * 100, 1, "7.3"],
+  [-0.0004, 2, "0.00"],
+])("formats %d with %d decimals as %s", (value, decimalCount, expected) => {
+  expect(formatNumber(value, decimalCount)).toBe(expected);
 });

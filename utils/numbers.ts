@@ -62,16 +62,28 @@ function getFormatter(options: Intl.NumberFormatOptions): Intl.NumberFormat {
   return formatter;
 }
 
+const SIGNIFICANT_DIGIT_COUNT = 15;
+
+/** Rounds a half away from zero, as Excel does. iOS would round it to the even digit. */
+function roundDecimals(value: number, decimalCount: number): number {
+  const scale = 10 ** decimalCount;
+  // In binary, 1.005 * 100 is 100.49999999999999.
+  const scaled = (Math.abs(value) * scale).toPrecision(SIGNIFICANT_DIGIT_COUNT);
+  // Adding 0 turns -0 into 0.
+  return (Math.sign(value) * Math.round(Number(scaled))) / scale + 0;
+}
+
 /** Shows exactly `decimalCount` decimals, or up to three when it is omitted. */
 export function formatNumber(
   value: number | null | undefined,
   decimalCount?: number,
 ): string {
   if (value === null || value === undefined) return NO_VALUE;
+  const maximumFractionDigits = decimalCount ?? 3;
   return getFormatter({
     minimumFractionDigits: decimalCount ?? 0,
-    maximumFractionDigits: decimalCount ?? 3,
-  }).format(value);
+    maximumFractionDigits,
+  }).format(roundDecimals(value, maximumFractionDigits));
 }
 
 /** Formats a ratio: 0.875 is "87.5%". */
@@ -85,7 +97,7 @@ export function formatPercent(
 
 const INPUT_FORMATTER = new Intl.NumberFormat("en-US", {
   useGrouping: false,
-  maximumSignificantDigits: 15,
+  maximumSignificantDigits: SIGNIFICANT_DIGIT_COUNT,
 });
 
 /** Returns text that `parseDecimal` reads back, with the phone's decimal separator. */
