@@ -5,7 +5,7 @@ import {
   userEvent,
   waitFor,
 } from "@testing-library/react-native";
-import { StyleSheet } from "react-native";
+import { BackHandler, StyleSheet } from "react-native";
 
 type Role = "button" | "checkbox" | "radio" | "tab";
 
@@ -29,6 +29,8 @@ async function pressElement(element: Element): Promise<void> {
 }
 
 async function pressByRole(role: Role, name: string | RegExp): Promise<void> {
+  // A miss of `getByRole` formats the whole element tree; one of `findByRole` does not.
+  await screen.findByRole(role, { name });
   const element = await waitFor(() => {
     const match = screen.getByRole(role, { name });
     if (isPressBlocked(match))
@@ -62,4 +64,19 @@ export function openTool(label: string): Promise<void> {
 export async function fillField(label: string, text: string): Promise<void> {
   const field = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(field, text));
+}
+
+/** Call it before rendering. The result presses Android's back button, and resolves to true if the app handled it. */
+export function spyOnBackButton(): () => Promise<boolean> {
+  const addListener = jest.spyOn(BackHandler, "addEventListener");
+  // Android asks the newest listener first, and stops at the one that returns true.
+  return () =>
+    act(async () =>
+      Boolean(
+        addListener.mock.lastCall?.[1]({
+          type: "hardwareBackPress",
+          timeStamp: 0,
+        }),
+      ),
+    );
 }

@@ -15,6 +15,7 @@ import {
   pressButton,
   pressRadio,
   pressTab,
+  spyOnBackButton,
 } from "@/testing/screenActions";
 
 const USER = { email: "dana@harbour.test", name: "Dana Okafor" };
@@ -44,6 +45,18 @@ describe("signing in", () => {
     await signInByCode(" Dana@Harbour.test ", "123 456");
 
     expect(await findHomeTab()).toBeOnTheScreen();
+  });
+
+  it("returns from the code to the e-mail with Android's back button", async () => {
+    const pressBackButton = spyOnBackButton();
+    renderSignIn();
+    await fillField("Work e-mail", USER.email);
+    await pressButton("Send me a code");
+    await screen.findByLabelText("6-digit code");
+
+    await pressBackButton();
+
+    expect(screen.getByLabelText("Work e-mail")).toHaveDisplayValue(USER.email);
   });
 
   it("shows a wrong code beside its field", async () => {

@@ -8,6 +8,7 @@ import { ServerLine } from "@/components/auth/ServerLine";
 import { ServerSheet } from "@/components/auth/ServerSheet";
 import { SignInLayout } from "@/components/auth/SignInLayout";
 import { Text } from "@/components/ui/Text";
+import { useBackButton } from "@/hooks/useBackButton";
 import { useServices } from "@/hooks/useServices";
 import { useAppDispatch, useAppSelector } from "@/hooks/useStore";
 import { useThunkRunner } from "@/hooks/useThunkRunner";
@@ -40,6 +41,12 @@ export function SignInScreen({ navigation, route }: ScreenProps<"SignIn">) {
     account?.serverUrl ?? preferences.serverUrl ?? defaultServerUrl;
   const canGoBack = navigation.canGoBack();
   const localSite = sites.find(({ site }) => !site.isShared);
+
+  const changeEmail = (email: string) =>
+    setStep({ name: "credentials", email });
+  useBackButton(
+    step.name === "code" ? () => changeEmail(step.email) : undefined,
+  );
 
   const finishSignIn = (session: NewSession) =>
     dispatch(
@@ -88,7 +95,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<"SignIn">) {
         <CodeForm
           serverUrl={serverUrl}
           email={step.email}
-          onChangeEmail={() => setStep({ ...step, name: "credentials" })}
+          onChangeEmail={() => changeEmail(step.email)}
           onVerified={handleVerified}
         />
       )}

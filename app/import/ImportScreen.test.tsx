@@ -2,7 +2,11 @@ import { screen } from "@testing-library/react-native";
 
 import { MAX_SMALL_FILE_BYTES } from "@/services/import/readSourceFile";
 import { renderLocalSite } from "@/testing/renderApp";
-import { openTool, pressButton } from "@/testing/screenActions";
+import {
+  openTool,
+  pressButton,
+  spyOnBackButton,
+} from "@/testing/screenActions";
 
 const FMEA_CSV = "Failure mode;S;O;D\nTorque too low;8;5;3";
 const LARGE_FMEA_CSV = FMEA_CSV + "\n".repeat(MAX_SMALL_FILE_BYTES);
@@ -27,6 +31,17 @@ it("writes nothing before the user confirms", async () => {
 
   expect(await screen.findByText("1 failure mode")).toBeOnTheScreen();
   expect(await siteStore.records.countRecords({ type: "fmea_row" })).toBe(0);
+});
+
+it("returns from the preview to the columns with Android's back button", async () => {
+  const pressBackButton = spyOnBackButton();
+  const { previewFile } = await startImport("FMEA");
+  await previewFile(FMEA_CSV);
+  await screen.findByText("1 failure mode");
+
+  await pressBackButton();
+
+  expect(screen.getByRole("button", { name: "Preview" })).toBeOnTheScreen();
 });
 
 it("undoes an import", async () => {

@@ -15,6 +15,7 @@ import { Screen } from "@/components/ui/Screen";
 import { ViewOnlyState } from "@/components/ui/ViewOnlyState";
 import { TOOLS } from "@/config/tools";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useBackButton } from "@/hooks/useBackButton";
 import { useServices } from "@/hooks/useServices";
 import { useSite } from "@/hooks/useSite";
 import type { ImportType } from "@/services/import/importKinds";
@@ -62,6 +63,15 @@ function ImportFlow({ type, target }: ImportFlowProps) {
   const errorBanner = errorMessage !== null && (
     <Banner tone="danger" icon={TriangleAlert} message={errorMessage} />
   );
+
+  const showPreviousStep = () =>
+    showStep(
+      step.name === "preview"
+        ? { name: "columns", file: step.file, settings: step.settings }
+        : { name: "pick" },
+    );
+  const hasPreviousStep = step.name === "columns" || step.name === "preview";
+  useBackButton(hasPreviousStep && !progress ? showPreviousStep : undefined);
 
   if (progress) {
     return (
@@ -113,7 +123,7 @@ function ImportFlow({ type, target }: ImportFlowProps) {
               <Button
                 label="Back"
                 variant="secondary"
-                onPress={() => showStep({ name: "pick" })}
+                onPress={showPreviousStep}
               />
               <Button
                 label="Preview"
@@ -137,7 +147,6 @@ function ImportFlow({ type, target }: ImportFlowProps) {
 
     case "preview": {
       const { file, settings, plan } = step;
-      const showColumns = () => showStep({ name: "columns", file, settings });
       return (
         <Screen
           {...titles}
@@ -147,7 +156,7 @@ function ImportFlow({ type, target }: ImportFlowProps) {
               <Footer>
                 <Button
                   label="Back to the columns"
-                  onPress={showColumns}
+                  onPress={showPreviousStep}
                   className="flex-1"
                 />
               </Footer>
@@ -163,7 +172,7 @@ function ImportFlow({ type, target }: ImportFlowProps) {
                 <Button
                   label="Back"
                   variant="secondary"
-                  onPress={showColumns}
+                  onPress={showPreviousStep}
                 />
                 <Button
                   label="Import"

@@ -1,10 +1,13 @@
 import { screen, within } from "@testing-library/react-native";
-import { BackHandler } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { ScreenStackItem } from "react-native-screens";
 
 import { renderLocalSite } from "@/testing/renderApp";
-import { openTool, pressButton } from "@/testing/screenActions";
+import {
+  openTool,
+  pressButton,
+  spyOnBackButton,
+} from "@/testing/screenActions";
 
 it("leaves rightward drags to the screen, such as a signature's strokes", async () => {
   await renderLocalSite();
@@ -25,17 +28,13 @@ it("keeps a sheet inside the side insets of a phone in landscape", async () => {
 });
 
 it("closes a sheet, not its screen, with Android's back button", async () => {
-  const addBackListener = jest.spyOn(BackHandler, "addEventListener");
+  const pressBackButton = spyOnBackButton();
   await renderLocalSite();
   await openTool("Kaizen");
   await pressButton("New Kaizen");
   await screen.findByLabelText("Title");
 
-  // Android asks the newest listener first, and stops at the one that returns true.
-  const isHandled = addBackListener.mock.lastCall?.[1]({
-    type: "hardwareBackPress",
-    timeStamp: 0,
-  });
+  const isHandled = await pressBackButton();
 
   expect(isHandled).toBe(true);
   expect(await screen.findByText("Start your first Kaizen")).toBeOnTheScreen();

@@ -1,5 +1,7 @@
-import { type ReactNode, useEffect, useEffectEvent } from "react";
-import { BackHandler, Keyboard, Pressable, StyleSheet } from "react-native";
+import { type ReactNode, useEffect } from "react";
+import { Keyboard, Pressable, StyleSheet } from "react-native";
+
+import { useBackButton } from "@/hooks/useBackButton";
 
 import { Entrance } from "./Entrance";
 import { Portal } from "./Portal";
@@ -11,17 +13,7 @@ interface OverlayProps {
 
 /** Dims the app behind `children`. A tap outside and Android's back button close it. */
 export function Overlay({ onClose, children }: OverlayProps) {
-  const closeOverlay = useEffectEvent(onClose);
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener(
-      "hardwareBackPress",
-      () => {
-        closeOverlay();
-        return true;
-      },
-    );
-    return () => subscription.remove();
-  }, []);
+  useBackButton(onClose);
   // Ends the editing behind the overlay, which also saves it.
   useEffect(() => Keyboard.dismiss(), []);
 
