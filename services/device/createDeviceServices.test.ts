@@ -1,5 +1,6 @@
 import NetInfo from "@react-native-community/netinfo";
 import * as SecureStore from "expo-secure-store";
+import { openDatabaseAsync } from "expo-sqlite";
 import { AppState, type AppStateStatus, Platform } from "react-native";
 
 import { createDeviceServices } from "./createDeviceServices";
@@ -36,7 +37,7 @@ jest.mock("expo-secure-store", () => ({
   AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 1,
   setItemAsync: jest.fn(),
 }));
-jest.mock("expo-sqlite", () => ({}));
+jest.mock("expo-sqlite", () => ({ openDatabaseAsync: jest.fn() }));
 jest.mock("react-native-webview", () => ({}));
 
 function changeAppState(state: AppStateStatus) {
@@ -55,6 +56,14 @@ it("uses the date picker of the platform", () => {
   expect(createDeviceServices().DatePicker.name).toBe(
     Platform.select({ ios: "IosDatePicker", android: "AndroidDatePicker" }),
   );
+});
+
+it("opens a database on a connection of its own", async () => {
+  await createDeviceServices().openDatabase("local.db");
+
+  expect(openDatabaseAsync).toHaveBeenCalledWith("local.db", {
+    useNewConnection: true,
+  });
 });
 
 it("stores the token so that it is readable on a locked phone", async () => {

@@ -27,7 +27,9 @@ export function createDeviceServices(): Services {
     defaultServerUrl: getDefaultServerUrl(),
     // Expo's fetch rejects the { uri } parts that the uploader appends.
     httpAdapter: "xhr",
-    openDatabase: (fileName) => openDatabaseAsync(fileName),
+    // When Android recreates the activity, a cached connection is closed as its old wrapper is collected.
+    openDatabase: (fileName) =>
+      openDatabaseAsync(fileName, { useNewConnection: true }),
     keyValueStore: AsyncStorage,
     tokenStore,
     fileStore,
