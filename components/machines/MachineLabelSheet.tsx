@@ -1,7 +1,7 @@
 import Printer from "lucide-react-native/icons/printer";
 import { useState } from "react";
 import { View } from "react-native";
-import Svg, { Path } from "react-native-svg";
+import QRCode from "react-native-qrcode-svg";
 
 import { ExportSheet } from "@/components/records/ExportSheet";
 import { Button } from "@/components/ui/Button";
@@ -11,11 +11,9 @@ import { useThemeColors } from "@/hooks/useThemeColors";
 import {
   createLabelsExport,
   getMachineLink,
+  LABEL_ERROR_CORRECTION,
 } from "@/services/export/machines/createLabelsExport";
 import type { SiteRecord } from "@/types/records";
-import { getQrCodePath } from "@/utils/getQrCodePath";
-
-const QR_CODE_SIZE = 196;
 
 interface MachineLabelSheetProps {
   machine: SiteRecord<"machine">;
@@ -36,7 +34,6 @@ export function MachineLabelSheet({
       />
     );
   }
-  const { path, size } = getQrCodePath(getMachineLink(machine));
   return (
     <Sheet
       title="QR label"
@@ -57,13 +54,13 @@ export function MachineLabelSheet({
           aria-label={`QR code of ${machine.data.name}`}
           className="mb-2 rounded-2xl border border-border bg-paper p-5"
         >
-          <Svg
-            width={QR_CODE_SIZE}
-            height={QR_CODE_SIZE}
-            viewBox={`0 0 ${size} ${size}`}
-          >
-            <Path d={path} fill={colors.ink} />
-          </Svg>
+          <QRCode
+            value={getMachineLink(machine)}
+            ecl={LABEL_ERROR_CORRECTION}
+            size={196}
+            color={colors.ink}
+            backgroundColor={colors.paper}
+          />
         </View>
         <Text variant="heading" className="text-center">
           {machine.data.name}

@@ -1,6 +1,7 @@
+import { create as createQrCode } from "qrcode";
+
 import { THEMES } from "@/config/theme";
 import type { SiteRecord } from "@/types/records";
-import { getQrCodePath } from "@/utils/getQrCodePath";
 import { formatCount } from "@/utils/numbers";
 import { buildRecordLink } from "@/utils/recordLinks";
 
@@ -8,6 +9,9 @@ import { html, type Markup } from "../html";
 import type { Exportable } from "../types";
 
 type Machine = SiteRecord<"machine">;
+
+/** Level Q still decodes with about a quarter of the code scratched or soiled. */
+export const LABEL_ERROR_CORRECTION = "Q";
 
 /** The blank margin that ISO/IEC 18004 requires, in modules. */
 const QUIET_ZONE = 4;
@@ -31,7 +35,12 @@ export function getMachineLink({ siteId, type, id }: Machine): string {
 }
 
 function renderQrCode(text: string): Markup {
-  const { path, size } = getQrCodePath(text);
+  const { size, data } = createQrCode(text, {
+    errorCorrectionLevel: LABEL_ERROR_CORRECTION,
+  }).modules;
+  const path = Array.from(data, (isDark, index) =>
+    isDark ? `M${index % size} ${Math.floor(index / size)}h1v1h-1z` : "",
+  ).join("");
   const edge = size + 2 * QUIET_ZONE;
   return html`<svg
     viewBox="${-QUIET_ZONE} ${-QUIET_ZONE} ${edge} ${edge}"
