@@ -47,9 +47,7 @@ export function MachineRow({
               <ShiftStatePill state={state} />
             )}
           </View>
-          <Text variant="caption" numberOfLines={2}>
-            {formatMachineDetails(machine.data)}
-          </Text>
+          <Text variant="caption">{formatMachineDetails(machine.data)}</Text>
         </View>
         <View className="items-end gap-1">
           <Text
@@ -61,7 +59,9 @@ export function MachineRow({
           <Text variant="caption">OEE today</Text>
         </View>
       </View>
-      {todayOee !== null && <ProgressBar ratio={todayOee} />}
+      {todayOee !== null && (
+        <ProgressBar ratio={todayOee} target={machine.data.oeeTarget} />
+      )}
     </Card>
   );
 }

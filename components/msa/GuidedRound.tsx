@@ -26,9 +26,12 @@ export function GuidedRound({
   roundIndex,
   onFinish,
 }: GuidedRoundProps) {
-  const { parts, operators, trials, unit } = record.data;
+  const { parts, operators, trials, unit, readings } = record.data;
   const operatorIndex = roundIndex % operators;
   const trialIndex = Math.floor(roundIndex / operators);
+  const isRoundEmpty = readings.every(
+    (part) => part[operatorIndex]?.[trialIndex] === null,
+  );
   const fontScale = useFontScale();
   const inputsRef = useRef<(TextInput | null)[]>([]);
 
@@ -65,6 +68,7 @@ export function GuidedRound({
             label={`Part ${partIndex + 1}`}
             isLabelHidden
             isLarge
+            autoFocus={isRoundEmpty && partIndex === 0}
             canBeNegative
             unit={unit}
             returnKeyType="next"

@@ -15,12 +15,13 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 /** Keeps a focused field clear of the footer, which moves up with the keyboard. */
 const FOOTER_CLEARANCE = 112;
 const GAP = 12;
+export const CONTENT_MAX_WIDTH = 720;
 
 const ScrollViewContext =
   createContext<RefObject<KeyboardAwareScrollViewRef | null> | null>(null);
 
 /** The page gutter and the centred column, for a list's `contentContainerStyle`. */
-export function useContentStyle(maxWidth = 720): ViewStyle {
+export function useContentStyle(maxWidth = CONTENT_MAX_WIDTH): ViewStyle {
   const insets = useSafeAreaInsets();
   return {
     flexGrow: 1,

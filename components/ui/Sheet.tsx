@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { IconButton } from "./IconButton";
 import { Entrance } from "./overlay/Entrance";
 import { Overlay } from "./overlay/Overlay";
+import { CONTENT_MAX_WIDTH } from "./ScrollContent";
 import { SheetScrollView } from "./SheetScrollView";
 import { Text } from "./Text";
 
@@ -45,7 +46,7 @@ export function Sheet({
           style={{
             flexShrink: 1,
             width: "100%",
-            maxWidth: 720,
+            maxWidth: CONTENT_MAX_WIDTH,
             alignSelf: "center",
           }}
         >

@@ -9,7 +9,8 @@ import {
   saveScreenshot,
 } from "./captureScreen";
 import { saveReport } from "./saveReport";
-import { getButton, getText, pressButton } from "../support/screen";
+import { chooseFile } from "../support/files";
+import { getButton, getText, openTool, pressButton } from "../support/screen";
 import { signIn, startOfflineSite } from "../support/session";
 import { expect, test } from "../support/test";
 import { DEMO_PATHS } from "../tour/demoPaths";
@@ -32,6 +33,10 @@ const OFFLINE_VIEW_NAMES = [
   "Members",
   "LotoRun",
 ];
+const FMEA_CSV = `Process step;Failure mode;Effect;Sev;Cause;Occ;Det;RPN
+Tighten cover;Torque too low;Oil leak;8;Worn wrench;5;3;100
+Press bearing;Bearing tilted;Noise;7;Burr on the seat;3;4;84
+Fill oil;Too little oil;Gear wear;12;Blocked nozzle;2;5;`;
 const SITE_VIEWS = ROUTE_VIEWS.filter(
   ({ path }) => !ACCOUNT_PATHS.includes(path),
 );
@@ -111,6 +116,30 @@ test("empty states", async ({ openPhone }) => {
     ...SITE_VIEWS.filter(({ path }) => !UUID_PATTERN.test(path)),
     { name: "Record-missing", path: DEMO_PATHS.Fmea },
   ]);
+});
+
+test("the steps of an import", async ({ openPhone }) => {
+  const phone = await openPhone();
+  await startOfflineSite(phone);
+  await openTool(phone, "FMEA");
+  await pressButton(phone, "Import a spreadsheet");
+  await chooseFile(phone, "Choose a file", {
+    name: "Gearbox PFMEA.csv",
+    mimeType: "text/csv",
+    buffer: Buffer.from(FMEA_CSV),
+  });
+  await expect(getButton(phone, "Preview")).toBeVisible();
+  await captureVariants(phone, "Import-columns");
+
+  await pressButton(phone, "Preview");
+  await expect(
+    getText(phone, "Nothing is saved until you import."),
+  ).toBeVisible();
+  await captureVariants(phone, "Import-preview");
+
+  await pressButton(phone, "Import");
+  await expect(getButton(phone, "Undo")).toBeVisible();
+  await captureVariants(phone, "Import-done");
 });
 
 // The preview's SQLite runs in a worker, so its `postMessage` controls every query.
