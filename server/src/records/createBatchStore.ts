@@ -25,9 +25,8 @@ export function createBatchStore(transaction: Transaction, siteId: string) {
   /** Null marks an id that is known to be absent. */
   const recordsById = new Map<string, StoredRecord | null>();
   const statusByWriteKey = new Map<string, AcceptedStatus>();
-  const changedIds = new Set<string>();
-  const unsavedRecords = new Map<string, StoredRecord>();
-  const unsavedEntries: WriteLogEntry[] = [];
+  const changedRecords = new Map<string, StoredRecord>();
+  const logEntries: WriteLogEntry[] = [];
 
   async function cacheRecords(condition: SQL): Promise<void> {
     for (const record of await loadRecords(transaction, siteId, condition)) {
@@ -54,7 +53,7 @@ export function createBatchStore(transaction: Transaction, siteId: string) {
 
   async function getDescendants(id: string): Promise<StoredRecord[]> {
     // An unsaved record can link the subtree to children that arrived before it.
-    const rootIds = [id, ...changedIds].filter((rootId) =>
+    const rootIds = [id, ...changedRecords.keys()].filter((rootId) =>
       isInSubtree(rootId, id),
     );
     await cacheWithAncestors(
@@ -117,21 +116,18 @@ export function createBatchStore(transaction: Transaction, siteId: string) {
   function bufferDecision(decision: WriteDecision): void {
     for (const record of decision.changedRecords) {
       recordsById.set(record.id, record);
-      changedIds.add(record.id);
-      unsavedRecords.set(record.id, record);
+      changedRecords.set(record.id, record);
     }
     for (const entry of decision.logEntries) {
       statusByWriteKey.set(`${entry.recordId}/${entry.writeId}`, entry.status);
-      unsavedEntries.push(entry);
+      logEntries.push(entry);
     }
   }
 
   async function saveChanges(serverTime: string): Promise<void> {
-    if (unsavedEntries.length === 0) return;
-    const records = [...unsavedRecords.values()];
-    unsavedRecords.clear();
-    const entries = unsavedEntries.splice(0);
-    await saveBatch(transaction, siteId, records, entries, serverTime);
+    if (logEntries.length === 0) return;
+    const records = [...changedRecords.values()];
+    await saveBatch(transaction, siteId, records, logEntries, serverTime);
   }
 
   return { reader, prefetchWrites, bufferDecision, saveChanges };

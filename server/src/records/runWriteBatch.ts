@@ -21,8 +21,6 @@ export interface SiteCaller {
 interface WriteBatch {
   context: WriteContext;
   applyWrite(write: IncomingWrite): Promise<WriteResult>;
-  /** Saves the writes applied so far, without committing. The rest are saved at the end. */
-  saveChanges(): Promise<void>;
 }
 
 /** Runs `applyBatch` in one transaction under the site's lock, and saves its writes. */
@@ -53,10 +51,8 @@ export async function runWriteBatch<Result>(
       hashText: (text) => createHash("sha256").update(text).digest("hex"),
       findSchemaViolation,
     };
-    const saveChanges = () => store.saveChanges(context.serverTime);
     const result = await applyBatch({
       context,
-      saveChanges,
       async applyWrite(write) {
         const decision = await decideWrite(write, context);
         store.bufferDecision(decision);
@@ -64,7 +60,7 @@ export async function runWriteBatch<Result>(
       },
     });
 
-    await saveChanges();
+    await store.saveChanges(context.serverTime);
     if (lastVersion > reservedVersion) {
       await incrementSiteVersion(transaction, siteId, {
         versionCount: lastVersion - reservedVersion,

@@ -2,7 +2,6 @@ import {
   createDeletionWrite,
   getSeenVersion,
   type IncomingWrite,
-  splitIntoChunks,
   type WriteResult,
 } from "@taktwell/domain";
 
@@ -13,8 +12,6 @@ import { runWriteBatch, type SiteCaller } from "./runWriteBatch";
 import { writeSchema } from "./syncSchemas";
 import { ApiError } from "../http/ApiError";
 import { describeIssues } from "../http/describeIssues";
-
-const WRITES_PER_SAVE = 50;
 
 /** Returns the write, or the result that refuses it. */
 function parseWrite(
@@ -54,26 +51,15 @@ export async function pushWrites(
   return runWriteBatch(dependencies, caller, writes, async (batch) => {
     const memberId = batch.context.member.id;
     const results: MinimalResult[] = [];
-
-    async function applyWrites(chunk: typeof parsedInputs): Promise<void> {
-      for (const parsed of chunk) {
-        if (!("writeId" in parsed)) {
-          results.push(parsed);
-          continue;
-        }
-        const result = await batch.applyWrite(parsed);
-        results.push(
-          isMinimal ? minimizeResult(result, parsed, memberId) : result,
-        );
+    for (const parsed of parsedInputs) {
+      if (!("writeId" in parsed)) {
+        results.push(parsed);
+        continue;
       }
-    }
-
-    for (const chunk of splitIntoChunks(parsedInputs, WRITES_PER_SAVE)) {
-      // PostgreSQL saves the previous chunk while this one is decided.
-      const tasks = [batch.saveChanges(), applyWrites(chunk)];
-      // After a failure, the other task must end before the rollback.
-      await Promise.allSettled(tasks);
-      await Promise.all(tasks);
+      const result = await batch.applyWrite(parsed);
+      results.push(
+        isMinimal ? minimizeResult(result, parsed, memberId) : result,
+      );
     }
     return { results, memberId };
   });
