@@ -47,7 +47,8 @@ const MIGRATIONS = [
     summary TEXT NOT NULL,
     PRIMARY KEY (id, site_id)
   );
-  CREATE INDEX summaries_by_update ON summaries (site_id, type, updated_at);
+  CREATE INDEX summaries_by_update
+    ON summaries (site_id, type, updated_at, parent_id, search_text);
   CREATE INDEX summaries_by_parent ON summaries (site_id, type, parent_id, updated_at)
     WHERE parent_id IS NOT NULL;
   CREATE INDEX summaries_by_status ON summaries (site_id, type, status, updated_at);
@@ -65,6 +66,8 @@ const MIGRATIONS = [
     site_id TEXT NOT NULL,
     type TEXT NOT NULL,
     id TEXT NOT NULL,
+    change_count INTEGER NOT NULL DEFAULT 0,
+    changed_from TEXT,
     UNIQUE (site_id, type, id)
   );
 
@@ -101,19 +104,6 @@ const MIGRATIONS = [
     site_id TEXT PRIMARY KEY,
     state TEXT NOT NULL
   );
-  `,
-  `
-  ALTER TABLE stale_summaries ADD COLUMN change_count INTEGER NOT NULL DEFAULT 0;
-  ALTER TABLE stale_summaries ADD COLUMN changed_from TEXT;
-
-  INSERT OR IGNORE INTO stale_summaries (site_id, type, id)
-    SELECT site_id, type, id FROM summaries WHERE type IN ('characteristic', 'shift_log');
-  DELETE FROM summaries WHERE type IN ('characteristic', 'shift_log');
-  DELETE FROM summary_links WHERE type = 'shift_log';
-
-  DROP INDEX summaries_by_update;
-  CREATE INDEX summaries_by_update
-    ON summaries (site_id, type, updated_at, parent_id, search_text);
   `,
 ];
 
