@@ -38,7 +38,7 @@ function StatusAndOwner({ report }: { report: SiteRecord<"report_a3"> }) {
   const { canEdit } = useSite();
   const { updateRecord } = useRecordWriter();
   return (
-    <FieldRow minWidths={[144, 144]}>
+    <FieldRow minWidths={[128, 160]}>
       <SelectField
         label="Status"
         options={STATUS_OPTIONS}

@@ -214,7 +214,7 @@ it("shows signatures and links on a step's page", async () => {
   await renderLocalSite({ records: [buildReport()] });
   await openReport();
 
-  await pressButton("Show notes, signatures and links");
+  await pressButton("Notes, signatures and links");
 
   expect(await screen.findByText("Link a record")).toBeOnTheScreen();
   expect(screen.getByText("Signatures")).toBeOnTheScreen();

@@ -69,7 +69,7 @@ export function StepPage({ tree, detail, stepKey }: StepPageProps) {
         <RecordSections tree={tree} />
       ) : (
         <Button
-          label="Show notes, signatures and links"
+          label="Notes, signatures and links"
           icon={ChevronDown}
           variant="link"
           size="compact"

@@ -138,33 +138,31 @@ export function ColumnMapping({
       <RowGroup>
         {readColumnHeaders(rows, header, mapping.length).map(
           ({ group, text }, columnIndex) => (
-            <View
-              key={columnIndex}
-              className="flex-row items-center gap-3 py-2 pl-4 pr-2"
-            >
-              <View className="flex-1">
-                <Text
-                  variant="label"
-                  weight="semibold"
-                  color="textPrimary"
-                  numberOfLines={2}
-                >
-                  {joinDetails(getColumnLetter(columnIndex), group, text)}
-                </Text>
-                <Text variant="caption" numberOfLines={1}>
-                  {joinCells(exampleRows.map((row) => row[columnIndex])) ||
-                    "Empty"}
-                </Text>
-              </View>
-              <SelectField
-                label={`Column ${getColumnLetter(columnIndex)}`}
-                isLabelHidden
-                placeholder="Leave out"
-                options={fieldOptions}
-                value={mapping[columnIndex] ?? undefined}
-                onChange={(fieldName) => assignField(columnIndex, fieldName)}
-                className="flex-1"
-              />
+            <View key={columnIndex} className="px-4 py-2">
+              <FieldRow minWidths={[120, 168]}>
+                <View className="grow justify-center">
+                  <Text
+                    variant="label"
+                    weight="semibold"
+                    color="textPrimary"
+                    numberOfLines={2}
+                  >
+                    {joinDetails(getColumnLetter(columnIndex), group, text)}
+                  </Text>
+                  <Text variant="caption" numberOfLines={1}>
+                    {joinCells(exampleRows.map((row) => row[columnIndex])) ||
+                      "Empty"}
+                  </Text>
+                </View>
+                <SelectField
+                  label={`Column ${getColumnLetter(columnIndex)}`}
+                  isLabelHidden
+                  placeholder="Leave out"
+                  options={fieldOptions}
+                  value={mapping[columnIndex] ?? undefined}
+                  onChange={(fieldName) => assignField(columnIndex, fieldName)}
+                />
+              </FieldRow>
             </View>
           ),
         )}

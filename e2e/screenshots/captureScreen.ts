@@ -51,7 +51,7 @@ async function fitViewportToContent(phone: Page, size: typeof PHONE) {
 }
 
 /**
- * Simulates the system text size at 200% until the screen unmounts. The browser
+ * Simulates the system text size at 200% until `resetTextSize`. The browser
  * ignores `maxFontSizeMultiplier`, so it is read from React's fiber.
  */
 async function doubleTextSize(phone: Page) {
@@ -74,8 +74,17 @@ async function doubleTextSize(phone: Page) {
       return { element, scale, fontSize, lineHeight };
     });
     for (const { element, scale, fontSize, lineHeight } of texts) {
+      element.dataset.normalStyle = element.style.cssText;
       element.style.fontSize = `calc(${fontSize} * ${scale})`;
       element.style.lineHeight = `calc(${lineHeight} * ${scale})`;
+    }
+  });
+}
+
+async function resetTextSize(phone: Page) {
+  await phone.locator("[data-normal-style]").evaluateAll((elements) => {
+    for (const { style, dataset } of elements) {
+      style.cssText = dataset.normalStyle ?? "";
     }
   });
 }
@@ -112,5 +121,6 @@ export async function captureVariants(phone: Page, name: string) {
   await resizeViewport(phone, PHONE);
   await doubleTextSize(phone);
   await captureScreen(phone, "large-text", name);
+  await resetTextSize(phone);
   await setFontScale(phone, 1);
 }
