@@ -20,6 +20,7 @@ import { useListSummariesQuery } from "@/store/recordsApi";
 import type { RecordSummary } from "@/types/records";
 
 import { CARD_LIST_WINDOW } from "./cardListWindow";
+import { ListCard } from "./ListCard";
 import { ListExportSheet } from "./ListExportSheet";
 import { ListFilterBar } from "./ListFilterBar";
 import { createListFilters, isFiltered, toSummaryQuery } from "./listFilters";
@@ -119,7 +120,9 @@ export function ToolListScreen<Detail>(props: ToolListScreenProps<Detail>) {
         {...CARD_LIST_WINDOW}
         data={summaries}
         keyExtractor={({ id }) => id}
-        renderItem={({ item }) => renderCard(item)}
+        renderItem={({ item }) => (
+          <ListCard item={item} renderCard={renderCard} />
+        )}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           contentStyle,
