@@ -31,10 +31,6 @@ export function sanitizeText(text: string): string {
   return text.replaceAll("\u0000", "").replace(UNPAIRED_SURROGATE, "\uFFFD");
 }
 
-export function isStorableText(text: string): boolean {
-  return !text.includes("\u0000") && text.search(UNPAIRED_SURROGATE) < 0;
-}
-
 /** `json` is the output of JSON.stringify, which escapes U+0000 and unpaired surrogates. */
 export function hasUnstorableText(json: string): boolean {
   return /\\u(0000|d[89a-f])/.test(json);

@@ -1,8 +1,8 @@
 import {
-  isStorableText,
   MAX_JSON_DEPTH,
   MAX_RECORD_BYTES,
   MAX_TEXT_LENGTH,
+  sanitizeText,
   type JsonObject,
 } from "../records";
 import { getTypeRules } from "./typeRules";
@@ -22,9 +22,10 @@ function findValueViolation(
     return `nesting depth must be at most ${MAX_JSON_DEPTH}`;
   }
   for (const [key, member] of Object.entries(value)) {
-    const violation = isStorableText(key)
-      ? findValueViolation(member, depth + 1, maxTextLength)
-      : "object keys must not contain U+0000 or an unpaired surrogate";
+    const violation =
+      key === sanitizeText(key)
+        ? findValueViolation(member, depth + 1, maxTextLength)
+        : "object keys must not contain U+0000 or an unpaired surrogate";
     if (violation) return violation;
   }
   return null;
